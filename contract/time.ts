@@ -1,0 +1,34 @@
+import {tzOffset} from '@date-fns/tz';
+
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+export const MINUTES_PER_DAY = 24 * 60;
+
+/** A calendar date without a time zone, as `YYYY-MM-DD`. */
+export type LocalDate = string;
+
+const formatUtcDate = (epochMs: number): LocalDate => new Date(epochMs).toISOString().slice(0, 10);
+const getOffsetMs = (epochMs: number, timeZone: string): number => tzOffset(timeZone, new Date(epochMs)) * MINUTE_MS;
+const getWallClockMs = (instant: Date, timeZone: string): number => instant.getTime() + getOffsetMs(instant.getTime(), timeZone);
+
+export const getLocalDate = (instant: Date, timeZone: string): LocalDate => formatUtcDate(getWallClockMs(instant, timeZone));
+
+export const getMinuteOfDay = (instant: Date, timeZone: string): number => Math.floor((getWallClockMs(instant, timeZone) % DAY_MS) / MINUTE_MS);
+
+export const addLocalDays = (date: LocalDate, dayCount: number): LocalDate => formatUtcDate(Date.parse(date) + dayCount * DAY_MS);
+
+/** 0 is Sunday. */
+export const getWeekday = (date: LocalDate): number => new Date(date).getUTCDay();
+
+/**
+ * Converts a wall-clock time in `timeZone` to an instant, independently of the host's zone.
+ * A repeated time resolves to its first occurrence; a skipped time moves forward by the length of the gap.
+ */
+export function resolveInstant(date: LocalDate, minuteOfDay: number, timeZone: string): Date {
+  const wallClockMs = Date.parse(date) + minuteOfDay * MINUTE_MS;
+  const offsetBeforeMs = getOffsetMs(wallClockMs - DAY_MS, timeZone);
+  const offsetAfterMs = getOffsetMs(wallClockMs + DAY_MS, timeZone);
+  const validOffsetMs = [offsetBeforeMs, offsetAfterMs].find((offsetMs) => getOffsetMs(wallClockMs - offsetMs, timeZone) === offsetMs);
+  return new Date(wallClockMs - (validOffsetMs ?? offsetBeforeMs));
+}
