@@ -1,0 +1,40 @@
+import {type Role} from '@repside/contract/roles';
+import {type FastifyInstance} from 'fastify';
+import {RequestError} from '#server/RequestError';
+import {type ServerContext} from '#server/ServerContext';
+import {findSession, type Session} from '#server/services/AuthService/sessions';
+
+/**
+ * Who may call a route:
+ * - `public`: anyone.
+ * - `session`: anyone signed in, including accounts that are onboarding, waitlisted or awaiting consent.
+ * - a list of roles: active accounts with one of those roles.
+ */
+export type Audience = 'public' | 'session' | readonly Role[];
+
+declare module 'fastify' {
+  interface FastifyContextConfig {
+    audience?: Audience;
+  }
+  interface FastifyRequest {
+    session: Session | null;
+  }
+}
+
+/** Enforces `config.audience` before the body is read. A route without an audience is refused to everyone. */
+export function registerAuthorization(app: FastifyInstance, context: ServerContext): void {
+  app.decorateRequest('session', null);
+  app.addHook('onRequest', async (request) => {
+    const {audience = []} = request.routeOptions.config;
+    if (audience === 'public' || request.is404) return;
+
+    const token = request.headers.authorization?.match(/^Bearer (\S+)$/i)?.[1];
+    const session = token && await findSession(context, token);
+    if (!session) throw new RequestError('unauthenticated', 'Sign in to continue');
+    request.session = session;
+    if (audience === 'session') return;
+
+    if (!session.viewer || session.status !== 'active') throw new RequestError('account_inactive', 'Your account isn’t ready to use yet');
+    if (!audience.includes(session.viewer.role)) throw new RequestError('forbidden', 'This isn’t available for your account');
+  });
+}

@@ -1,0 +1,43 @@
+import {type FastifyInstance} from 'fastify';
+import {type Runner} from 'graphile-worker';
+import {createApi} from './api/createApi';
+import {loadZipTable} from './data/zipTable';
+import {connectDatabase} from './db/connection';
+import {migrateDatabase} from './db/migrate';
+import {startWorker} from './jobs/worker';
+import {createLogger} from './logger';
+import {type Ports, type ServerContext} from './ServerContext';
+import {type Settings} from './settings';
+
+export interface Server {
+  context: ServerContext;
+  api: FastifyInstance;
+  /** Migrates the database, then starts the API and the worker as `PROCESS_ROLE` selects. */
+  start(): Promise<void>;
+  /** Finishes running requests and jobs, then closes all connections. */
+  stop(): Promise<void>;
+}
+
+export function createContext(settings: Settings, ports: Ports): ServerContext {
+  const logger = createLogger(settings.LOG_LEVEL);
+  return {...ports, ...connectDatabase(settings.DATABASE_URL, settings.DATABASE_POOL_SIZE, logger), settings, logger, zipTable: loadZipTable()};
+}
+
+export async function assembleServer(settings: Settings, ports: Ports): Promise<Server> {
+  const context = createContext(settings, ports);
+  const api = await createApi(context);
+  let worker: Runner | undefined;
+  return {
+    context,
+    api,
+    async start() {
+      await migrateDatabase(context.pool);
+      if (settings.PROCESS_ROLE !== 'api') worker = await startWorker(context);
+      if (settings.PROCESS_ROLE !== 'worker') await api.listen({host: settings.HOST, port: settings.PORT});
+    },
+    async stop() {
+      await Promise.all([api.close(), worker?.stop()]);
+      await context.pool.end();
+    },
+  };
+}

@@ -1,0 +1,16 @@
+import {drizzle, type NodePgQueryResultHKT} from 'drizzle-orm/node-postgres';
+import {type PgDatabase} from 'drizzle-orm/pg-core';
+import pg from 'pg';
+import {type Logger} from 'pino';
+
+export type Database = PgDatabase<NodePgQueryResultHKT>;
+
+const CONNECTION_TIMEOUT_MS = 15_000;
+
+export function connectDatabase(url: string, poolSize: number, logger: Logger): {pool: pg.Pool; db: Database} {
+  const pool = new pg.Pool({connectionString: url, max: poolSize, connectionTimeoutMillis: CONNECTION_TIMEOUT_MS, options: '-c jit=off -c TimeZone=UTC'});
+  const logError = (error: Error): void => logger.warn({err: error}, 'database connection lost');
+  pool.on('error', logError);
+  pool.on('connect', (client) => client.on('error', logError));
+  return {pool, db: drizzle(pool, {casing: 'snake_case'})};
+}

@@ -1,0 +1,12 @@
+import {deleteExpiredSessions} from '#server/services/AuthService/sessions';
+import {deleteExpiredSignInCodes} from '#server/services/AuthService/signInCodes';
+import {sendMail, sendMailJob} from '#server/services/MailService/mailDelivery';
+import {deleteExpiredRateLimits} from '#server/services/RateLimitService/rateLimits';
+import {handleJob, type JobHandler, scheduleJob} from './JobHandler';
+
+export const coreJobs: JobHandler[] = [
+  handleJob(sendMailJob, sendMail),
+  scheduleJob('delete_expired_sessions', '10 * * * *', deleteExpiredSessions),
+  scheduleJob('delete_expired_sign_in_codes', '10 * * * *', deleteExpiredSignInCodes),
+  scheduleJob('delete_expired_rate_limits', '10 * * * *', deleteExpiredRateLimits),
+];

@@ -1,0 +1,34 @@
+import {sql} from 'drizzle-orm';
+import {type z} from 'zod';
+import {type ServerContext} from '#server/ServerContext';
+
+/** Declared next to the service that enqueues it, and bound to its handler in server/jobs. Handlers must be idempotent. */
+export interface JobType<Payload> {
+  name: string;
+  payloadSchema: z.ZodType<Payload>;
+}
+
+interface JobOptions {
+  runAt?: Date;
+  /** Replaces a waiting job with the same key. */
+  key?: string;
+  /** Jobs with the same queue name run one at a time. */
+  queueName?: string;
+  maxAttempts?: number;
+}
+
+export const defineJobType = <Payload>(name: string, payloadSchema: z.ZodType<Payload>): JobType<Payload> => ({name, payloadSchema});
+
+/** Enqueues on `context.db`, so the job commits or rolls back with the caller's transaction. */
+export async function enqueueJob<Payload>(context: ServerContext, type: JobType<Payload>, payload: Payload, options: JobOptions = {}): Promise<void> {
+  // Workers compare `run_at` with the database clock, so `runAt` is sent as a delay.
+  const delayMs = options.runAt ? options.runAt.getTime() - context.clock.now().getTime() : 0;
+  await context.db.execute(sql`select graphile_worker.add_job(
+    ${type.name},
+    ${JSON.stringify(payload)}::json,
+    run_at => clock_timestamp() + ${delayMs}::double precision * interval '1 millisecond',
+    job_key => ${options.key ?? null},
+    queue_name => ${options.queueName ?? null},
+    max_attempts => ${options.maxAttempts ?? null}
+  )`);
+}
