@@ -1,0 +1,26 @@
+import {type FC} from 'react';
+import {View} from 'react-native';
+import {mergeClasses} from '@/utils/mergeClasses';
+import {Icon} from '../Icon/Icon';
+import {Typography} from '../Typography/Typography';
+
+const VARIANTS = {
+  info: {classes: 'bg-fill', tone: 'ink', icon: 'information-outline'},
+  good: {classes: 'bg-good-tint', tone: 'good', icon: 'check-circle-outline'},
+  waiting: {classes: 'bg-waiting-tint', tone: 'waiting', icon: 'alert-outline'},
+  danger: {classes: 'bg-link-tint', tone: 'link', icon: 'alert-circle-outline'},
+} as const;
+
+export const Callout: FC<{text: string; title?: string; variant?: keyof typeof VARIANTS; className?: string}> = (props) => {
+  const {text, title, variant = 'info', className} = props;
+  const {classes, tone, icon} = VARIANTS[variant];
+  return (
+    <View role={variant === 'danger' ? 'alert' : undefined} className={mergeClasses('flex-row gap-10 rounded-md p-12', classes, className)}>
+      <Icon name={icon} size={20} tone={tone} />
+      <View className="flex-1">
+        {title ? <Typography variant="strong" tone={tone}>{title}</Typography> : null}
+        <Typography tone={tone}>{text}</Typography>
+      </View>
+    </View>
+  );
+};

@@ -1,0 +1,37 @@
+import {DAY_MS} from '@repside/contract/time';
+import {type FC} from 'react';
+import {View} from 'react-native';
+import {useNow} from '@/hooks/useNow';
+import {formatDuration} from '@/utils/displayTime';
+import {Card} from '../Card/Card';
+import {Typography} from '../Typography/Typography';
+
+interface CountdownCardProps {
+  /** For example "Next session". */
+  label: string;
+  title: string;
+  subtitle: string;
+  startAt: string;
+  onPress(): void;
+}
+
+function formatCountdown(remainingMs: number): string {
+  if (remainingMs <= 0) return 'Now';
+  return remainingMs < DAY_MS ? new Date(remainingMs).toISOString().slice(11, 19) : formatDuration(remainingMs);
+}
+
+export const CountdownCard: FC<CountdownCardProps> = ({label, title, subtitle, startAt, onPress}) => {
+  const now = useNow(1000);
+  return (
+    <Card onPress={onPress} className="flex-row items-center">
+      <View className="flex-1">
+        <Typography variant="caption">{label}</Typography>
+        <Typography variant="heading">{title}</Typography>
+        <Typography variant="caption">{subtitle}</Typography>
+      </View>
+      <Typography variant="display" tone="link" className="text-[36px]" style={{fontVariant: ['tabular-nums']}} maxFontSizeMultiplier={1.2}>
+        {formatCountdown(Date.parse(startAt) - now)}
+      </Typography>
+    </Card>
+  );
+};

@@ -1,0 +1,6 @@
+import {type FieldProps} from '@/types/FieldProps';
+
+/** The value is `YYYY-MM-DD` in `date` mode, `HH:mm` in `time` mode, and empty until chosen. */
+export interface DateTimeFieldProps extends FieldProps<string> {
+  mode: 'date' | 'time';
+}

@@ -1,0 +1,56 @@
+import {
+  BottomSheetBackdrop, type BottomSheetBackdropProps, type BottomSheetBackgroundProps, BottomSheetModal, BottomSheetScrollView,
+} from '@gorhom/bottom-sheet';
+import {type FC, type PropsWithChildren, useEffect, useRef} from 'react';
+import {Keyboard, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useDismissKey} from '@/hooks/useDismissKey';
+import {IconButton} from '../IconButton/IconButton';
+import {Typography} from '../Typography/Typography';
+import {IsInSheetContext} from './IsInSheetContext';
+
+const TOP_MARGIN = 40;
+
+const Backdrop: FC<BottomSheetBackdropProps> = (props) => <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} />;
+const Background: FC<BottomSheetBackgroundProps> = ({style}) => <View style={style} className="rounded-t-lg bg-card" />;
+const Handle: FC = () => <View className="items-center py-8"><View className="h-4 w-40 rounded-full bg-fill" /></View>;
+
+/** Open while mounted: `{isOpen && <Sheet onClose={() => setIsOpen(false)} />}`. Its children render in a portal, outside the screen's contexts. */
+export const Sheet: FC<PropsWithChildren<{title: string; onClose(): void}>> = ({title, onClose, children}) => {
+  const modal = useRef<BottomSheetModal>(null);
+  const insets = useSafeAreaInsets();
+  useDismissKey(onClose);
+  useEffect(() => {
+    Keyboard.dismiss();
+    modal.current?.present();
+  }, []);
+  // The modal also reports a dismissal after it has been unmounted, when `onClose` could close the caller's next sheet.
+  const handleDismiss = (): void => {
+    if (modal.current) onClose();
+  };
+  return (
+    <BottomSheetModal
+      ref={modal}
+      onDismiss={handleDismiss}
+      stackBehavior="push"
+      keyboardBlurBehavior="restore"
+      topInset={insets.top + TOP_MARGIN}
+      accessible={false}
+      accessibilityRole="none"
+      accessibilityLabel={null}
+      backdropComponent={Backdrop}
+      backgroundComponent={Background}
+      handleComponent={Handle}
+    >
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <View role="dialog" aria-modal aria-label={title} className="gap-15 px-20" style={{paddingBottom: insets.bottom + 20}}>
+          <View className="flex-row items-center">
+            <Typography role="heading" aria-level={2} variant="figure" className="flex-1">{title}</Typography>
+            <IconButton icon="close" label="Close" tone="muted" className="-mr-10" onPress={onClose} />
+          </View>
+          <IsInSheetContext value>{children}</IsInSheetContext>
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+};

@@ -1,0 +1,45 @@
+import {useAtom} from 'jotai';
+import {type FC, useEffect} from 'react';
+import {AccessibilityInfo, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {toastAtom} from '@/utils/toasts';
+import {Icon} from '../Icon/Icon';
+import {Touchable} from '../Touchable/Touchable';
+import {Typography} from '../Typography/Typography';
+
+const KINDS = {
+  success: {icon: 'check-circle', durationMs: 2500},
+  error: {icon: 'alert-circle', durationMs: 7000},
+  notice: {icon: 'bell-ring', durationMs: 5000},
+} as const;
+
+// Keeps the page header's buttons reachable.
+const HEADER_HEIGHT = 56;
+
+export const ToastHost: FC = () => {
+  const [toast, setToast] = useAtom(toastAtom);
+  const insets = useSafeAreaInsets();
+  useEffect(() => {
+    if (!toast) return undefined;
+    AccessibilityInfo.announceForAccessibility(toast.title);
+    const timer = setTimeout(() => setToast(null), KINDS[toast.kind].durationMs);
+    return () => clearTimeout(timer);
+  }, [toast, setToast]);
+  if (!toast) return null;
+
+  const handlePress = (): void => {
+    setToast(null);
+    toast.onPress?.();
+  };
+  return (
+    <View role="status" className="absolute left-15 right-15" style={{top: insets.top + HEADER_HEIGHT}}>
+      <Touchable onPress={handlePress} className="flex-row items-center gap-10 rounded-md bg-ink px-15 py-12 shadow-card">
+        <Icon name={KINDS[toast.kind].icon} tone="card" />
+        <View className="flex-1">
+          <Typography variant="strong" tone="card">{toast.title}</Typography>
+          {toast.text ? <Typography variant="caption" tone="card" numberOfLines={2}>{toast.text}</Typography> : null}
+        </View>
+      </Touchable>
+    </View>
+  );
+};

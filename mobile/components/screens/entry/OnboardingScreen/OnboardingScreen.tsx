@@ -1,0 +1,48 @@
+import {onboardingSchema} from '@repside/contract/inputs/auth';
+import {type Role, ROLE_LABELS} from '@repside/contract/roles';
+import {useStore} from '@tanstack/react-form';
+import {type FC} from 'react';
+import {Card} from '@/components/blocks/Card/Card';
+import {DateTimeField} from '@/components/blocks/DateTimeField/DateTimeField';
+import {FormButton} from '@/components/blocks/FormButton/FormButton';
+import {IconButton} from '@/components/blocks/IconButton/IconButton';
+import {Page} from '@/components/blocks/Page/Page';
+import {ScrollArea} from '@/components/blocks/ScrollArea/ScrollArea';
+import {TextField} from '@/components/blocks/TextField/TextField';
+import {TextLink} from '@/components/blocks/TextLink/TextLink';
+import {Typography} from '@/components/blocks/Typography/Typography';
+import {ZipField} from '@/components/screens/common/ZipField/ZipField';
+import {completeOnboarding} from '@/generated/sdk.gen';
+import {bindField, useRequestForm} from '@/hooks/useRequestForm';
+import {useSignOut} from '@/hooks/useSignOut';
+import {RolePick} from './components/RolePick';
+
+export const OnboardingScreen: FC = () => {
+  const signOut = useSignOut();
+  const form = useRequestForm({
+    defaultValues: {role: null as Role | null, name: '', username: '', birthDate: '', zip: ''},
+    schema: onboardingSchema,
+    sendRequest: (body) => completeOnboarding({body}),
+  });
+  const role = useStore(form.store, (state) => state.values.role);
+  const actions = <IconButton icon="logout" label="Sign out" tone="muted" onPress={signOut} />;
+  if (!role) {
+    return <Page leading="none" title="What brings you here?" actions={actions}><RolePick onPick={(picked) => form.setFieldValue('role', picked)} /></Page>;
+  }
+  return (
+    <Page leading="none" title="About you" actions={actions} footer={<FormButton form={form} label="Create my account" />}>
+      <ScrollArea className="gap-15">
+        <Card title={`${ROLE_LABELS[role]} account`} trailing={<TextLink label="Change" onPress={() => form.setFieldValue('role', null)} />} />
+        <form.Field name="name">
+          {(field) => <TextField label="Full name" autoComplete="name" hint={role === 'trainer' ? 'As printed on your ID' : undefined} {...bindField(field)} />}
+        </form.Field>
+        <form.Field name="username">
+          {(field) => <TextField label="Username" hint="3 to 20 letters, numbers or _" autoCapitalize="none" autoCorrect={false} {...bindField(field)} />}
+        </form.Field>
+        <form.Field name="birthDate">{(field) => <DateTimeField mode="date" label="Birth date" {...bindField(field)} />}</form.Field>
+        <form.Field name="zip">{(field) => <ZipField hint="Sets your city and state" {...bindField(field)} />}</form.Field>
+        <Typography variant="caption">We use these details only to run Repside, and we never sell them.</Typography>
+      </ScrollArea>
+    </Page>
+  );
+};

@@ -1,0 +1,13 @@
+import {bookingScreens} from './areas/bookingScreens';
+import {entryScreens} from './areas/entryScreens';
+import {inactiveAccountScreens} from './areas/inactiveAccountScreens';
+import {trainerScreens} from './areas/trainerScreens';
+import {type ScreenDefinition} from './defineScreen';
+
+/** The first screen that an audience can open is its start screen. The side menu follows this order. */
+export const SCREENS: ScreenDefinition[] = [
+  ...entryScreens,
+  ...inactiveAccountScreens,
+  ...trainerScreens,
+  ...bookingScreens,
+];

@@ -1,0 +1,57 @@
+import {type QueryClient} from '@tanstack/react-query';
+import {and, desc, eq, ne, notInArray, or} from 'drizzle-orm';
+import {type DeviceDatabase} from '@/db/openDeviceDatabase';
+import {cachedQueries} from '@/db/schema';
+import {isAccessDenied} from '@/utils/requestErrors';
+
+const MAX_QUERY_COUNT = 200;
+
+/** Mirrors query results into SQLite, so that screens paint at once after a cold start and while offline. */
+export class CacheService {
+  constructor(private readonly database: Promise<DeviceDatabase | null>, private readonly queryClient: QueryClient) {}
+
+  /** Restores the results saved under `storageId` and saves new ones. Returns a function that stops both. */
+  startMirroring(storageId: string): () => void {
+    let isStopped = false;
+    void this.loadQueries(storageId).then((rows) => {
+      for (const {queryHash, data, updatedAt} of isStopped ? [] : rows) {
+        // A query hash is the JSON of its key.
+        const queryKey = JSON.parse(queryHash);
+        const state = this.queryClient.getQueryState(queryKey);
+        if (state?.data === undefined && !isAccessDenied(state?.error)) this.queryClient.setQueryData(queryKey, data, {updatedAt});
+      }
+    });
+    const unsubscribe = this.queryClient.getQueryCache().subscribe((event) => {
+      if (event.type !== 'updated' || event.query.meta?.skipPersistence) return;
+      const {queryHash, state} = event.query;
+      if (event.action.type === 'success' && !event.action.manual) void this.saveQuery({storageId, queryHash, data: state.data, updatedAt: state.dataUpdatedAt});
+      if (event.action.type === 'error' && isAccessDenied(state.error)) void this.deleteQuery(storageId, queryHash);
+    });
+    return () => {
+      isStopped = true;
+      unsubscribe();
+    };
+  }
+
+  async clearQueries(): Promise<void> {
+    this.queryClient.clear();
+    await (await this.database)?.delete(cachedQueries);
+  }
+
+  private async loadQueries(storageId: string): Promise<(typeof cachedQueries.$inferSelect)[]> {
+    const db = await this.database;
+    if (!db) return [];
+    const newestHashes = db.select({hash: cachedQueries.queryHash}).from(cachedQueries).orderBy(desc(cachedQueries.updatedAt)).limit(MAX_QUERY_COUNT);
+    await db.delete(cachedQueries).where(or(ne(cachedQueries.storageId, storageId), notInArray(cachedQueries.queryHash, newestHashes)));
+    return db.select().from(cachedQueries).where(eq(cachedQueries.storageId, storageId));
+  }
+
+  private async saveQuery(row: typeof cachedQueries.$inferInsert): Promise<void> {
+    const target = [cachedQueries.storageId, cachedQueries.queryHash];
+    await (await this.database)?.insert(cachedQueries).values(row).onConflictDoUpdate({target, set: row});
+  }
+
+  private async deleteQuery(storageId: string, queryHash: string): Promise<void> {
+    await (await this.database)?.delete(cachedQueries).where(and(eq(cachedQueries.storageId, storageId), eq(cachedQueries.queryHash, queryHash)));
+  }
+}

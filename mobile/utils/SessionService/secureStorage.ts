@@ -1,0 +1,1 @@
+export {deleteItemAsync, getItem, setItemAsync} from 'expo-secure-store';

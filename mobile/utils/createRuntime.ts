@@ -1,0 +1,40 @@
+import {type QueryClient} from '@tanstack/react-query';
+import {throttle} from 'es-toolkit';
+import {openDeviceDatabase} from '@/db/openDeviceDatabase';
+import {type PushGateway} from '@/types/PushGateway';
+import {CacheService} from './CacheService/CacheService';
+import {configureHttpClient} from './configureHttpClient';
+import {createQueryClient, refreshQueries} from './createQueryClient';
+import {RealtimeService} from './RealtimeService/RealtimeService';
+import {SessionService} from './SessionService/SessionService';
+import {trackDeviceState} from './trackDeviceState';
+
+export interface RuntimeOptions {
+  apiUrl: string;
+  createPushGateway?(realtime: RealtimeService): PushGateway;
+}
+
+export interface Runtime {
+  apiUrl: string;
+  queryClient: QueryClient;
+  session: SessionService;
+  cache: CacheService;
+  realtime: RealtimeService;
+  pushGateway: PushGateway | undefined;
+}
+
+const REFRESH_THROTTLE_MS = 300;
+
+export function createRuntime({apiUrl, createPushGateway}: RuntimeOptions): Runtime {
+  const queryClient = createQueryClient();
+  const database = openDeviceDatabase();
+  const session = new SessionService();
+  const cache = new CacheService(database, queryClient);
+  const realtime = new RealtimeService(apiUrl);
+
+  trackDeviceState();
+  configureHttpClient(apiUrl, session, queryClient);
+  session.events.on('signOut', () => void cache.clearQueries());
+  realtime.events.on('change', throttle(() => void refreshQueries(queryClient), REFRESH_THROTTLE_MS));
+  return {apiUrl, queryClient, session, cache, realtime, pushGateway: createPushGateway?.(realtime)};
+}

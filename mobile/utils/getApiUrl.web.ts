@@ -1,0 +1,2 @@
+/** The API server also serves the web app. */
+export const getApiUrl = (): string => window.location.origin;

@@ -1,0 +1,1 @@
+export {twMerge as mergeClasses} from 'tailwind-merge';
