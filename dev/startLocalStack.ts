@@ -1,0 +1,62 @@
+import {mkdir} from 'node:fs/promises';
+import {type AddressInfo} from 'node:net';
+import path from 'node:path';
+import {createPorts} from '#server/adapters/createPorts';
+import {assembleServer, type Server} from '#server/assemble';
+import {type ServerContext} from '#server/ServerContext';
+import {parseSettings} from '#server/settings';
+import {buildDatabaseUrl} from './localDatabase';
+import {createLocalEnvironment} from './localEnvironment';
+import {AdjustableClock} from './standIns/AdjustableClock';
+import {MailServer} from './standIns/mail/MailServer';
+import {LocalProcessor} from './standIns/processor/LocalProcessor';
+
+export interface LocalStackOptions {
+  databaseName: string;
+  /** Holds media and the processor's state. */
+  dataDirectory: string;
+  apiPort?: number;
+  processorPort?: number;
+  frozenAt?: Date;
+  /** Overrides server settings. */
+  environment?: Record<string, string>;
+}
+
+export interface LocalStack {
+  server: Server;
+  context: ServerContext;
+  clock: AdjustableClock;
+  mail: MailServer;
+  processor: LocalProcessor;
+  stop(): Promise<void>;
+}
+
+/** Starts the real server with its real adapters, connected to the mail and card processor stand-ins. */
+export async function startLocalStack(options: LocalStackOptions): Promise<LocalStack> {
+  const {databaseName, dataDirectory, apiPort = 0, environment} = options;
+  await mkdir(dataDirectory, {recursive: true});
+  const clock = new AdjustableClock(options.frozenAt);
+  const mail = new MailServer();
+  const processor = new LocalProcessor(path.join(dataDirectory, 'processor.json'));
+  const [smtpPort, processorPort] = await Promise.all([mail.start(), processor.start(options.processorPort ?? 0)]);
+
+  const databaseUrl = buildDatabaseUrl(databaseName);
+  const settings = parseSettings({...createLocalEnvironment({databaseUrl, dataDirectory, apiPort, smtpPort, processorPort}), ...environment});
+  const server = await assembleServer(settings, {...createPorts(settings), clock});
+  await server.start();
+  // With `apiPort` 0, the port is known only once the server listens.
+  settings.PUBLIC_URL = environment?.PUBLIC_URL ?? `http://localhost:${(server.api.server.address() as AddressInfo).port}`;
+  settings.APP_URL = environment?.APP_URL ?? settings.PUBLIC_URL;
+
+  return {
+    server,
+    context: server.context,
+    clock,
+    mail,
+    processor,
+    async stop() {
+      await server.stop();
+      await Promise.all([mail.stop(), processor.stop()]);
+    },
+  };
+}
