@@ -1,0 +1,17 @@
+import {defineConfig} from '@playwright/test';
+import {LAUNCH_OPTIONS, PHONE_OPTIONS} from './support/browserOptions';
+
+export default defineConfig({
+  globalSetup: './support/globalSetup.ts',
+  outputDir: '../../test-results',
+  fullyParallel: true,
+  workers: Number(process.env.E2E_WORKERS ?? 2),
+  reporter: 'list',
+  timeout: 240_000,
+  expect: {timeout: 20_000},
+  use: {...PHONE_OPTIONS, launchOptions: LAUNCH_OPTIONS, actionTimeout: 20_000, screenshot: 'only-on-failure'},
+  projects: [
+    {name: 'flows', testDir: 'flows'},
+    {name: 'screens', testDir: 'screens'},
+  ],
+});

@@ -1,0 +1,4 @@
+import {StyleCollection} from 'react-native-css/native';
+import {styleSheet} from './fixture';
+
+StyleCollection.inject(styleSheet);
