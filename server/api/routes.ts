@@ -3,6 +3,7 @@ import {authRoutes} from './auth/authRoutes';
 import {slotRoutes} from './availability/slotRoutes';
 import {bookingRoutes} from './bookings/bookingRoutes';
 import {cardRoutes} from './cards/cardRoutes';
+import {healthRoutes} from './health/healthRoutes';
 import {householdRoutes} from './household/householdRoutes';
 import {imageRoutes} from './images/imageRoutes';
 import {realtimeRoutes} from './realtime/realtimeRoutes';
@@ -15,6 +16,7 @@ export const routes: Route[] = [
   ...authRoutes,
   ...bookingRoutes,
   ...cardRoutes,
+  ...healthRoutes,
   ...householdRoutes,
   ...imageRoutes,
   ...realtimeRoutes,
