@@ -9,7 +9,30 @@ export const MINUTES_PER_DAY = 24 * 60;
 export type LocalDate = string;
 
 const formatUtcDate = (epochMs: number): LocalDate => new Date(epochMs).toISOString().slice(0, 10);
-const getOffsetMs = (epochMs: number, timeZone: string): number => tzOffset(timeZone, new Date(epochMs)) * MINUTE_MS;
+const lookUpOffsetMs = (epochMs: number, timeZone: string): number => tzOffset(timeZone, new Date(epochMs)) * MINUTE_MS;
+
+const MAX_CACHED_DAYS_PER_ZONE = 4096;
+const midnightOffsetsByZone = new Map<string, Map<number, number>>();
+
+/** The offset at 00:00 UTC of `epochDay`. Cached, because each lookup formats a date through `Intl`. */
+function getMidnightOffsetMs(epochDay: number, timeZone: string): number {
+  const offsets = midnightOffsetsByZone.get(timeZone) ?? new Map<number, number>();
+  const cachedOffsetMs = offsets.get(epochDay);
+  if (cachedOffsetMs !== undefined) return cachedOffsetMs;
+
+  const offsetMs = lookUpOffsetMs(epochDay * DAY_MS, timeZone);
+  if (offsets.size >= MAX_CACHED_DAYS_PER_ZONE) offsets.clear();
+  midnightOffsetsByZone.set(timeZone, offsets.set(epochDay, offsetMs));
+  return offsetMs;
+}
+
+/** A zone changes its offset at most once a day, so equal offsets at both ends of a UTC day hold throughout it. */
+function getOffsetMs(epochMs: number, timeZone: string): number {
+  const epochDay = Math.floor(epochMs / DAY_MS);
+  const offsetMs = getMidnightOffsetMs(epochDay, timeZone);
+  return offsetMs === getMidnightOffsetMs(epochDay + 1, timeZone) ? offsetMs : lookUpOffsetMs(epochMs, timeZone);
+}
+
 const getWallClockMs = (instant: Date, timeZone: string): number => instant.getTime() + getOffsetMs(instant.getTime(), timeZone);
 
 export const getLocalDate = (instant: Date, timeZone: string): LocalDate => formatUtcDate(getWallClockMs(instant, timeZone));

@@ -1,4 +1,6 @@
-import {DAY_MS, getWeekday, HOUR_MS, type LocalDate, MINUTE_MS, resolveInstant} from '@repside/contract/time';
+import {MAX_LEAD_DAYS, MIN_LEAD_HOURS, START_STEP_MINUTES} from '@repside/contract/availability';
+import {SESSION_MINUTES} from '@repside/contract/money';
+import {addLocalDays, DAY_MS, getLocalDate, getWeekday, HOUR_MS, type LocalDate, MINUTE_MS, resolveInstant} from '@repside/contract/time';
 
 export interface MinuteRange {
   startMinute: number;
@@ -21,9 +23,12 @@ export interface Schedule {
   verifiedUntil: Date | null;
 }
 
-const START_STEP_MS = 30 * MINUTE_MS;
-const MIN_LEAD_MS = 3 * HOUR_MS;
-const MAX_LEAD_MS = 60 * DAY_MS;
+const START_STEP_MS = START_STEP_MINUTES * MINUTE_MS;
+const MIN_LEAD_MS = MIN_LEAD_HOURS * HOUR_MS;
+const MAX_LEAD_MS = MAX_LEAD_DAYS * DAY_MS;
+const [SHORTEST_SESSION_MINUTES] = SESSION_MINUTES;
+
+const hasOverlap = (interval: Interval, start: number, end: number): boolean => interval.start < end && start < interval.end;
 
 export function mergeIntervals(intervals: Interval[]): Interval[] {
   const merged: Interval[] = [];
@@ -35,30 +40,42 @@ export function mergeIntervals(intervals: Interval[]): Interval[] {
   return merged;
 }
 
-/** The bookable starts of a `minutes`-long session on `date`, a date in the trainer's time zone. */
+/** The bookable starts of a `minutes`-long session on `date`, a date in the trainer's time zone, in ascending order. */
 export function listOpenStarts(schedule: Schedule, date: LocalDate, minutes: number, now: Date): Date[] {
   const resolveInterval = ({startMinute, endMinute}: MinuteRange): Interval => ({
     start: resolveInstant(date, startMinute, schedule.timeZone).getTime(),
     end: resolveInstant(date, endMinute, schedule.timeZone).getTime(),
   });
   const weekday = getWeekday(date);
-  const gapMs = schedule.gapMinutes * MINUTE_MS;
   const exceptions = schedule.exceptions.filter(({startDate, endDate}) => startDate <= date && date <= endDate);
   const offeredRanges = [...schedule.windows.filter((window) => window.weekday === weekday), ...exceptions.filter(({isBlocked}) => !isBlocked)];
-  const blockedIntervals = [
-    ...exceptions.filter(({isBlocked}) => isBlocked).map(resolveInterval),
-    ...schedule.busyIntervals.map(({start, end}) => ({start: start - gapMs, end: end + gapMs})),
-  ];
+  const timeOffIntervals = exceptions.filter(({isBlocked}) => isBlocked).map(resolveInterval);
 
+  const gapMs = schedule.gapMinutes * MINUTE_MS;
   const durationMs = minutes * MINUTE_MS;
   const earliestStart = now.getTime() + MIN_LEAD_MS;
   const latestStart = Math.min(now.getTime() + MAX_LEAD_MS, (schedule.verifiedUntil?.getTime() ?? 0) - durationMs);
   const starts: Date[] = [];
   for (const offered of mergeIntervals(offeredRanges.map(resolveInterval))) {
+    const busyIntervals = schedule.busyIntervals.filter((busy) => hasOverlap(busy, offered.start - gapMs, offered.end + gapMs));
     const firstStart = Math.ceil(Math.max(offered.start, earliestStart) / START_STEP_MS) * START_STEP_MS;
-    for (let start = firstStart; start <= Math.min(offered.end - durationMs, latestStart); start += START_STEP_MS) {
-      if (!blockedIntervals.some((blocked) => blocked.start < start + durationMs && start < blocked.end)) starts.push(new Date(start));
+    const lastStart = Math.min(offered.end - durationMs, latestStart);
+    for (let start = firstStart; start <= lastStart; start += START_STEP_MS) {
+      const end = start + durationMs;
+      if (timeOffIntervals.some((timeOff) => hasOverlap(timeOff, start, end))) continue;
+      if (busyIntervals.some((busy) => hasOverlap(busy, start - gapMs, end + gapMs))) continue;
+      starts.push(new Date(start));
     }
   }
   return starts;
+}
+
+/** The first bookable start of the shortest session within `dayCount` dates, counting from today in the trainer's time zone. */
+export function findNextOpenStart(schedule: Schedule, now: Date, dayCount: number): Date | null {
+  const today = getLocalDate(now, schedule.timeZone);
+  for (let dayIndex = 0; dayIndex < dayCount; dayIndex += 1) {
+    const [start] = listOpenStarts(schedule, addLocalDays(today, dayIndex), SHORTEST_SESSION_MINUTES, now);
+    if (start) return start;
+  }
+  return null;
 }
