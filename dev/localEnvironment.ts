@@ -25,5 +25,6 @@ export const createLocalEnvironment = (addresses: LocalAddresses): Record<string
   CARD_PROCESSOR_KEY: 'local_processor_key',
   CARD_PROCESSOR_WEBHOOK_SECRET: 'local_webhook_secret',
   CARD_PROCESSOR_ACCOUNT_WEBHOOK_SECRET: 'local_account_webhook_secret',
+  MAX_WRITES_PER_MINUTE: '100000',
   LOG_LEVEL: process.env.LOG_LEVEL ?? 'error',
 });

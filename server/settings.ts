@@ -25,6 +25,7 @@ const settingsSchema = z.object({
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65535).default(3000),
   TRUSTED_PROXIES: z.string().optional(),
+  MAX_WRITES_PER_MINUTE: z.coerce.number().int().min(1).default(240),
   PROCESS_ROLE: z.enum(['all', 'api', 'worker']).default('all'),
   WEB_DIRECTORY: z.string().default(resolveServerPath('../mobile/dist')),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
