@@ -1,6 +1,8 @@
 import {MAX_LEAD_DAYS, MIN_LEAD_HOURS, START_STEP_MINUTES} from '@repside/contract/availability';
+import {type WeeklyWindow} from '@repside/contract/inputs/availability';
 import {SESSION_MINUTES} from '@repside/contract/money';
 import {addLocalDays, DAY_MS, getLocalDate, getWeekday, HOUR_MS, type LocalDate, MINUTE_MS, resolveInstant} from '@repside/contract/time';
+import {range} from 'es-toolkit';
 
 export interface MinuteRange {
   startMinute: number;
@@ -16,7 +18,7 @@ export interface Interval {
 export interface Schedule {
   timeZone: string;
   gapMinutes: number;
-  windows: (MinuteRange & {weekday: number})[];
+  windows: WeeklyWindow[];
   exceptions: (MinuteRange & {startDate: LocalDate; endDate: LocalDate; isBlocked: boolean})[];
   busyIntervals: Interval[];
   /** No session may end after this instant. */
@@ -39,6 +41,12 @@ export function mergeIntervals(intervals: Interval[]): Interval[] {
   }
   return merged;
 }
+
+/** Merges the windows of each weekday that overlap or touch, and sorts them. */
+export const mergeWindows = (windows: WeeklyWindow[]): WeeklyWindow[] => range(7).flatMap((weekday) => {
+  const intervals = windows.filter((window) => window.weekday === weekday).map((window) => ({start: window.startMinute, end: window.endMinute}));
+  return mergeIntervals(intervals).map(({start, end}) => ({weekday, startMinute: start, endMinute: end}));
+});
 
 /** The bookable starts of a `minutes`-long session on `date`, a date in the trainer's time zone, in ascending order. */
 export function listOpenStarts(schedule: Schedule, date: LocalDate, minutes: number, now: Date): Date[] {

@@ -1,7 +1,6 @@
-import {SELECTABLE_ROLES} from '@repside/contract/roles';
 import {BookingListScreen} from '@/components/screens/bookings/BookingListScreen/BookingListScreen';
 import {type TabDefinition} from '../TabDefinition';
 
 export const bookingTabs: TabDefinition[] = [
-  {name: 'Bookings', component: BookingListScreen, roles: SELECTABLE_ROLES},
+  {name: 'Bookings', component: BookingListScreen, roles: ['athlete', 'parent', 'trainer', 'coach']},
 ];
