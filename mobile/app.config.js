@@ -1,4 +1,8 @@
 const BRAND_BACKGROUND = '#171717';
+const BRAND_ACCENT = '#d9230f';
+const APPLICATION_ID = 'com.repside.app';
+
+const linkHosts = process.env.PUBLIC_URL ? [new URL(process.env.PUBLIC_URL).hostname] : [];
 const resolveAsset = (name) => require.resolve(`./assets/${name}`);
 
 /** @type {import('expo/config').ExpoConfig} */
@@ -10,8 +14,17 @@ module.exports = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: resolveAsset('icon.png'),
-  ios: {bundleIdentifier: 'com.repside.app', config: {usesNonExemptEncryption: false}},
-  android: {package: 'com.repside.app', allowBackup: false, adaptiveIcon: {foregroundImage: resolveAsset('mark.png'), backgroundColor: '#d9230f'}},
+  ios: {bundleIdentifier: APPLICATION_ID, associatedDomains: linkHosts.map((host) => `applinks:${host}`), config: {usesNonExemptEncryption: false}},
+  android: {
+    package: APPLICATION_ID,
+    allowBackup: false,
+    adaptiveIcon: {foregroundImage: resolveAsset('mark.png'), backgroundColor: BRAND_ACCENT},
+    // Sessions are added through the system's own event form, which needs no permission.
+    blockedPermissions: ['android.permission.READ_CALENDAR', 'android.permission.WRITE_CALENDAR'],
+    intentFilters: linkHosts.map((host) => (
+      {action: 'VIEW', autoVerify: true, category: ['BROWSABLE', 'DEFAULT'], data: {scheme: 'https', host, pathPrefix: '/app'}}
+    )),
+  },
   web: {favicon: resolveAsset('icon.png'), output: 'single', themeColor: BRAND_BACKGROUND},
   extra: {apiUrl: process.env.PUBLIC_URL},
   plugins: [
@@ -22,8 +35,9 @@ module.exports = {
     'expo-web-browser',
     '@react-native-community/datetimepicker',
     'react-native-compressor',
-    ['expo-notifications', {icon: resolveAsset('mark.png'), color: '#d9230f'}],
+    ['expo-notifications', {icon: resolveAsset('mark.png'), color: BRAND_ACCENT}],
     ['expo-splash-screen', {image: resolveAsset('mark.png'), imageWidth: 200, backgroundColor: BRAND_BACKGROUND}],
+    ['expo-calendar', {calendarPermission: 'Repside adds the sessions you choose to your calendar.', remindersPermission: false}],
     ['expo-location', {locationWhenInUsePermission: 'Repside uses your location to find trainers near you.'}],
     ['expo-image-picker', {
       photosPermission: 'Repside uses the photos and videos that you choose for your profile, clips and documents.',
