@@ -1,0 +1,17 @@
+export const AUDIT_ACTIONS = [
+  'document_viewed',
+  'document_approved',
+  'document_rejected',
+  'document_flagged',
+  'trainer_suspended',
+  'trainer_reinstated',
+  'review_kept',
+  'review_hidden',
+  'booking_refunded',
+  'booking_released',
+  'video_restored',
+  'video_removed',
+  'admin_granted',
+] as const;
+
+export type AuditAction = (typeof AUDIT_ACTIONS)[number];

@@ -1,0 +1,34 @@
+export const DOCUMENT_KINDS = ['id', 'background'] as const;
+export type DocumentKind = (typeof DOCUMENT_KINDS)[number];
+
+export const DOCUMENT_KIND_LABELS: Record<DocumentKind, string> = {id: 'Government ID', background: 'Background check'};
+/** For use inside a sentence. */
+export const DOCUMENT_KIND_NOUNS: Record<DocumentKind, string> = {id: 'ID', background: 'background check'};
+
+export const DOCUMENT_STATUSES = ['pending', 'needs_review', 'approved', 'rejected'] as const;
+export type DocumentStatus = (typeof DOCUMENT_STATUSES)[number];
+
+export const VERIFICATION_STATUSES = ['none', ...DOCUMENT_STATUSES] as const;
+export type VerificationStatus = (typeof VERIFICATION_STATUSES)[number];
+
+export const EXPIRED_REASON = 'Document expired';
+export const RENEWAL_NOTICE_DAYS = 30;
+export const MAX_DOCUMENT_PAGES = 10;
+
+/** Why a document needs review, most important first. Trainers and admins see the same words. */
+export const REVIEW_FLAG_LABELS = {
+  unreadable: 'The text couldn’t be read',
+  wrong_kind: 'It doesn’t look like the right kind of document',
+  result_not_passing: 'The result isn’t a clear pass',
+  name_mismatch: 'The name doesn’t match the profile',
+  birth_date_mismatch: 'The birth date doesn’t match the profile',
+  name_not_found: 'It isn’t clear whose document this is',
+  birth_date_not_found: 'No birth date could be read',
+  result_not_found: 'No result could be read',
+  expiry_unclear: 'It isn’t clear when it expires',
+  duplicate_file: 'This file needs a second look',
+  earlier_concern: 'It replaces a document that raised a concern',
+} as const;
+
+export type ReviewFlag = keyof typeof REVIEW_FLAG_LABELS;
+export const REVIEW_FLAGS = Object.keys(REVIEW_FLAG_LABELS) as ReviewFlag[];

@@ -1,0 +1,45 @@
+import {addLocalDays, type LocalDate, resolveInstant} from '@repside/contract/time';
+import {DOCUMENT_KINDS, type DocumentKind, type DocumentStatus, EXPIRED_REASON, type VerificationStatus} from '@repside/contract/verification';
+import {maxBy} from 'es-toolkit';
+
+interface DocumentState {
+  sequenceNumber: number;
+  kind: DocumentKind;
+  status: DocumentStatus;
+  reason: string | null;
+  validUntil: Date | null;
+}
+
+export interface TrainerVerification {
+  verification: VerificationStatus;
+  rejectReason: string | null;
+  verifiedUntil: Date | null;
+}
+
+/** A document is valid through the whole of its expiry day in `timeZone`. */
+export const calculateValidUntil = (expiry: LocalDate, timeZone: string): Date => resolveInstant(addLocalDays(expiry, 1), 0, timeZone);
+
+/** The approved, unexpired document of `kind` that lasts longest. */
+export function findValidDocument<Document extends DocumentState>(documents: Document[], kind: DocumentKind, now: Date): Document | undefined {
+  const validDocuments = documents.filter((document) => document.kind === kind && document.status === 'approved' && Number(document.validUntil) > Number(now));
+  return maxBy(validDocuments, (document) => Number(document.validUntil));
+}
+
+export const findLatestDocument = <Document extends DocumentState>(documents: Document[], kind: DocumentKind): Document | undefined =>
+  maxBy(documents.filter((document) => document.kind === kind), (document) => document.sequenceNumber);
+
+/** A trainer is approved while each kind has a valid document, whatever the status of a renewal. */
+export function deriveVerification(documents: DocumentState[], now: Date): TrainerVerification {
+  const uncoveredKinds = DOCUMENT_KINDS.filter((kind) => !findValidDocument(documents, kind, now));
+  if (uncoveredKinds.length === 0) {
+    const lapseTimes = DOCUMENT_KINDS.map((kind) => Number(findValidDocument(documents, kind, now)?.validUntil));
+    return {verification: 'approved', rejectReason: null, verifiedUntil: new Date(Math.min(...lapseTimes))};
+  }
+
+  const latestDocuments = uncoveredKinds.flatMap((kind) => findLatestDocument(documents, kind) ?? []);
+  // An approved document of an uncovered kind has lapsed.
+  const failedDocument = latestDocuments.find(({status}) => status === 'rejected' || status === 'approved');
+  if (failedDocument) return {verification: 'rejected', rejectReason: failedDocument.reason ?? EXPIRED_REASON, verifiedUntil: null};
+  const openStatus = (['needs_review', 'pending'] as const).find((status) => latestDocuments.some((document) => document.status === status));
+  return {verification: openStatus ?? 'none', rejectReason: null, verifiedUntil: null};
+}
