@@ -1,3 +1,4 @@
+import {availabilityScreens} from './areas/availabilityScreens';
 import {bookingScreens} from './areas/bookingScreens';
 import {entryScreens} from './areas/entryScreens';
 import {inactiveAccountScreens} from './areas/inactiveAccountScreens';
@@ -9,5 +10,6 @@ export const SCREENS: ScreenDefinition[] = [
   ...entryScreens,
   ...inactiveAccountScreens,
   ...trainerScreens,
+  ...availabilityScreens,
   ...bookingScreens,
 ];

@@ -1,4 +1,14 @@
 import {formatMinuteOfDay} from '@repside/contract/formatTime';
+import {MINUTES_PER_DAY} from '@repside/contract/time';
+
+export interface MinuteRange {
+  startMinute: number;
+  endMinute: number;
+}
+
+export const WHOLE_DAY: MinuteRange = {startMinute: 0, endMinute: MINUTES_PER_DAY};
+
+export const isWholeDay = ({startMinute, endMinute}: MinuteRange): boolean => endMinute - startMinute === MINUTES_PER_DAY;
 
 /** In display order. `value` is the weekday number, in which 0 is Sunday. */
 export const WEEKDAY_OPTIONS = [
@@ -14,5 +24,4 @@ export const WEEKDAY_OPTIONS = [
 const formatShortTime = (minuteOfDay: number): string => formatMinuteOfDay(minuteOfDay).replace(':00', '');
 
 /** `9 AM – 12:30 PM` */
-export const formatMinuteRange = ({startMinute, endMinute}: {startMinute: number; endMinute: number}): string =>
-  `${formatShortTime(startMinute)} – ${formatShortTime(endMinute)}`;
+export const formatMinuteRange = ({startMinute, endMinute}: MinuteRange): string => `${formatShortTime(startMinute)} – ${formatShortTime(endMinute)}`;

@@ -1,5 +1,6 @@
 import {activityRoutes} from './activities/activityRoutes';
 import {authRoutes} from './auth/authRoutes';
+import {availabilityRoutes} from './availability/availabilityRoutes';
 import {slotRoutes} from './availability/slotRoutes';
 import {bookingRoutes} from './bookings/bookingRoutes';
 import {cardRoutes} from './cards/cardRoutes';
@@ -14,6 +15,7 @@ import {type Route} from './defineRoute';
 export const routes: Route[] = [
   ...activityRoutes,
   ...authRoutes,
+  ...availabilityRoutes,
   ...bookingRoutes,
   ...cardRoutes,
   ...healthRoutes,

@@ -1,31 +1,56 @@
-import {addLocalDays, getLocalDate, type LocalDate} from '@repside/contract/time';
+import {addLocalDays, getLocalDate, type LocalDate, MINUTES_PER_DAY, resolveInstant} from '@repside/contract/time';
 import {addDays} from 'date-fns/addDays';
 import {range} from 'es-toolkit';
 import {requireRecord} from '#server/RequestError';
-import {listOpenStarts} from '#server/rules/slots';
+import {hasFreeSpace} from '#server/rules/facilitySchedule';
+import {listOpenStarts, type Schedule} from '#server/rules/slots';
 import {type ServerContext} from '#server/ServerContext';
+import {loadFacilitySchedule} from '#server/services/FacilityService/freeSpaces';
+import {getListedTrainer} from '#server/services/TrainerService/listedTrainers';
 import {loadSchedules} from './loadSchedules';
 
-export interface SlotDay {
+interface SlotDay {
   date: LocalDate;
   starts: Date[];
 }
 
 interface SlotOptions {
+  /** Limits the starts to those at which this facility is open and has a free space. */
   facilityId?: string | null;
   /** The booking being moved, whose own time counts as free. */
   ignoreBookingId?: string;
 }
 
-export async function listSlotDays(context: ServerContext, trainer: {id: string}, minutes: number, dayCount: number): Promise<SlotDay[]> {
+interface SlotQuery extends SlotOptions {
+  trainerId: string;
+  minutes: number;
+  dayCount: number;
+}
+
+async function buildSlotDays(context: ServerContext, schedule: Schedule, from: Date, query: SlotQuery): Promise<SlotDay[]> {
+  const {trainerId, minutes, dayCount, facilityId, ignoreBookingId} = query;
   const now = context.clock.now();
-  const schedule = requireRecord((await loadSchedules(context, [trainer.id], now, addDays(now, dayCount))).get(trainer.id), 'trainer');
-  const dates = range(dayCount).map((dayIndex) => addLocalDays(getLocalDate(now, schedule.timeZone), dayIndex));
-  return dates.map((date) => ({date, starts: listOpenStarts(schedule, date, minutes, now)}));
+  const firstDate = getLocalDate(from, schedule.timeZone);
+  const dates = range(dayCount).map((dayIndex) => addLocalDays(firstDate, dayIndex));
+  const days = dates.map((date) => ({date, starts: listOpenStarts(schedule, date, minutes, now)}));
+  if (!facilityId) return days;
+
+  const startAt = resolveInstant(firstDate, 0, schedule.timeZone);
+  const endAt = resolveInstant(firstDate, dayCount * MINUTES_PER_DAY, schedule.timeZone);
+  const facility = await loadFacilitySchedule(context, {facilityId, trainerId, startAt, endAt, ignoreBookingId});
+  return days.map(({date, starts}) => ({date, starts: starts.filter((start) => hasFreeSpace(facility, start.getTime(), minutes))}));
+}
+
+/** The open starts of a listed trainer on `query.dayCount` dates, from today in the trainer's time zone. */
+export async function listSlotDays(context: ServerContext, query: SlotQuery): Promise<SlotDay[]> {
+  const now = context.clock.now();
+  await getListedTrainer(context, query.trainerId);
+  const schedules = await loadSchedules(context, [query.trainerId], now, addDays(now, query.dayCount), query.ignoreBookingId);
+  return buildSlotDays(context, requireRecord(schedules.get(query.trainerId), 'trainer'), now, query);
 }
 
 export async function isSlotOpen(context: ServerContext, trainer: {id: string}, startAt: Date, minutes: number, options: SlotOptions = {}): Promise<boolean> {
   const schedule = requireRecord((await loadSchedules(context, [trainer.id], startAt, startAt, options.ignoreBookingId)).get(trainer.id), 'trainer');
-  const starts = listOpenStarts(schedule, getLocalDate(startAt, schedule.timeZone), minutes, context.clock.now());
-  return starts.some((start) => start.getTime() === startAt.getTime());
+  const days = await buildSlotDays(context, schedule, startAt, {...options, trainerId: trainer.id, minutes, dayCount: 1});
+  return days.flatMap(({starts}) => starts).some((start) => start.getTime() === startAt.getTime());
 }

@@ -5,11 +5,9 @@ import {MINUTES_PER_DAY} from '@repside/contract/time';
 import {range} from 'es-toolkit';
 import {type FC, type ReactNode} from 'react';
 import {View} from 'react-native';
-import {type z} from 'zod';
+import {type MinuteRange} from '@/utils/weeklyHours';
 import {Typography} from '../Typography/Typography';
 import {MinuteSelect} from './components/MinuteSelect';
-
-type MinuteRange = z.infer<typeof minuteRangeSchema>;
 
 interface MinuteRangeInputProps {
   /** Names the two controls: `Monday` gives `Monday from` and `Monday until`. */

@@ -5,12 +5,11 @@ import {MultiChipField} from '@/components/blocks/MultiChipField/MultiChipField'
 import {Sheet} from '@/components/blocks/Sheet/Sheet';
 import {Typography} from '@/components/blocks/Typography/Typography';
 import {type Option} from '@/types/FieldProps';
-import {formatMinuteRange, WEEKDAY_OPTIONS} from '@/utils/weeklyHours';
-import {type DayRange} from './DayHoursRow';
+import {formatMinuteRange, type MinuteRange, WEEKDAY_OPTIONS} from '@/utils/weeklyHours';
 
 interface CopyHoursSheetProps {
   day: Option<number>;
-  ranges: DayRange[];
+  ranges: MinuteRange[];
   onCopy(weekdays: number[]): void;
   onClose(): void;
 }

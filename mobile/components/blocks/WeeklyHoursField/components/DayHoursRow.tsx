@@ -1,18 +1,17 @@
-import {MAX_WINDOWS_PER_DAY, type WeeklyWindow} from '@repside/contract/inputs/availability';
+import {MAX_WINDOWS_PER_DAY} from '@repside/contract/inputs/availability';
 import {MINUTES_PER_DAY} from '@repside/contract/time';
 import {type FC} from 'react';
 import {View} from 'react-native';
 import {IconButton} from '@/components/blocks/IconButton/IconButton';
 import {MinuteRangeInput} from '@/components/blocks/MinuteRangeInput/MinuteRangeInput';
 import {Typography} from '@/components/blocks/Typography/Typography';
-
-export type DayRange = Omit<WeeklyWindow, 'weekday'>;
+import {type MinuteRange} from '@/utils/weeklyHours';
 
 interface DayHoursRowProps {
   dayName: string;
   emptyLabel: string;
-  ranges: DayRange[];
-  onChange(ranges: DayRange[]): void;
+  ranges: MinuteRange[];
+  onChange(ranges: MinuteRange[]): void;
   onCopy(): void;
 }
 
@@ -20,7 +19,7 @@ const FIRST_RANGE = {startMinute: 15 * 60, endMinute: 19 * 60};
 const SUGGESTED_GAP_MINUTES = 60;
 const SUGGESTED_LENGTH_MINUTES = 120;
 
-function suggestNextRange(ranges: DayRange[]): DayRange {
+function suggestNextRange(ranges: MinuteRange[]): MinuteRange {
   const lastRange = ranges.at(-1);
   if (!lastRange) return FIRST_RANGE;
   const startMinute = Math.min(lastRange.endMinute + SUGGESTED_GAP_MINUTES, MINUTES_PER_DAY - SUGGESTED_LENGTH_MINUTES);

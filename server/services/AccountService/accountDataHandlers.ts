@@ -1,0 +1,6 @@
+import {availabilityAccountData} from '#server/services/AvailabilityService/availabilityAccountData';
+import {type AccountDataHandler} from './AccountDataHandler';
+
+export const accountDataHandlers: AccountDataHandler[] = [
+  availabilityAccountData,
+];
