@@ -4,7 +4,7 @@ import {createApi} from './api/createApi';
 import {loadZipTable} from './data/zipTable';
 import {connectDatabase} from './db/connection';
 import {migrateDatabase} from './db/migrate';
-import {startWorker} from './jobs/worker';
+import {startWorkers} from './jobs/worker';
 import {createLogger} from './logger';
 import {type Ports, type ServerContext} from './ServerContext';
 import {type Settings} from './settings';
@@ -26,17 +26,17 @@ export function createContext(settings: Settings, ports: Ports): ServerContext {
 export async function assembleServer(settings: Settings, ports: Ports): Promise<Server> {
   const context = createContext(settings, ports);
   const api = await createApi(context);
-  let worker: Runner | undefined;
+  let workers: Runner[] = [];
   return {
     context,
     api,
     async start() {
       await migrateDatabase(context.pool);
-      if (settings.PROCESS_ROLE !== 'api') worker = await startWorker(context);
+      if (settings.PROCESS_ROLE !== 'api') workers = await startWorkers(context);
       if (settings.PROCESS_ROLE !== 'worker') await api.listen({host: settings.HOST, port: settings.PORT});
     },
     async stop() {
-      await Promise.all([api.close(), worker?.stop()]);
+      await Promise.all([api.close(), ...workers.map((worker) => worker.stop())]);
       await context.pool.end();
     },
   };

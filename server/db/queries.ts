@@ -2,12 +2,12 @@ import {DrizzleQueryError} from 'drizzle-orm';
 import pg from 'pg';
 import {type Database} from './connection';
 
-/** Caches a drizzle prepared statement per database handle, so that a hot query is built and planned once. */
-export function cacheStatement<T extends object>(prepareStatement: (db: Database) => T): (db: Database) => T {
-  const statements = new WeakMap<Database, T>();
-  return (db) => {
-    const statement = statements.get(db) ?? prepareStatement(db);
-    statements.set(db, statement);
+/** Caches a drizzle prepared statement per database handle or context, so that a hot query is built and planned once. */
+export function cacheStatement<T extends object, Key extends object = Database>(prepareStatement: (key: Key) => T): (key: Key) => T {
+  const statements = new WeakMap<Key, T>();
+  return (key) => {
+    const statement = statements.get(key) ?? prepareStatement(key);
+    statements.set(key, statement);
     return statement;
   };
 }

@@ -5,6 +5,8 @@ export interface JobHandler {
   name: string;
   /** A cron pattern in UTC, for a recurring job. */
   schedule?: string;
+  /** Runs apart from other jobs, one at a time per process, so that it cannot delay mail and payments. */
+  isCpuBound?: boolean;
   run(context: ServerContext, payload: unknown): Promise<void>;
 }
 

@@ -1,24 +1,32 @@
+import {partition} from 'es-toolkit';
 import {Logger, parseCronItems, run, type Runner, type TaskList} from 'graphile-worker';
 import {type ServerContext} from '#server/ServerContext';
+import {type JobHandler} from './JobHandler';
 import {jobHandlers} from './jobHandlers';
 
 const CONCURRENCY = 6;
+const CPU_BOUND_CONCURRENCY = 1;
 
-export function createTaskList(context: ServerContext): TaskList {
-  return Object.fromEntries(jobHandlers.map((handler) => [handler.name, (payload: unknown) => handler.run(context, payload)]));
+export function createTaskList(context: ServerContext, handlers: JobHandler[] = jobHandlers): TaskList {
+  return Object.fromEntries(handlers.map((handler) => [handler.name, (payload: unknown) => handler.run(context, payload)]));
 }
 
-export async function startWorker(context: ServerContext): Promise<Runner> {
-  const cronItems = jobHandlers.flatMap(({name, schedule}) => (schedule ? [{task: name, match: schedule}] : []));
+async function startWorker(context: ServerContext, handlers: JobHandler[], concurrency: number): Promise<Runner> {
+  const cronItems = handlers.flatMap(({name, schedule}) => (schedule ? [{task: name, match: schedule}] : []));
   const runner = await run({
     pgPool: context.pool,
-    concurrency: CONCURRENCY,
+    concurrency,
     noHandleSignals: true,
-    taskList: createTaskList(context),
+    taskList: createTaskList(context, handlers),
     parsedCronItems: parseCronItems(cronItems),
     // graphile-worker's messages quote error text, which can hold user data.
     logger: new Logger(() => (level, message) => context.logger.debug({workerLevel: level}, message)),
   });
   runner.events.on('job:error', ({job, error}) => context.logger.error({err: error, job: job.task_identifier, attempt: job.attempts}, 'job failed'));
   return runner;
+}
+
+export function startWorkers(context: ServerContext): Promise<Runner[]> {
+  const [cpuBoundHandlers, otherHandlers] = partition(jobHandlers, (handler) => handler.isCpuBound === true);
+  return Promise.all([startWorker(context, otherHandlers, CONCURRENCY), startWorker(context, cpuBoundHandlers, CPU_BOUND_CONCURRENCY)]);
 }

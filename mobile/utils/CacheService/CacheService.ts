@@ -24,7 +24,9 @@ export class CacheService {
     const unsubscribe = this.queryClient.getQueryCache().subscribe((event) => {
       if (event.type !== 'updated' || event.query.meta?.skipPersistence) return;
       const {queryHash, state} = event.query;
-      if (event.action.type === 'success' && !event.action.manual) void this.saveQuery({storageId, queryHash, data: state.data, updatedAt: state.dataUpdatedAt});
+      // Only a restored result carries its own `dataUpdatedAt`.
+      const isNewResult = event.action.type === 'success' && event.action.dataUpdatedAt === undefined;
+      if (isNewResult) void this.saveQuery({storageId, queryHash, data: state.data, updatedAt: state.dataUpdatedAt});
       if (event.action.type === 'error' && isAccessDenied(state.error)) void this.deleteQuery(storageId, queryHash);
     });
     return () => {
