@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {ROLE_LABELS} from '@repside/contract/roles';
-import {type FC, type PropsWithChildren} from 'react';
+import {type FC, type PropsWithChildren, type ReactNode} from 'react';
 import {View} from 'react-native';
 import {type Activity} from '@/generated/types.gen';
 import {useMember} from '@/hooks/useAccount';
@@ -16,12 +16,14 @@ import {SportsCarousel, type SportsCarouselProps} from './components/SportsCarou
 interface ProHomePageProps extends SportsCarouselProps {
   /** A facility's name and logo, in place of the user's. */
   brand?: {name: string; logoUrl: string | null};
+  /** Header buttons shown before the bell. */
+  actions?: ReactNode;
   /** Undefined while loading. */
   activities: Activity[] | undefined;
 }
 
 /** The frame of the trainer's, coach's and facility owner's homes. `children` go between the header and the activity stream. */
-export const ProHomePage: FC<PropsWithChildren<ProHomePageProps>> = ({brand, activities, children, ...carousel}) => {
+export const ProHomePage: FC<PropsWithChildren<ProHomePageProps>> = ({brand, actions, activities, children, ...carousel}) => {
   const navigation = useNavigation();
   const member = useMember();
   const {name, logoUrl} = brand ?? {name: member.name, logoUrl: member.avatarUrl};
@@ -42,7 +44,12 @@ export const ProHomePage: FC<PropsWithChildren<ProHomePageProps>> = ({brand, act
     <Page
       isHero
       title={title}
-      actions={<IconButton icon={hasUnread ? 'bell-badge' : 'bell-outline'} label="Activity" tone="white" onPress={() => navigation.navigate('Activity')} />}
+      actions={(
+        <>
+          {actions}
+          <IconButton icon={hasUnread ? 'bell-badge' : 'bell-outline'} label="Activity" tone="white" onPress={() => navigation.navigate('Activity')} />
+        </>
+      )}
       subheader={carousel.sports.length > 0 && <SportsCarousel {...carousel} />}
     >
       <ScrollArea isRefreshable>
