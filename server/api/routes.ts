@@ -1,4 +1,5 @@
 import {activityRoutes} from './activities/activityRoutes';
+import {agendaRoutes} from './agenda/agendaRoutes';
 import {authRoutes} from './auth/authRoutes';
 import {availabilityRoutes} from './availability/availabilityRoutes';
 import {slotRoutes} from './availability/slotRoutes';
@@ -7,13 +8,21 @@ import {cardRoutes} from './cards/cardRoutes';
 import {healthRoutes} from './health/healthRoutes';
 import {householdRoutes} from './household/householdRoutes';
 import {imageRoutes} from './images/imageRoutes';
+import {inviteRoutes} from './invites/inviteRoutes';
 import {realtimeRoutes} from './realtime/realtimeRoutes';
 import {searchRoutes} from './search/searchRoutes';
+import {teamAnnouncementRoutes} from './teams/teamAnnouncementRoutes';
+import {teamCsvRoutes} from './teams/teamCsvRoutes';
+import {teamEventRoutes} from './teams/teamEventRoutes';
+import {teamRosterRoutes} from './teams/teamRosterRoutes';
+import {teamRoutes} from './teams/teamRoutes';
+import {teamStaffRoutes} from './teams/teamStaffRoutes';
 import {trainerRoutes} from './trainers/trainerRoutes';
 import {type Route} from './defineRoute';
 
 export const routes: Route[] = [
   ...activityRoutes,
+  ...agendaRoutes,
   ...authRoutes,
   ...availabilityRoutes,
   ...bookingRoutes,
@@ -21,8 +30,15 @@ export const routes: Route[] = [
   ...healthRoutes,
   ...householdRoutes,
   ...imageRoutes,
+  ...inviteRoutes,
   ...realtimeRoutes,
   ...searchRoutes,
   ...slotRoutes,
+  ...teamAnnouncementRoutes,
+  ...teamCsvRoutes,
+  ...teamEventRoutes,
+  ...teamRosterRoutes,
+  ...teamRoutes,
+  ...teamStaffRoutes,
   ...trainerRoutes,
 ];

@@ -1,0 +1,22 @@
+import {SELECTABLE_ROLES} from '@repside/contract/roles';
+import {sortBy} from 'es-toolkit';
+import {z} from 'zod';
+import {defineRoute, type Route} from '#server/api/defineRoute';
+import {listTeamInvites} from '#server/services/TeamService/teamInvites';
+import {inviteItemSchema} from './inviteSchemas';
+
+const INVITE_SOURCES = [listTeamInvites];
+
+export const inviteRoutes: Route[] = [
+  defineRoute({
+    operationId: 'listInvites',
+    method: 'GET',
+    url: '/invites',
+    audience: SELECTABLE_ROLES,
+    response: z.array(inviteItemSchema),
+    async handle({context, viewer}) {
+      const invites = (await Promise.all(INVITE_SOURCES.map((listInvites) => listInvites(context, viewer)))).flat();
+      return sortBy(invites, [({status}) => status !== 'pending', ({createdAt}) => -createdAt.getTime()]);
+    },
+  }),
+];

@@ -1,0 +1,118 @@
+import {abbreviateName} from '@repside/contract/people';
+import {type EventKind, formatEventTitle} from '@repside/contract/teamEvents';
+import {and, eq, gt, inArray, lt, sql} from 'drizzle-orm';
+import {alias} from 'drizzle-orm/pg-core';
+import {sortBy} from 'es-toolkit';
+import {cacheStatement} from '#server/db/queries';
+import {users} from '#server/db/schema/accounts';
+import {bookings} from '#server/db/schema/bookings';
+import {teamEvents} from '#server/db/schema/teams';
+import {type ScheduledItem} from '#server/rules/teams/agendaClashes';
+import {type ServerContext} from '#server/ServerContext';
+import {buildEventPath} from '#server/services/TeamEventService/eventTransaction';
+import {buildEndsAfterCondition} from '#server/services/TeamEventService/eventViews';
+import {HOUSEHOLD_IDS, listAcceptedPlayers, listActiveTeams} from '#server/services/TeamService/teamAccess';
+import {buildVisibleUserCondition} from '#server/services/UserService/userVisibility';
+
+interface Person {
+  id: string;
+  name: string;
+}
+
+/** A team event or a training session. `people` are the members of the viewer's household who take part. */
+export interface AgendaItem extends ScheduledItem {
+  kind: EventKind | 'session';
+  teamName: string | null;
+  people: Person[];
+  timeZone: string;
+  locationName: string;
+  locationAddress: string;
+  arrivalMinutes: number;
+  uniform: string;
+  notes: string;
+  isPending: boolean;
+  sequence: number;
+  path: string;
+}
+
+/** Selects the first `limit` items that overlap the interval from `from` to `to`. */
+interface AgendaRange {
+  from: Date;
+  to: Date | 'infinity';
+  limit: number;
+}
+
+const getEventsStatement = cacheStatement((db) => db.select().from(teamEvents)
+  .where(and(
+    sql`team_id = any(${sql.placeholder('teamIds')})`,
+    buildEndsAfterCondition(sql`${sql.placeholder('from')}::timestamptz`),
+    lt(teamEvents.startAt, sql`${sql.placeholder('to')}`),
+  ))
+  .orderBy(teamEvents.startAt, teamEvents.id)
+  .limit(sql.placeholder('limit'))
+  .prepare('list_agenda_events'));
+
+const getSessionsStatement = cacheStatement((db) => {
+  const trainers = alias(users, 'trainer');
+  const {id, startAt, endAt, timeZone, locationName, locationAddress, status} = bookings;
+  const people = {athlete: {id: users.id, name: users.name}, trainer: {id: trainers.id, name: trainers.name}};
+  return db.select({id, startAt, endAt, timeZone, locationName, locationAddress, status, ...people}).from(bookings)
+    .innerJoin(users, eq(users.id, bookings.athleteId))
+    .innerJoin(trainers, eq(trainers.id, bookings.trainerId))
+    .where(and(
+      sql`(${bookings.athleteId} = any(${HOUSEHOLD_IDS}) or ${bookings.trainerId} = ${sql.placeholder('viewerId')})`,
+      inArray(status, ['pending', 'confirmed', 'completed']),
+      gt(startAt, sql`${sql.placeholder('from')}::timestamptz - interval '1 day'`),
+      gt(endAt, sql`${sql.placeholder('from')}`),
+      lt(startAt, sql`${sql.placeholder('to')}`),
+      buildVisibleUserCondition(sql.placeholder('now')),
+    ))
+    .orderBy(startAt, id)
+    .limit(sql.placeholder('limit'))
+    .prepare('list_agenda_sessions');
+});
+
+export async function listTeamEventItems(context: ServerContext, viewer: Person, range: AgendaRange): Promise<AgendaItem[]> {
+  const teams = await listActiveTeams(context, viewer);
+  if (teams.length === 0) return [];
+  const events = await getEventsStatement(context.db).execute({...range, teamIds: teams.map(({id}) => id)});
+  return teams.flatMap((team) => {
+    const players = listAcceptedPlayers(team).map(({athleteId, name}) => ({id: athleteId, name}));
+    const people = team.isStaff ? [{id: viewer.id, name: viewer.name}, ...players.filter(({id}) => id !== viewer.id)] : players;
+    return events.filter(({teamId}) => teamId === team.id).map((event) => ({
+      ...event,
+      title: formatEventTitle(event),
+      teamName: team.name,
+      people,
+      isCancelled: event.cancelledAt !== null,
+      isPending: false,
+      path: buildEventPath(event.id),
+    }));
+  });
+}
+
+async function listSessionItems({db, clock}: ServerContext, viewer: Person, range: AgendaRange): Promise<AgendaItem[]> {
+  const sessions = await getSessionsStatement(db).execute({...range, viewerId: viewer.id, now: clock.now()});
+  return sessions.map(({athlete, trainer, status, ...session}) => ({
+    ...session,
+    kind: 'session',
+    title: `Session with ${trainer.id === viewer.id ? abbreviateName(athlete.name) : trainer.name}`,
+    people: [trainer.id === viewer.id ? trainer : athlete],
+    teamName: null,
+    tournamentId: null,
+    arrivalMinutes: 0,
+    uniform: '',
+    notes: '',
+    isTimeTbd: false,
+    isCancelled: false,
+    isPending: status === 'pending',
+    sequence: status === 'pending' ? 0 : 1,
+    path: `/bookings/${session.id}`,
+  }));
+}
+
+/** Team events and training sessions of the viewer and their children, ordered by start and id. */
+export async function listAgendaItems(context: ServerContext, viewer: Person, range: AgendaRange): Promise<AgendaItem[]> {
+  const items = (await Promise.all([listTeamEventItems(context, viewer, range), listSessionItems(context, viewer, range)])).flat();
+  return sortBy(items, [({startAt}) => startAt.getTime(), 'id']).slice(0, range.limit);
+}

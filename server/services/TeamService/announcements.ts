@@ -1,0 +1,104 @@
+import {type AnnouncementInput} from '@repside/contract/inputs/teams';
+import {and, desc, eq, getTableColumns, inArray, sql} from 'drizzle-orm';
+import {cacheStatement, getOnlyRow} from '#server/db/queries';
+import {users} from '#server/db/schema/accounts';
+import {teamAnnouncementReads, type TeamAnnouncementRow, teamAnnouncements} from '#server/db/schema/teams';
+import {requireRecord} from '#server/RequestError';
+import {buildPage, type Page} from '#server/rules/paging';
+import {type ServerContext} from '#server/ServerContext';
+import {type Viewer} from '#server/services/AuthService/sessions';
+import {buildImageUrl} from '#server/services/PhotoService/images';
+import {consumeRateLimit, type RateLimit} from '#server/services/RateLimitService/rateLimits';
+import {publishChange} from '#server/services/RealtimeService/publishEvents';
+import {listRosterPlayers, type RosterPlayer} from './rosterViews';
+import {listAcceptedPlayers, requireTeamRole, runTeamTransaction} from './teamAccess';
+import {buildTeamPath, notifyTeam, publishTeamChange} from './teamNotices';
+
+const PAGE_SIZE = 20;
+const POST_LIMIT: RateLimit = {name: 'team-announcement', maxCount: 30, windowMinutes: 60};
+
+/** `seenCount` is null for viewers who are not staff. */
+type AnnouncementView = TeamAnnouncementRow & {authorName: string; authorAvatarUrl: string | null; seenCount: number | null; isUnread: boolean};
+
+const getPageStatement = cacheStatement((db) => db.select({
+  ...getTableColumns(teamAnnouncements),
+  authorName: users.name,
+  authorImageId: users.avatarImageId,
+  seenCount: sql<number>`(select count(*)::int from team_announcement_reads where announcement_id = team_announcements.id)`,
+  householdSeenCount: sql<number>`(
+    select count(*)::int from team_announcement_reads where announcement_id = team_announcements.id and member_id = any(${sql.placeholder('memberIds')}))`,
+}).from(teamAnnouncements)
+  .innerJoin(users, eq(users.id, teamAnnouncements.authorId))
+  .where(sql`team_id = ${sql.placeholder('teamId')} and (is_pinned, serial) < (${sql.placeholder('isPinned')}, ${sql.placeholder('serial')})`)
+  .orderBy(desc(teamAnnouncements.isPinned), desc(teamAnnouncements.serial))
+  .limit(PAGE_SIZE + 1)
+  .prepare('list_team_announcements'));
+
+async function getAnnouncement({db}: ServerContext, announcementId: string): Promise<TeamAnnouncementRow> {
+  const [announcement] = await db.select().from(teamAnnouncements).where(eq(teamAnnouncements.id, announcementId));
+  return requireRecord(announcement, 'announcement');
+}
+
+/** Pinned first, then newest first. */
+export async function listAnnouncements(context: ServerContext, viewer: Viewer, teamId: string, cursor?: [boolean, number]): Promise<Page<AnnouncementView>> {
+  const team = await requireTeamRole(context, viewer, teamId, 'member');
+  const memberIds = listAcceptedPlayers(team).map(({memberId}) => memberId);
+  const [isPinned, serial] = cursor ?? [true, Number.MAX_SAFE_INTEGER];
+  const rows = await getPageStatement(context.db).execute({teamId, memberIds, isPinned, serial});
+  const views = rows.map((row) => ({
+    ...row,
+    authorAvatarUrl: buildImageUrl(row.authorImageId),
+    seenCount: team.isStaff ? row.seenCount : null,
+    isUnread: row.householdSeenCount < memberIds.length,
+  }));
+  return buildPage(views, PAGE_SIZE, (view) => [String(view.isPinned), view.serial]);
+}
+
+export async function postAnnouncement(context: ServerContext, viewer: Viewer, teamId: string, input: AnnouncementInput): Promise<{id: string}> {
+  await consumeRateLimit(context, POST_LIMIT, viewer.id);
+  return runTeamTransaction(context, {viewer, teamId}, async (transaction, team) => {
+    const values = {...input, teamId, authorId: viewer.id, createdAt: transaction.clock.now()};
+    const {id} = getOnlyRow(await transaction.db.insert(teamAnnouncements).values(values).returning());
+    const message = {title: `News from ${team.name}`, text: input.text};
+    await notifyTeam(transaction, teamId, viewer.id, {...message, type: 'team_announcement', refId: id, path: buildTeamPath(teamId, 'news')});
+    return {id};
+  });
+}
+
+export async function setAnnouncementPinned(context: ServerContext, viewer: Viewer, announcementId: string, isPinned: boolean): Promise<void> {
+  const {teamId} = await getAnnouncement(context, announcementId);
+  await runTeamTransaction(context, {viewer, teamId}, async (transaction) => {
+    await transaction.db.update(teamAnnouncements).set({isPinned}).where(eq(teamAnnouncements.id, announcementId));
+    await publishTeamChange(transaction, teamId);
+  });
+}
+
+export async function deleteAnnouncement(context: ServerContext, viewer: Viewer, announcementId: string): Promise<void> {
+  const {teamId} = await getAnnouncement(context, announcementId);
+  await runTeamTransaction(context, {viewer, teamId}, async (transaction) => {
+    await transaction.db.delete(teamAnnouncements).where(eq(teamAnnouncements.id, announcementId));
+    await publishTeamChange(transaction, teamId);
+  });
+}
+
+/** Records the announcements as seen for each accepted player of the viewer's household. */
+export function markAnnouncementsSeen(context: ServerContext, viewer: Viewer, teamId: string, announcementIds: string[]): Promise<void> {
+  return runTeamTransaction(context, {viewer, teamId, minimumRole: 'member', allowArchived: true}, async (transaction, team) => {
+    const {db, clock} = transaction;
+    const rows = await db.select().from(teamAnnouncements).where(and(eq(teamAnnouncements.teamId, teamId), inArray(teamAnnouncements.id, announcementIds)));
+    const reads = rows.flatMap(({id}) => listAcceptedPlayers(team).map(({memberId}) => ({announcementId: id, memberId, readAt: clock.now()})));
+    if (reads.length === 0) return;
+    const inserted = await db.insert(teamAnnouncementReads).values(reads).onConflictDoNothing().returning();
+    if (inserted.length > 0) await publishChange(transaction, rows.map(({authorId}) => authorId));
+  });
+}
+
+type AnnouncementReader = RosterPlayer & {readAt: Date | null};
+
+export async function listAnnouncementReaders(context: ServerContext, viewer: Viewer, announcementId: string): Promise<AnnouncementReader[]> {
+  const {teamId} = await getAnnouncement(context, announcementId);
+  const players = await listRosterPlayers(context, await requireTeamRole(context, viewer, teamId, 'assistant'));
+  const reads = await context.db.select().from(teamAnnouncementReads).where(eq(teamAnnouncementReads.announcementId, announcementId));
+  const readTimes = new Map(reads.map(({memberId, readAt}) => [memberId, readAt]));
+  return players.filter(({status}) => status === 'accepted').map((player) => ({...player, readAt: readTimes.get(player.id) ?? null}));
+}

@@ -1,0 +1,79 @@
+import {and, eq, inArray, isNull, ne, sql} from 'drizzle-orm';
+import {activities, identities, users} from '#server/db/schema/accounts';
+import {
+  calendarFeeds, teamAnnouncements, teamEventResponses, teamEvents, teamMembers, type TeamRow, teams, teamStaff, teamStaffInvitations, teamTrainers,
+} from '#server/db/schema/teams';
+import {runTransaction, type ServerContext} from '#server/ServerContext';
+import {type AccountDataHandler} from '#server/services/AccountService/AccountDataHandler';
+import {writeArchivedState} from './teamLifecycle';
+import {publishTeamChange} from './teamNotices';
+import {transferTeam} from './teamStaff';
+
+/** The assistant who has been on the team longest. */
+async function findSuccessor({db}: ServerContext, team: TeamRow): Promise<{id: string; name: string} | undefined> {
+  const [successor] = await db.select({id: users.id, name: users.name}).from(teamStaff)
+    .innerJoin(users, eq(users.id, teamStaff.userId))
+    .where(and(eq(teamStaff.teamId, team.id), ne(users.id, team.coachId), isNull(users.deletedAt)))
+    .orderBy(teamStaff.joinedAt, users.id);
+  return successor;
+}
+
+async function exportData({db}: ServerContext, userId: string): Promise<Record<string, unknown>> {
+  const {status, jerseyNumber, position, contactPhone, joinedAt} = teamMembers;
+  const {kind, title, opponent, startAt} = teamEvents;
+  const team = teams.name;
+  return {
+    teamsCoached: await db.select({team, sport: teams.sport, ageGroup: teams.ageGroup, joinedAt: teamStaff.joinedAt}).from(teamStaff)
+      .innerJoin(teams, eq(teams.id, teamStaff.teamId))
+      .where(eq(teamStaff.userId, userId)),
+    teamMemberships: await db.select({team, status, jerseyNumber, position, contactPhone, joinedAt}).from(teamMembers)
+      .innerJoin(teams, eq(teams.id, teamMembers.teamId))
+      .where(eq(teamMembers.userId, userId)),
+    teamEventAnswers: await db.select({kind, title, opponent, startAt, answer: teamEventResponses.answer, isPresent: teamEventResponses.isPresent})
+      .from(teamEventResponses)
+      .innerJoin(teamMembers, eq(teamMembers.id, teamEventResponses.memberId))
+      .innerJoin(teamEvents, eq(teamEvents.id, teamEventResponses.eventId))
+      .where(eq(teamMembers.userId, userId)),
+    teamAnnouncements: await db.select({text: teamAnnouncements.text, createdAt: teamAnnouncements.createdAt}).from(teamAnnouncements)
+      .where(eq(teamAnnouncements.authorId, userId)),
+  };
+}
+
+async function describeDeletion(context: ServerContext, userId: string): Promise<string[]> {
+  const activeTeams = await context.db.select().from(teams).orderBy(teams.name).where(sql`archived_at is null and id in (
+    select team_id from team_staff where user_id = ${userId} union select team_id from team_members where user_id = ${userId})`);
+  return Promise.all(activeTeams.map(async (team) => {
+    if (team.coachId !== userId) return `The account leaves ${team.name}.`;
+    const successor = await findSuccessor(context, team);
+    if (successor) return `${team.name} is handed over to ${successor.name}, without your announcements. You can choose another assistant on its roster first.`;
+    return `${team.name} is archived and its families are told. To keep it running, add an assistant coach first.`;
+  }));
+}
+
+async function removeUserFromTeams(transaction: ServerContext, userId: string): Promise<void> {
+  const {db} = transaction;
+  for (const team of await db.select().from(teams).where(eq(teams.coachId, userId)).orderBy(teams.id).for('no key update')) {
+    const successor = await findSuccessor(transaction, team);
+    if (successor) await transferTeam(transaction, team, successor.id);
+    else await writeArchivedState(transaction, team, true);
+  }
+  const announcements = await db.delete(teamAnnouncements).where(eq(teamAnnouncements.authorId, userId)).returning();
+  const staffRows = await db.delete(teamStaff).where(eq(teamStaff.userId, userId)).returning();
+  const memberRows = await db.delete(teamMembers).where(eq(teamMembers.userId, userId)).returning();
+  await db.delete(teamTrainers).where(eq(teamTrainers.trainerId, userId));
+  await db.delete(calendarFeeds).where(eq(calendarFeeds.userId, userId));
+  // A team notice that names a person has their id as its `refId`.
+  await db.delete(activities).where(and(eq(activities.category, 'teams'), inArray(activities.refId, [userId, ...announcements.map(({id}) => id)])));
+
+  const emails = db.select({email: identities.email}).from(identities).innerJoin(users, eq(users.authId, identities.id)).where(eq(users.id, userId));
+  await db.delete(teamStaffInvitations).where(inArray(teamStaffInvitations.email, emails));
+  await db.update(teamMembers).set({invitedEmail: null, contactPhone: ''}).where(inArray(teamMembers.invitedEmail, emails));
+  for (const {teamId} of [...staffRows, ...memberRows]) await publishTeamChange(transaction, teamId);
+}
+
+export const teamAccountData: AccountDataHandler = {
+  exportData,
+  describeDeletion,
+  deactivateUser: removeUserFromTeams,
+  eraseData: (context, userId) => runTransaction(context, (transaction) => removeUserFromTeams(transaction, userId)),
+};
