@@ -1,15 +1,19 @@
+import {trainerProfileInputSchema} from '@repside/contract/inputs/trainers';
 import {ROLES} from '@repside/contract/roles';
 import {z} from 'zod';
 import {idParamsSchema} from '#server/api/commonSchemas';
 import {defineRoute, type Route} from '#server/api/defineRoute';
-import {listTrainingLocations} from '#server/services/AvailabilityService/trainingLocations';
-import {getListedTrainer} from '#server/services/TrainerService/listedTrainers';
-import {trainerSummarySchema} from './trainerSchemas';
+import {getTrainerProfile} from '#server/services/TrainerService/getTrainerProfile';
+import {getOwnProfile, saveOwnProfile} from '#server/services/TrainerService/ownProfile';
+import {trainerProfileSchema} from './trainerSchemas';
 
-const trainerProfileSchema = trainerSummarySchema.extend({
-  bio: z.string(),
-  locations: z.array(z.object({id: z.string(), name: z.string(), address: z.string()})),
-}).meta({id: 'TrainerProfile'});
+const ownProfileSchema = z.object({
+  profile: trainerProfileSchema,
+  avatarImageId: z.string().nullable(),
+  verification: z.enum(['none', 'pending', 'needs_review', 'approved', 'rejected']),
+  isSuspended: z.boolean(),
+  hasHours: z.boolean(),
+}).meta({id: 'OwnTrainerProfile'});
 
 export const trainerRoutes: Route[] = [
   defineRoute({
@@ -19,9 +23,26 @@ export const trainerRoutes: Route[] = [
     audience: ROLES,
     params: idParamsSchema,
     response: trainerProfileSchema,
-    handle: async ({context, params}) => ({
-      ...await getListedTrainer(context, params.id),
-      locations: await listTrainingLocations(context, params.id),
-    }),
+    handle: ({context, viewer, params}) => getTrainerProfile(context, viewer, params.id),
+  }),
+  defineRoute({
+    operationId: 'getOwnTrainerProfile',
+    method: 'GET',
+    url: '/trainer-profile',
+    audience: ['trainer'],
+    response: ownProfileSchema,
+    handle: ({context, viewer}) => getOwnProfile(context, viewer),
+  }),
+  defineRoute({
+    operationId: 'saveOwnTrainerProfile',
+    method: 'PUT',
+    url: '/trainer-profile',
+    audience: ['trainer'],
+    body: trainerProfileInputSchema,
+    response: ownProfileSchema,
+    async handle({context, viewer, body}) {
+      await saveOwnProfile(context, viewer, body);
+      return getOwnProfile(context, viewer);
+    },
   }),
 ];

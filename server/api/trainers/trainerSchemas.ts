@@ -1,5 +1,8 @@
 import {sportSchema} from '@repside/contract/inputs/fields';
+import {GENDERS, LEVELS} from '@repside/contract/trainers';
 import {z} from 'zod';
+import {instantSchema} from '#server/api/commonSchemas';
+import {ratingShape, reviewSchema} from '#server/api/reviews/reviewSchemas';
 
 export const trainerSummarySchema = z.object({
   id: z.string(),
@@ -14,3 +17,24 @@ export const trainerSummarySchema = z.object({
   state: z.string(),
   timeZone: z.string(),
 });
+
+export const trainerProfileSchema = trainerSummarySchema.extend({
+  ...ratingShape,
+  headline: z.string(),
+  bio: z.string(),
+  minAge: z.number(),
+  maxAge: z.number(),
+  levels: z.array(z.enum(LEVELS)),
+  experienceYears: z.number(),
+  credentials: z.array(z.string()),
+  gender: z.enum(GENDERS).nullable(),
+  travelRadiusMi: z.number(),
+  isListed: z.boolean(),
+  isFavourite: z.boolean(),
+  shareUrl: z.string(),
+  figures: z.object({sessionCount: z.number(), repeatClientCount: z.number(), replyMinutes: z.number().nullable()}),
+  locations: z.array(z.object({id: z.string(), name: z.string(), address: z.string(), facilityId: z.string().nullable()})),
+  week: z.array(z.object({date: z.string(), startCount: z.number()})),
+  nextFreeAt: instantSchema.nullable(),
+  reviews: z.array(reviewSchema),
+}).meta({id: 'TrainerProfile'});

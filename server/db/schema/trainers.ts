@@ -1,20 +1,31 @@
 import {type Sport} from '@repside/contract/sports';
-import {doublePrecision, integer, pgTable, text, uuid} from 'drizzle-orm/pg-core';
+import {type Gender, type Level} from '@repside/contract/trainers';
+import {doublePrecision, integer, jsonb, pgTable, text, uuid} from 'drizzle-orm/pg-core';
 import {timestamptz} from './columns';
 
+/** Omits `place_id` and `weekly_minutes`, which triggers write and only SQL expressions read. */
 export const trainerProfiles = pgTable('trainer_profiles', {
   userId: uuid().primaryKey(),
   headline: text().notNull().default(''),
   bio: text().notNull().default(''),
   sports: text().array().$type<Sport[]>().notNull().default([]),
   specialties: text().array().notNull().default([]),
-  gender: text({enum: ['female', 'male', 'other']}),
-  /** 0 until the trainer sets a rate. */
+  minAge: integer().notNull().default(8),
+  maxAge: integer().notNull().default(18),
+  levels: text().array().$type<Level[]>().notNull().default([]),
+  experienceYears: integer().notNull().default(0),
+  credentials: text().array().notNull().default([]),
+  gender: text().$type<Gender>(),
+  /** 0 until the trainer first saves the profile. */
   hourlyRateCents: integer().notNull().default(0),
   travelRadiusMi: integer().notNull().default(15),
   gapMinutes: integer().notNull().default(0),
+  /** Triggers on `reviews` maintain this column and the next three from the visible reviews. */
   ratingAvg: doublePrecision().notNull().default(0),
   ratingCount: integer().notNull().default(0),
+  /** Index 0 counts one-star reviews. */
+  starCounts: integer().array().notNull().default([0, 0, 0, 0, 0]),
+  specialtyCounts: jsonb().$type<Record<string, number>>().notNull().default({}),
   verification: text({enum: ['none', 'pending', 'needs_review', 'approved', 'rejected']}).notNull().default('none'),
   rejectReason: text(),
   /** The instant at which the first of the trainer's approved documents lapses. */
@@ -22,3 +33,9 @@ export const trainerProfiles = pgTable('trainer_profiles', {
   suspendedAt: timestamptz(),
 });
 export type TrainerProfileRow = typeof trainerProfiles.$inferSelect;
+
+export const favourites = pgTable('favourites', {
+  userId: uuid().notNull(),
+  trainerId: uuid().notNull(),
+  createdAt: timestamptz().notNull(),
+});

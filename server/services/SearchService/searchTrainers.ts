@@ -1,22 +1,49 @@
-import {and, desc, eq, gte, sql} from 'drizzle-orm';
-import {users} from '#server/db/schema/accounts';
-import {trainerProfiles} from '#server/db/schema/trainers';
+import {type Coordinates} from '@repside/contract/geo';
+import {type TrainerFilters} from '@repside/contract/inputs/trainerFilters';
+import {findNextFreeStart, getTimeWindow} from '#server/rules/freeTime';
+import {buildPage, type Page} from '#server/rules/paging';
 import {type ServerContext} from '#server/ServerContext';
-import {buildImageUrl} from '#server/services/PhotoService/images';
-import {requireZip} from '#server/services/PlaceService/requireZip';
-import {buildListedTrainerCondition, type Trainer} from '#server/services/TrainerService/listedTrainers';
+import {type Viewer} from '#server/services/AuthService/sessions';
+import {type Place} from '#server/services/PlaceService/Place';
+import {loadCalendar} from '#server/services/TrainerService/trainerCalendars';
+import {buildTrainerSummary, type TrainerSummary} from '#server/services/TrainerService/trainerSummaries';
+import {type CandidateQuery, listCandidates, type SearchKey} from './listCandidates';
 
-const RESULT_LIMIT = 50;
+export type TrainerResult = TrainerSummary & Coordinates & {distanceMi: number; nextFreeAt: Date | null};
 
-export async function searchTrainers(context: ServerContext, zip: string): Promise<(Trainer & {distanceMi: number})[]> {
-  const {lat, lng} = requireZip(context, zip);
-  const distance = sql<number>`7917.5 * asin(sqrt(
-    sind((${users.lat} - ${lat}) / 2) ^ 2 + cosd(${lat}) * cosd(${users.lat}) * sind((${users.lng} - ${lng}) / 2) ^ 2
-  ))`;
-  const rows = await context.db.select({user: users, profile: trainerProfiles, distanceMi: distance}).from(trainerProfiles)
-    .innerJoin(users, eq(users.id, trainerProfiles.userId))
-    .where(and(buildListedTrainerCondition(context), gte(trainerProfiles.travelRadiusMi, distance)))
-    .orderBy(distance, desc(trainerProfiles.ratingAvg), users.id)
-    .limit(RESULT_LIMIT);
-  return rows.map(({user, profile, distanceMi}) => ({...user, ...profile, distanceMi, avatarUrl: buildImageUrl(user.avatarImageId)}));
+interface SearchRequest {
+  place: Place;
+  filters: TrainerFilters;
+  pageSize: number;
+  cursor?: SearchKey;
+}
+
+const MAX_BATCH_SIZE = 200;
+
+const getSearchKey = ({distanceMi, ratingAvg, id}: Pick<TrainerResult, 'distanceMi' | 'ratingAvg' | 'id'>): SearchKey => [distanceMi, ratingAvg, id];
+
+/** A whole state has no centre, so its trainers are ordered by their distance from the viewer's ZIP code. */
+function buildCandidateQuery({settings}: ServerContext, viewer: Viewer, {place, filters}: SearchRequest): CandidateQuery {
+  if (place.centre) return {origin: place.centre, states: settings.LAUNCH_STATES, isStatewide: false, filters};
+  return {origin: viewer, states: settings.LAUNCH_STATES.filter((state) => state === place.state), isStatewide: true, filters};
+}
+
+/** Reads candidates in growing batches until a page of them has a free start in the time window. */
+export async function searchTrainers(context: ServerContext, viewer: Viewer, request: SearchRequest): Promise<Page<TrainerResult>> {
+  const now = context.clock.now();
+  const query = buildCandidateQuery(context, viewer, request);
+  const window = getTimeWindow(request.filters);
+  const results: TrainerResult[] = [];
+  let afterKey = request.cursor;
+  for (let batchSize = request.pageSize + 1; results.length <= request.pageSize; batchSize = Math.min(2 * batchSize, MAX_BATCH_SIZE)) {
+    const candidates = await listCandidates(context, query, batchSize, afterKey);
+    for (const candidate of candidates) {
+      const {lat, lng, distanceMi} = candidate;
+      const nextFreeAt = findNextFreeStart(await loadCalendar(context, candidate), now, window);
+      if (nextFreeAt || !window) results.push({lat, lng, distanceMi, nextFreeAt, ...buildTrainerSummary(candidate)});
+      afterKey = getSearchKey(candidate);
+    }
+    if (candidates.length < batchSize) break;
+  }
+  return buildPage(results, request.pageSize, getSearchKey);
 }

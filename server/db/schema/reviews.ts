@@ -1,0 +1,28 @@
+import {type ReviewReportReason} from '@repside/contract/inputs/reviews';
+import {integer, pgTable, text, uuid} from 'drizzle-orm/pg-core';
+import {timestamptz} from './columns';
+
+export const reviews = pgTable('reviews', {
+  id: uuid().primaryKey().defaultRandom(),
+  bookingId: uuid().notNull(),
+  trainerId: uuid().notNull(),
+  athleteId: uuid().notNull(),
+  /** The athlete, or whoever booked the session. */
+  authorId: uuid().notNull(),
+  stars: integer().notNull(),
+  text: text().notNull().default(''),
+  specialties: text().array().notNull().default([]),
+  reply: text(),
+  createdAt: timestamptz().notNull(),
+  editedAt: timestamptz(),
+  hiddenAt: timestamptz(),
+});
+export type ReviewRow = typeof reviews.$inferSelect;
+
+export const reviewReports = pgTable('review_reports', {
+  reviewId: uuid().notNull(),
+  reporterId: uuid().notNull(),
+  reason: text().$type<ReviewReportReason>().notNull(),
+  createdAt: timestamptz().notNull(),
+  decidedAt: timestamptz(),
+});

@@ -1,0 +1,103 @@
+import {REVIEW_EDIT_DAYS, type ReviewInput} from '@repside/contract/inputs/reviews';
+import {eq} from 'drizzle-orm';
+import {difference, union} from 'es-toolkit';
+import {users} from '#server/db/schema/accounts';
+import {type BookingRow, bookings} from '#server/db/schema/bookings';
+import {type ReviewRow, reviews} from '#server/db/schema/reviews';
+import {trainerProfiles} from '#server/db/schema/trainers';
+import {createFieldError, RequestError, requireRecord} from '#server/RequestError';
+import {canEditReview} from '#server/rules/reviews';
+import {runTransaction, type ServerContext} from '#server/ServerContext';
+import {type Viewer} from '#server/services/AuthService/sessions';
+import {sendNotice} from '#server/services/NoticeService/sendNotice';
+import {getUser} from '#server/services/UserService/getAccount';
+import {listGuardianIds} from '#server/services/UserService/household';
+import {buildReviewView, type ReviewView} from './listReviews';
+import {redactMinorName} from './redactMinorName';
+import {clearDecidedReports} from './reviewReports';
+
+export interface BookingReview {
+  trainerName: string;
+  specialtyOptions: string[];
+  canCreate: boolean;
+  /** True when a review exists but has been hidden. */
+  isRemoved: boolean;
+  review: ReviewView | null;
+}
+
+interface ReviewedBooking {
+  booking: BookingRow;
+  review: ReviewRow | null;
+  trainerName: string;
+  specialtyOptions: string[];
+}
+
+const ALREADY_REVIEWED_MESSAGE = 'This session already has a review';
+
+const isReviewer = (booking: BookingRow, viewer: Viewer): boolean => viewer.id === booking.athleteId || viewer.id === booking.bookedById;
+
+async function getReviewedBooking(context: ServerContext, viewer: Viewer, bookingId: string): Promise<ReviewedBooking> {
+  const [row] = await context.db.select({booking: bookings, review: reviews, trainerName: users.name, specialties: trainerProfiles.specialties})
+    .from(bookings)
+    .innerJoin(users, eq(users.id, bookings.trainerId))
+    .innerJoin(trainerProfiles, eq(trainerProfiles.userId, bookings.trainerId))
+    .leftJoin(reviews, eq(reviews.bookingId, bookings.id))
+    .where(eq(bookings.id, bookingId));
+  const isVisible = row && (
+    isReviewer(row.booking, viewer) || viewer.id === row.booking.trainerId || (await listGuardianIds(context, row.booking.athleteId)).includes(viewer.id)
+  );
+  const {specialties, ...reviewedBooking} = requireRecord(isVisible ? row : undefined, 'booking');
+  return {...reviewedBooking, specialtyOptions: union(specialties, reviewedBooking.review?.specialties ?? [])};
+}
+
+export async function getBookingReview(context: ServerContext, viewer: Viewer, bookingId: string): Promise<BookingReview> {
+  const {booking, review, trainerName, specialtyOptions} = await getReviewedBooking(context, viewer, bookingId);
+  const isRemoved = Boolean(review?.hiddenAt);
+  return {
+    trainerName,
+    specialtyOptions,
+    isRemoved,
+    canCreate: !review && booking.status === 'completed' && isReviewer(booking, viewer),
+    review: review && !isRemoved ? buildReviewView(review, await getUser(context, review.authorId), viewer, context.clock.now()) : null,
+  };
+}
+
+async function createReview(transaction: ServerContext, viewer: Viewer, booking: BookingRow, input: ReviewInput): Promise<void> {
+  const {id: bookingId, trainerId, athleteId} = booking;
+  const [review] = await transaction.db.insert(reviews)
+    .values({...input, bookingId, trainerId, athleteId, authorId: viewer.id, createdAt: transaction.clock.now()})
+    .onConflictDoNothing()
+    .returning();
+  if (!review) throw new RequestError('conflict', ALREADY_REVIEWED_MESSAGE);
+  await sendNotice(transaction, {
+    userIds: [trainerId],
+    category: 'reviews',
+    type: 'review_received',
+    refId: review.id,
+    title: `New ${review.stars}-star review`,
+    text: 'It’s on your profile now, and you can reply once.',
+    path: `/trainers/${trainerId}/reviews`,
+  });
+}
+
+async function updateReview(transaction: ServerContext, viewer: Viewer, review: ReviewRow, input: ReviewInput): Promise<void> {
+  const now = transaction.clock.now();
+  if (review.authorId !== viewer.id) throw new RequestError('conflict', ALREADY_REVIEWED_MESSAGE);
+  if (review.hiddenAt) throw new RequestError('conflict', 'This review was removed and can’t be edited');
+  if (!canEditReview(review, viewer.id, now)) throw new RequestError('conflict', `A review can be edited for ${REVIEW_EDIT_DAYS} days only`);
+  await transaction.db.update(reviews).set({...input, editedAt: now}).where(eq(reviews.id, review.id));
+  await clearDecidedReports(transaction, review.id);
+}
+
+/** Creates the booking's review, or edits it. */
+export async function saveBookingReview(context: ServerContext, viewer: Viewer, bookingId: string, input: ReviewInput): Promise<void> {
+  const {booking, review, specialtyOptions} = await getReviewedBooking(context, viewer, bookingId);
+  if (!isReviewer(booking, viewer)) throw new RequestError('forbidden', 'Only the athlete or whoever booked can review this session');
+  if (booking.status !== 'completed') throw new RequestError('conflict', 'You can review a session once it’s completed');
+  if (difference(input.specialties, specialtyOptions).length > 0) throw createFieldError('specialties', 'Choose from this trainer’s specialties');
+
+  const redactedInput = {...input, text: await redactMinorName(context, booking.athleteId, input.text, booking.startAt)};
+  await runTransaction(context, (transaction) => (
+    review ? updateReview(transaction, viewer, review, redactedInput) : createReview(transaction, viewer, booking, redactedInput)
+  ));
+}

@@ -1,0 +1,33 @@
+import {getFirstName} from '@repside/contract/people';
+import {and, eq, isNull} from 'drizzle-orm';
+import {reviews} from '#server/db/schema/reviews';
+import {RequestError, requireRecord} from '#server/RequestError';
+import {runTransaction, type ServerContext} from '#server/ServerContext';
+import {type Viewer} from '#server/services/AuthService/sessions';
+import {sendNotice} from '#server/services/NoticeService/sendNotice';
+import {redactMinorName} from './redactMinorName';
+import {clearDecidedReports} from './reviewReports';
+
+export function replyToReview(context: ServerContext, viewer: Viewer, reviewId: string, text: string): Promise<void> {
+  return runTransaction(context, async (transaction) => {
+    const {db} = transaction;
+    const [row] = await db.select().from(reviews)
+      .where(and(eq(reviews.id, reviewId), eq(reviews.trainerId, viewer.id), isNull(reviews.hiddenAt)))
+      .for('no key update');
+    const review = requireRecord(row, 'review');
+    if (review.reply !== null) throw new RequestError('conflict', 'You’ve already replied to this review');
+
+    const reply = await redactMinorName(transaction, review.athleteId, text, review.createdAt);
+    await db.update(reviews).set({reply}).where(eq(reviews.id, reviewId));
+    await clearDecidedReports(transaction, reviewId);
+    await sendNotice(transaction, {
+      userIds: [review.authorId],
+      category: 'reviews',
+      type: 'review_replied',
+      refId: reviewId,
+      title: `${getFirstName(viewer.name)} replied to your review`,
+      text: reply,
+      path: `/bookings/${review.bookingId}`,
+    });
+  });
+}
