@@ -10,6 +10,7 @@ import {householdRoutes} from './household/householdRoutes';
 import {imageRoutes} from './images/imageRoutes';
 import {inviteRoutes} from './invites/inviteRoutes';
 import {realtimeRoutes} from './realtime/realtimeRoutes';
+import {reviewRoutes} from './reviews/reviewRoutes';
 import {searchRoutes} from './search/searchRoutes';
 import {teamAnnouncementRoutes} from './teams/teamAnnouncementRoutes';
 import {teamCsvRoutes} from './teams/teamCsvRoutes';
@@ -17,6 +18,7 @@ import {teamEventRoutes} from './teams/teamEventRoutes';
 import {teamRosterRoutes} from './teams/teamRosterRoutes';
 import {teamRoutes} from './teams/teamRoutes';
 import {teamStaffRoutes} from './teams/teamStaffRoutes';
+import {favouriteRoutes} from './trainers/favouriteRoutes';
 import {trainerRoutes} from './trainers/trainerRoutes';
 import {type Route} from './defineRoute';
 
@@ -27,11 +29,13 @@ export const routes: Route[] = [
   ...availabilityRoutes,
   ...bookingRoutes,
   ...cardRoutes,
+  ...favouriteRoutes,
   ...healthRoutes,
   ...householdRoutes,
   ...imageRoutes,
   ...inviteRoutes,
   ...realtimeRoutes,
+  ...reviewRoutes,
   ...searchRoutes,
   ...slotRoutes,
   ...teamAnnouncementRoutes,

@@ -1,0 +1,55 @@
+import {formatPrice} from '@repside/contract/money';
+import {formatSports} from '@repside/contract/sports';
+import {type FC} from 'react';
+import {View} from 'react-native';
+import {Avatar} from '../Avatar/Avatar';
+import {Badge} from '../Badge/Badge';
+import {Card} from '../Card/Card';
+import {Icon} from '../Icon/Icon';
+import {RatingLabel} from '../RatingLabel/RatingLabel';
+import {Typography} from '../Typography/Typography';
+import {type FavouriteTrainer} from '@/generated/types.gen';
+import {formatUpcomingTime} from '@/utils/displayTime';
+import {formatDistance} from '@/utils/displayTrainer';
+import {mergeClasses} from '@/utils/mergeClasses';
+
+interface TrainerCardProps {
+  /** A listed trainer. The next free time is shown unless `nextFreeAt` is undefined. */
+  trainer: Omit<FavouriteTrainer, 'nextFreeAt'> & Partial<Pick<FavouriteTrainer, 'nextFreeAt'>>;
+  /** Shown in place of the trainer's city. */
+  distanceMi?: number;
+  /** Keeps the bottom right corner free for a control that the caller draws over the card. */
+  hasCornerControl?: boolean;
+  onPress?(): void;
+}
+
+const TAG_COUNT = 2;
+
+export const TrainerCard: FC<TrainerCardProps> = ({trainer, distanceMi, hasCornerControl, onPress}) => (
+  <Card onPress={onPress}>
+    <View className="flex-row items-center gap-10">
+      <Avatar name={trainer.name} url={trainer.avatarUrl} size={64} />
+      <View className="flex-1 gap-2">
+        <View className="flex-row items-center gap-4">
+          <Typography variant="heading" className="shrink">{trainer.name}</Typography>
+          <View role="img" aria-label="Verified"><Icon name="check-decagram" size={17} tone="good" /></View>
+        </View>
+        <Typography variant="caption">
+          {formatSports(trainer.sports)} · {distanceMi === undefined ? `${trainer.city}, ${trainer.state}` : formatDistance(distanceMi)}
+        </Typography>
+        <RatingLabel ratingAvg={trainer.ratingAvg} ratingCount={trainer.ratingCount} />
+      </View>
+      <View className="items-end">
+        <Typography variant="figure">{formatPrice(trainer.hourlyRateCents)}</Typography>
+        <Typography variant="caption">per hour</Typography>
+      </View>
+    </View>
+    <View className={mergeClasses('flex-row flex-wrap items-center justify-between gap-x-10 gap-y-5', hasCornerControl && 'pr-36')}>
+      <View className="shrink flex-row flex-wrap gap-5">
+        {trainer.specialties.slice(0, TAG_COUNT).map((name) => <Badge key={name} variant="tag" label={name} />)}
+      </View>
+      {trainer.nextFreeAt ? <Typography variant="label" tone="good">{formatUpcomingTime(trainer.nextFreeAt, trainer.timeZone)}</Typography> : null}
+      {trainer.nextFreeAt === null && <Typography variant="caption">No times for 2 weeks</Typography>}
+    </View>
+  </Card>
+);
