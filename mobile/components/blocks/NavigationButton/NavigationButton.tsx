@@ -1,6 +1,6 @@
-import {StackActions, useNavigation} from '@react-navigation/native';
 import {useSetAtom} from 'jotai';
 import {type FC} from 'react';
+import {useGoBack} from '@/hooks/useGoBack';
 import {type ColorToken} from '@/theme/palettes';
 import {isSideMenuOpenAtom} from '@/utils/sideMenuAtom';
 import {IconButton} from '../IconButton/IconButton';
@@ -14,14 +14,7 @@ const KINDS = {
 export type NavigationButtonKind = keyof typeof KINDS;
 
 export const NavigationButton: FC<{kind: NavigationButtonKind; tone: ColorToken}> = ({kind, tone}) => {
-  const navigation = useNavigation();
+  const goBack = useGoBack();
   const setIsMenuOpen = useSetAtom(isSideMenuOpenAtom);
-  const handlePress = (): void => {
-    const firstScreenName = navigation.getState()?.routeNames[0];
-    if (kind === 'menu') setIsMenuOpen(true);
-    else if (navigation.canGoBack()) navigation.goBack();
-    // A screen opened by a link can be the only one on the stack.
-    else if (firstScreenName) navigation.dispatch(StackActions.replace(firstScreenName));
-  };
-  return <IconButton {...KINDS[kind]} tone={tone} className="-ml-10" onPress={handlePress} />;
+  return <IconButton {...KINDS[kind]} tone={tone} className="-ml-10" onPress={kind === 'menu' ? () => setIsMenuOpen(true) : goBack} />;
 };
