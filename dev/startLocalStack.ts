@@ -6,7 +6,7 @@ import {assembleServer, type Server} from '#server/assemble';
 import {type ServerContext} from '#server/ServerContext';
 import {parseSettings} from '#server/settings';
 import {buildDatabaseUrl} from './localDatabase';
-import {createLocalEnvironment} from './localEnvironment';
+import {createLocalEnvironment, LOOPBACK_HOST} from './localEnvironment';
 import {AdjustableClock} from './standIns/AdjustableClock';
 import {MailServer} from './standIns/mail/MailServer';
 import {LocalProcessor} from './standIns/processor/LocalProcessor';
@@ -45,8 +45,14 @@ export async function startLocalStack(options: LocalStackOptions): Promise<Local
   const server = await assembleServer(settings, {...createPorts(settings), clock});
   await server.start();
   // With `apiPort` 0, the port is known only once the server listens.
-  settings.PUBLIC_URL = environment?.PUBLIC_URL ?? `http://localhost:${(server.api.server.address() as AddressInfo).port}`;
+  const {port} = server.api.server.address() as AddressInfo;
+  settings.PUBLIC_URL = environment?.PUBLIC_URL ?? `http://localhost:${port}`;
   settings.APP_URL = environment?.APP_URL ?? settings.PUBLIC_URL;
+
+  const secrets = {platform: settings.CARD_PROCESSOR_WEBHOOK_SECRET, accounts: settings.CARD_PROCESSOR_ACCOUNT_WEBHOOK_SECRET};
+  processor.webhooks.target = {origin: `http://${LOOPBACK_HOST}:${port}`, secrets};
+  // A stack without a worker does nothing in the background: its owner runs the jobs and delivers the events.
+  if (settings.PROCESS_ROLE !== 'api') processor.webhooks.startDelivery();
 
   return {
     server,
@@ -55,6 +61,7 @@ export async function startLocalStack(options: LocalStackOptions): Promise<Local
     mail,
     processor,
     async stop() {
+      processor.webhooks.stopDelivery();
       await server.stop();
       await Promise.all([mail.stop(), processor.stop()]);
     },

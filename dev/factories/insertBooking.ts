@@ -1,16 +1,18 @@
+import {randomUUID} from 'node:crypto';
 import {calculateFeeCents, calculatePriceCents} from '@repside/contract/money';
 import {addMinutes} from 'date-fns/addMinutes';
 import {min as getEarliest} from 'date-fns/min';
 import {subHours} from 'date-fns/subHours';
-import {generateId} from '#dev/standIns/processor/ProcessorState';
+import {addPaymentIntent} from '#dev/standIns/processor/processorActions';
 import {type LocalStack} from '#dev/startLocalStack';
 import {type BookingRow, bookings} from '#server/db/schema/bookings';
-import {ledgerEntries} from '#server/db/schema/payments';
-import {calculateExpiry, findDeadline} from '#server/rules/bookingTransitions';
-import {advanceBookingJob} from '#server/services/BookingService/applyTransition';
-import {ensureCustomerId} from '#server/services/CardService/savedCards';
-import {enqueueJob} from '#server/services/JobService/jobQueue';
+import {calculateExpiry, calculateSessionReminder, getCompletionAt, getPayoutAt} from '#server/rules/bookingDeadlines';
+import {findDeadline} from '#server/rules/bookingProcess';
+import {scheduleBooking} from '#server/services/BookingService/scheduleBooking';
 import {type SampleTrainer} from './createTrainer';
+import {insertBookingHistories} from './insertBookingHistories';
+
+type BookingValues = typeof bookings.$inferInsert;
 
 export interface BookingOptions {
   trainer: SampleTrainer;
@@ -18,54 +20,64 @@ export interface BookingOptions {
   payer?: {id: string};
   startAt: Date;
   minutes?: number;
-  columns?: Partial<typeof bookings.$inferInsert>;
+  /** With `columns: {status: 'cancelled'}`, this makes a cancellation. */
+  refundCents?: number;
+  /** How long the trainer took to confirm. */
+  replyMinutes?: number;
+  columns?: Partial<BookingValues>;
 }
 
-/**
- * Writes a paid booking, with its ledger entries and processor record, without going through the API: completed if it is over,
- * otherwise confirmed. Returns undefined if it overlaps a live booking.
- */
-export async function insertPaidBooking({context, processor}: LocalStack, options: BookingOptions): Promise<BookingRow | undefined> {
-  const {trainer, athlete, payer = athlete, startAt, minutes = 60} = options;
-  const now = context.clock.now();
-  const endAt = addMinutes(startAt, minutes);
+function buildBookingValues({clock, processor}: LocalStack, options: BookingOptions): BookingValues {
+  const {trainer, athlete, payer = athlete, startAt, minutes = 60, refundCents = 0, replyMinutes = 100} = options;
+  const now = clock.now();
+  const id = options.columns?.id ?? randomUUID();
   const createdAt = subHours(getEarliest([startAt, now]), 72);
-  const answeredAt = addMinutes(createdAt, 100);
-  const priceCents = calculatePriceCents(trainer.hourlyRateCents, minutes);
-  const paymentIntentId = generateId('pi');
-  const [booking] = await context.db.insert(bookings).values({
+  const priceCents = options.columns?.priceCents ?? calculatePriceCents(trainer.hourlyRateCents, minutes);
+  return {
+    id,
     trainerId: trainer.id,
     athleteId: athlete.id,
     bookedById: payer.id,
+    sport: trainer.sports[0],
     startAt,
-    endAt,
+    endAt: addMinutes(startAt, minutes),
     minutes,
     timeZone: trainer.timeZone,
+    locationId: trainer.location.id,
     locationName: trainer.location.name,
     locationAddress: trainer.location.address,
     priceCents,
-    feeCents: calculateFeeCents(priceCents),
-    status: endAt <= subHours(now, 1) ? 'completed' : 'confirmed',
-    paymentIntentId,
+    refundCents,
+    feeCents: calculateFeeCents(priceCents - refundCents),
+    status: getCompletionAt({startAt, minutes}) <= now ? 'completed' : 'confirmed',
+    payoutStatus: getPayoutAt({startAt, minutes}) <= now && refundCents < priceCents ? 'transferred' : 'scheduled',
+    cardLabel: 'Visa ending 4242',
+    paymentIntentId: addPaymentIntent(processor.state, {amount: priceCents, status: 'succeeded', transfer_group: id}).id,
     expiresAt: calculateExpiry(createdAt, startAt),
-    answeredAt,
+    remindAt: calculateSessionReminder(startAt, now),
+    answeredAt: addMinutes(createdAt, replyMinutes),
     createdAt,
     ...options.columns,
-  }).onConflictDoNothing().returning();
-  if (!booking) return undefined;
-
-  const entry = {bookingId: booking.id, amountCents: priceCents, processorObjectId: paymentIntentId};
-  await context.db.insert(ledgerEntries).values([{...entry, kind: 'hold', createdAt}, {...entry, kind: 'capture', createdAt: answeredAt}]);
-  processor.state.paymentIntents[paymentIntentId] = {
-    id: paymentIntentId,
-    customer: await ensureCustomerId(context, payer.id),
-    payment_method: generateId('pm'),
-    amount: priceCents,
-    amount_received: priceCents,
-    status: 'succeeded',
-    last_payment_error: null,
   };
-  const deadline = findDeadline(booking);
-  if (deadline) await enqueueJob(context, advanceBookingJob, {bookingId: booking.id}, {runAt: deadline.dueAt});
-  return booking;
 }
+
+/**
+ * Writes paid bookings with their timelines, ledger entries and processor records, without going through the API. Each is confirmed,
+ * completed or already transferred, as its time implies. One that overlaps a live booking is skipped.
+ */
+export async function insertPaidBookings(stack: LocalStack, optionsList: BookingOptions[]): Promise<BookingRow[]> {
+  if (optionsList.length === 0) return [];
+  const {context, processor} = stack;
+  const values = optionsList.map((options) => buildBookingValues(stack, options));
+  const rows = await context.db.insert(bookings).values(values).onConflictDoNothing().returning();
+  for (const {id, paymentIntentId} of values) {
+    if (paymentIntentId && !rows.some((row) => row.id === id)) delete processor.state.paymentIntents[paymentIntentId];
+  }
+  await insertBookingHistories(stack, rows);
+  for (const booking of rows.filter((row) => findDeadline(row, context.clock.now()))) await scheduleBooking(context, booking);
+  return rows;
+}
+
+/** `insertPaidBookings` for one booking. Returns undefined if it overlaps a live booking. */
+export const insertPaidBooking = async (stack: LocalStack, options: BookingOptions): Promise<BookingRow | undefined> =>
+  (await insertPaidBookings(stack, [options]))[0];

@@ -3,12 +3,14 @@ import {agendaRoutes} from './agenda/agendaRoutes';
 import {authRoutes} from './auth/authRoutes';
 import {availabilityRoutes} from './availability/availabilityRoutes';
 import {slotRoutes} from './availability/slotRoutes';
+import {bookingActionRoutes} from './bookings/bookingActionRoutes';
 import {bookingRoutes} from './bookings/bookingRoutes';
 import {cardRoutes} from './cards/cardRoutes';
 import {healthRoutes} from './health/healthRoutes';
 import {householdRoutes} from './household/householdRoutes';
 import {imageRoutes} from './images/imageRoutes';
 import {inviteRoutes} from './invites/inviteRoutes';
+import {payoutRoutes} from './payouts/payoutRoutes';
 import {realtimeRoutes} from './realtime/realtimeRoutes';
 import {reviewRoutes} from './reviews/reviewRoutes';
 import {searchRoutes} from './search/searchRoutes';
@@ -20,6 +22,7 @@ import {teamRoutes} from './teams/teamRoutes';
 import {teamStaffRoutes} from './teams/teamStaffRoutes';
 import {favouriteRoutes} from './trainers/favouriteRoutes';
 import {trainerRoutes} from './trainers/trainerRoutes';
+import {webhookRoutes} from './webhooks/webhookRoutes';
 import {type Route} from './defineRoute';
 
 export const routes: Route[] = [
@@ -27,6 +30,7 @@ export const routes: Route[] = [
   ...agendaRoutes,
   ...authRoutes,
   ...availabilityRoutes,
+  ...bookingActionRoutes,
   ...bookingRoutes,
   ...cardRoutes,
   ...favouriteRoutes,
@@ -34,6 +38,7 @@ export const routes: Route[] = [
   ...householdRoutes,
   ...imageRoutes,
   ...inviteRoutes,
+  ...payoutRoutes,
   ...realtimeRoutes,
   ...reviewRoutes,
   ...searchRoutes,
@@ -45,4 +50,5 @@ export const routes: Route[] = [
   ...teamRoutes,
   ...teamStaffRoutes,
   ...trainerRoutes,
+  ...webhookRoutes,
 ];

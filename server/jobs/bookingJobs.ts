@@ -1,7 +1,19 @@
-import {advanceBookingJob} from '#server/services/BookingService/applyTransition';
-import {advanceBooking} from '#server/services/BookingService/bookingActions';
-import {handleJob, type JobHandler} from './JobHandler';
+import {advanceBooking, sweepOverdueBookings} from '#server/services/BookingService/advanceBooking';
+import {advanceBookingJob} from '#server/services/BookingService/scheduleBooking';
+import {enqueueUnfinishedCardChecks, resolveCardCheck, resolveCardCheckJob} from '#server/services/CardCheckService/cardChecks';
+import {handleProcessorEvent, processorEventJob} from '#server/services/PaymentService/processorEvents';
+import {syncPayoutAccountJob} from '#server/services/PayoutService/payoutAccounts';
+import {enqueueActiveAccountSyncs, syncPayoutAccount} from '#server/services/PayoutService/syncPayoutAccount';
+import {handleJob, type JobHandler, scheduleJob} from './JobHandler';
 
 export const bookingJobs: JobHandler[] = [
   handleJob(advanceBookingJob, advanceBooking),
+  handleJob(processorEventJob, handleProcessorEvent),
+  handleJob(syncPayoutAccountJob, syncPayoutAccount),
+  handleJob(resolveCardCheckJob, async (context, {cardCheckId}) => {
+    await resolveCardCheck(context, cardCheckId);
+  }),
+  scheduleJob('sweep_overdue_bookings', '* * * * *', sweepOverdueBookings),
+  scheduleJob('sweep_card_checks', '*/10 * * * *', enqueueUnfinishedCardChecks),
+  scheduleJob('sweep_payout_accounts', '20 * * * *', enqueueActiveAccountSyncs),
 ];

@@ -1,60 +1,40 @@
 import {bookingRequestSchema} from '@repside/contract/inputs/bookings';
-import {type Role, SELECTABLE_ROLES} from '@repside/contract/roles';
+import {ROLES} from '@repside/contract/roles';
 import {z} from 'zod';
-import {idParamsSchema, instantSchema} from '#server/api/commonSchemas';
+import {createPageSchema, idParamsSchema} from '#server/api/commonSchemas';
 import {defineRoute, type Route} from '#server/api/defineRoute';
-import {BOOKING_STATUSES, TRANSITION_NAMES, type TransitionName} from '#server/rules/bookingTransitions';
-import {performBookingAction} from '#server/services/BookingService/bookingActions';
-import {BOOKING_TABS, getBooking, listBookings} from '#server/services/BookingService/bookingViews';
+import {getBooking} from '#server/services/BookingService/getBooking';
+import {BOOKING_TABS, listBookings} from '#server/services/BookingService/listBookings';
 import {requestBooking} from '#server/services/BookingService/requestBooking';
+import {bookingCursorSchema, bookingDetailSchema, bookingSchema} from './bookingSchemas';
 
-const bookingSchema = z.object({
-  id: z.string(),
-  status: z.enum(BOOKING_STATUSES),
-  side: z.enum(['family', 'trainer']),
-  athleteName: z.string(),
-  trainerName: z.string(),
-  startAt: instantSchema,
-  minutes: z.number(),
-  timeZone: z.string(),
-  locationName: z.string(),
-  priceCents: z.number(),
-  actions: z.array(z.enum(TRANSITION_NAMES)),
-}).meta({id: 'Booking'});
-
-const defineActionRoute = (name: TransitionName, audience: Role[]): Route => defineRoute({
-  operationId: `${name}Booking`,
-  method: 'POST',
-  url: `/bookings/:id/${name}`,
-  audience,
-  params: idParamsSchema,
-  response: bookingSchema,
-  async handle({context, viewer, params}) {
-    await performBookingAction(context, viewer, params.id, name);
-    return getBooking(context, viewer, params.id);
-  },
-});
-
+// Every role is in the audience, because any adult can be a guardian.
 export const bookingRoutes: Route[] = [
   defineRoute({
     operationId: 'requestBooking',
     method: 'POST',
     url: '/bookings',
-    audience: ['athlete'],
+    audience: ROLES,
     body: bookingRequestSchema,
-    response: bookingSchema,
+    response: bookingDetailSchema,
     handle: async ({context, viewer, body}) => getBooking(context, viewer, await requestBooking(context, viewer, body)),
   }),
   defineRoute({
     operationId: 'listBookings',
     method: 'GET',
     url: '/bookings',
-    audience: SELECTABLE_ROLES,
-    query: z.object({tab: z.enum(BOOKING_TABS)}),
-    response: z.array(bookingSchema),
-    handle: ({context, viewer, query}) => listBookings(context, viewer, query.tab),
+    audience: ROLES,
+    query: z.object({tab: z.enum(BOOKING_TABS), cursor: bookingCursorSchema}),
+    response: createPageSchema(bookingSchema),
+    handle: ({context, viewer, query}) => listBookings(context, viewer, query.tab, {cursor: query.cursor}),
   }),
-  defineActionRoute('confirm', ['trainer']),
-  defineActionRoute('decline', ['trainer']),
-  defineActionRoute('withdraw', ['athlete']),
+  defineRoute({
+    operationId: 'getBooking',
+    method: 'GET',
+    url: '/bookings/:id',
+    audience: ROLES,
+    params: idParamsSchema,
+    response: bookingDetailSchema,
+    handle: ({context, viewer, params}) => getBooking(context, viewer, params.id),
+  }),
 ];

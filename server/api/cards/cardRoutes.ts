@@ -1,18 +1,16 @@
-import {SELECTABLE_ROLES} from '@repside/contract/roles';
+import {ROLES} from '@repside/contract/roles';
 import {z} from 'zod';
 import {defineRoute, type Route} from '#server/api/defineRoute';
-import {createCardSetupUrl, listCards, PROCESSOR_RETURN_PATH} from '#server/services/CardService/savedCards';
+import {createCardSetupUrl, listCards, PROCESSOR_RETURN_PATH, removeCard} from '#server/services/CardService/savedCards';
+import {savedCardSchema} from './cardSchemas';
 import {RETURN_PAGE, RETURN_PAGE_POLICY} from './returnPage';
-
-const savedCardSchema = z.object({id: z.string(), brand: z.string(), last4: z.string(), expiryMonth: z.number(), expiryYear: z.number()})
-  .meta({id: 'SavedCard'});
 
 export const cardRoutes: Route[] = [
   defineRoute({
     operationId: 'listCards',
     method: 'GET',
     url: '/cards',
-    audience: SELECTABLE_ROLES,
+    audience: ROLES,
     response: z.array(savedCardSchema),
     handle: ({context, viewer}) => listCards(context, viewer.id),
   }),
@@ -20,9 +18,17 @@ export const cardRoutes: Route[] = [
     operationId: 'startCardSetup',
     method: 'POST',
     url: '/cards/setup',
-    audience: SELECTABLE_ROLES,
+    audience: ROLES,
     response: z.object({url: z.string()}),
-    handle: async ({context, viewer}) => ({url: await createCardSetupUrl(context, viewer.id)}),
+    handle: async ({context, viewer}) => ({url: await createCardSetupUrl(context, viewer)}),
+  }),
+  defineRoute({
+    operationId: 'removeCard',
+    method: 'DELETE',
+    url: '/cards/:id',
+    audience: ROLES,
+    params: z.object({id: z.string().max(100)}),
+    handle: ({context, viewer, params}) => removeCard(context, viewer.id, params.id),
   }),
   defineRoute({
     operationId: 'getProcessorReturnPage',

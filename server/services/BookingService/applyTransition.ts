@@ -1,38 +1,54 @@
 import {eq} from 'drizzle-orm';
-import {z} from 'zod';
 import {getOnlyRow} from '#server/db/queries';
-import {type BookingRow, bookings} from '#server/db/schema/bookings';
-import {paymentOperations} from '#server/db/schema/payments';
-import {findDeadline, type PaymentKind, type TransitionName, TRANSITIONS} from '#server/rules/bookingTransitions';
+import {bookingEvents, type BookingRow, bookings} from '#server/db/schema/bookings';
+import {calculateEffects} from '#server/rules/bookingProcess';
+import {type TransitionName, TRANSITIONS} from '#server/rules/bookingTransitions';
 import {type ServerContext} from '#server/ServerContext';
-import {defineJobType, enqueueJob} from '#server/services/JobService/jobQueue';
-import {sendBookingNotice} from './bookingNotices';
+import {openOperation, reverseExcessTransfer} from '#server/services/PaymentService/paymentOperations';
+import {sendBookingNotices} from './bookingNotices';
+import {scheduleBooking} from './scheduleBooking';
 
-// Longer than the processor's timeout with its retry, so that the job runs only after the request has ended.
-const RECOVERY_DELAY_MS = 30_000;
-
-export const advanceBookingJob = defineJobType('advance_booking', z.object({bookingId: z.string()}));
-
-export async function lockBooking({db}: ServerContext, bookingId: string): Promise<BookingRow> {
-  return getOnlyRow(await db.select().from(bookings).where(eq(bookings.id, bookingId)).for('no key update'));
+export interface TransitionInput {
+  /** The user who triggered the transition. */
+  actorId?: string;
+  /** Shown to both sides, in the notice and the timeline. */
+  reason?: string;
+  /** Columns whose values come from the request or the processor, such as the card or the proposed start. */
+  changes?: Partial<BookingRow>;
+  /** The amount to report for a refund that the processor has already made. */
+  refundedCents?: number;
 }
 
-/** Records the intent to move money, with a job that carries it out if the current request does not. */
-export async function openPaymentOperation(transaction: ServerContext, booking: BookingRow, kind: PaymentKind): Promise<void> {
+/**
+ * The only way in which a booking changes: applies the state, payment operations, timeline entry, notices and next deadline
+ * of transition `name`. `booking` must be locked by `transaction`. Returns the updated row.
+ */
+export async function applyTransition(transaction: ServerContext, booking: BookingRow, name: TransitionName, input: TransitionInput = {}): Promise<BookingRow> {
+  const {db} = transaction;
   const now = transaction.clock.now();
-  await transaction.db.insert(paymentOperations).values({bookingId: booking.id, kind, amountCents: booking.priceCents, createdAt: now});
-  await enqueueJob(transaction, advanceBookingJob, {bookingId: booking.id}, {runAt: new Date(now.getTime() + RECOVERY_DELAY_MS)});
-}
+  const {payment} = TRANSITIONS[name];
+  const effects = calculateEffects(booking, name, now);
+  const changes: Partial<BookingRow> = {authenticationUrl: null, ...input.changes, ...effects.changes};
 
-/** Applies the state change, payment intent, deadline and notice of transition `name`. `booking` must be locked by `transaction`. */
-export async function applyTransition(transaction: ServerContext, booking: BookingRow, name: TransitionName): Promise<void> {
-  const {from, to, actor, payment} = TRANSITIONS[name];
-  if (booking.status !== from) throw new Error(`Transition ${name} requires status ${from}, but booking ${booking.id} is ${booking.status}`);
-  const answeredAt = booking.answeredAt ?? (actor === 'trainer' ? transaction.clock.now() : null);
-  const updated = getOnlyRow(await transaction.db.update(bookings).set({status: to, answeredAt}).where(eq(bookings.id, booking.id)).returning());
+  if (payment) {
+    const amountCents = payment === 'transfer' ? booking.earningsCents : booking.priceCents;
+    const operationId = await openOperation(transaction, {...booking, ...changes}, payment, amountCents);
+    if (payment === 'hold') changes.holdOperationId = operationId;
+  }
+  if (effects.refundCents > 0) await openOperation(transaction, booking, 'refund', effects.refundCents);
+  const updated = getOnlyRow(await db.update(bookings).set(changes).where(eq(bookings.id, booking.id)).returning());
+  if (updated.payoutStatus === 'transferred') await reverseExcessTransfer(transaction, updated);
 
-  if (payment) await openPaymentOperation(transaction, updated, payment);
-  const deadline = findDeadline(updated);
-  if (deadline) await enqueueJob(transaction, advanceBookingJob, {bookingId: booking.id}, {runAt: deadline.dueAt});
-  await sendBookingNotice(transaction, updated, name);
+  const event = getOnlyRow(await db.insert(bookingEvents).values({
+    bookingId: booking.id,
+    transition: name,
+    actorId: input.actorId,
+    amountCents: input.refundedCents ?? effects.refundCents,
+    startAt: updated.proposedStartAt ?? updated.startAt,
+    reason: input.reason,
+    createdAt: now,
+  }).returning());
+  await sendBookingNotices(transaction, updated, event);
+  await scheduleBooking(transaction, updated);
+  return updated;
 }

@@ -1,36 +1,88 @@
 import {formatInstant} from '@repside/contract/formatTime';
 import {formatMoney} from '@repside/contract/money';
-import {abbreviateName, getFirstName} from '@repside/contract/people';
-import {type BookingRow} from '#server/db/schema/bookings';
-import {type TransitionName} from '#server/rules/bookingTransitions';
+import {getFirstName} from '@repside/contract/people';
+import {eq} from 'drizzle-orm';
+import {getOnlyRow} from '#server/db/queries';
+import {type BookingEventRow, type BookingRow} from '#server/db/schema/bookings';
+import {BOOKING_SIDES, type BookingSide} from '#server/rules/bookingFacts';
+import {getFullRefundDeadline} from '#server/rules/bookingRefunds';
 import {type ServerContext} from '#server/ServerContext';
+import {notifyFacilityOwner} from '#server/services/FacilityService/notifyFacilityOwner';
 import {sendNotice} from '#server/services/NoticeService/sendNotice';
-import {getUser} from '#server/services/UserService/getAccount';
+import {publishChange} from '#server/services/RealtimeService/publishEvents';
+import {listGuardianIds} from '#server/services/UserService/household';
+import {buildVisibleUserCondition} from '#server/services/UserService/userVisibility';
+import {NOTICE_BUILDERS, type NoticeLabels} from './bookingNoticeTexts';
+import {athletes, formatAthleteForTrainer, trainers} from './bookingSummaries';
 
-interface NoticeTemplate {
-  recipient: 'athleteId' | 'trainerId';
-  title: string;
-  formatText(labels: Record<'athlete' | 'trainer' | 'time' | 'price', string>): string;
+const listSideIds = (booking: BookingRow, side: BookingSide): string[] => (side === 'trainer' ? [booking.trainerId] : [booking.athleteId, booking.bookedById]);
+
+async function refreshSide(transaction: ServerContext, booking: BookingRow, side: BookingSide): Promise<void> {
+  const guardianIds = side === 'family' ? await listGuardianIds(transaction, booking.athleteId) : [];
+  await publishChange(transaction, [...listSideIds(booking, side), ...guardianIds]);
 }
 
-const TEMPLATES: Partial<Record<TransitionName, NoticeTemplate>> = {
-  hold_succeeded: {recipient: 'trainerId', title: 'New session request', formatText: ({athlete, time}) => `${athlete} asked for ${time}.`},
-  withdraw: {recipient: 'trainerId', title: 'Request withdrawn', formatText: ({athlete, time}) => `${athlete} withdrew the request for ${time}.`},
-  decline: {recipient: 'athleteId', title: 'Request declined', formatText: ({trainer, time}) => `${trainer} can’t do ${time}. You weren’t charged.`},
-  expire: {recipient: 'athleteId', title: 'Request expired', formatText: ({trainer}) => `${trainer} didn’t answer in time. You weren’t charged.`},
-  capture_succeeded: {recipient: 'athleteId', title: 'Session confirmed', formatText: ({trainer, time, price}) => `${trainer} confirmed ${time}. ${price} was charged.`},
-  capture_failed: {recipient: 'athleteId', title: 'Payment failed', formatText: ({time}) => `The card couldn’t be charged, so ${time} is cancelled.`},
-};
+/** Makes the open apps of everyone concerned refetch, without a notice. */
+export async function publishBookingChange(transaction: ServerContext, booking: BookingRow): Promise<void> {
+  for (const side of BOOKING_SIDES) await refreshSide(transaction, booking, side);
+  await notifyFacilityOwner(transaction, booking);
+}
 
-export async function sendBookingNotice(context: ServerContext, booking: BookingRow, name: TransitionName): Promise<void> {
-  const template = TEMPLATES[name];
-  if (!template) return;
-  const text = template.formatText({
-    athlete: abbreviateName((await getUser(context, booking.athleteId)).name),
-    trainer: getFirstName((await getUser(context, booking.trainerId)).name),
-    time: formatInstant(booking.startAt, 'dayTime', booking.timeZone),
-    price: formatMoney(booking.priceCents),
-  });
-  const userIds = [booking[template.recipient]];
-  await sendNotice(context, {userIds, category: 'bookings', type: `booking_${name}`, refId: booking.id, title: template.title, text, path: '/bookings'});
+async function buildLabels({db, clock}: ServerContext, booking: BookingRow, event: BookingEventRow): Promise<Record<BookingSide, NoticeLabels>> {
+  const now = clock.now();
+  const people = getOnlyRow(await db.select({
+    athleteName: athletes.name,
+    athleteTimeZone: athletes.timeZone,
+    isAthleteVisible: buildVisibleUserCondition(now, athletes),
+    trainerName: trainers.name,
+    trainerDeletedAt: trainers.deletedAt,
+  }).from(athletes).innerJoin(trainers, eq(trainers.id, booking.trainerId)).where(eq(athletes.id, booking.athleteId)));
+  const refundDeadline = getFullRefundDeadline(booking);
+
+  function buildSideLabels(athlete: string, readerTimeZone: string): NoticeLabels {
+    const formatTime = (instant: Date): string => formatInstant(instant, 'dayTime', booking.timeZone, readerTimeZone);
+    return {
+      athlete,
+      trainer: people.trainerDeletedAt ? people.trainerName : getFirstName(people.trainerName),
+      time: formatTime(booking.startAt),
+      proposedTime: formatTime(event.startAt),
+      expiry: formatTime(booking.expiresAt),
+      // A family's own address stays out of e-mail and lock screens.
+      place: booking.isOwnAddress ? 'the agreed address' : booking.locationName,
+      price: formatMoney(booking.priceCents),
+      refund: formatMoney(event.amountCents),
+      earnings: formatMoney(booking.earningsCents),
+      refundHint: now < refundDeadline ? ` You can cancel with a full refund until ${formatTime(refundDeadline)}.` : '',
+    };
+  }
+  return {
+    family: buildSideLabels(people.isAthleteVisible ? getFirstName(people.athleteName) : people.athleteName, people.athleteTimeZone),
+    trainer: buildSideLabels(formatAthleteForTrainer(people), booking.timeZone),
+  };
+}
+
+/** Sends the notices of `event`'s transition. `booking` is the row after the transition. */
+export async function sendBookingNotices(transaction: ServerContext, booking: BookingRow, event: BookingEventRow): Promise<void> {
+  const buildNotices = NOTICE_BUILDERS[event.transition];
+  if (!buildNotices) return publishBookingChange(transaction, booking);
+
+  const labels = await buildLabels(transaction, booking, event);
+  for (const side of BOOKING_SIDES) {
+    const {category = 'bookings', [side]: notice} = buildNotices(labels[side]);
+    if (!notice) {
+      await refreshSide(transaction, booking, side);
+      continue;
+    }
+    const [title, text] = notice;
+    await sendNotice(transaction, {
+      userIds: listSideIds(booking, side),
+      category,
+      type: `booking_${event.transition}`,
+      refId: booking.id,
+      title,
+      text: event.reason ? `${text} Reason: ${event.reason}` : text,
+      path: category === 'payouts' ? '/payouts' : `/bookings/${booking.id}`,
+    });
+  }
+  await notifyFacilityOwner(transaction, booking, booking.status === 'pending' ? undefined : buildNotices(labels.trainer).roster);
 }

@@ -1,4 +1,5 @@
 import {beforeEach, expect, test} from 'vitest';
+import {buildBookingRequest} from '#dev/factories/buildBookingRequest';
 import {addCard, createAccount} from '#dev/factories/createAccount';
 import {createTrainer} from '#dev/factories/createTrainer';
 import {TEST_CARDS} from '#dev/standIns/processor/testCards';
@@ -14,7 +15,7 @@ beforeEach(async () => {
 async function requestBooking(startAt, minutes, cardNumber) {
   const athlete = await createAccount(stack);
   const cardId = await addCard(stack, athlete, cardNumber);
-  return stack.sendRequest(athlete, 'POST', '/bookings', {trainerId: trainer.id, locationId: trainer.location.id, note: '', startAt, minutes, cardId});
+  return stack.sendRequest(athlete, 'POST', '/bookings', buildBookingRequest({trainer, athlete, startAt, minutes, cardId}));
 }
 
 test('B6: of two overlapping requests at once, one is pending and one hold exists', async () => {

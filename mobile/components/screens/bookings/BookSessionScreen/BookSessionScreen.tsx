@@ -11,6 +11,7 @@ import {SelectField} from '@/components/blocks/SelectField/SelectField';
 import {TextField} from '@/components/blocks/TextField/TextField';
 import {getTrainerOptions, listCardsOptions, listSlotsOptions} from '@/generated/@tanstack/react-query.gen';
 import {requestBooking} from '@/generated/sdk.gen';
+import {useMember} from '@/hooks/useAccount';
 import {useAddCard} from '@/hooks/useAddCard';
 import {bindField, useRequestForm} from '@/hooks/useRequestForm';
 import {type ScreenProps} from '@/routes/defineScreen';
@@ -20,14 +21,15 @@ const LENGTH_OPTIONS = SESSION_MINUTES.map((minutes) => ({value: minutes, label:
 
 export const BookSessionScreen: FC<ScreenProps<'BookSession'>> = ({navigation, route}) => {
   const {trainerId} = route.params;
+  const member = useMember();
+  const {data: trainer} = useQuery(getTrainerOptions({path: {id: trainerId}}));
   const form = useRequestForm({
-    defaultValues: {trainerId, minutes: 60, startAt: '', locationId: '', cardId: '', note: ''},
+    defaultValues: {trainerId, athleteId: member.id, address: '', priceCents: 0, minutes: 60, startAt: '', locationId: '', cardId: '', note: ''},
     schema: bookingRequestSchema,
-    sendRequest: (body) => requestBooking({body}),
+    sendRequest: (body) => requestBooking({body: {...body, priceCents: calculatePriceCents(trainer?.hourlyRateCents ?? 0, body.minutes)}}),
     onSuccess: () => navigation.popTo('Tabs', {screen: 'Bookings'}),
   });
   const minutes = useStore(form.store, (state) => state.values.minutes);
-  const {data: trainer} = useQuery(getTrainerOptions({path: {id: trainerId}}));
   const {data: days = []} = useQuery(listSlotsOptions({path: {id: trainerId}, query: {minutes}}));
   const {data: cards = []} = useQuery(listCardsOptions());
   const addCard = useAddCard();
@@ -40,9 +42,9 @@ export const BookSessionScreen: FC<ScreenProps<'BookSession'>> = ({navigation, r
     <FormPage form={form} leading="close" title={`Book ${getFirstName(trainer?.name ?? '')}`} submitLabel={`Request session · hold ${price}`}>
       <form.Field name="minutes">{(field) => <SegmentedTabs options={LENGTH_OPTIONS} {...bindField(field)} />}</form.Field>
       <form.Field name="startAt">{(field) => <SelectField label="Time" options={timeOptions} {...bindField(field)} />}</form.Field>
-      <form.Field name="locationId">{(field) => <SelectField label="Place" options={placeOptions} {...bindField(field)} />}</form.Field>
+      <form.Field name="locationId">{(field) => <SelectField label="Place" options={placeOptions} {...bindField(field)} value={field.state.value ?? ''} />}</form.Field>
       <form.Field name="note">{(field) => <TextField multiline label="Note" {...bindField(field)} />}</form.Field>
-      <form.Field name="cardId">{(field) => <SelectField label="Card" options={cardOptions} {...bindField(field)} />}</form.Field>
+      <form.Field name="cardId">{(field) => <SelectField label="Card" options={cardOptions} {...bindField(field)} value={field.state.value ?? ''} />}</form.Field>
       <Button variant="secondary" label="Add a card" isPending={addCard.isPending} onPress={addCard.mutate} />
     </FormPage>
   );

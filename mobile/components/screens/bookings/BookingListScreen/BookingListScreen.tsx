@@ -17,7 +17,7 @@ export const BookingListScreen: FC = () => {
     <Page title="Bookings" subheader={<SegmentedTabs options={TAB_OPTIONS} value={tab} onChange={setTab} />}>
       <ScrollArea isRefreshable>
         <QueryView query={query}>
-          {(bookings) => (bookings.length === 0
+          {({items: bookings}) => (bookings.length === 0
             ? <EmptyState icon="calendar-check-outline" title="No bookings" text="Sessions and requests will appear here." />
             : bookings.map((booking) => <BookingCard key={booking.id} booking={booking} />))}
         </QueryView>

@@ -6,15 +6,16 @@ import {Badge} from '@/components/blocks/Badge/Badge';
 import {Card} from '@/components/blocks/Card/Card';
 import {SubmitButton} from '@/components/blocks/SubmitButton/SubmitButton';
 import {Typography} from '@/components/blocks/Typography/Typography';
-import {confirmBookingMutation, declineBookingMutation, withdrawBookingMutation} from '@/generated/@tanstack/react-query.gen';
+import {confirmBooking, declineBooking, withdrawBooking} from '@/generated/sdk.gen';
 import {type Booking} from '@/generated/types.gen';
 import {formatVenueTime} from '@/utils/displayTime';
 
 export const BookingCard: FC<{booking: Booking}> = ({booking}) => {
+  const path = {id: booking.id};
   const buttons = [
-    {action: 'confirm', variant: 'primary', mutation: useMutation(confirmBookingMutation())},
-    {action: 'decline', variant: 'secondary', mutation: useMutation(declineBookingMutation())},
-    {action: 'withdraw', variant: 'secondary', mutation: useMutation(withdrawBookingMutation())},
+    {action: 'confirm', variant: 'primary', mutation: useMutation({mutationFn: () => confirmBooking({path})})},
+    {action: 'decline', variant: 'secondary', mutation: useMutation({mutationFn: () => declineBooking({path, body: {reason: null, message: ''}})})},
+    {action: 'withdraw', variant: 'secondary', mutation: useMutation({mutationFn: () => withdrawBooking({path})})},
   ] as const;
   return (
     <Card title={booking.side === 'trainer' ? booking.athleteName : booking.trainerName} trailing={<Badge label={capitalize(booking.status)} />}>
@@ -25,7 +26,7 @@ export const BookingCard: FC<{booking: Booking}> = ({booking}) => {
           variant={variant}
           label={capitalize(action)}
           isPending={mutation.isPending}
-          onPress={() => mutation.mutate({path: {id: booking.id}})}
+          onPress={() => mutation.mutate()}
         />
       ))}
     </Card>

@@ -1,0 +1,62 @@
+// What cardholders, trainers, banks and operators do at the processor. The hosted pages, the samples and the tests share these.
+import {getUnixTime} from 'date-fns/getUnixTime';
+import {addObject, emitEvent, generateId, type Metadata, type PaymentIntent, type Payout, type ProcessorState, type Refund, requireObject} from './ProcessorState';
+
+export const addPaymentIntent = (state: ProcessorState, fields: Partial<PaymentIntent> & Pick<PaymentIntent, 'amount' | 'status'>): PaymentIntent =>
+  addObject(state.paymentIntents, 'pi', {
+    customer: null,
+    payment_method: null,
+    amount_received: fields.status === 'succeeded' ? fields.amount : 0,
+    latest_charge: generateId('ch'),
+    last_payment_error: null,
+    next_action: null,
+    transfer_group: null,
+    metadata: {},
+    ...fields,
+  });
+
+export function placeHold(state: ProcessorState, intent: PaymentIntent): void {
+  Object.assign(intent, {status: 'requires_capture', next_action: null});
+  emitEvent(state, 'payment_intent.amount_capturable_updated', intent);
+}
+
+export function refusePayment(state: ProcessorState, intent: PaymentIntent, message: string): void {
+  Object.assign(intent, {status: 'requires_payment_method', next_action: null, last_payment_error: {message}});
+  emitEvent(state, 'payment_intent.payment_failed', intent);
+}
+
+/** Ends 3-D Secure. Does nothing unless the intent still waits for it. */
+export function completeAuthentication(state: ProcessorState, intent: PaymentIntent, isApproved: boolean): void {
+  if (intent.status !== 'requires_action') return;
+  if (isApproved) placeHold(state, intent);
+  else refusePayment(state, intent, 'Your bank couldn’t verify this payment.');
+}
+
+/** Without `metadata`, this is an operator's refund on the processor's dashboard. */
+export function addRefund(state: ProcessorState, paymentIntentId: string, amount: number, metadata: Metadata = {}): Refund {
+  const refund = addObject(state.refunds, 're', {payment_intent: paymentIntentId, amount, metadata});
+  emitEvent(state, 'refund.created', refund);
+  return refund;
+}
+
+export function completeOnboarding(state: ProcessorState, accountId: string): void {
+  const account = requireObject(state.accounts, accountId);
+  account.capabilities.transfers = 'active';
+  emitEvent(state, 'account.updated', account, accountId);
+}
+
+/** Sends the account's whole balance to the bank. */
+export function payOutBalance(state: ProcessorState, accountId: string, arrivalAt: Date = new Date()): Payout {
+  const account = requireObject(state.accounts, accountId);
+  const payout = addObject(state.payouts, 'po', {account: accountId, amount: account.balance, status: 'paid', arrival_date: getUnixTime(arrivalAt)});
+  account.balance = 0;
+  emitEvent(state, 'payout.paid', payout, accountId);
+  return payout;
+}
+
+/** The bank returns a payout. */
+export function failPayout(state: ProcessorState, payout: Payout): void {
+  payout.status = 'failed';
+  requireObject(state.accounts, payout.account).balance += payout.amount;
+  emitEvent(state, 'payout.failed', payout, payout.account);
+}

@@ -1,0 +1,37 @@
+import Stripe from 'stripe';
+import {type ProcessorEvent} from '#server/ports/CardProcessor';
+import {RequestError} from '#server/RequestError';
+import {getObjectId} from './conversions';
+
+function convertEvent(event: Stripe.Event): ProcessorEvent | undefined {
+  const {id} = event;
+  if (event.account) return {id, subject: 'payout_account', accountId: event.account};
+  switch (event.type) {
+    case 'payment_intent.amount_capturable_updated':
+    case 'payment_intent.payment_failed': {
+      const operationId = event.data.object.metadata.operation_id;
+      return operationId ? {id, subject: 'hold', operationId} : undefined;
+    }
+    case 'refund.created': {
+      const paymentId = getObjectId(event.data.object.payment_intent);
+      return paymentId ? {id, subject: 'refunds', paymentId} : undefined;
+    }
+    case 'payment_method.automatically_updated': {
+      const customerId = getObjectId(event.data.object.customer);
+      return customerId ? {id, subject: 'cards', customerId} : undefined;
+    }
+    case 'checkout.session.completed':
+      return {id, subject: 'hosted_charge', sessionId: event.data.object.id};
+    default:
+      return undefined;
+  }
+}
+
+export function verifyWebhook(rawBody: string, signature: string, secret: string): ProcessorEvent | undefined {
+  try {
+    return convertEvent(Stripe.webhooks.constructEvent(rawBody, signature, secret));
+  } catch (error) {
+    if (error instanceof Stripe.errors.StripeSignatureVerificationError) throw new RequestError('invalid_input', 'Invalid webhook signature');
+    throw error;
+  }
+}

@@ -1,0 +1,68 @@
+import {formatMoney} from '@repside/contract/money';
+import {formatCount} from '@repside/contract/text';
+import {and, eq, getTableColumns, inArray, or} from 'drizzle-orm';
+import {partition, pick, sumBy} from 'es-toolkit';
+import {bookingEvents, bookings} from '#server/db/schema/bookings';
+import {FAMILY_ONLY_STATES, getVisibleStatus} from '#server/rules/bookingFacts';
+import {calculateFamilyRefundCents, getRefundableCents} from '#server/rules/bookingRefunds';
+import {type ServerContext} from '#server/ServerContext';
+import {type AccountDataHandler} from '#server/services/AccountService/AccountDataHandler';
+import {buildVisibleUserCondition} from '#server/services/UserService/userVisibility';
+import {athletes, formatAthleteForTrainer, HIDDEN_ADDRESS, trainers} from './bookingSummaries';
+import {buildParticipantCondition, cancelFutureBookings, findLeavingTransition, listFutureBookings} from './cancelFutureBookings';
+
+async function exportData({db, clock}: ServerContext, userId: string): Promise<Record<string, unknown>> {
+  const isAthleteVisible = buildVisibleUserCondition(clock.now(), athletes);
+  const rows = await db.select({booking: bookings, athleteName: athletes.name, isAthleteVisible, trainerName: trainers.name}).from(bookings)
+    .innerJoin(athletes, eq(athletes.id, bookings.athleteId))
+    .innerJoin(trainers, eq(trainers.id, bookings.trainerId))
+    .where(buildParticipantCondition(userId))
+    .orderBy(bookings.startAt);
+  const exportedBookings = rows.flatMap(({booking, ...people}): object[] => {
+    const shared = {...pick(booking, ['id', 'sport', 'startAt', 'minutes', 'priceCents', 'refundCents']), status: getVisibleStatus(booking.status)};
+    if (booking.trainerId !== userId) {
+      return [{...shared, ...pick(booking, ['locationName', 'locationAddress', 'note']), athlete: people.athleteName, trainer: people.trainerName}];
+    }
+    if (FAMILY_ONLY_STATES.includes(booking.status)) return [];
+    const locationName = booking.isOwnAddress ? HIDDEN_ADDRESS : booking.locationName;
+    return [{...shared, locationName, athlete: formatAthleteForTrainer(people), earningsCents: booking.earningsCents}];
+  });
+  const events = await db.select(pick(getTableColumns(bookingEvents), ['bookingId', 'transition', 'reason', 'createdAt'])).from(bookingEvents)
+    .innerJoin(bookings, eq(bookings.id, bookingEvents.bookingId))
+    .where(and(buildParticipantCondition(userId), eq(bookingEvents.actorId, userId)))
+    .orderBy(bookingEvents.id);
+  return {bookings: exportedBookings, bookingActions: events};
+}
+
+async function describeDeletion(context: ServerContext, userId: string): Promise<string[]> {
+  const now = context.clock.now();
+  const futureBookings = await listFutureBookings(context, {userId, cause: 'account_deleted'});
+  const [sessions, requests] = partition(futureBookings.filter((booking) => findLeavingTransition(booking, userId, now)), ({status}) => status === 'confirmed');
+  const [given, booked] = partition(sessions, ({trainerId}) => trainerId === userId);
+  const sentences: string[] = [];
+  if (requests.length > 0) sentences.push(`${formatCount(requests.length, 'open request')} will be cancelled, with nothing charged.`);
+  if (given.length > 0) sentences.push(`${formatCount(given.length, 'upcoming session')} that you give will be cancelled and refunded in full.`);
+  if (booked.length > 0) {
+    const refund = formatMoney(sumBy(booked, (booking) => calculateFamilyRefundCents(booking, now)));
+    const paid = formatMoney(sumBy(booked, getRefundableCents));
+    sentences.push(`${formatCount(booked.length, 'upcoming session')} will be cancelled, and ${refund} of the ${paid} paid will be refunded.`);
+  }
+  return sentences;
+}
+
+/** Bookings and the ledger stay, without addresses, cards or anything that the user wrote or that was written to them. */
+async function eraseData({db}: ServerContext, userId: string): Promise<void> {
+  const isFamily = or(eq(bookings.athleteId, userId), eq(bookings.bookedById, userId));
+  await db.update(bookings).set({note: ''}).where(isFamily);
+  await db.update(bookings).set({locationName: HIDDEN_ADDRESS, locationAddress: ''}).where(and(isFamily, bookings.isOwnAddress));
+  await db.update(bookings).set({cardId: null, cardLabel: null}).where(eq(bookings.bookedById, userId));
+  await db.update(bookingEvents).set({reason: null})
+    .where(inArray(bookingEvents.bookingId, db.select({id: bookings.id}).from(bookings).where(buildParticipantCondition(userId))));
+}
+
+export const bookingAccountData: AccountDataHandler = {
+  exportData,
+  describeDeletion,
+  deactivateUser: (transaction, userId, cause) => cancelFutureBookings(transaction, {userId, cause}),
+  eraseData,
+};

@@ -1,0 +1,46 @@
+import {type BookingRow} from '#server/db/schema/bookings';
+import {getPayoutAt} from '#server/rules/bookingDeadlines';
+import {type LedgerEntry, sumAmounts} from '#server/services/PaymentService/ledger';
+import {type BookingSummary} from './bookingSummaries';
+
+export interface Receipt {
+  /** On hold on the card now. */
+  heldCents: number;
+  chargedCents: number;
+  refundCents: number;
+  paidCents: number;
+  /** The processor has yet to carry out part of `refundCents`. */
+  isRefundPending: boolean;
+  /** For the payer only. */
+  cardLabel: string | null;
+  /** For the family only, when someone other than the viewer pays. */
+  payerName: string | null;
+  /** This and the following fields are for the trainer only. */
+  feeCents: number | null;
+  earningsCents: number | null;
+  payoutAt: Date | null;
+  isTransferred: boolean;
+}
+
+export function buildReceipt(booking: BookingRow & {payerName: string}, summary: BookingSummary, entries: LedgerEntry[], viewerId: string): Receipt {
+  const {earningsCents} = summary;
+  const isTrainer = summary.side === 'trainer';
+  const hasPayment = booking.paymentIntentId !== null || booking.status === 'authorizing';
+  const isPayer = booking.bookedById === viewerId;
+  const isEarning = isTrainer && booking.earningsCents > 0;
+  const chargedCents = sumAmounts(entries, 'capture');
+  const feeCents = earningsCents ? booking.feeCents : 0;
+  return {
+    heldCents: Math.max(sumAmounts(entries, 'hold') - sumAmounts(entries, 'release') - chargedCents, 0),
+    chargedCents,
+    refundCents: booking.refundCents,
+    paidCents: summary.paidCents,
+    isRefundPending: sumAmounts(entries, 'refund') < booking.refundCents,
+    cardLabel: hasPayment && isPayer ? booking.cardLabel : null,
+    payerName: hasPayment && !isPayer && !isTrainer ? booking.payerName : null,
+    feeCents: isTrainer ? feeCents : null,
+    earningsCents,
+    payoutAt: isEarning ? getPayoutAt(booking) : null,
+    isTransferred: isEarning && booking.payoutStatus === 'transferred',
+  };
+}

@@ -1,0 +1,48 @@
+import {max as getLatest} from 'date-fns/max';
+import {and, eq, gt, or, type SQL} from 'drizzle-orm';
+import {type BookingRow, bookings} from '#server/db/schema/bookings';
+import {type TransitionName} from '#server/rules/bookingTransitions';
+import {type ServerContext} from '#server/ServerContext';
+import {type DeactivationCause} from '#server/services/AccountService/AccountDataHandler';
+import {lockCurrentBooking} from './advanceBooking';
+import {applyTransition} from './applyTransition';
+import {lockCalendars} from './bookingLocks';
+import {enqueueAdvance} from './scheduleBooking';
+
+export interface BulkCancellation {
+  userId: string;
+  /** A trainer's cause covers the sessions that they give; the others also cover those that the user attends or pays for. */
+  cause: DeactivationCause | 'trainer_unverified' | 'trainer_suspended';
+  /** Keeps the sessions that end at or before this instant. */
+  endingAfter?: Date;
+}
+
+export const buildParticipantCondition = (userId: string): SQL | undefined =>
+  or(eq(bookings.trainerId, userId), eq(bookings.athleteId, userId), eq(bookings.bookedById, userId));
+
+/** The transition that ends `booking` when `userId` leaves. A session that has started stands if it is the family that leaves. */
+export function findLeavingTransition(booking: BookingRow, userId: string, now: Date): TransitionName | undefined {
+  if (booking.status === 'awaiting_approval' || booking.status === 'authorizing') return 'drop_unsent';
+  if (booking.status === 'pending') return 'drop_request';
+  if (booking.status === 'capturing') return 'drop_capturing';
+  if (booking.status !== 'confirmed') return undefined;
+  if (booking.trainerId === userId) return 'trainer_left';
+  return now < booking.startAt ? 'family_left' : undefined;
+}
+
+export function listFutureBookings({db, clock}: ServerContext, {userId, cause, endingAfter}: BulkCancellation): Promise<BookingRow[]> {
+  const isAffected = cause === 'trainer_unverified' || cause === 'trainer_suspended' ? eq(bookings.trainerId, userId) : buildParticipantCondition(userId);
+  const now = clock.now();
+  return db.select().from(bookings).where(and(isAffected, bookings.isLive, gt(bookings.endAt, getLatest([now, endingAfter ?? now])))).orderBy(bookings.id);
+}
+
+/** Cancels with refunds by the usual rules. It calls no port: jobs move the money after `transaction` commits. */
+export async function cancelFutureBookings(transaction: ServerContext, cancellation: BulkCancellation): Promise<void> {
+  await lockCalendars(transaction, [cancellation.userId]);
+  for (const {id} of await listFutureBookings(transaction, cancellation)) {
+    const booking = await lockCurrentBooking(transaction, id);
+    const name = findLeavingTransition(booking, cancellation.userId, transaction.clock.now());
+    if (name) await applyTransition(transaction, booking, name);
+    await enqueueAdvance(transaction, id);
+  }
+}

@@ -1,0 +1,34 @@
+import {getFirstName} from '@repside/contract/people';
+import {and, eq, gt, lt} from 'drizzle-orm';
+import {type BookingRow, bookings} from '#server/db/schema/bookings';
+import {RequestError} from '#server/RequestError';
+import {getEndAt} from '#server/rules/bookingDeadlines';
+import {type ServerContext} from '#server/ServerContext';
+import {isSlotOpen} from '#server/services/AvailabilityService/openSlots';
+import {listFreeSpaceIds} from '#server/services/FacilityService/freeSpaces';
+import {getUser} from '#server/services/UserService/getAccount';
+
+type Slot = Pick<BookingRow, 'trainerId' | 'athleteId' | 'facilityId' | 'startAt' | 'minutes'>;
+
+export const createSlotTakenError = (): RequestError => new RequestError('slot_taken', 'Slot taken');
+
+export const listAthleteOverlaps = ({db}: ServerContext, slot: Pick<Slot, 'athleteId' | 'startAt' | 'minutes'>): Promise<BookingRow[]> =>
+  db.select().from(bookings)
+    .where(and(eq(bookings.athleteId, slot.athleteId), bookings.isLive, lt(bookings.startAt, getEndAt(slot)), gt(bookings.endAt, slot.startAt)));
+
+/**
+ * Throws unless the trainer, the facility and the athlete are all free for `slot`. Returns the facility space to use, if any.
+ * The answer holds until the commit only if `transaction` has locked both calendars.
+ */
+export async function claimSlot(transaction: ServerContext, slot: Slot, ignoreBookingId?: string): Promise<{spaceId: string | null}> {
+  const {trainerId, athleteId, facilityId, startAt, minutes} = slot;
+  if (!await isSlotOpen(transaction, {id: trainerId}, startAt, minutes, {facilityId, ignoreBookingId})) throw createSlotTakenError();
+  if ((await listAthleteOverlaps(transaction, slot)).some(({id}) => id !== ignoreBookingId)) {
+    const message = `${getFirstName((await getUser(transaction, athleteId)).name)} already has a session at that time`;
+    throw new RequestError('conflict', message, {startAt: message});
+  }
+  if (!facilityId) return {spaceId: null};
+  const [spaceId] = await listFreeSpaceIds(transaction, {facilityId, trainerId, startAt, endAt: getEndAt(slot), ignoreBookingId});
+  if (!spaceId) throw createSlotTakenError();
+  return {spaceId};
+}

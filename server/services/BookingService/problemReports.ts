@@ -1,0 +1,66 @@
+import {type Problem, PROBLEM_REASON_LABELS} from '@repside/contract/inputs/bookings';
+import {and, eq, sql} from 'drizzle-orm';
+import {compact} from 'es-toolkit';
+import {bookingEvents, bookings} from '#server/db/schema/bookings';
+import {RequestError, requireRecord} from '#server/RequestError';
+import {type ServerContext} from '#server/ServerContext';
+import {type Viewer} from '#server/services/AuthService/sessions';
+import {applyTransition} from './applyTransition';
+import {athletes, payers, trainers} from './bookingSummaries';
+import {performAction} from './performAction';
+import {enqueueAdvance} from './scheduleBooking';
+
+export interface ProblemReport {
+  bookingId: string;
+  athleteName: string;
+  trainerId: string;
+  trainerName: string;
+  payerName: string;
+  startAt: Date;
+  timeZone: string;
+  paidCents: number;
+  description: string;
+  reportedAt: Date;
+}
+
+const MAX_LISTED_COUNT = 100;
+
+// A literal, so that prepared statements can use the partial index.
+const isOpen = sql`${bookings.problemStatus} = 'open'`;
+
+export async function reportProblem(context: ServerContext, viewer: Viewer, bookingId: string, {reason, details}: Problem): Promise<void> {
+  const description = compact([PROBLEM_REASON_LABELS[reason], details]).join(': ');
+  await performAction(context, viewer, {bookingId, action: 'report_problem', prepareInput: () => ({reason: description})});
+}
+
+/** The oldest `limit` reports that wait for a decision. */
+export const listOpenProblemReports = ({db}: ServerContext, limit: number = MAX_LISTED_COUNT): Promise<ProblemReport[]> => db.select({
+  bookingId: bookings.id,
+  athleteName: athletes.name,
+  trainerId: bookings.trainerId,
+  trainerName: trainers.name,
+  payerName: payers.name,
+  startAt: bookings.startAt,
+  timeZone: bookings.timeZone,
+  paidCents: sql<number>`${bookings.priceCents} - ${bookings.refundCents}`,
+  description: sql<string>`coalesce(${bookingEvents.reason}, '')`,
+  reportedAt: bookingEvents.createdAt,
+}).from(bookings)
+  .innerJoin(bookingEvents, and(eq(bookingEvents.bookingId, bookings.id), eq(bookingEvents.transition, 'report_problem')))
+  .innerJoin(athletes, eq(athletes.id, bookings.athleteId))
+  .innerJoin(trainers, eq(trainers.id, bookings.trainerId))
+  .innerJoin(payers, eq(payers.id, bookings.bookedById))
+  .where(isOpen)
+  .orderBy(bookings.endAt)
+  .limit(limit);
+
+export const countOpenProblemReports = async ({db}: ServerContext): Promise<number> => db.$count(bookings, isOpen);
+
+/** `refund` returns the payer's money in full; `release` lets the trainer's earnings go ahead. A job moves the money after the commit. */
+export async function decideProblemReport(transaction: ServerContext, bookingId: string, decision: 'refund' | 'release'): Promise<void> {
+  const [row] = await transaction.db.select().from(bookings).where(eq(bookings.id, bookingId)).for('no key update');
+  const booking = requireRecord(row?.problemStatus ? row : undefined, 'report');
+  if (booking.problemStatus !== 'open') throw new RequestError('conflict', 'This report has already been settled');
+  await applyTransition(transaction, booking, `admin_${decision}`);
+  await enqueueAdvance(transaction, bookingId);
+}

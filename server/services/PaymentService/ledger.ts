@@ -1,0 +1,24 @@
+import {eq, sql} from 'drizzle-orm';
+import {sumBy} from 'es-toolkit';
+import {cacheStatement} from '#server/db/queries';
+import {ledgerEntries, type LedgerEntryRow} from '#server/db/schema/payments';
+import {type PaymentKind} from '#server/rules/bookingFacts';
+import {type ServerContext} from '#server/ServerContext';
+
+export type LedgerEntry = Pick<LedgerEntryRow, 'kind' | 'amountCents' | 'processorObjectId'>;
+
+const getEntriesStatement = cacheStatement((db) => {
+  const {kind, amountCents, processorObjectId} = ledgerEntries;
+  return db.select({kind, amountCents, processorObjectId}).from(ledgerEntries)
+    .where(eq(ledgerEntries.bookingId, sql.placeholder('bookingId')))
+    .prepare('list_ledger_entries');
+});
+
+export async function appendLedgerEntry({db, clock}: ServerContext, entry: LedgerEntry & ({bookingId: string} | {cardCheckId: string})): Promise<void> {
+  await db.insert(ledgerEntries).values({...entry, createdAt: clock.now()});
+}
+
+export const listLedgerEntries = ({db}: ServerContext, bookingId: string): Promise<LedgerEntry[]> => getEntriesStatement(db).execute({bookingId});
+
+export const sumAmounts = (entries: Pick<LedgerEntry, 'kind' | 'amountCents'>[], kind: PaymentKind): number =>
+  sumBy(entries, (entry) => (entry.kind === kind ? entry.amountCents : 0));

@@ -1,0 +1,85 @@
+import {eq} from 'drizzle-orm';
+import {type BookingRow, bookings} from '#server/db/schema/bookings';
+import {type PaymentOperationRow} from '#server/db/schema/payments';
+import {type PaymentKind} from '#server/rules/bookingFacts';
+import {getHoldFailureTransition} from '#server/rules/bookingProcess';
+import {type ServerContext} from '#server/ServerContext';
+import {applyTransition} from '#server/services/BookingService/applyTransition';
+import {lockBooking} from '#server/services/BookingService/bookingLocks';
+import {publishBookingChange} from '#server/services/BookingService/bookingNotices';
+import {scheduleBooking} from '#server/services/BookingService/scheduleBooking';
+import {adjustAvailableBalance} from '#server/services/PayoutService/payoutAccounts';
+import {isHoldNeeded, type Outcome} from './attemptOperation';
+import {appendLedgerEntry, listLedgerEntries} from './ledger';
+import {insertOperation, updateOpenOperation} from './paymentOperations';
+
+type FinalOutcome = Extract<Outcome, {status: 'succeeded' | 'failed'}>;
+type FollowUp = (transaction: ServerContext, booking: BookingRow, operation: PaymentOperationRow, outcome: FinalOutcome) => Promise<unknown>;
+
+const openRelease = (transaction: ServerContext, {bookingId, amountCents}: PaymentOperationRow, paymentId: string): Promise<string> =>
+  insertOperation(transaction, {bookingId, kind: 'release', amountCents, targetId: paymentId});
+
+/** What happens to the booking when an operation of each kind closes. */
+const FOLLOW_UPS: Record<PaymentKind, FollowUp> = {
+  async hold(transaction, booking, operation, outcome) {
+    const isNeeded = isHoldNeeded(booking, operation);
+    if (outcome.status === 'failed') {
+      if (isNeeded) await applyTransition(transaction, booking, getHoldFailureTransition(booking));
+    } else if (isNeeded) {
+      await applyTransition(transaction, booking, 'hold_succeeded', {changes: {paymentIntentId: outcome.objectId}});
+    } else {
+      await openRelease(transaction, operation, outcome.objectId);
+    }
+  },
+  capture: (transaction, booking, operation, {status}) =>
+    applyTransition(transaction, booking, booking.status === 'capturing' ? `capture_${status}` : `late_capture_${status}`),
+  async release(transaction, booking, operation, outcome) {
+    if (outcome.status === 'failed') transaction.logger.error({operationId: operation.id}, 'hold was captured outside Repside and cannot be released');
+    await publishBookingChange(transaction, booking);
+  },
+  refund: (transaction, booking) => publishBookingChange(transaction, booking),
+  async transfer(transaction, booking, operation, outcome) {
+    if (outcome.status === 'succeeded') await adjustAvailableBalance(transaction, booking.trainerId, outcome.amountCents);
+    else transaction.logger.error({operationId: operation.id}, 'transfer was rejected');
+    await applyTransition(transaction, booking, `transfer_${outcome.status}`);
+  },
+  reversal: (transaction, booking, operation) => adjustAvailableBalance(transaction, booking.trainerId, -operation.amountCents),
+};
+
+/** Cancelling a payment that never passed 3-D Secure releases nothing. */
+async function hasMovedMoney(transaction: ServerContext, {kind, bookingId, targetId}: PaymentOperationRow): Promise<boolean> {
+  if (kind !== 'release') return true;
+  return (await listLedgerEntries(transaction, bookingId)).some((entry) => entry.kind === 'hold' && entry.processorObjectId === targetId);
+}
+
+async function closeOperation(transaction: ServerContext, booking: BookingRow, operation: PaymentOperationRow, outcome: FinalOutcome): Promise<void> {
+  const {id, kind} = operation;
+  const refusalMessage = outcome.status === 'failed' ? outcome.refusalMessage : undefined;
+  if (!await updateOpenOperation(transaction, id, {status: outcome.status, processorObjectId: outcome.objectId, refusalMessage})) return;
+  if (outcome.status === 'succeeded' && await hasMovedMoney(transaction, operation)) {
+    await appendLedgerEntry(transaction, {bookingId: booking.id, kind, amountCents: outcome.amountCents, processorObjectId: outcome.objectId});
+  }
+  await FOLLOW_UPS[kind](transaction, booking, operation, outcome);
+}
+
+async function recordChallenge(
+  transaction: ServerContext,
+  booking: BookingRow,
+  operation: PaymentOperationRow,
+  {objectId, authenticationUrl}: Extract<Outcome, {status: 'action_required'}>,
+): Promise<void> {
+  if (isHoldNeeded(booking, operation)) {
+    await transaction.db.update(bookings).set({authenticationUrl: authenticationUrl ?? null}).where(eq(bookings.id, booking.id));
+  } else if (await updateOpenOperation(transaction, operation.id, {status: 'failed', processorObjectId: objectId})) {
+    // Cancels the payment, so that passing the bank's page later holds nothing.
+    await openRelease(transaction, operation, objectId);
+  }
+}
+
+/** Writes what the processor did to the operation, the ledger and the booking. Only the first of concurrent calls has an effect. */
+export async function recordOutcome(transaction: ServerContext, operation: PaymentOperationRow, outcome: Exclude<Outcome, {status: 'unknown'}>): Promise<void> {
+  const booking = await lockBooking(transaction, operation.bookingId);
+  if (outcome.status === 'action_required') await recordChallenge(transaction, booking, operation, outcome);
+  else await closeOperation(transaction, booking, operation, outcome);
+  await scheduleBooking(transaction, await lockBooking(transaction, booking.id));
+}
