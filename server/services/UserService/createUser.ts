@@ -1,12 +1,10 @@
-import {type OnboardingInput} from '@repside/contract/inputs/auth';
 import {ADULT_AGE} from '@repside/contract/people';
 import {type Role} from '@repside/contract/roles';
 import {type UserRow, users} from '#server/db/schema/accounts';
 import {trainerProfiles} from '#server/db/schema/trainers';
-import {createFieldError, RequestError} from '#server/RequestError';
-import {getAge} from '#server/rules/accountStatus';
+import {createFieldError} from '#server/RequestError';
+import {getAge, isMinor, type Person} from '#server/rules/accountStatus';
 import {runTransaction, type ServerContext} from '#server/ServerContext';
-import {type Session} from '#server/services/AuthService/sessions';
 import {requireZip} from '#server/services/PlaceService/requireZip';
 
 export interface NewUser {
@@ -21,12 +19,18 @@ export interface NewUser {
 const MIN_AGE = 3;
 const MAX_AGE = 110;
 
+export function assertPlausibleAge(person: Person, now: Date, field: string = 'birthDate'): void {
+  const age = getAge(person, now);
+  if (age < MIN_AGE || age > MAX_AGE) throw createFieldError(field, 'Check the year of birth');
+}
+
 export async function createUser(context: ServerContext, input: NewUser): Promise<UserRow> {
   const now = context.clock.now();
-  const values = {...input, ...requireZip(context, input.zip), createdAt: now};
-  const age = getAge(values, now);
-  if (age < MIN_AGE || age > MAX_AGE) throw createFieldError('birthDate', 'Check the year of birth');
-  if (input.role !== 'athlete' && age < ADULT_AGE) throw createFieldError('birthDate', `You need to be ${ADULT_AGE} or older for this role`);
+  const place = requireZip(context, input.zip);
+  const awaitsLaunch = input.role !== 'admin' && !context.settings.LAUNCH_STATES.includes(place.state);
+  const values = {...input, ...place, awaitsLaunch, createdAt: now};
+  assertPlausibleAge(values, now);
+  if (input.role !== 'athlete' && isMinor(values, now)) throw createFieldError('birthDate', `You need to be ${ADULT_AGE} or older for this role`);
 
   return runTransaction(context, async ({db}) => {
     const [user] = await db.insert(users).values(values).onConflictDoNothing().returning();
@@ -34,9 +38,4 @@ export async function createUser(context: ServerContext, input: NewUser): Promis
     if (user.role === 'trainer') await db.insert(trainerProfiles).values({userId: user.id});
     return user;
   });
-}
-
-export async function completeOnboarding(context: ServerContext, session: Session, input: OnboardingInput): Promise<void> {
-  if (session.viewer) throw new RequestError('conflict', 'Your account is already set up');
-  await createUser(context, {...input, authId: session.identityId});
 }

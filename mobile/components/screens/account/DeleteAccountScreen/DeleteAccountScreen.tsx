@@ -1,0 +1,22 @@
+import {useMutation, useQuery} from '@tanstack/react-query';
+import {type FC} from 'react';
+import {previewAccountDeletionOptions} from '@/generated/@tanstack/react-query.gen';
+import {deleteAccount, exportAccountData} from '@/generated/sdk.gen';
+import {useRuntime} from '@/hooks/useRuntime';
+import {showToast} from '@/utils/toasts';
+import {DeletionPage} from '../DeletionPage/DeletionPage';
+
+export const DeleteAccountScreen: FC = () => {
+  const {session} = useRuntime();
+  // A cached preview could understate what deletion will do.
+  const query = useQuery({...previewAccountDeletionOptions(), gcTime: 0, meta: {skipPersistence: true}});
+  const deletion = useMutation({
+    mutationFn: () => deleteAccount(),
+    meta: {skipRefresh: true},
+    async onSuccess() {
+      await session.endSession();
+      showToast({kind: 'success', title: 'Your account was deleted'});
+    },
+  });
+  return <DeletionPage possessive="my" query={query} deletion={deletion} fetchData={() => exportAccountData()} />;
+};

@@ -1,0 +1,58 @@
+import {formatLocalDate} from '@repside/contract/formatTime';
+import {ADULT_AGE} from '@repside/contract/people';
+import {type PropsWithChildren, type ReactElement} from 'react';
+import {type z} from 'zod';
+import {DateTimeField} from '@/components/blocks/DateTimeField/DateTimeField';
+import {FieldFrame} from '@/components/blocks/FieldFrame/FieldFrame';
+import {FormPage} from '@/components/blocks/FormPage/FormPage';
+import {TextField} from '@/components/blocks/TextField/TextField';
+import {Typography} from '@/components/blocks/Typography/Typography';
+import {PhotoField} from '@/components/screens/common/PhotoField/PhotoField';
+import {ZipField} from '@/components/screens/common/ZipField/ZipField';
+import {type Member} from '@/generated/types.gen';
+import {useLeaveScreen} from '@/hooks/useLeaveScreen';
+import {bindField, useRequestForm} from '@/hooks/useRequestForm';
+import {showToast} from '@/utils/toasts';
+
+interface ProfileFormProps<Input> {
+  title: string;
+  /** A null `username` hides that field. */
+  profile: Pick<Member, 'name' | 'username' | 'birthDate' | 'zip' | 'avatarImageId'>;
+  canEditBirthDate: boolean;
+  schema: z.ZodType<Input>;
+  sendRequest(input: Input): Promise<unknown>;
+}
+
+export const ProfileForm = <Input,>({title, profile, canEditBirthDate, schema, sendRequest, children}: PropsWithChildren<ProfileFormProps<Input>>): ReactElement => {
+  const {name, username, birthDate, zip, avatarImageId} = profile;
+  const leaveScreen = useLeaveScreen();
+  const form = useRequestForm({
+    defaultValues: {name, username: username ?? '', birthDate, zip, avatarImageId},
+    schema,
+    sendRequest,
+    onSuccess() {
+      showToast({kind: 'success', title: 'Profile saved'});
+      leaveScreen();
+    },
+  });
+  return (
+    <FormPage leading="close" title={title} form={form} submitLabel="Save changes">
+      <form.Field name="avatarImageId">{(field) => <PhotoField label="Photo" name={name} {...bindField(field)} />}</form.Field>
+      <form.Field name="name">{(field) => <TextField label="Full name" autoCapitalize="words" {...bindField(field)} />}</form.Field>
+      {username !== null && (
+        <form.Field name="username">
+          {(field) => <TextField label="Username" hint="3 to 20 letters, numbers or _" autoCapitalize="none" autoCorrect={false} {...bindField(field)} />}
+        </form.Field>
+      )}
+      {canEditBirthDate
+        ? <form.Field name="birthDate">{(field) => <DateTimeField mode="date" label="Birth date" {...bindField(field)} />}</form.Field>
+        : (
+            <FieldFrame label="Birth date" hint={`You can’t change it until you’re ${ADULT_AGE}`}>
+              <Typography variant="heading">{formatLocalDate(birthDate, 'date')}</Typography>
+            </FieldFrame>
+          )}
+      <form.Field name="zip">{(field) => <ZipField hint="Sets the city and state" {...bindField(field)} />}</form.Field>
+      {children}
+    </FormPage>
+  );
+};

@@ -1,0 +1,44 @@
+import {newChildSchema} from '@repside/contract/inputs/family';
+import {CARD_CHECK_CENTS, formatMoney} from '@repside/contract/money';
+import {CONSENT_AGE, getFirstName} from '@repside/contract/people';
+import {type FC} from 'react';
+import {Card} from '@/components/blocks/Card/Card';
+import {DateTimeField} from '@/components/blocks/DateTimeField/DateTimeField';
+import {type Fact, FactList} from '@/components/blocks/FactList/FactList';
+import {FormPage} from '@/components/blocks/FormPage/FormPage';
+import {TextField} from '@/components/blocks/TextField/TextField';
+import {addChild} from '@/generated/sdk.gen';
+import {useLeaveScreen} from '@/hooks/useLeaveScreen';
+import {bindField, useRequestForm} from '@/hooks/useRequestForm';
+import {type ScreenProps} from '@/routes/defineScreen';
+import {showToast} from '@/utils/toasts';
+
+const FACTS: Fact[] = [
+  {icon: 'cellphone-off', title: 'No e-mail or phone needed', text: 'You book, pay and join teams for them from your account.'},
+  {
+    icon: 'shield-account-outline',
+    title: `Under ${CONSENT_AGE}, we need your consent`,
+    text: `Next comes a short notice and a ${formatMoney(CARD_CHECK_CENTS)} card check, which we refund.`,
+  },
+];
+
+export const AddChildScreen: FC<ScreenProps<'AddChild'>> = ({navigation}) => {
+  const leaveScreen = useLeaveScreen();
+  const form = useRequestForm({
+    defaultValues: {name: '', birthDate: ''},
+    schema: newChildSchema,
+    sendRequest: (body) => addChild({body}),
+    onSuccess({data}, {name}) {
+      if (data.needsConsent) return navigation.replace('GiveConsent', {childId: data.id});
+      showToast({kind: 'success', title: `${getFirstName(name)} is in your family`});
+      leaveScreen();
+    },
+  });
+  return (
+    <FormPage leading="close" title="Add a child" form={form} submitLabel="Add child">
+      <form.Field name="name">{(field) => <TextField label="Child’s full name" autoCapitalize="words" autoComplete="off" {...bindField(field)} />}</form.Field>
+      <form.Field name="birthDate">{(field) => <DateTimeField mode="date" label="Child’s birth date" {...bindField(field)} />}</form.Field>
+      <Card className="mt-5"><FactList facts={FACTS} /></Card>
+    </FormPage>
+  );
+};

@@ -1,0 +1,20 @@
+import {useNavigation} from '@react-navigation/native';
+import {type FC} from 'react';
+import {Callout} from '@/components/blocks/Callout/Callout';
+import {EmptyState} from '@/components/blocks/EmptyState/EmptyState';
+import {QuickActions} from '@/components/blocks/QuickActions/QuickActions';
+import {type ChildSummary} from '@/generated/types.gen';
+import {useAccount} from '@/hooks/useAccount';
+import {ChildCard} from './ChildCard';
+
+export const GuardianFamily: FC<{athletes: ChildSummary[]}> = ({athletes}) => {
+  return (
+    <>
+      {athletes.length === 0 && (
+        <EmptyState icon="human-male-female-child" title="No children yet" text="Add a child to book, pay and join teams for them. They don’t need an e-mail or a phone." />
+      )}
+      {athletes.map((child) => <ChildCard key={child.id} child={child} />)}
+      <Callout title="Does your child have their own account?" text="They start the link from their app, and you get it by e-mail." />
+    </>
+  );
+};

@@ -1,0 +1,78 @@
+import {abbreviateName, getFirstName} from '@repside/contract/people';
+import {ERASURE_DELAY_DAYS} from '@repside/contract/privacy';
+import {eq} from 'drizzle-orm';
+import {identities, type UserRow, users} from '#server/db/schema/accounts';
+import {isDependent} from '#server/rules/guardianship';
+import {runTransaction, type ServerContext} from '#server/ServerContext';
+import {revokeAllSessions} from '#server/services/AuthService/sessions';
+import {type Child, listChildren, listGuardians} from '#server/services/FamilyService/familyMembers';
+import {deleteLinksOfUser} from '#server/services/FamilyService/linkRecords';
+import {sendFamilyNotice} from '#server/services/FamilyService/sendFamilyNotice';
+import {unlinkGuardian} from '#server/services/FamilyService/unlinkGuardian';
+import {enqueueMail} from '#server/services/MailService/mailDelivery';
+import {lockUser} from '#server/services/UserService/lockUser';
+import {accountDataHandlers} from './accountDataHandlers';
+
+export interface DeletionPreview {
+  effects: string[];
+  children: {id: string; name: string; isDeleted: boolean; effects: string[]}[];
+}
+
+const DELETED_USER_NAME = 'Former member';
+
+const isDeletedWithGuardian = async (context: ServerContext, child: Child): Promise<boolean> =>
+  isDependent(child, context.clock.now()) && (await listGuardians(context, child.id)).length === 1;
+
+async function listDeletionEffects(context: ServerContext, userId: string): Promise<string[]> {
+  const effects = [];
+  for (const handler of accountDataHandlers) effects.push(...await handler.describeDeletion?.(context, userId) ?? []);
+  return effects;
+}
+
+export async function previewDeletion(context: ServerContext, userId: string): Promise<DeletionPreview> {
+  const children = [];
+  for (const child of await listChildren(context, userId)) {
+    const isDeleted = await isDeletedWithGuardian(context, child);
+    children.push({id: child.id, name: child.name, isDeleted, effects: isDeleted ? await listDeletionEffects(context, child.id) : []});
+  }
+  return {effects: await listDeletionEffects(context, userId), children};
+}
+
+async function releaseChildren(transaction: ServerContext, guardian: UserRow): Promise<void> {
+  for (const child of await listChildren(transaction, guardian.id)) {
+    await lockUser(transaction, child.id);
+    if (await isDeletedWithGuardian(transaction, child)) await softDeleteUser(transaction, child.id);
+    else await unlinkGuardian(transaction, child.id, guardian.id, `${guardian.name} left Repside and is no longer ${getFirstName(child.name)}’s guardian.`);
+  }
+}
+
+async function releaseGuardians(transaction: ServerContext, child: UserRow): Promise<void> {
+  const guardians = await listGuardians(transaction, child.id);
+  const text = `${abbreviateName(child.name)}’s account was deleted. Its data is erased within ${ERASURE_DELAY_DAYS} days.`;
+  await sendFamilyNotice(transaction, child.id, {type: 'child_deleted', title: 'Account deleted', text, userIds: guardians.map(({id}) => id)});
+  for (const guardian of guardians) await unlinkGuardian(transaction, child.id, guardian.id);
+}
+
+async function closeSignIn(transaction: ServerContext, identityId: string): Promise<void> {
+  await revokeAllSessions(transaction, identityId);
+  const paragraphs = [`Your account is closed and hidden. We erase your personal data within ${ERASURE_DELAY_DAYS} days, and then this address can sign up again.`];
+  for (const {email} of await transaction.db.select().from(identities).where(eq(identities.id, identityId))) {
+    await enqueueMail(transaction, {to: email, subject: 'Your Repside account was deleted', paragraphs});
+  }
+}
+
+export async function softDeleteUser(transaction: ServerContext, userId: string): Promise<void> {
+  const user = await lockUser(transaction, userId);
+  if (!user) return;
+  await releaseChildren(transaction, user);
+  for (const handler of accountDataHandlers) await handler.deactivateUser?.(transaction, userId, 'account_deleted');
+  await releaseGuardians(transaction, user);
+  await deleteLinksOfUser(transaction, user);
+  if (user.authId) await closeSignIn(transaction, user.authId);
+  // The name is replaced at once, so that no later notice quotes it and outlives the erasure.
+  await transaction.db.update(users).set({deletedAt: transaction.clock.now(), name: DELETED_USER_NAME, formerName: user.name}).where(eq(users.id, userId));
+}
+
+/** Also deletes each dependent whose only guardian is `userId`. */
+export const deleteAccount = (context: ServerContext, userId: string): Promise<void> =>
+  runTransaction(context, (transaction) => softDeleteUser(transaction, userId));

@@ -1,0 +1,100 @@
+import {randomInt} from 'node:crypto';
+import {ADULT_AGE, getFirstName} from '@repside/contract/people';
+import {MAX_CHILDREN_PER_GUARDIAN, MAX_GUARDIANS_PER_CHILD} from '@repside/contract/privacy';
+import {eq} from 'drizzle-orm';
+import {deburr} from 'es-toolkit';
+import {z} from 'zod';
+import {consents, guardianships, type UserRow} from '#server/db/schema/accounts';
+import {type GuardianLinkRow, guardianLinks} from '#server/db/schema/families';
+import {RequestError, requireRecord} from '#server/RequestError';
+import {isLocked, isMinor} from '#server/rules/accountStatus';
+import {runTransaction, type ServerContext} from '#server/ServerContext';
+import {upsertIdentity} from '#server/services/AuthService/sessions';
+import {defineJobType} from '#server/services/JobService/jobQueue';
+import {createUser} from '#server/services/UserService/createUser';
+import {lockUser} from '#server/services/UserService/lockUser';
+import {type Child, listChildren, listGuardians, lockChild, requireChild} from './familyMembers';
+import {findLink, findUserByEmail, getLinkExpiry} from './linkRecords';
+import {sendFamilyNotice} from './sendFamilyNotice';
+
+interface LockedLink {
+  link: GuardianLinkRow;
+  child: Child;
+  account: UserRow | undefined;
+}
+
+export const completeLinkJob = defineJobType('complete_guardian_link', z.object({linkId: z.string()}));
+
+/** Why the invited address, whose user is `account`, cannot become the child's guardian; undefined if it can. */
+export async function findLinkRefusal(context: ServerContext, link: GuardianLinkRow, account: UserRow | undefined): Promise<string | undefined> {
+  const guardians = await listGuardians(context, link.childId);
+  if (guardians.some(({id}) => id === account?.id)) return undefined;
+  if (guardians.length >= MAX_GUARDIANS_PER_CHILD) return `An athlete can have at most ${MAX_GUARDIANS_PER_CHILD} guardians`;
+  if (!account) return undefined;
+  if (account.deletedAt) return 'The account with this address was deleted. The link has to go to another address.';
+  if (isMinor(account, context.clock.now())) return `The account with this address belongs to someone under ${ADULT_AGE}`;
+  const childCount = (await listChildren(context, account.id)).length;
+  return childCount >= MAX_CHILDREN_PER_GUARDIAN ? `A guardian can have at most ${MAX_CHILDREN_PER_GUARDIAN} children` : undefined;
+}
+
+/** Locks the adult and the child, and then reads the link again, because it may have changed while waiting for the locks. */
+async function lockLink(transaction: ServerContext, linkId: string, status: GuardianLinkRow['status']): Promise<LockedLink | undefined> {
+  const unlockedLink = await findLink(transaction, linkId);
+  if (!unlockedLink) return undefined;
+  const unlockedAccount = await findUserByEmail(transaction, unlockedLink.email);
+  if (unlockedAccount) await lockUser(transaction, unlockedAccount.id);
+  const child = await lockChild(transaction, unlockedLink.childId);
+  const link = await findLink(transaction, linkId);
+  return child && link?.status === status ? {link, child, account: await findUserByEmail(transaction, link.email)} : undefined;
+}
+
+/** The account takes the child's ZIP and a generated username; both can be edited. */
+async function createParentAccount(transaction: ServerContext, {link, child}: LockedLink): Promise<UserRow> {
+  const {adultName: name, adultBirthDate: birthDate} = link;
+  if (!name || !birthDate) throw new Error(`Guardian link ${link.id} has status ${link.status} but no adultName or adultBirthDate`);
+  const usernamePrefix = deburr(getFirstName(name)).toLowerCase().replace(/[^a-z]/g, '').slice(0, 12) || 'parent';
+  const username = `${usernamePrefix}_${randomInt(100_000, 1_000_000)}`;
+  return createUser(transaction, {authId: await upsertIdentity(transaction, link.email), role: 'parent', name, username, birthDate, zip: child.zip});
+}
+
+async function acceptLink(transaction: ServerContext, lockedLink: LockedLink): Promise<void> {
+  const {db, clock} = transaction;
+  const {link, child} = lockedLink;
+  const now = clock.now();
+  const childName = getFirstName(child.name);
+  const adult = lockedLink.account ?? await createParentAccount(transaction, lockedLink);
+  await db.insert(guardianships).values({guardianId: adult.id, childId: child.id, createdAt: now}).onConflictDoNothing();
+  await db.update(guardianLinks).set({status: 'accepted', adultName: null, adultBirthDate: null}).where(eq(guardianLinks.id, link.id));
+
+  if (!isLocked(child, now)) {
+    return sendFamilyNotice(transaction, child.id, {type: 'guardian_linked', title: 'Guardian added', text: `${adult.name} is now ${childName}’s guardian.`});
+  }
+  const consent = {parentEmail: link.email, status: 'verified', allowsPosting: link.allowsPosting, verifiedAt: now, revokedAt: null, revokedById: null} as const;
+  await db.insert(consents).values({childUserId: child.id, ...consent}).onConflictDoUpdate({target: consents.childUserId, set: consent});
+  const text = `${adult.name} gave consent for ${childName}. Posting videos is ${link.allowsPosting ? 'on' : 'off'}. A guardian can change either in Family.`;
+  await sendFamilyNotice(transaction, child.id, {type: 'consent_given', title: `${childName} can use Repside`, text});
+}
+
+/** Call it only after the link's card check has passed. A link that the child sent waits for an existing guardian's approval. */
+export const completeLink = (context: ServerContext, {linkId}: {linkId: string}): Promise<void> => runTransaction(context, async (transaction) => {
+  const lockedLink = await lockLink(transaction, linkId, 'answered');
+  if (!lockedLink) return;
+  const {link, child, account} = lockedLink;
+  if (await findLinkRefusal(transaction, link, account)) {
+    await transaction.db.delete(guardianLinks).where(eq(guardianLinks.id, linkId));
+    return;
+  }
+  if (link.senderId !== child.id || (await listGuardians(transaction, child.id)).length === 0) return acceptLink(transaction, lockedLink);
+
+  await transaction.db.update(guardianLinks).set({status: 'awaiting_approval', expiresAt: getLinkExpiry(transaction)}).where(eq(guardianLinks.id, linkId));
+  const text = `${getFirstName(child.name)} invited ${link.adultName} to be a guardian. Nothing changes unless a current guardian approves.`;
+  await sendFamilyNotice(transaction, child.id, {type: 'guardian_approval_needed', title: 'A new guardian needs approval', text});
+});
+
+export const approveLink = (context: ServerContext, guardianId: string, linkId: string): Promise<void> => runTransaction(context, async (transaction) => {
+  const lockedLink = requireRecord(await lockLink(transaction, linkId, 'awaiting_approval'), 'invitation');
+  await requireChild(transaction, guardianId, lockedLink.child.id);
+  const refusal = await findLinkRefusal(transaction, lockedLink.link, lockedLink.account);
+  if (refusal) throw new RequestError('conflict', refusal);
+  await acceptLink(transaction, lockedLink);
+});
