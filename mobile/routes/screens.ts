@@ -1,6 +1,9 @@
+import {aboutScreens} from './areas/aboutScreens';
+import {accountScreens} from './areas/accountScreens';
 import {availabilityScreens} from './areas/availabilityScreens';
 import {bookingScreens} from './areas/bookingScreens';
 import {entryScreens} from './areas/entryScreens';
+import {familyScreens} from './areas/familyScreens';
 import {inactiveAccountScreens} from './areas/inactiveAccountScreens';
 import {trainerScreens} from './areas/trainerScreens';
 import {type ScreenDefinition} from './defineScreen';
@@ -11,5 +14,8 @@ export const SCREENS: ScreenDefinition[] = [
   ...inactiveAccountScreens,
   ...trainerScreens,
   ...availabilityScreens,
+  ...familyScreens,
   ...bookingScreens,
+  ...accountScreens,
+  ...aboutScreens,
 ];

@@ -1,12 +1,14 @@
-import {codeRequestSchema, codeVerificationSchema, onboardingSchema} from '@repside/contract/inputs/auth';
+import {signUpSchema} from '@repside/contract/inputs/account';
+import {codeRequestSchema, codeVerificationSchema} from '@repside/contract/inputs/auth';
 import {zipSchema} from '@repside/contract/inputs/fields';
 import {ACCOUNT_STATUSES, ROLES} from '@repside/contract/roles';
 import {z} from 'zod';
+import {instantSchema} from '#server/api/commonSchemas';
 import {defineRoute, type Route} from '#server/api/defineRoute';
 import {revokeSession} from '#server/services/AuthService/sessions';
 import {sendSignInCode, verifySignInCode} from '#server/services/AuthService/signInCodes';
 import {requireZip} from '#server/services/PlaceService/requireZip';
-import {completeOnboarding} from '#server/services/UserService/createUser';
+import {completeOnboarding} from '#server/services/UserService/completeOnboarding';
 import {getAccount} from '#server/services/UserService/getAccount';
 
 const memberSchema = z.object({
@@ -20,7 +22,9 @@ const memberSchema = z.object({
   city: z.string(),
   state: z.string(),
   timeZone: z.string(),
+  avatarImageId: z.string().nullable(),
   avatarUrl: z.string().nullable(),
+  createdAt: instantSchema,
 }).meta({id: 'Member'});
 
 const accountSchema = z.object({email: z.string(), status: z.enum(ACCOUNT_STATUSES), user: memberSchema.nullable()}).meta({id: 'Account'});
@@ -63,7 +67,7 @@ export const authRoutes: Route[] = [
     method: 'POST',
     url: '/onboarding',
     audience: 'session',
-    body: onboardingSchema,
+    body: signUpSchema,
     handle: ({context, session, body}) => completeOnboarding(context, session, body),
   }),
   defineRoute({

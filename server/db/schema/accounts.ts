@@ -39,8 +39,13 @@ export const users = pgTable('users', {
   avatarImageId: uuid(),
   mutedPushCategories: text().array().$type<NoticeCategory[]>().notNull().default([]),
   mutedEmailCategories: text().array().$type<NoticeCategory[]>().notNull().default([]),
+  /** The user is owed an e-mail when their state opens. */
+  awaitsLaunch: boolean().notNull().default(false),
   createdAt: timestamptz().notNull(),
   deletedAt: timestamptz(),
+  /** Holds `name` between deletion and erasure, for safety and payment enquiries. No reply includes it. */
+  formerName: text(),
+  erasedAt: timestamptz(),
 });
 export type UserRow = typeof users.$inferSelect;
 
@@ -63,6 +68,10 @@ export const consents = pgTable('consents', {
   status: text({enum: ['pending', 'verified', 'revoked']}).notNull(),
   allowsPosting: boolean().notNull().default(false),
   verifiedAt: timestamptz(),
+  revokedAt: timestamptz(),
+  revokedById: uuid(),
+  /** The family has been told that the child turned 13. */
+  isOutgrown: boolean().notNull().default(false),
 });
 
 export const activities = pgTable('activities', {

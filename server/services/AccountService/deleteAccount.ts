@@ -10,10 +10,12 @@ import {deleteLinksOfUser} from '#server/services/FamilyService/linkRecords';
 import {sendFamilyNotice} from '#server/services/FamilyService/sendFamilyNotice';
 import {unlinkGuardian} from '#server/services/FamilyService/unlinkGuardian';
 import {enqueueMail} from '#server/services/MailService/mailDelivery';
+import {getUser} from '#server/services/UserService/getAccount';
 import {lockUser} from '#server/services/UserService/lockUser';
 import {accountDataHandlers} from './accountDataHandlers';
 
 export interface DeletionPreview {
+  name: string;
   effects: string[];
   children: {id: string; name: string; isDeleted: boolean; effects: string[]}[];
 }
@@ -35,7 +37,7 @@ export async function previewDeletion(context: ServerContext, userId: string): P
     const isDeleted = await isDeletedWithGuardian(context, child);
     children.push({id: child.id, name: child.name, isDeleted, effects: isDeleted ? await listDeletionEffects(context, child.id) : []});
   }
-  return {effects: await listDeletionEffects(context, userId), children};
+  return {name: (await getUser(context, userId)).name, effects: await listDeletionEffects(context, userId), children};
 }
 
 async function releaseChildren(transaction: ServerContext, guardian: UserRow): Promise<void> {

@@ -37,6 +37,7 @@ async function removeChildIfOverdue(transaction: ServerContext, childId: string)
   if (!deadline || deadline > now) return;
   await softDeleteUser(transaction, childId);
   if (child.consentStatus === 'revoked') return;
+  // The notice that `softDeleteUser` just sent to the guardians names the child.
   await transaction.db.delete(activities).where(and(gt(activities.createdAt, getCutoff(transaction, 1)), eq(activities.refId, childId)));
   await enqueueErasure(transaction, childId);
 }

@@ -1,12 +1,13 @@
 import {type ServerContext} from '#server/ServerContext';
+import {type Session} from '#server/services/AuthService/sessions';
 import {consumeRateLimit, type RateLimit} from '#server/services/RateLimitService/rateLimits';
 import {accountDataHandlers} from './accountDataHandlers';
 
 const EXPORT_LIMIT: RateLimit = {name: 'data-export', maxCount: 20, windowMinutes: 60};
 
-/** Everything stored about `userId`, by section. `requesterId` is the user or one of their guardians. */
-export async function exportAccount(context: ServerContext, requesterId: string, userId: string): Promise<Record<string, unknown>> {
-  await consumeRateLimit(context, EXPORT_LIMIT, requesterId);
+/** Everything stored about `userId`, by section. `requester` is the session of the user or of a guardian. */
+export async function exportAccount(context: ServerContext, requester: Session, userId: string): Promise<Record<string, unknown>> {
+  await consumeRateLimit(context, EXPORT_LIMIT, requester.identityId);
   const sections: Record<string, unknown> = {exportedAt: context.clock.now()};
   for (const handler of accountDataHandlers) Object.assign(sections, await handler.exportData(context, userId));
   return sections;

@@ -6,8 +6,7 @@ import {type GuardianLinkRow, guardianLinks} from '#server/db/schema/families';
 import {createFieldError, RequestError} from '#server/RequestError';
 import {isMinor} from '#server/rules/accountStatus';
 import {type ServerContext} from '#server/ServerContext';
-import {settleCardCheck, startCardCheck} from '#server/services/CardCheckService/cardChecks';
-import {PROCESSOR_RETURN_PATH} from '#server/services/CardService/savedCards';
+import {resolveCardCheck, startCardCheck} from '#server/services/CardCheckService/cardChecks';
 import {consumeRateLimit, type RateLimit} from '#server/services/RateLimitService/rateLimits';
 import {assertPlausibleAge} from '#server/services/UserService/createUser';
 import {getUser} from '#server/services/UserService/getAccount';
@@ -83,8 +82,7 @@ export async function startLinkCardCheck(context: ServerContext, token: string):
   if (link.status === 'sent') throw new RequestError('conflict', 'Answer the questions first');
   if (link.status !== 'answered') throw createExpiredLinkError();
   await consumeRateLimit(context, CARD_CHECK_LIMIT, link.email);
-  const returnUrl = context.settings.PUBLIC_URL + PROCESSOR_RETURN_PATH;
-  const {id, url} = await startCardCheck(context, {email: link.email, returnUrl, onPassed: {type: completeLinkJob, payload: {linkId: link.id}}});
+  const {id, url} = await startCardCheck(context, {email: link.email, onPassed: {type: completeLinkJob, payload: {linkId: link.id}}});
   await context.db.update(guardianLinks).set({cardCheckId: id}).where(eq(guardianLinks.id, link.id));
   return url;
 }
@@ -92,7 +90,7 @@ export async function startLinkCardCheck(context: ServerContext, token: string):
 /** Completes the link without waiting for `completeLinkJob`, and returns its status. */
 export async function finishLinkCardCheck(context: ServerContext, token: string): Promise<GuardianLinkRow['status']> {
   const link = await requireLinkByToken(context, token);
-  if (link.status === 'answered' && link.cardCheckId && await settleCardCheck(context, link.cardCheckId) === 'passed') {
+  if (link.status === 'answered' && link.cardCheckId && await resolveCardCheck(context, link.cardCheckId) === 'passed') {
     await completeLink(context, {linkId: link.id});
   }
   return (await requireLinkByToken(context, token)).status;

@@ -1,7 +1,7 @@
 import {randomInt} from 'node:crypto';
 import {ADULT_AGE, getFirstName} from '@repside/contract/people';
 import {MAX_CHILDREN_PER_GUARDIAN, MAX_GUARDIANS_PER_CHILD} from '@repside/contract/privacy';
-import {eq} from 'drizzle-orm';
+import {and, eq, ne} from 'drizzle-orm';
 import {deburr} from 'es-toolkit';
 import {z} from 'zod';
 import {consents, guardianships, type UserRow} from '#server/db/schema/accounts';
@@ -65,6 +65,8 @@ async function acceptLink(transaction: ServerContext, lockedLink: LockedLink): P
   const adult = lockedLink.account ?? await createParentAccount(transaction, lockedLink);
   await db.insert(guardianships).values({guardianId: adult.id, childId: child.id, createdAt: now}).onConflictDoNothing();
   await db.update(guardianLinks).set({status: 'accepted', adultName: null, adultBirthDate: null}).where(eq(guardianLinks.id, link.id));
+  // A spare link would let the adult return after being removed.
+  await db.delete(guardianLinks).where(and(eq(guardianLinks.childId, child.id), eq(guardianLinks.email, link.email), ne(guardianLinks.id, link.id)));
 
   if (!isLocked(child, now)) {
     return sendFamilyNotice(transaction, child.id, {type: 'guardian_linked', title: 'Guardian added', text: `${adult.name} is now ${childName}’s guardian.`});

@@ -1,5 +1,5 @@
 import {requireRecord} from '#server/RequestError';
-import {type ConsentState, getAge, getConsentState, isMinor} from '#server/rules/accountStatus';
+import {type ConsentState, getAge, getConsentState, isLocked, isMinor} from '#server/rules/accountStatus';
 import {canRemoveGuardian, getRemovalDeadline, isDependent} from '#server/rules/guardianship';
 import {type ServerContext} from '#server/ServerContext';
 import {type Viewer} from '#server/services/AuthService/sessions';
@@ -34,7 +34,7 @@ interface ChildDetail extends ChildSummary {
 const summarizeChild = (child: Child, now: Date): ChildSummary => ({
   ...child,
   age: getAge(child, now),
-  avatarUrl: buildImageUrl(child.avatarImageId),
+  avatarUrl: isLocked(child, now) ? null : buildImageUrl(child.avatarImageId),
   consent: getConsentState(child, now),
   removalAt: getRemovalDeadline(child, now),
 });

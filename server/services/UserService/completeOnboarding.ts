@@ -8,7 +8,7 @@ import {createUser} from './createUser';
 
 /** Creates the user. A minor in a launch state who gave `guardianEmail` also sends that address a guardian link. */
 export async function completeOnboarding(context: ServerContext, session: Session, {guardianEmail, ...input}: SignUpInput): Promise<void> {
-  if (session.viewer) throw new RequestError('conflict', 'Your account is already set up');
+  if (session.viewer) throw new RequestError('forbidden', 'Your account is already set up');
   if (guardianEmail) await validateLinkRecipient(context, session.email, guardianEmail, 'guardianEmail');
   await runTransaction(context, async (transaction) => {
     const user = await createUser(transaction, {...input, authId: session.identityId});

@@ -10,7 +10,7 @@ import {runTransaction, type ServerContext} from '#server/ServerContext';
 import {assertImageOwner, deleteImage} from '#server/services/PhotoService/images';
 import {requireZip} from '#server/services/PlaceService/requireZip';
 import {publishChange} from '#server/services/RealtimeService/publishEvents';
-import {restartVerification} from '#server/services/VerificationService/restartVerification';
+import {restartVerification} from '#server/services/VerificationService/trainerStatus';
 import {assertPlausibleAge} from './createUser';
 import {lockUser} from './lockUser';
 

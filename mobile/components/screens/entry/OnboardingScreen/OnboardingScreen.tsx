@@ -1,9 +1,13 @@
-import {onboardingSchema} from '@repside/contract/inputs/auth';
+import {signUpSchema} from '@repside/contract/inputs/account';
+import {ADULT_AGE, calculateAge} from '@repside/contract/people';
 import {type Role, ROLE_LABELS} from '@repside/contract/roles';
+import {getLocalDate} from '@repside/contract/time';
 import {useStore} from '@tanstack/react-form';
-import {type FC} from 'react';
+import {type FC, useEffect} from 'react';
+import {View} from 'react-native';
 import {Card} from '@/components/blocks/Card/Card';
 import {DateTimeField} from '@/components/blocks/DateTimeField/DateTimeField';
+import {EmailField} from '@/components/blocks/EmailField/EmailField';
 import {FormButton} from '@/components/blocks/FormButton/FormButton';
 import {IconButton} from '@/components/blocks/IconButton/IconButton';
 import {Page} from '@/components/blocks/Page/Page';
@@ -15,16 +19,24 @@ import {ZipField} from '@/components/screens/common/ZipField/ZipField';
 import {completeOnboarding} from '@/generated/sdk.gen';
 import {bindField, useRequestForm} from '@/hooks/useRequestForm';
 import {useSignOut} from '@/hooks/useSignOut';
+import {type ScreenProps} from '@/routes/defineScreen';
+import {getDeviceTimeZone} from '@/utils/displayTime';
 import {RolePick} from './components/RolePick';
 
-export const OnboardingScreen: FC = () => {
+export const OnboardingScreen: FC<ScreenProps<'Onboarding'>> = ({navigation}) => {
   const signOut = useSignOut();
   const form = useRequestForm({
-    defaultValues: {role: null as Role | null, name: '', username: '', birthDate: '', zip: ''},
-    schema: onboardingSchema,
+    defaultValues: {role: null as Role | null, name: '', username: '', birthDate: '', zip: '', guardianEmail: undefined as string | undefined},
+    schema: signUpSchema,
     sendRequest: (body) => completeOnboarding({body}),
   });
   const role = useStore(form.store, (state) => state.values.role);
+  const birthDate = useStore(form.store, (state) => state.values.birthDate);
+  // Every minor is offered the same field, so that the form does not hint at the age of consent.
+  const isMinorAthlete = role === 'athlete' && birthDate !== '' && calculateAge(birthDate, getLocalDate(new Date(), getDeviceTimeZone())) < ADULT_AGE;
+  useEffect(() => {
+    if (!isMinorAthlete && form.getFieldValue('guardianEmail')) form.deleteField('guardianEmail');
+  }, [form, isMinorAthlete]);
   const actions = <IconButton icon="logout" label="Sign out" tone="muted" onPress={signOut} />;
   if (!role) {
     return <Page leading="none" title="What brings you here?" actions={actions}><RolePick onPick={(picked) => form.setFieldValue('role', picked)} /></Page>;
@@ -41,7 +53,23 @@ export const OnboardingScreen: FC = () => {
         </form.Field>
         <form.Field name="birthDate">{(field) => <DateTimeField mode="date" label="Birth date" {...bindField(field)} />}</form.Field>
         <form.Field name="zip">{(field) => <ZipField hint="Sets your city and state" {...bindField(field)} />}</form.Field>
-        <Typography variant="caption">We use these details only to run Repside, and we never sell them.</Typography>
+        {isMinorAthlete && (
+          <form.Field name="guardianEmail">
+            {(field) => (
+              <EmailField
+                label="Parent’s or guardian’s e-mail"
+                hint="We’ll send them a link, so they can book and pay for you. You can add it later."
+                {...bindField(field)}
+                value={field.state.value ?? ''}
+                onChange={(email) => field.handleChange(email.trim() || undefined)}
+              />
+            )}
+          </form.Field>
+        )}
+        <View className="flex-row items-center gap-15">
+          <Typography variant="caption" className="flex-1">We use these details only to run Repside, and we never sell them.</Typography>
+          <TextLink label="Privacy notice" onPress={() => navigation.navigate('Privacy')} />
+        </View>
       </ScrollArea>
     </Page>
   );

@@ -1,6 +1,7 @@
 import {codeRequestSchema} from '@repside/contract/inputs/auth';
 import {type FC} from 'react';
 import {View} from 'react-native';
+import {Button} from '@/components/blocks/Button/Button';
 import {Card} from '@/components/blocks/Card/Card';
 import {EmailField} from '@/components/blocks/EmailField/EmailField';
 import {FormButton} from '@/components/blocks/FormButton/FormButton';
@@ -45,7 +46,7 @@ export const WelcomeScreen: FC<ScreenProps<'Welcome'>> = ({navigation}) => {
     </View>
   );
   return (
-    <Page leading="none" title={<Logo />} footer={footer}>
+    <Page leading="none" title={<Logo />} actions={<Button variant="quiet" label="Privacy" className="px-10" onPress={() => navigation.navigate('Privacy')} />} footer={footer}>
       <ScrollArea>
         <WelcomeBanner />
         <Card>

@@ -4,7 +4,6 @@ import {type FC} from 'react';
 import {Button} from '@/components/blocks/Button/Button';
 import {Callout} from '@/components/blocks/Callout/Callout';
 import {IconButton} from '@/components/blocks/IconButton/IconButton';
-import {ListRow} from '@/components/blocks/ListRow/ListRow';
 import {Page} from '@/components/blocks/Page/Page';
 import {PersonHero} from '@/components/blocks/PersonHero/PersonHero';
 import {QueryView} from '@/components/blocks/QueryView/QueryView';

@@ -6,6 +6,7 @@ import {Callout} from '@/components/blocks/Callout/Callout';
 import {Card} from '@/components/blocks/Card/Card';
 import {ConfirmSheet} from '@/components/blocks/ConfirmSheet/ConfirmSheet';
 import {type Fact, FactList} from '@/components/blocks/FactList/FactList';
+import {Icon} from '@/components/blocks/Icon/Icon';
 import {ListRow} from '@/components/blocks/ListRow/ListRow';
 import {RowGroup} from '@/components/blocks/RowGroup/RowGroup';
 import {TextLink} from '@/components/blocks/TextLink/TextLink';
@@ -14,7 +15,6 @@ import {revokeChildConsentMutation, setPostingConsentMutation} from '@/generated
 import {type ChildDetail} from '@/generated/types.gen';
 import {useIsOnline} from '@/hooks/useIsOnline';
 import {formatVenueTime} from '@/utils/displayTime';
-import {Icon} from '@/components/blocks/Icon/Icon';
 
 const REVOCATION_EFFECTS: Fact[] = [
   {icon: 'eye-off-outline', text: 'Their videos, reviews and team places are hidden.'},

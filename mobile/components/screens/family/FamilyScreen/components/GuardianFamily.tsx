@@ -1,10 +1,7 @@
-import {useNavigation} from '@react-navigation/native';
 import {type FC} from 'react';
 import {Callout} from '@/components/blocks/Callout/Callout';
 import {EmptyState} from '@/components/blocks/EmptyState/EmptyState';
-import {QuickActions} from '@/components/blocks/QuickActions/QuickActions';
 import {type ChildSummary} from '@/generated/types.gen';
-import {useAccount} from '@/hooks/useAccount';
 import {ChildCard} from './ChildCard';
 
 export const GuardianFamily: FC<{athletes: ChildSummary[]}> = ({athletes}) => {

@@ -1,5 +1,5 @@
 import {linkAnswerSchema} from '@repside/contract/inputs/family';
-import {CONSENT_AGE, getFirstName} from '@repside/contract/people';
+import {getFirstName} from '@repside/contract/people';
 import {type FC, useState} from 'react';
 import {Card} from '@/components/blocks/Card/Card';
 import {DateTimeField} from '@/components/blocks/DateTimeField/DateTimeField';
