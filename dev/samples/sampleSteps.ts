@@ -1,9 +1,11 @@
 import {seedAvailability} from './steps/seedAvailability';
 import {seedBookingHistory} from './steps/seedBookingHistory';
+import {seedFamilies} from './steps/seedFamilies';
 import {type SampleWorld} from './SampleWorld';
 
 /** Run in this order. */
 export const sampleSteps: ((world: SampleWorld) => Promise<void>)[] = [
+  seedFamilies,
   seedAvailability,
   seedBookingHistory,
 ];

@@ -5,6 +5,7 @@ import {cacheStatement, getOnlyRow} from '#server/db/queries';
 import {consents, identities, sessions, type UserRow, users} from '#server/db/schema/accounts';
 import {getAccountStatus} from '#server/rules/accountStatus';
 import {type ServerContext} from '#server/ServerContext';
+import {publishEvents} from '#server/services/RealtimeService/publishEvents';
 import {generateToken, hashToken} from '#server/services/SecretService/secrets';
 
 /** The signed-in user. */
@@ -40,7 +41,7 @@ export async function findSession({db, clock, settings}: ServerContext, token: s
   if (!row) return undefined;
   const {identityId, email, consentStatus, user} = row;
   if (!user) return {tokenHash, identityId, email, status: 'onboarding', viewer: null};
-  const status = getAccountStatus({...user, hasConsent: consentStatus === 'verified'}, settings.LAUNCH_STATES, now);
+  const status = getAccountStatus({...user, consentStatus}, settings.LAUNCH_STATES, now);
   return {tokenHash, identityId, email, status, viewer: {...user, email}};
 }
 
@@ -61,6 +62,12 @@ export async function createSession({db, clock}: ServerContext, identityId: stri
 
 export async function revokeSession({db}: ServerContext, session: Session): Promise<void> {
   await db.delete(sessions).where(eq(sessions.tokenHash, session.tokenHash));
+}
+
+/** Open apps refetch, and so sign out. */
+export async function revokeAllSessions(context: ServerContext, identityId: string): Promise<void> {
+  await context.db.delete(sessions).where(eq(sessions.identityId, identityId));
+  await publishEvents(context, [{identityId, event: {type: 'changed'}}]);
 }
 
 export async function deleteExpiredSessions({db, clock}: ServerContext): Promise<void> {

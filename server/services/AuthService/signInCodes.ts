@@ -1,6 +1,9 @@
 import {randomInt} from 'node:crypto';
 import {UNAVAILABLE_MESSAGE} from '@repside/contract/errors';
+import {formatInstant} from '@repside/contract/formatTime';
 import {SIGN_IN_CODE_LENGTH, SIGN_IN_CODE_TTL_MINUTES} from '@repside/contract/inputs/auth';
+import {ERASURE_DELAY_DAYS} from '@repside/contract/privacy';
+import {addDays} from 'date-fns/addDays';
 import {addMinutes} from 'date-fns/addMinutes';
 import {and, eq, gt, lt, sql} from 'drizzle-orm';
 import {signInCodes} from '#server/db/schema/accounts';
@@ -9,6 +12,7 @@ import {type ServerContext} from '#server/ServerContext';
 import {sendMail} from '#server/services/MailService/mailDelivery';
 import {consumeRateLimit, type RateLimit} from '#server/services/RateLimitService/rateLimits';
 import {signValue} from '#server/services/SecretService/secrets';
+import {findUserByEmail} from '#server/services/UserService/findUserByEmail';
 import {createSession, upsertIdentity} from './sessions';
 
 const MAX_ATTEMPTS = 5;
@@ -55,6 +59,12 @@ export async function verifySignInCode(context: ServerContext, email: string, co
     .returning();
   if (!consumedCode) throw createFieldError('code', 'That code isn’t right. Check it and try again.');
 
+  // Checked after the code, so that only the address's owner learns of the deletion.
+  const user = await findUserByEmail(context, email);
+  if (user?.deletedAt) {
+    const releaseDate = formatInstant(addDays(user.deletedAt, ERASURE_DELAY_DAYS + 1), 'date', user.timeZone);
+    throw new RequestError('forbidden', `This account was deleted. You can sign up again with this address from ${releaseDate}.`);
+  }
   return createSession(context, await upsertIdentity(context, email));
 }
 

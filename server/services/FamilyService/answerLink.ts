@@ -9,9 +9,10 @@ import {type ServerContext} from '#server/ServerContext';
 import {resolveCardCheck, startCardCheck} from '#server/services/CardCheckService/cardChecks';
 import {consumeRateLimit, type RateLimit} from '#server/services/RateLimitService/rateLimits';
 import {assertPlausibleAge} from '#server/services/UserService/createUser';
+import {findUserByEmail} from '#server/services/UserService/findUserByEmail';
 import {getUser} from '#server/services/UserService/getAccount';
 import {completeLink, completeLinkJob, findLinkRefusal} from './completeLink';
-import {createExpiredLinkError, findUserByEmail, publishLinkChange, requireLinkByToken} from './linkRecords';
+import {createExpiredLinkError, publishLinkChange, requireLinkByToken} from './linkRecords';
 
 export interface LinkView {
   kind: GuardianLinkRow['kind'];

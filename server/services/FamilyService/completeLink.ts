@@ -12,9 +12,10 @@ import {runTransaction, type ServerContext} from '#server/ServerContext';
 import {upsertIdentity} from '#server/services/AuthService/sessions';
 import {defineJobType} from '#server/services/JobService/jobQueue';
 import {createUser} from '#server/services/UserService/createUser';
+import {findUserByEmail} from '#server/services/UserService/findUserByEmail';
 import {lockUser} from '#server/services/UserService/lockUser';
 import {type Child, listChildren, listGuardians, lockChild, requireChild} from './familyMembers';
-import {findLink, findUserByEmail, getLinkExpiry} from './linkRecords';
+import {findLink, getLinkExpiry} from './linkRecords';
 import {sendFamilyNotice} from './sendFamilyNotice';
 
 interface LockedLink {

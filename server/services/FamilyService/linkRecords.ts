@@ -9,6 +9,7 @@ import {RequestError} from '#server/RequestError';
 import {type ServerContext} from '#server/ServerContext';
 import {publishChange} from '#server/services/RealtimeService/publishEvents';
 import {hashToken, signValue} from '#server/services/SecretService/secrets';
+import {findUserByEmail} from '#server/services/UserService/findUserByEmail';
 
 type NewLink = Omit<typeof guardianLinks.$inferInsert, 'createdAt' | 'expiresAt'>;
 
@@ -39,12 +40,6 @@ export async function requireLinkByToken(context: ServerContext, token: string):
   const link = isAuthentic && await findLink(context, linkId);
   if (!link) throw createExpiredLinkError();
   return link;
-}
-
-/** Includes deleted users, whose address stays reserved until it is erased. */
-export async function findUserByEmail({db}: ServerContext, email: string): Promise<UserRow | undefined> {
-  const [row] = await db.select({user: users}).from(identities).innerJoin(users, eq(users.authId, identities.id)).where(eq(identities.email, email));
-  return row?.user;
 }
 
 /** Refreshes the open apps of the link's sender and recipient. */
