@@ -7,7 +7,7 @@ import {saveCard, TEST_CARDS} from '#dev/standIns/processor/testCards';
 import {type LocalStack} from '#dev/startLocalStack';
 import {consents, guardianships, type UserRow} from '#server/db/schema/accounts';
 import {createSession, upsertIdentity} from '#server/services/AuthService/sessions';
-import {ensureCustomerId} from '#server/services/CardService/savedCards';
+import {beginCardSetup} from '#server/services/CardService/savedCards';
 import {createUser} from '#server/services/UserService/createUser';
 
 /** `email` and `token` are empty for a child without a sign-in. */
@@ -49,5 +49,5 @@ export async function createManagedChild(stack: LocalStack, guardian: SampleUser
 
 /** Saves a card for `user` at the processor and returns its id. */
 export async function addCard(stack: LocalStack, user: {id: string}, cardNumber: string = TEST_CARDS.accepted): Promise<string> {
-  return saveCard(stack.processor.state, await ensureCustomerId(stack.context, user.id), cardNumber);
+  return saveCard(stack.processor.state, await beginCardSetup(stack.context, user.id), cardNumber);
 }

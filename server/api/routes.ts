@@ -1,3 +1,4 @@
+import {accountRoutes} from './account/accountRoutes';
 import {activityRoutes} from './activities/activityRoutes';
 import {agendaRoutes} from './agenda/agendaRoutes';
 import {authRoutes} from './auth/authRoutes';
@@ -6,6 +7,9 @@ import {slotRoutes} from './availability/slotRoutes';
 import {bookingActionRoutes} from './bookings/bookingActionRoutes';
 import {bookingRoutes} from './bookings/bookingRoutes';
 import {cardRoutes} from './cards/cardRoutes';
+import {childRoutes} from './family/childRoutes';
+import {familyRoutes} from './family/familyRoutes';
+import {guardianLinkRoutes} from './family/guardianLinkRoutes';
 import {healthRoutes} from './health/healthRoutes';
 import {householdRoutes} from './household/householdRoutes';
 import {imageRoutes} from './images/imageRoutes';
@@ -26,6 +30,7 @@ import {webhookRoutes} from './webhooks/webhookRoutes';
 import {type Route} from './defineRoute';
 
 export const routes: Route[] = [
+  ...accountRoutes,
   ...activityRoutes,
   ...agendaRoutes,
   ...authRoutes,
@@ -33,7 +38,10 @@ export const routes: Route[] = [
   ...bookingActionRoutes,
   ...bookingRoutes,
   ...cardRoutes,
+  ...childRoutes,
+  ...familyRoutes,
   ...favouriteRoutes,
+  ...guardianLinkRoutes,
   ...healthRoutes,
   ...householdRoutes,
   ...imageRoutes,

@@ -1,9 +1,11 @@
+import {accountJobs} from './accountJobs';
 import {bookingJobs} from './bookingJobs';
 import {coreJobs} from './coreJobs';
 import {teamJobs} from './teamJobs';
 import {type JobHandler} from './JobHandler';
 
 export const jobHandlers: JobHandler[] = [
+  ...accountJobs,
   ...bookingJobs,
   ...coreJobs,
   ...teamJobs,

@@ -10,11 +10,12 @@ export const familyAccountData: AccountDataHandler = {
   async exportData(context, userId) {
     const {db} = context;
     const consentColumns = pick(consents, ['parentEmail', 'status', 'allowsPosting', 'verifiedAt', 'revokedAt']);
+    const linkColumns = pick(guardianLinks, ['email', 'status', 'createdAt']);
     return {
       children: (await listChildren(context, userId)).map((child) => pick(child, ['name', 'birthDate'])),
       guardians: (await listGuardians(context, userId)).map((guardian) => pick(guardian, ['name', 'linkedAt'])),
       parentalConsent: await db.select(consentColumns).from(consents).where(eq(consents.childUserId, userId)),
-      guardianInvitations: await db.select(pick(guardianLinks, ['email', 'status', 'createdAt'])).from(guardianLinks).where(eq(guardianLinks.senderId, userId)),
+      guardianInvitations: await db.select(linkColumns).from(guardianLinks).where(eq(guardianLinks.senderId, userId)),
     };
   },
 

@@ -13,10 +13,11 @@ export const userAccountData: AccountDataHandler = {
       .leftJoin(identities, eq(identities.id, users.authId))
       .where(eq(users.id, userId)));
     const ownImages = await db.select().from(images).where(eq(images.ownerId, userId));
+    const activityColumns = pick(activities, ['title', 'text', 'createdAt']);
     return {
       profile: {...pick(user, PROFILE_FIELDS), email},
       photos: ownImages.map(({id, createdAt}) => ({url: settings.PUBLIC_URL + buildImageUrl(id), createdAt})),
-      activity: await db.select(pick(activities, ['title', 'text', 'createdAt'])).from(activities).where(eq(activities.userId, userId)).orderBy(desc(activities.id)),
+      activity: await db.select(activityColumns).from(activities).where(eq(activities.userId, userId)).orderBy(desc(activities.id)),
     };
   },
 

@@ -10,7 +10,7 @@ import {Typography} from '@/components/blocks/Typography/Typography';
 import {PhotoField} from '@/components/screens/common/PhotoField/PhotoField';
 import {ZipField} from '@/components/screens/common/ZipField/ZipField';
 import {type Member} from '@/generated/types.gen';
-import {useLeaveScreen} from '@/hooks/useLeaveScreen';
+import {useGoBack} from '@/hooks/useGoBack';
 import {bindField, useRequestForm} from '@/hooks/useRequestForm';
 import {showToast} from '@/utils/toasts';
 
@@ -23,16 +23,17 @@ interface ProfileFormProps<Input> {
   sendRequest(input: Input): Promise<unknown>;
 }
 
-export const ProfileForm = <Input,>({title, profile, canEditBirthDate, schema, sendRequest, children}: PropsWithChildren<ProfileFormProps<Input>>): ReactElement => {
+export const ProfileForm = <Input,>(props: PropsWithChildren<ProfileFormProps<Input>>): ReactElement => {
+  const {title, profile, canEditBirthDate, schema, sendRequest, children} = props;
   const {name, username, birthDate, zip, avatarImageId} = profile;
-  const leaveScreen = useLeaveScreen();
+  const goBack = useGoBack();
   const form = useRequestForm({
     defaultValues: {name, username: username ?? '', birthDate, zip, avatarImageId},
     schema,
     sendRequest,
     onSuccess() {
       showToast({kind: 'success', title: 'Profile saved'});
-      leaveScreen();
+      goBack();
     },
   });
   return (

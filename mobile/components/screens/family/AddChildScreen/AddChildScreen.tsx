@@ -8,7 +8,7 @@ import {type Fact, FactList} from '@/components/blocks/FactList/FactList';
 import {FormPage} from '@/components/blocks/FormPage/FormPage';
 import {TextField} from '@/components/blocks/TextField/TextField';
 import {addChild} from '@/generated/sdk.gen';
-import {useLeaveScreen} from '@/hooks/useLeaveScreen';
+import {useGoBack} from '@/hooks/useGoBack';
 import {bindField, useRequestForm} from '@/hooks/useRequestForm';
 import {type ScreenProps} from '@/routes/defineScreen';
 import {showToast} from '@/utils/toasts';
@@ -23,7 +23,7 @@ const FACTS: Fact[] = [
 ];
 
 export const AddChildScreen: FC<ScreenProps<'AddChild'>> = ({navigation}) => {
-  const leaveScreen = useLeaveScreen();
+  const goBack = useGoBack();
   const form = useRequestForm({
     defaultValues: {name: '', birthDate: ''},
     schema: newChildSchema,
@@ -31,7 +31,7 @@ export const AddChildScreen: FC<ScreenProps<'AddChild'>> = ({navigation}) => {
     onSuccess({data}, {name}) {
       if (data.needsConsent) return navigation.replace('GiveConsent', {childId: data.id});
       showToast({kind: 'success', title: `${getFirstName(name)} is in your family`});
-      leaveScreen();
+      goBack();
     },
   });
   return (

@@ -10,7 +10,7 @@ import {ScrollArea} from '@/components/blocks/ScrollArea/ScrollArea';
 import {SwitchRow} from '@/components/blocks/SwitchRow/SwitchRow';
 import {getChildOptions} from '@/generated/@tanstack/react-query.gen';
 import {startChildConsent} from '@/generated/sdk.gen';
-import {useLeaveScreen} from '@/hooks/useLeaveScreen';
+import {useGoBack} from '@/hooks/useGoBack';
 import {bindField, useRequestForm} from '@/hooks/useRequestForm';
 import {type ScreenProps} from '@/routes/defineScreen';
 import {CardCheckSheet} from '../CardCheckSheet/CardCheckSheet';
@@ -19,7 +19,7 @@ import {PostingSwitch} from '../PostingSwitch/PostingSwitch';
 
 export const GiveConsentScreen: FC<ScreenProps<'GiveConsent'>> = ({route}) => {
   const path = {id: route.params.childId};
-  const leaveScreen = useLeaveScreen();
+  const goBack = useGoBack();
   const query = useQuery(getChildOptions({path}));
   const [token, setToken] = useState<string>();
   const form = useRequestForm({
@@ -47,7 +47,7 @@ export const GiveConsentScreen: FC<ScreenProps<'GiveConsent'>> = ({route}) => {
           )}
         </QueryView>
       </ScrollArea>
-      {token !== undefined && <CardCheckSheet token={token} onPassed={leaveScreen} onClose={() => setToken(undefined)} />}
+      {token !== undefined && <CardCheckSheet token={token} onPassed={goBack} onClose={() => setToken(undefined)} />}
     </Page>
   );
 };

@@ -13,17 +13,17 @@ import {removeGuardianMutation} from '@/generated/@tanstack/react-query.gen';
 import {inviteSecondGuardian} from '@/generated/sdk.gen';
 import {type ChildDetail, type ChildGuardian} from '@/generated/types.gen';
 import {useMember} from '@/hooks/useAccount';
-import {useLeaveScreen} from '@/hooks/useLeaveScreen';
+import {useGoBack} from '@/hooks/useGoBack';
 
 export const GuardiansCard: FC<{child: ChildDetail; canInvite: boolean}> = ({child, canInvite}) => {
   const member = useMember();
-  const leaveScreen = useLeaveScreen();
+  const goBack = useGoBack();
   const childName = getFirstName(child.name);
   const [isInviting, setIsInviting] = useState(false);
   const [guardianToRemove, setGuardianToRemove] = useState<ChildGuardian>();
   const isSteppingDown = guardianToRemove?.id === member.id;
   const closeRemoval = (): void => setGuardianToRemove(undefined);
-  const removal = useMutation({...removeGuardianMutation(), onSuccess: isSteppingDown ? leaveScreen : closeRemoval});
+  const removal = useMutation({...removeGuardianMutation(), onSuccess: isSteppingDown ? goBack : closeRemoval});
   return (
     <Card title="Guardians" trailing={canInvite && <TextLink label="Invite" onPress={() => setIsInviting(true)} />}>
       <RowGroup>

@@ -13,7 +13,7 @@ import {SubmitButton} from '@/components/blocks/SubmitButton/SubmitButton';
 import {requestSignInCodeMutation} from '@/generated/@tanstack/react-query.gen';
 import {type GuardianLink} from '@/generated/types.gen';
 import {useAccount} from '@/hooks/useAccount';
-import {useLeaveScreen} from '@/hooks/useLeaveScreen';
+import {useGoBack} from '@/hooks/useGoBack';
 
 const REFUND_FACT: Fact = {
   icon: 'credit-card-refund-outline',
@@ -37,7 +37,7 @@ function describeOutcome({status, email}: GuardianLink): Required<Fact> & {facts
 export const LinkOutcome: FC<{link: GuardianLink}> = ({link}) => {
   const {email} = link;
   const navigation = useNavigation();
-  const leaveScreen = useLeaveScreen();
+  const goBack = useGoBack();
   const isSignedOut = useAccount() === undefined;
   const codeRequest = useMutation({
     ...requestSignInCodeMutation(),
@@ -46,7 +46,7 @@ export const LinkOutcome: FC<{link: GuardianLink}> = ({link}) => {
   const {facts, ...headline} = describeOutcome(link);
   const footer = isSignedOut && link.status === 'accepted'
     ? <SubmitButton label="Send me a sign-in code" isPending={codeRequest.isPending} onPress={() => codeRequest.mutate({body: {email}})} />
-    : <Button label="Done" onPress={leaveScreen} />;
+    : <Button label="Done" onPress={goBack} />;
   return (
     <Page leading="close" title={<Logo size={32} />} footer={footer}>
       <ScrollArea isRefreshable>
