@@ -1,3 +1,4 @@
+import {LINK_STATUSES} from '@repside/contract/facilities';
 import {type Sport} from '@repside/contract/sports';
 import {date, integer, jsonb, pgTable, text, uuid} from 'drizzle-orm/pg-core';
 import {type OpeningWindow} from '#server/rules/facilitySchedule';
@@ -55,7 +56,19 @@ export const facilityLinks = pgTable('facility_links', {
   facilityId: uuid().notNull(),
   trainerId: uuid(),
   invitedEmail: text(),
-  status: text({enum: ['invited', 'requested', 'linked']}).notNull(),
+  status: text({enum: LINK_STATUSES}).notNull(),
   createdAt: timestamptz().notNull(),
 });
 export type FacilityLinkRow = typeof facilityLinks.$inferSelect;
+
+/** Written only by triggers on `bookings` and `ledger_entries`. `key` is a space's id, a trainer's id or an hour of the day, and can repeat. */
+export const facilityTotals = pgTable('facility_totals', {
+  facilityId: uuid().notNull(),
+  dimension: text({enum: ['space', 'trainer', 'hour']}).notNull(),
+  date: date().notNull(),
+  key: text().notNull(),
+  bookingCount: integer().notNull(),
+  cancelledCount: integer().notNull(),
+  bookedMinutes: integer().notNull(),
+  revenueCents: integer().notNull(),
+});

@@ -3,6 +3,7 @@ import {cacheStatement} from '#server/db/queries';
 import {facilities} from '#server/db/schema/facilities';
 import {type FacilitySchedule, findFreeSpaceIds, listOpenIntervals, type OpeningWindow} from '#server/rules/facilitySchedule';
 import {type ServerContext} from '#server/ServerContext';
+import {lockFacility} from './ownedFacilities';
 
 export interface SpaceQuery {
   facilityId: string;
@@ -47,11 +48,6 @@ export async function loadFacilitySchedule({db}: ServerContext, query: SpaceQuer
   const [row] = await getScheduleStatement(db).execute({...query, ignoreBookingId: query.ignoreBookingId ?? null});
   if (!row?.windows) return {openIntervals: [], spaces: []};
   return {openIntervals: listOpenIntervals(row.windows, row.timeZone, query.startAt, query.endAt), spaces: row.spaces};
-}
-
-/** Serialises changes to the facility's bookings, blocks, spaces and links until `transaction` ends. Lock any booking first. */
-export async function lockFacility({db}: ServerContext, facilityId: string): Promise<void> {
-  await db.select({id: facilities.id}).from(facilities).where(eq(facilities.id, facilityId)).for('no key update');
 }
 
 /** Locks the facility and lists the spaces that the session can take, preferred first. Empty when the facility is closed or full. */
