@@ -1,0 +1,55 @@
+const REPEAT_OPTIONS = BLOCK_WEEK_COUNTS.map((weekCount) => ({value: weekCount, label: weekCount === 1 ? 'No' : `${weekCount} weeks`}));
+const EVENING = {startMinute: 18 * 60, endMinute: 21 * 60};
+
+const BlockForm: FC<{settings: FacilitySettings; date: LocalDate}> = ({settings, date}) => {
+  const goBack = useGoBack();
+  const [clashOutcome, setClashOutcome] = useState<FacilityBlockOutcome>();
+  const defaultValues: BlockInput = {spaceId: null, startDate: date, endDate: date, ...WHOLE_DAY, weekCount: 1, reason: '', acceptedClashCount: 0};
+  const form = useRequestForm({
+    defaultValues,
+    schema: blockInputSchema,
+    // Submitting again from the clash sheet accepts the clashes that it shows.
+    sendRequest: (body) => addFacilityBlock({path: {id: settings.id}, body: {...body, acceptedClashCount: clashOutcome?.clashCount ?? 0}}),
+    onSuccess({data: outcome}) {
+      setClashOutcome(outcome.isSaved ? undefined : outcome);
+      if (!outcome.isSaved) return;
+      showToast({kind: 'success', title: 'Time blocked'});
+      goBack();
+    },
+  });
+  const values = useStore(form.store, (state) => state.values);
+  const isSubmitting = useStore(form.store, (state) => state.isSubmitting);
+  const isAllDay = isWholeDay(values);
+  const spaceOptions = [{value: null, label: 'Whole facility'}, ...settings.spaces.map(({id, name}) => ({value: id, label: name}))];
+
+  const setMinuteRange = (minuteRange: MinuteRange): void => {
+    form.setFieldValue('startMinute', minuteRange.startMinute);
+    form.setFieldValue('endMinute', minuteRange.endMinute);
+    form.setFieldValue('endDate', values.startDate);
+  };
+  const setStartDate = (startDate: LocalDate): void => {
+    form.setFieldValue('startDate', startDate);
+    if (values.endDate === values.startDate || values.endDate < startDate) form.setFieldValue('endDate', startDate);
+  };
+  return (
+    <FormPage form={form} title={<FacilityPageTitle title="Block time" facility={settings} />} submitLabel={values.spaceId ? 'Block this time' : 'Close the facility then'}>
+      <form.Field name="spaceId">{(field) => <ChipField label="Where" options={spaceOptions} {...bindField(field)} />}</form.Field>
+      <SwitchRow label="All day" value={isAllDay} onChange={(isOn) => setMinuteRange(isOn ? WHOLE_DAY : EVENING)} />
+      <form.Field name="startDate">{(field) => <DateTimeField mode="date" label={isAllDay ? 'First day' : 'Day'} {...bindField(field)} onChange={setStartDate} />}</form.Field>
+      {isAllDay
+        ? <form.Field name="endDate">{(field) => <DateTimeField mode="date" label="Last day" {...bindField(field)} />}</form.Field>
+        : <FieldFrame label="Time"><MinuteRangeInput label="Blocked" value={values} onChange={setMinuteRange} /></FieldFrame>}
+      <form.Field name="weekCount">{(field) => <ChipField label="Repeat weekly" options={REPEAT_OPTIONS} {...bindField(field)} />}</form.Field>
+      <form.Field name="reason">{(field) => <TextField label="Reason (optional)" placeholder="League night" hint="Only you see it" {...bindField(field)} />}</form.Field>
+      {clashOutcome && (
+        <ClashSheet facility={settings} outcome={clashOutcome} isPending={isSubmitting} onConfirm={form.handleSubmit} onClose={() => setClashOutcome(undefined)} />
+      )}
+    </FormPage>
+  );
+};
+
+export const BlockTimeScreen: FC<ScreenProps<'BlockTime'>> = ({route: {params}}) => (
+  <SettingsGate title="Block time" facilityId={params.facilityId}>
+    {(settings) => <BlockForm settings={settings} date={localDateSchema.safeParse(params.date).data ?? getLocalDate(new Date(), settings.timeZone)} />}
+  </SettingsGate>
+);

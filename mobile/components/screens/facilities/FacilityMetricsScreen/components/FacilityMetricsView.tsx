@@ -1,0 +1,27 @@
+const hasSessions = ({bookingCount, cancelledCount}: SessionTotals): boolean => bookingCount + cancelledCount > 0;
+
+export const FacilityMetricsView: FC<{facilityId: string; dayCount: MetricDayCount; onOpenSetup(): void}> = ({facilityId, dayCount, onOpenSetup}) => {
+  const query = useQuery({...getFacilityMetricsOptions({path: {id: facilityId}, query: {dayCount}}), placeholderData: keepPreviousData});
+  const renderMetrics = ({trend, spaces, heatMap}: FacilityMetrics): ReactNode => {
+    if (!hasSessions(trend.current) && !hasSessions(trend.previous)) {
+      return (
+        <EmptyState
+          icon="chart-bar"
+          title={`No sessions in the last ${trend.days.length} days`}
+          text="Bookings, revenue and utilisation appear on the day of the first session. Families need your hours, a space and a linked trainer to book."
+          action={{label: 'Check your set-up', onPress: onOpenSetup}}
+        />
+      );
+    }
+    const metrics = [describeBookings(trend), describeRevenue(trend), describeUtilisation(trend), describeCancellations(trend)];
+    return (
+      <>
+        <MetricTiles dayCount={trend.days.length} metrics={metrics} />
+        <TrendChart days={trend.days} />
+        {trend.current.openMinutes > 0 && <HeatMapCard heatMap={heatMap} />}
+        {spaces.length > 0 && <SpaceUsageCard spaces={spaces} />}
+      </>
+    );
+  };
+  return <SettledQueryView query={query}>{renderMetrics}</SettledQueryView>;
+};

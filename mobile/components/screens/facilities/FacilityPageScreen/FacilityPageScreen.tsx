@@ -1,0 +1,23 @@
+export const FacilityPageScreen: FC<ScreenProps<'FacilityPage'>> = ({route, navigation}) => {
+  const {role} = useMember();
+  const query = useQuery(getFacilityPageOptions({path: {id: route.params.facilityId}}));
+  const facility = isAccessDenied(query.error) ? undefined : query.data;
+  return (
+    <Page isHero subheader={facility && <FacilityHero facility={facility} />} footer={facility && role === 'trainer' && <LinkFooter facility={facility} />}>
+      <ScrollArea isRefreshable>
+        <QueryView query={query}>
+          {(page) => (
+            <>
+              <VisitCard facility={page} />
+              <Typography role="heading" aria-level={2} variant="heading" className="pt-5">Trainers here</Typography>
+              {page.trainers.map((trainer) => (
+                <TrainerCard key={trainer.id} trainer={trainer} onPress={() => navigation.push('TrainerProfile', {trainerId: trainer.id})} />
+              ))}
+              {page.trainers.length === 0 && <Card><Typography tone="muted">No trainer takes bookings here yet.</Typography></Card>}
+            </>
+          )}
+        </QueryView>
+      </ScrollArea>
+    </Page>
+  );
+};

@@ -1,0 +1,28 @@
+const MAX_LISTED_CLOSURES = 3;
+
+/** Where the facility is, when it is open and what it has. */
+export const VisitCard: FC<{facility: FacilityPage}> = ({facility: {address, description, windows, closures, spaces, timeZone}}) => (
+  <>
+    <Card>
+      <ListRow icon="map-marker-outline" title={address} className="min-h-0 py-0" trailing={<TextLink label="Directions" onPress={() => void openDirections(address)} />} />
+      {description ? <Typography>{description}</Typography> : null}
+      {spaces.length > 0 && <View className="flex-row flex-wrap gap-5">{spaces.map(({id, name}) => <Badge key={id} variant="tag" label={name} />)}</View>}
+    </Card>
+    <Card title="Opening hours" className="gap-6">
+      {summarizeOpeningHours(windows).map(({days, hours}) => (
+        <View key={days} className="flex-row justify-between gap-15">
+          <Typography tone="muted">{days}</Typography>
+          <Typography variant="strong" className="flex-1 text-right">{hours}</Typography>
+        </View>
+      ))}
+      {closures.length > 0 && (
+        <Callout
+          variant="waiting"
+          title="Closed"
+          className="mt-4"
+          text={closures.slice(0, MAX_LISTED_CLOSURES).map((closure) => formatTimeSpan(closure, timeZone)).join('\n')}
+        />
+      )}
+    </Card>
+  </>
+);

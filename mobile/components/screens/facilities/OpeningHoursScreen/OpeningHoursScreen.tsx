@@ -1,0 +1,29 @@
+const SUGGESTED_WINDOWS = range(7).map((weekday) => ({weekday, startMinute: 9 * 60, endMinute: 21 * 60}));
+
+const HoursForm: FC<{settings: FacilitySettings}> = ({settings}) => {
+  const goBack = useGoBack();
+  const hasHours = settings.windows.length > 0;
+  const form = useRequestForm({
+    defaultValues: {windows: hasHours ? settings.windows : SUGGESTED_WINDOWS},
+    schema: openingHoursInputSchema,
+    sendRequest: (body) => setFacilityHours({path: {id: settings.id}, body}),
+    onSuccess() {
+      showToast({kind: 'success', title: 'Opening hours saved'});
+      goBack();
+    },
+  });
+  return (
+    <FormPage form={form} title={<FacilityPageTitle title="Opening hours" facility={settings} />} submitLabel="Save hours">
+      <Callout
+        text={hasHours
+          ? 'New hours apply from today. Booked sessions and past figures stay as they are.'
+          : 'These hours are a suggestion. Change them to yours, then save.'}
+      />
+      <form.Field name="windows">{(field) => <WeeklyHoursField label="Every week, in the facility’s time" emptyDayLabel="Closed" {...bindField(field)} />}</form.Field>
+    </FormPage>
+  );
+};
+
+export const OpeningHoursScreen: FC<ScreenProps<'FacilityHours'>> = ({route}) => (
+  <SettingsGate title="Opening hours" facilityId={route.params.facilityId}>{(settings) => <HoursForm settings={settings} />}</SettingsGate>
+);

@@ -1,0 +1,7 @@
+export const RosterTabScreen: FC = () => <FacilityGate title="Bookings">{(facility) => <RosterPage facility={facility} canSwitchFacility />}</FacilityGate>;
+
+export const RosterScreen: FC<ScreenProps<'FacilityRoster'>> = ({route: {params}}) => (
+  <FacilityGate title="Bookings" facilityId={params.facilityId}>
+    {(facility) => <RosterPage key={params.date} facility={facility} initialDate={localDateSchema.safeParse(params.date).data} />}
+  </FacilityGate>
+);

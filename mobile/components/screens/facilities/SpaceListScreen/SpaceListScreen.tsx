@@ -1,0 +1,31 @@
+const SpacesPage: FC<{settings: FacilitySettings}> = ({settings}) => {
+  const [editor, setEditor] = useState<{space?: FacilitySpace}>();
+  const renderSpace = (space: FacilitySpace): ReactNode => (
+    <ListRow
+      key={space.id}
+      icon={space.sports[0] && SPORT_ICONS[space.sports[0]]}
+      title={space.name}
+      subtitle={formatSports(space.sports)}
+      onPress={() => setEditor({space})}
+    />
+  );
+  return (
+    <Page title={<FacilityPageTitle title="Spaces" facility={settings} />} footer={<Button icon="plus" label="Add a space" onPress={() => setEditor({})} />}>
+      <ScrollArea isRefreshable>
+        {settings.spaces.length === 0
+          ? <EmptyState icon="view-grid-outline" title="No spaces yet" text="Add each court, cage or field that can hold one session at a time." />
+          : (
+              <>
+                <Card><RowGroup>{settings.spaces.map(renderSpace)}</RowGroup></Card>
+                <Typography variant="caption">A booking takes the first free space in this list that is set up for one of the trainer’s sports.</Typography>
+              </>
+            )}
+      </ScrollArea>
+      {editor && <SpaceSheet settings={settings} space={editor.space} onClose={() => setEditor(undefined)} />}
+    </Page>
+  );
+};
+
+export const SpaceListScreen: FC<ScreenProps<'FacilitySpaces'>> = ({route}) => (
+  <SettingsGate title="Spaces" facilityId={route.params.facilityId}>{(settings) => <SpacesPage settings={settings} />}</SettingsGate>
+);

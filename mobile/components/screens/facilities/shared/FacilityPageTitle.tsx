@@ -1,0 +1,7 @@
+/** A page's title over the name of the facility that it belongs to. */
+export const FacilityPageTitle: FC<{title: string; facility: FacilitySummary}> = ({title, facility}) => (
+  <>
+    <Typography role="heading" variant="title">{title}</Typography>
+    <Typography variant="caption" numberOfLines={1} className="-mt-2">{facility.name}</Typography>
+  </>
+);

@@ -1,0 +1,35 @@
+interface SessionBarProps {
+  session: GridSession;
+  timeZone: string;
+  position: {left: number; width: number};
+  showsAthlete: boolean;
+  onPress(): void;
+}
+
+const UNCONFIRMED_LOOKS = {
+  pending: {classes: 'border border-dashed border-waiting bg-waiting-tint', tone: 'waiting'},
+  cancelled: {classes: 'border border-link bg-link-tint', tone: 'link'},
+} as const;
+
+/** A confirmed or completed session has its trainer's colour. */
+export const SessionBar: FC<SessionBarProps> = ({session: {booking, label}, timeZone, position, showsAthlete, onPress}) => {
+  const {status, trainerName, athleteName, spaceName} = booking;
+  const look = status === 'pending' || status === 'cancelled' ? UNCONFIRMED_LOOKS[status] : undefined;
+  const textProps = {tone: look?.tone ?? 'white', numberOfLines: 1, maxFontSizeMultiplier: 1.2} as const;
+  return (
+    <Touchable
+      aria-label={`${trainerName} with ${athleteName}, ${formatVenueTime(booking.startAt, 'time', timeZone)}, ${spaceName}, ${ROSTER_STATUS_LABELS[status]}`}
+      onPress={onPress}
+      className="absolute h-44 px-1 py-3"
+      style={position}
+    >
+      <View
+        className={mergeClasses('flex-1 justify-center overflow-hidden rounded-sm pl-5', look?.classes)}
+        style={look ? undefined : {backgroundColor: getIdentityGradient(trainerName)[0]}}
+      >
+        <Typography variant="label" className="text-[12px]" {...textProps}>{label}</Typography>
+        {showsAthlete && <Typography variant="label" className="font-regular text-[11px]" {...textProps}>{athleteName}</Typography>}
+      </View>
+    </Touchable>
+  );
+};

@@ -1,0 +1,20 @@
+interface SessionCardProps {
+  booking: RosterBooking;
+  timeZone: string;
+  onPress(): void;
+}
+
+export const SessionCard: FC<SessionCardProps> = ({booking, timeZone, onPress}) => (
+  <Card onPress={onPress} className="flex-row items-center py-10">
+    <View className="min-w-62">
+      <Typography variant="figure" className="text-[19px]">{formatVenueTime(booking.startAt, 'time', timeZone)}</Typography>
+      <Typography variant="caption">{(Date.parse(booking.endAt) - Date.parse(booking.startAt)) / MINUTE_MS} min</Typography>
+    </View>
+    <View className="w-4 self-stretch rounded-full" style={{backgroundColor: getIdentityGradient(booking.trainerName)[0]}} />
+    <View className="flex-1">
+      <Typography variant="strong">{booking.trainerName}</Typography>
+      <Typography variant="caption">{booking.athleteName} · {booking.spaceName}</Typography>
+    </View>
+    <RosterStatusBadge status={booking.status} />
+  </Card>
+);

@@ -1,0 +1,32 @@
+export const InviteTrainerSheet: FC<{facility: FacilitySummary; onClose(): void}> = ({facility, onClose}) => {
+  const form = useRequestForm({
+    defaultValues: {handle: ''},
+    schema: trainerInvitationSchema,
+    sendRequest: (body) => inviteFacilityTrainer({path: {id: facility.id}, body}),
+    onSuccess({data}) {
+      showToast({kind: 'success', title: data.status === 'linked' ? 'They had already asked, so you’re now linked' : 'Invitation sent'});
+      onClose();
+    },
+  });
+  return (
+    <Sheet title="Invite a trainer" onClose={onClose}>
+      <Typography>Once they accept, families can book them at {facility.name}, and those sessions appear on your roster.</Typography>
+      <form.Field name="handle">
+        {(field) => (
+          <TextField
+            label="Username or e-mail"
+            placeholder="@username"
+            hint="Use an e-mail address for a trainer who isn’t on Repside yet"
+            inputMode="email"
+            autoCapitalize="none"
+            autoCorrect={false}
+            returnKeyType="send"
+            onSubmitEditing={() => void form.handleSubmit()}
+            {...bindField(field)}
+          />
+        )}
+      </form.Field>
+      <FormButton form={form} label="Send invitation" />
+    </Sheet>
+  );
+};

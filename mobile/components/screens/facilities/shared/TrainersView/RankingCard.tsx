@@ -1,0 +1,58 @@
+interface Ranking {
+  label: string;
+  getScore(trainer: RankedTrainer): number;
+  /** Absent for the rating, which has no period. */
+  describeMetric?(trainer: RankedTrainer): Metric;
+}
+
+const BY_SESSIONS: Ranking = {label: 'Sessions', getScore: ({current}) => current.bookingCount, describeMetric: describeBookings};
+
+const RANKINGS: Ranking[] = [
+  BY_SESSIONS,
+  {label: 'Hours', getScore: ({current}) => current.bookedMinutes, describeMetric: describeHours},
+  {label: 'Revenue', getScore: ({current}) => current.revenueCents, describeMetric: describeRevenue},
+  {label: 'Rating', getScore: ({ratingAvg}) => ratingAvg},
+];
+
+function describeTrainer({linkId, isListed, sports}: RankedTrainer): string {
+  if (!linkId) return 'Unlinked';
+  return isListed ? formatSports(sports) : 'Not bookable right now';
+}
+
+export const RankingCard: FC<{facilityId: string; trainers: RankedTrainer[]; dayCount: number}> = ({facilityId, trainers, dayCount}) => {
+  const navigation = useNavigation();
+  const [ranking, setRanking] = useState(BY_SESSIONS);
+  const topScore = Math.max(1, ...trainers.map(ranking.getScore));
+
+  const renderTrainer = (trainer: RankedTrainer, index: number): ReactNode => {
+    const metric = ranking.describeMetric?.(trainer);
+    const rating = trainer.ratingCount > 0 ? trainer.ratingAvg.toFixed(1) : '–';
+    return (
+      <Touchable key={trainer.id} className="flex-row items-center gap-10 py-10" onPress={() => navigation.navigate('FacilityTrainer', {facilityId, trainerId: trainer.id})}>
+        <Typography variant="figure" tone="muted" className="min-w-14 text-[17px]">{index + 1}</Typography>
+        <Avatar name={trainer.name} url={trainer.avatarUrl} />
+        <View className="flex-1 gap-5">
+          <View className="flex-row items-end gap-8">
+            <View className="flex-1">
+              <Typography variant="strong">{trainer.name}</Typography>
+              <Typography variant="caption" numberOfLines={1}>{describeTrainer(trainer)}</Typography>
+            </View>
+            <View className="items-end">
+              <Typography variant="figure" className="text-[20px]">{metric?.value ?? rating}</Typography>
+              {metric ? <ChangeLabel {...metric} /> : <Typography variant="caption" className="text-[12px]">{formatCount(trainer.ratingCount, 'review')}</Typography>}
+            </View>
+          </View>
+          <RatioBar ratio={ranking.getScore(trainer) / topScore} />
+        </View>
+      </Touchable>
+    );
+  };
+  return (
+    <Card title={`Trainers · ${trainers.length}`} trailing={<Typography variant="caption">{ranking.describeMetric ? `Last ${dayCount} days` : 'All reviews'}</Typography>}>
+      <ChipCarousel>
+        {RANKINGS.map((option) => <Chip key={option.label} label={option.label} isSelected={option === ranking} onPress={() => setRanking(option)} />)}
+      </ChipCarousel>
+      <RowGroup>{orderBy(trainers, [ranking.getScore], ['desc']).map(renderTrainer)}</RowGroup>
+    </Card>
+  );
+};

@@ -1,0 +1,62 @@
+interface TrainersViewProps {
+  facility: FacilitySummary;
+  dayCount: MetricDayCount;
+  /** Keeps the trainers of one sport. */
+  sport?: Sport | null;
+}
+
+/** The ranking of a facility's trainers, with requests to answer and invitations to send. */
+export const TrainersView: FC<TrainersViewProps> = ({facility, dayCount, sport}) => {
+  const navigation = useNavigation();
+  const query = useQuery({...getFacilityTrainersOptions({path: {id: facility.id}, query: {dayCount}}), placeholderData: keepPreviousData});
+  const [isInviting, setIsInviting] = useState(false);
+
+  const renderRequest = ({id, trainerId, name, avatarUrl}: PendingFacilityLink): ReactNode => (
+    <Card key={id} className="pt-5">
+      <ListRow
+        leading={<Avatar name={name} url={avatarUrl} />}
+        title={name}
+        subtitle="Asks to train here"
+        className="pb-0"
+        onPress={() => trainerId && navigation.navigate('TrainerProfile', {trainerId})}
+      />
+      <LinkAnswerButtons linkId={id} />
+    </Card>
+  );
+  const renderInvitation = ({id, trainerId, name, avatarUrl}: PendingFacilityLink): ReactNode => (
+    <ListRow
+      key={id}
+      leading={<Avatar name={name} url={avatarUrl} size={36} />}
+      title={name}
+      subtitle={trainerId ? 'Waiting for an answer' : 'Invited by e-mail'}
+      trailing={<EndLinkButton linkId={id} label="Withdraw" title="Withdraw the invitation?" text={`${name} will no longer be able to accept it.`} />}
+    />
+  );
+
+  const renderRanking = ({trainers, pendingLinks}: TrainerRanking): ReactNode => {
+    const shownTrainers = trainers.filter(({sports}) => !sport || sports.includes(sport));
+    const [requests, invitations] = partition(pendingLinks, ({status}) => status === 'requested');
+    return (
+      <>
+        {requests.map(renderRequest)}
+        {shownTrainers.length > 0
+          ? <RankingCard facilityId={facility.id} trainers={shownTrainers} dayCount={dayCount} />
+          : (
+              <EmptyState
+                icon="whistle-outline"
+                title={sport ? `No ${SPORT_LABELS[sport].toLowerCase()} trainers yet` : 'No trainers yet'}
+                text="Once a trainer accepts your invitation, families can book them here."
+              />
+            )}
+        {invitations.length > 0 && <Card title="Invited"><RowGroup>{invitations.map(renderInvitation)}</RowGroup></Card>}
+        <Button variant={requests.length > 0 ? 'secondary' : 'primary'} icon="account-plus-outline" label="Invite a trainer" onPress={() => setIsInviting(true)} />
+      </>
+    );
+  };
+  return (
+    <>
+      <SettledQueryView query={query}>{renderRanking}</SettledQueryView>
+      {isInviting && <InviteTrainerSheet facility={facility} onClose={() => setIsInviting(false)} />}
+    </>
+  );
+};
