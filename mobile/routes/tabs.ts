@@ -1,8 +1,10 @@
 import {bookingTabs} from './areas/bookingTabs';
+import {facilityTabs} from './areas/facilityTabs';
 import {trainerTabs} from './areas/trainerTabs';
 import {type TabDefinition} from './TabDefinition';
 
 export const TABS: TabDefinition[] = [
   ...bookingTabs,
+  ...facilityTabs,
   ...trainerTabs,
 ];
