@@ -1,3 +1,22 @@
+import {useNavigation} from '@react-navigation/native';
+import {useMutation} from '@tanstack/react-query';
+import {type FC, type ReactNode, useState} from 'react';
+import {Button} from '@/components/blocks/Button/Button';
+import {Card} from '@/components/blocks/Card/Card';
+import {ConfirmSheet} from '@/components/blocks/ConfirmSheet/ConfirmSheet';
+import {EmptyState} from '@/components/blocks/EmptyState/EmptyState';
+import {ListRow} from '@/components/blocks/ListRow/ListRow';
+import {Page} from '@/components/blocks/Page/Page';
+import {RowGroup} from '@/components/blocks/RowGroup/RowGroup';
+import {ScrollArea} from '@/components/blocks/ScrollArea/ScrollArea';
+import {TextLink} from '@/components/blocks/TextLink/TextLink';
+import {removeFacilityBlockMutation} from '@/generated/@tanstack/react-query.gen';
+import {type FacilityBlock, type FacilitySettings} from '@/generated/types.gen';
+import {type ScreenProps} from '@/routes/defineScreen';
+import {FacilityPageTitle} from '../shared/FacilityPageTitle';
+import {formatTimeSpan} from '../shared/formatSchedule';
+import {SettingsGate} from '../shared/SettingsGate';
+
 const BlocksPage: FC<{settings: FacilitySettings}> = ({settings}) => {
   const navigation = useNavigation();
   const [blockToRemove, setBlockToRemove] = useState<FacilityBlock>();

@@ -1,3 +1,26 @@
+import {BLOCK_WEEK_COUNTS, type BlockInput, blockInputSchema} from '@repside/contract/inputs/facilities';
+import {localDateSchema} from '@repside/contract/inputs/fields';
+import {getLocalDate, type LocalDate} from '@repside/contract/time';
+import {useStore} from '@tanstack/react-form';
+import {type FC, useState} from 'react';
+import {ChipField} from '@/components/blocks/ChipField/ChipField';
+import {DateTimeField} from '@/components/blocks/DateTimeField/DateTimeField';
+import {FieldFrame} from '@/components/blocks/FieldFrame/FieldFrame';
+import {FormPage} from '@/components/blocks/FormPage/FormPage';
+import {MinuteRangeInput} from '@/components/blocks/MinuteRangeInput/MinuteRangeInput';
+import {SwitchRow} from '@/components/blocks/SwitchRow/SwitchRow';
+import {TextField} from '@/components/blocks/TextField/TextField';
+import {addFacilityBlock} from '@/generated/sdk.gen';
+import {type FacilityBlockOutcome, type FacilitySettings} from '@/generated/types.gen';
+import {useGoBack} from '@/hooks/useGoBack';
+import {bindField, useRequestForm} from '@/hooks/useRequestForm';
+import {type ScreenProps} from '@/routes/defineScreen';
+import {showToast} from '@/utils/toasts';
+import {isWholeDay, type MinuteRange, WHOLE_DAY} from '@/utils/weeklyHours';
+import {FacilityPageTitle} from '../shared/FacilityPageTitle';
+import {SettingsGate} from '../shared/SettingsGate';
+import {ClashSheet} from './components/ClashSheet';
+
 const REPEAT_OPTIONS = BLOCK_WEEK_COUNTS.map((weekCount) => ({value: weekCount, label: weekCount === 1 ? 'No' : `${weekCount} weeks`}));
 const EVENING = {startMinute: 18 * 60, endMinute: 21 * 60};
 

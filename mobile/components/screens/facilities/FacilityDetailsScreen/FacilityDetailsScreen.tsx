@@ -1,3 +1,23 @@
+import {StackActions, useNavigation} from '@react-navigation/native';
+import {type FacilityInput, facilityInputSchema} from '@repside/contract/inputs/facilities';
+import {useStore} from '@tanstack/react-form';
+import {pick} from 'es-toolkit';
+import {type FC} from 'react';
+import {FormPage} from '@/components/blocks/FormPage/FormPage';
+import {MultiChipField} from '@/components/blocks/MultiChipField/MultiChipField';
+import {TextField} from '@/components/blocks/TextField/TextField';
+import {PhotoField} from '@/components/screens/common/PhotoField/PhotoField';
+import {ZipField} from '@/components/screens/common/ZipField/ZipField';
+import {createFacility, updateFacility} from '@/generated/sdk.gen';
+import {type FacilitySettings} from '@/generated/types.gen';
+import {useGoBack} from '@/hooks/useGoBack';
+import {bindField, useRequestForm} from '@/hooks/useRequestForm';
+import {useSelectedFacility} from '@/hooks/useSelectedFacility';
+import {type ScreenProps} from '@/routes/defineScreen';
+import {SPORT_OPTIONS} from '@/utils/sportIcons';
+import {showToast} from '@/utils/toasts';
+import {SettingsGate} from '../shared/SettingsGate';
+
 const EMPTY_FACILITY: FacilityInput = {name: '', logoImageId: null, street: '', zip: '', sports: [], description: ''};
 
 /** Edits `settings`, or creates a facility without them. */

@@ -1,3 +1,22 @@
+import {useNavigation} from '@react-navigation/native';
+import {DEFAULT_METRIC_DAY_COUNT} from '@repside/contract/facilities';
+import {formatSports} from '@repside/contract/sports';
+import {type FC, useState} from 'react';
+import {View} from 'react-native';
+import {Icon} from '@/components/blocks/Icon/Icon';
+import {IconButton} from '@/components/blocks/IconButton/IconButton';
+import {Page} from '@/components/blocks/Page/Page';
+import {ScrollArea} from '@/components/blocks/ScrollArea/ScrollArea';
+import {Typography} from '@/components/blocks/Typography/Typography';
+import {type FacilitySummary} from '@/generated/types.gen';
+import {FacilityGate} from '../shared/FacilityGate';
+import {FacilitySwitcher} from '../shared/FacilitySwitcher';
+import {HeroTitle} from '../shared/HeroTitle';
+import {PeriodChips} from '../shared/PeriodChips';
+import {TrainersView} from '../shared/TrainersView/TrainersView';
+import {type FacilityView, ViewTabs} from '../shared/ViewTabs';
+import {FacilityMetricsView} from './components/FacilityMetricsView';
+
 const MetricsPage: FC<{facility: FacilitySummary}> = ({facility}) => {
   const navigation = useNavigation();
   const [view, setView] = useState<FacilityView>('facility');

@@ -1,3 +1,19 @@
+import {useQuery} from '@tanstack/react-query';
+import {type FC} from 'react';
+import {Card} from '@/components/blocks/Card/Card';
+import {Page} from '@/components/blocks/Page/Page';
+import {QueryView} from '@/components/blocks/QueryView/QueryView';
+import {ScrollArea} from '@/components/blocks/ScrollArea/ScrollArea';
+import {TrainerCard} from '@/components/blocks/TrainerCard/TrainerCard';
+import {Typography} from '@/components/blocks/Typography/Typography';
+import {getFacilityPageOptions} from '@/generated/@tanstack/react-query.gen';
+import {useMember} from '@/hooks/useAccount';
+import {type ScreenProps} from '@/routes/defineScreen';
+import {isAccessDenied} from '@/utils/requestErrors';
+import {FacilityHero} from './components/FacilityHero';
+import {LinkFooter} from './components/LinkFooter';
+import {VisitCard} from './components/VisitCard';
+
 export const FacilityPageScreen: FC<ScreenProps<'FacilityPage'>> = ({route, navigation}) => {
   const {role} = useMember();
   const query = useQuery(getFacilityPageOptions({path: {id: route.params.facilityId}}));

@@ -1,3 +1,21 @@
+import {StackActions, useNavigation} from '@react-navigation/native';
+import {useMutation} from '@tanstack/react-query';
+import {type FC, useState} from 'react';
+import {Button} from '@/components/blocks/Button/Button';
+import {Card} from '@/components/blocks/Card/Card';
+import {ConfirmSheet} from '@/components/blocks/ConfirmSheet/ConfirmSheet';
+import {ListRow} from '@/components/blocks/ListRow/ListRow';
+import {Page} from '@/components/blocks/Page/Page';
+import {RowGroup} from '@/components/blocks/RowGroup/RowGroup';
+import {ScrollArea} from '@/components/blocks/ScrollArea/ScrollArea';
+import {deleteFacilityMutation} from '@/generated/@tanstack/react-query.gen';
+import {type FacilitySettings} from '@/generated/types.gen';
+import {type ScreenProps} from '@/routes/defineScreen';
+import {showToast} from '@/utils/toasts';
+import {FacilityRow} from '../shared/FacilityRow';
+import {summarizeOpeningHours} from '../shared/formatSchedule';
+import {SettingsGate} from '../shared/SettingsGate';
+
 const SetupPage: FC<{settings: FacilitySettings}> = ({settings}) => {
   const navigation = useNavigation();
   const params = {facilityId: settings.id};

@@ -1,3 +1,26 @@
+import {MAX_LEAD_DAYS} from '@repside/contract/availability';
+import {DEFAULT_METRIC_DAY_COUNT} from '@repside/contract/facilities';
+import {getFirstName} from '@repside/contract/people';
+import {formatSports} from '@repside/contract/sports';
+import {addLocalDays, getLocalDate} from '@repside/contract/time';
+import {keepPreviousData, useQuery} from '@tanstack/react-query';
+import {type FC, useState} from 'react';
+import {Page} from '@/components/blocks/Page/Page';
+import {QueryView} from '@/components/blocks/QueryView/QueryView';
+import {ScrollArea} from '@/components/blocks/ScrollArea/ScrollArea';
+import {SegmentedTabs} from '@/components/blocks/SegmentedTabs/SegmentedTabs';
+import {getFacilityTrainerMetricsOptions} from '@/generated/@tanstack/react-query.gen';
+import {type ScreenProps} from '@/routes/defineScreen';
+import {isAccessDenied} from '@/utils/requestErrors';
+import {describeBookings, describeHours, describeRevenue} from '../shared/describeMetrics';
+import {HeroTitle} from '../shared/HeroTitle';
+import {MetricTiles} from '../shared/MetricTiles';
+import {PeriodChips} from '../shared/PeriodChips';
+import {SessionList} from '../shared/SessionList';
+import {SettledQueryView} from '../shared/SettledQueryView';
+import {TrendChart} from '../shared/TrendChart';
+import {TrainerLinkCard} from './components/TrainerLinkCard';
+
 const SECTION_OPTIONS = [{value: 'upcoming', label: 'From today'}, {value: 'past', label: 'Past'}] as const;
 const HISTORY_DAYS = 365;
 

@@ -1,3 +1,13 @@
+import {DEFAULT_METRIC_DAY_COUNT} from '@repside/contract/facilities';
+import {type FC, useState} from 'react';
+import {Page} from '@/components/blocks/Page/Page';
+import {ScrollArea} from '@/components/blocks/ScrollArea/ScrollArea';
+import {type ScreenProps} from '@/routes/defineScreen';
+import {FacilityGate} from '../shared/FacilityGate';
+import {FacilityPageTitle} from '../shared/FacilityPageTitle';
+import {PeriodChips} from '../shared/PeriodChips';
+import {TrainersView} from '../shared/TrainersView/TrainersView';
+
 export const FacilityTrainersScreen: FC<ScreenProps<'FacilityTrainers'>> = ({route}) => {
   const [dayCount, setDayCount] = useState(DEFAULT_METRIC_DAY_COUNT);
   return (

@@ -1,3 +1,18 @@
+import {openingHoursInputSchema} from '@repside/contract/inputs/facilities';
+import {range} from 'es-toolkit';
+import {type FC} from 'react';
+import {Callout} from '@/components/blocks/Callout/Callout';
+import {FormPage} from '@/components/blocks/FormPage/FormPage';
+import {WeeklyHoursField} from '@/components/blocks/WeeklyHoursField/WeeklyHoursField';
+import {setFacilityHours} from '@/generated/sdk.gen';
+import {type FacilitySettings} from '@/generated/types.gen';
+import {useGoBack} from '@/hooks/useGoBack';
+import {bindField, useRequestForm} from '@/hooks/useRequestForm';
+import {type ScreenProps} from '@/routes/defineScreen';
+import {showToast} from '@/utils/toasts';
+import {FacilityPageTitle} from '../shared/FacilityPageTitle';
+import {SettingsGate} from '../shared/SettingsGate';
+
 const SUGGESTED_WINDOWS = range(7).map((weekday) => ({weekday, startMinute: 9 * 60, endMinute: 21 * 60}));
 
 const HoursForm: FC<{settings: FacilitySettings}> = ({settings}) => {

@@ -1,3 +1,16 @@
+import {type Sport} from '@repside/contract/sports';
+import {keepPreviousData, useQuery} from '@tanstack/react-query';
+import {type FC, useState} from 'react';
+import {ProHomePage} from '@/components/blocks/ProHomePage/ProHomePage';
+import {getOwnerHomeOptions} from '@/generated/@tanstack/react-query.gen';
+import {useSelectedFacility} from '@/hooks/useSelectedFacility';
+import {FacilitySwitcher} from '../shared/FacilitySwitcher';
+import {SettledQueryView} from '../shared/SettledQueryView';
+import {BusinessOverview} from './components/BusinessOverview';
+import {OwnerActions} from './components/OwnerActions';
+import {RequestsCard} from './components/RequestsCard';
+import {SetupSteps} from './components/SetupSteps';
+
 export const OwnerHomeScreen: FC = () => {
   const {facilities, facility: selected} = useSelectedFacility();
   const [chosenSport, setChosenSport] = useState<Sport | null>(null);

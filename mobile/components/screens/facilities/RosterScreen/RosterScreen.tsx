@@ -1,3 +1,9 @@
+import {localDateSchema} from '@repside/contract/inputs/fields';
+import {type FC} from 'react';
+import {type ScreenProps} from '@/routes/defineScreen';
+import {FacilityGate} from '../shared/FacilityGate';
+import {RosterPage} from './components/RosterPage';
+
 export const RosterTabScreen: FC = () => <FacilityGate title="Bookings">{(facility) => <RosterPage facility={facility} canSwitchFacility />}</FacilityGate>;
 
 export const RosterScreen: FC<ScreenProps<'FacilityRoster'>> = ({route: {params}}) => (

@@ -1,3 +1,20 @@
+import {formatSports} from '@repside/contract/sports';
+import {type FC, type ReactNode, useState} from 'react';
+import {Button} from '@/components/blocks/Button/Button';
+import {Card} from '@/components/blocks/Card/Card';
+import {EmptyState} from '@/components/blocks/EmptyState/EmptyState';
+import {ListRow} from '@/components/blocks/ListRow/ListRow';
+import {Page} from '@/components/blocks/Page/Page';
+import {RowGroup} from '@/components/blocks/RowGroup/RowGroup';
+import {ScrollArea} from '@/components/blocks/ScrollArea/ScrollArea';
+import {Typography} from '@/components/blocks/Typography/Typography';
+import {type FacilitySettings, type FacilitySpace} from '@/generated/types.gen';
+import {type ScreenProps} from '@/routes/defineScreen';
+import {SPORT_ICONS} from '@/utils/sportIcons';
+import {FacilityPageTitle} from '../shared/FacilityPageTitle';
+import {SettingsGate} from '../shared/SettingsGate';
+import {SpaceSheet} from './components/SpaceSheet';
+
 const SpacesPage: FC<{settings: FacilitySettings}> = ({settings}) => {
   const [editor, setEditor] = useState<{space?: FacilitySpace}>();
   const renderSpace = (space: FacilitySpace): ReactNode => (

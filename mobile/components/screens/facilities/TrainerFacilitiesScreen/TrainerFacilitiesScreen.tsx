@@ -1,3 +1,22 @@
+import {LINK_STATUSES} from '@repside/contract/facilities';
+import {keepPreviousData, useQuery} from '@tanstack/react-query';
+import {sortBy} from 'es-toolkit';
+import {type FC, type ReactNode, useState} from 'react';
+import {Card} from '@/components/blocks/Card/Card';
+import {EmptyState} from '@/components/blocks/EmptyState/EmptyState';
+import {Page} from '@/components/blocks/Page/Page';
+import {QueryView} from '@/components/blocks/QueryView/QueryView';
+import {RowGroup} from '@/components/blocks/RowGroup/RowGroup';
+import {ScrollArea} from '@/components/blocks/ScrollArea/ScrollArea';
+import {TextField} from '@/components/blocks/TextField/TextField';
+import {Typography} from '@/components/blocks/Typography/Typography';
+import {listFacilityLinksOptions, searchFacilitiesOptions} from '@/generated/@tanstack/react-query.gen';
+import {type FacilitySummary, type TrainerFacilityLink} from '@/generated/types.gen';
+import {type ScreenProps} from '@/routes/defineScreen';
+import {FacilityRow} from '../shared/FacilityRow';
+import {SettledQueryView} from '../shared/SettledQueryView';
+import {TrainerLinkControls} from '../shared/TrainerLinkControls';
+
 export const TrainerFacilitiesScreen: FC<ScreenProps<'TrainerFacilities'>> = ({navigation}) => {
   const [text, setText] = useState('');
   const linksQuery = useQuery(listFacilityLinksOptions());

@@ -1,5 +1,8 @@
+import {clamp} from 'es-toolkit';
+import {type FC, type ReactNode, useState} from 'react';
 import {type AccessibilityActionEvent, type GestureResponderEvent, View} from 'react-native';
 import Svg, {Text, type TextProps} from 'react-native-svg';
+import {usePalette} from '@/hooks/usePalette';
 
 interface ChartCanvasProps {
   label: string;

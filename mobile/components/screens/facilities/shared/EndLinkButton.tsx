@@ -1,3 +1,9 @@
+import {useMutation} from '@tanstack/react-query';
+import {type FC, useState} from 'react';
+import {ConfirmSheet} from '@/components/blocks/ConfirmSheet/ConfirmSheet';
+import {TextLink} from '@/components/blocks/TextLink/TextLink';
+import {endFacilityLinkMutation} from '@/generated/@tanstack/react-query.gen';
+
 interface EndLinkButtonProps {
   linkId: string;
   label: 'Unlink' | 'Withdraw';

@@ -1,3 +1,12 @@
+import {useNavigation} from '@react-navigation/native';
+import {type FC, Fragment, type ReactNode} from 'react';
+import {EmptyState} from '@/components/blocks/EmptyState/EmptyState';
+import {Page} from '@/components/blocks/Page/Page';
+import {QueryView} from '@/components/blocks/QueryView/QueryView';
+import {ScrollArea} from '@/components/blocks/ScrollArea/ScrollArea';
+import {type FacilitySummary} from '@/generated/types.gen';
+import {useSelectedFacility} from '@/hooks/useSelectedFacility';
+
 interface FacilityGateProps {
   title: string;
   /** Defaults to the selected facility. */

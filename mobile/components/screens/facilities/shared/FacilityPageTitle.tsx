@@ -1,3 +1,7 @@
+import {type FC} from 'react';
+import {Typography} from '@/components/blocks/Typography/Typography';
+import {type FacilitySummary} from '@/generated/types.gen';
+
 /** A page's title over the name of the facility that it belongs to. */
 export const FacilityPageTitle: FC<{title: string; facility: FacilitySummary}> = ({title, facility}) => (
   <>

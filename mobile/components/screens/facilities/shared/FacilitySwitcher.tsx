@@ -1,3 +1,13 @@
+import {useNavigation} from '@react-navigation/native';
+import {type FC, useState} from 'react';
+import {Button} from '@/components/blocks/Button/Button';
+import {IconButton} from '@/components/blocks/IconButton/IconButton';
+import {RowGroup} from '@/components/blocks/RowGroup/RowGroup';
+import {Sheet} from '@/components/blocks/Sheet/Sheet';
+import {useSelectedFacility} from '@/hooks/useSelectedFacility';
+import {type ColorToken} from '@/theme/palettes';
+import {FacilityRow} from './FacilityRow';
+
 /** A header button for an owner with several facilities. It renders nothing for an owner with one. */
 export const FacilitySwitcher: FC<{tone: ColorToken}> = ({tone}) => {
   const navigation = useNavigation();

@@ -1,3 +1,8 @@
+import {type FC} from 'react';
+import {View} from 'react-native';
+import {Avatar} from '@/components/blocks/Avatar/Avatar';
+import {Typography} from '@/components/blocks/Typography/Typography';
+
 /** The title of a hero header: a logo or photo, a name and one line under it. */
 export const HeroTitle: FC<{name: string; imageUrl: string | null; subtitle: string}> = ({name, imageUrl, subtitle}) => (
   <View className="flex-row items-center gap-10">

@@ -1,3 +1,10 @@
+import {useMutation} from '@tanstack/react-query';
+import {type FC} from 'react';
+import {View} from 'react-native';
+import {SubmitButton} from '@/components/blocks/SubmitButton/SubmitButton';
+import {acceptFacilityLinkMutation, endFacilityLinkMutation} from '@/generated/@tanstack/react-query.gen';
+import {showToast} from '@/utils/toasts';
+
 /** Accepts or declines an invitation or a request that the viewer received. */
 export const LinkAnswerButtons: FC<{linkId: string}> = ({linkId}) => {
   const path = {id: linkId};

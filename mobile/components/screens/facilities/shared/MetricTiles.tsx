@@ -1,3 +1,11 @@
+import {type FC, useState} from 'react';
+import {View} from 'react-native';
+import {Card} from '@/components/blocks/Card/Card';
+import {Sheet} from '@/components/blocks/Sheet/Sheet';
+import {Typography} from '@/components/blocks/Typography/Typography';
+import {ChangeLabel} from './ChangeLabel';
+import {type Metric} from './describeMetrics';
+
 const PeriodFigure: FC<{label: string; value: string}> = ({label, value}) => (
   <View className="flex-1 rounded-md bg-fill p-12">
     <Typography variant="caption">{label}</Typography>

@@ -1,3 +1,6 @@
+import {type FC} from 'react';
+import {View} from 'react-native';
+
 /** Decorative: the figure is always written beside it. `ratio` runs from 0 to 1. */
 export const RatioBar: FC<{ratio: number}> = ({ratio}) => (
   <View aria-hidden className="h-6 overflow-hidden rounded-full bg-fill">

@@ -1,3 +1,13 @@
+import {MINUTE_MS} from '@repside/contract/time';
+import {type FC} from 'react';
+import {View} from 'react-native';
+import {Card} from '@/components/blocks/Card/Card';
+import {Typography} from '@/components/blocks/Typography/Typography';
+import {type RosterBooking} from '@/generated/types.gen';
+import {getIdentityGradient} from '@/theme/palettes';
+import {formatVenueTime} from '@/utils/displayTime';
+import {RosterStatusBadge} from './RosterStatusBadge';
+
 interface SessionCardProps {
   booking: RosterBooking;
   timeZone: string;

@@ -1,3 +1,17 @@
+import {formatLocalDate} from '@repside/contract/formatTime';
+import {getLocalDate} from '@repside/contract/time';
+import {useInfiniteQuery} from '@tanstack/react-query';
+import {type FC, type ReactElement, useState} from 'react';
+import {View} from 'react-native';
+import {type EmptyStateProps} from '@/components/blocks/EmptyState/EmptyState';
+import {PagedList} from '@/components/blocks/PagedList/PagedList';
+import {Typography} from '@/components/blocks/Typography/Typography';
+import {listFacilityBookingsInfiniteOptions} from '@/generated/@tanstack/react-query.gen';
+import {type FacilitySummary, type ListFacilityBookingsData, type RosterBooking} from '@/generated/types.gen';
+import {CURSOR_PAGING} from '@/utils/cursorPaging';
+import {SessionCard} from './SessionCard';
+import {SessionSheet} from './SessionSheet/SessionSheet';
+
 interface SessionListProps {
   facility: FacilitySummary;
   filter: ListFacilityBookingsData['query'];

@@ -1,3 +1,12 @@
+import {useQuery} from '@tanstack/react-query';
+import {type FC, type ReactNode} from 'react';
+import {Page} from '@/components/blocks/Page/Page';
+import {QueryView} from '@/components/blocks/QueryView/QueryView';
+import {ScrollArea} from '@/components/blocks/ScrollArea/ScrollArea';
+import {getFacilitySettingsOptions} from '@/generated/@tanstack/react-query.gen';
+import {type FacilitySettings} from '@/generated/types.gen';
+import {isAccessDenied} from '@/utils/requestErrors';
+
 interface SettingsGateProps {
   title: string;
   facilityId: string;

@@ -1,3 +1,8 @@
+import {type UseQueryResult} from '@tanstack/react-query';
+import {type ReactElement, type ReactNode} from 'react';
+import {View} from 'react-native';
+import {QueryView} from '@/components/blocks/QueryView/QueryView';
+
 interface SettledQueryViewProps<Data> {
   /** A query with `keepPreviousData`. */
   query: UseQueryResult<Data, unknown>;

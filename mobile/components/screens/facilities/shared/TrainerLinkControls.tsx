@@ -1,3 +1,13 @@
+import {formatCount} from '@repside/contract/text';
+import {type FC} from 'react';
+import {View} from 'react-native';
+import {Badge} from '@/components/blocks/Badge/Badge';
+import {Callout} from '@/components/blocks/Callout/Callout';
+import {Typography} from '@/components/blocks/Typography/Typography';
+import {type TrainerFacilityLink} from '@/generated/types.gen';
+import {EndLinkButton} from './EndLinkButton';
+import {LinkAnswerButtons} from './LinkAnswerButtons';
+
 /** The state of a trainer's link to a facility, with the trainer's actions on it. */
 export const TrainerLinkControls: FC<{link: TrainerFacilityLink}> = ({link: {id, status, facility, spaceCount}}) => {
   if (status === 'invited') {

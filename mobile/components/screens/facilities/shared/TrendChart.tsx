@@ -1,4 +1,16 @@
+import {formatLocalDate} from '@repside/contract/formatTime';
+import {formatPrice} from '@repside/contract/money';
+import {formatCount} from '@repside/contract/text';
+import {range} from 'es-toolkit';
+import {type FC, type ReactNode, useState} from 'react';
 import {G, Line, Rect} from 'react-native-svg';
+import {Card} from '@/components/blocks/Card/Card';
+import {TextLink} from '@/components/blocks/TextLink/TextLink';
+import {Typography} from '@/components/blocks/Typography/Typography';
+import {type MetricDay} from '@/generated/types.gen';
+import {usePalette} from '@/hooks/usePalette';
+import {AxisLabel, ChartCanvas} from './ChartCanvas';
+import {formatCompactMoney} from './formatMetrics';
 
 const SERIES = {
   bookingCount: {title: 'Bookings per day', minStep: 1, axisWidth: 26, formatTick: String, other: 'revenueCents', switchLabel: 'Show revenue'},

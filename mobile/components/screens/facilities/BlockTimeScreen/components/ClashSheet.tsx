@@ -1,3 +1,14 @@
+import {formatCount} from '@repside/contract/text';
+import {type FC, useState} from 'react';
+import {Avatar} from '@/components/blocks/Avatar/Avatar';
+import {ConfirmSheet} from '@/components/blocks/ConfirmSheet/ConfirmSheet';
+import {ListRow} from '@/components/blocks/ListRow/ListRow';
+import {RowGroup} from '@/components/blocks/RowGroup/RowGroup';
+import {Typography} from '@/components/blocks/Typography/Typography';
+import {type FacilityBlockOutcome, type FacilitySummary, type RosterBooking} from '@/generated/types.gen';
+import {formatVenueTime} from '@/utils/displayTime';
+import {SessionSheet} from '../../shared/SessionSheet/SessionSheet';
+
 interface ClashSheetProps {
   facility: FacilitySummary;
   outcome: FacilityBlockOutcome;

@@ -1,3 +1,16 @@
+import {type MetricDayCount} from '@repside/contract/facilities';
+import {keepPreviousData, useQuery} from '@tanstack/react-query';
+import {type FC, type ReactNode} from 'react';
+import {EmptyState} from '@/components/blocks/EmptyState/EmptyState';
+import {getFacilityMetricsOptions} from '@/generated/@tanstack/react-query.gen';
+import {type FacilityMetrics, type SessionTotals} from '@/generated/types.gen';
+import {describeBookings, describeCancellations, describeRevenue, describeUtilisation} from '../../shared/describeMetrics';
+import {MetricTiles} from '../../shared/MetricTiles';
+import {SettledQueryView} from '../../shared/SettledQueryView';
+import {TrendChart} from '../../shared/TrendChart';
+import {HeatMapCard} from './HeatMapCard';
+import {SpaceUsageCard} from './SpaceUsageCard';
+
 const hasSessions = ({bookingCount, cancelledCount}: SessionTotals): boolean => bookingCount + cancelledCount > 0;
 
 export const FacilityMetricsView: FC<{facilityId: string; dayCount: MetricDayCount; onOpenSetup(): void}> = ({facilityId, dayCount, onOpenSetup}) => {

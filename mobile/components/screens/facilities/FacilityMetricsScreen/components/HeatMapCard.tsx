@@ -1,4 +1,16 @@
+import {formatCount} from '@repside/contract/text';
+import {clamp, range} from 'es-toolkit';
+import {type FC, type ReactNode, useState} from 'react';
+import {View} from 'react-native';
 import {Rect} from 'react-native-svg';
+import {Card} from '@/components/blocks/Card/Card';
+import {Typography} from '@/components/blocks/Typography/Typography';
+import {type FacilityMetrics} from '@/generated/types.gen';
+import {usePalette} from '@/hooks/usePalette';
+import {WEEKDAY_OPTIONS} from '@/utils/weeklyHours';
+import {AxisLabel, ChartCanvas} from '../../shared/ChartCanvas';
+import {formatPercent} from '../../shared/formatMetrics';
+import {formatHour} from '../../shared/formatSchedule';
 
 interface HeatCell {
   dayLabel: string;

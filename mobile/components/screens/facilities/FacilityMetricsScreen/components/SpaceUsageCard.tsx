@@ -1,3 +1,12 @@
+import {type FC} from 'react';
+import {View} from 'react-native';
+import {Card} from '@/components/blocks/Card/Card';
+import {Typography} from '@/components/blocks/Typography/Typography';
+import {type SpaceUsage} from '@/generated/types.gen';
+import {ChangeLabel} from '../../shared/ChangeLabel';
+import {describeRatioChange, formatHours, formatPercent} from '../../shared/formatMetrics';
+import {RatioBar} from '../../shared/RatioBar';
+
 export const SpaceUsageCard: FC<{spaces: SpaceUsage[]}> = ({spaces}) => (
   <Card title="Utilisation by space" className="gap-12">
     {spaces.map(({id, name, bookedMinutes, openMinutes, utilisation, previousUtilisation}) => (

@@ -1,3 +1,15 @@
+import {type FC} from 'react';
+import {View} from 'react-native';
+import {Badge} from '@/components/blocks/Badge/Badge';
+import {Callout} from '@/components/blocks/Callout/Callout';
+import {Card} from '@/components/blocks/Card/Card';
+import {ListRow} from '@/components/blocks/ListRow/ListRow';
+import {TextLink} from '@/components/blocks/TextLink/TextLink';
+import {Typography} from '@/components/blocks/Typography/Typography';
+import {type FacilityPage} from '@/generated/types.gen';
+import {openDirections} from '@/utils/device/openDirections';
+import {formatTimeSpan, summarizeOpeningHours} from '../../shared/formatSchedule';
+
 const MAX_LISTED_CLOSURES = 3;
 
 /** Where the facility is, when it is open and what it has. */

@@ -1,3 +1,12 @@
+import {StackActions, useNavigation} from '@react-navigation/native';
+import {formatCount} from '@repside/contract/text';
+import {type FC} from 'react';
+import {Card} from '@/components/blocks/Card/Card';
+import {ListRow} from '@/components/blocks/ListRow/ListRow';
+import {RowGroup} from '@/components/blocks/RowGroup/RowGroup';
+import {type FacilityTrainerMetrics} from '@/generated/types.gen';
+import {EndLinkButton} from '../../shared/EndLinkButton';
+
 export const TrainerLinkCard: FC<FacilityTrainerMetrics> = ({facility, trainer}) => {
   const navigation = useNavigation();
   const rating = trainer.ratingCount > 0 ? `Rated ${trainer.ratingAvg.toFixed(1)} in ${formatCount(trainer.ratingCount, 'review')}` : 'No reviews yet';

@@ -1,3 +1,7 @@
+import {useNavigation} from '@react-navigation/native';
+import {type FC} from 'react';
+import {QuickActions} from '@/components/blocks/QuickActions/QuickActions';
+
 export const OwnerActions: FC<{facilityId: string}> = ({facilityId}) => {
   const {navigate} = useNavigation();
   return (

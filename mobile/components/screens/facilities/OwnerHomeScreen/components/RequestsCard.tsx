@@ -1,3 +1,11 @@
+import {useNavigation} from '@react-navigation/native';
+import {formatCount} from '@repside/contract/text';
+import {type FC} from 'react';
+import {Icon} from '@/components/blocks/Icon/Icon';
+import {Touchable} from '@/components/blocks/Touchable/Touchable';
+import {Typography} from '@/components/blocks/Typography/Typography';
+import {type FacilityOverview} from '@/generated/types.gen';
+
 export const RequestsCard: FC<{overview: FacilityOverview}> = ({overview: {facility, setup}}) => {
   const navigation = useNavigation();
   return (

@@ -1,3 +1,17 @@
+import {useNavigation} from '@react-navigation/native';
+import {formatCount} from '@repside/contract/text';
+import {type FC} from 'react';
+import {View} from 'react-native';
+import {Button} from '@/components/blocks/Button/Button';
+import {Callout} from '@/components/blocks/Callout/Callout';
+import {Card} from '@/components/blocks/Card/Card';
+import {Icon} from '@/components/blocks/Icon/Icon';
+import {ListRow} from '@/components/blocks/ListRow/ListRow';
+import {RowGroup} from '@/components/blocks/RowGroup/RowGroup';
+import {Typography} from '@/components/blocks/Typography/Typography';
+import {type FacilityOverview} from '@/generated/types.gen';
+import {RatioBar} from '../../shared/RatioBar';
+
 interface SetupStep {
   title: string;
   subtitle: string;

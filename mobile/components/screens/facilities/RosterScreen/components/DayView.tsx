@@ -1,3 +1,22 @@
+import {useNavigation} from '@react-navigation/native';
+import {formatLocalDate} from '@repside/contract/formatTime';
+import {getLocalDate, type LocalDate} from '@repside/contract/time';
+import {useQuery} from '@tanstack/react-query';
+import {type FC, type ReactNode, useState} from 'react';
+import {Card} from '@/components/blocks/Card/Card';
+import {EmptyState, type EmptyStateProps} from '@/components/blocks/EmptyState/EmptyState';
+import {QueryView} from '@/components/blocks/QueryView/QueryView';
+import {TextLink} from '@/components/blocks/TextLink/TextLink';
+import {Typography} from '@/components/blocks/Typography/Typography';
+import {getFacilityDayOptions} from '@/generated/@tanstack/react-query.gen';
+import {type FacilitySummary, type RosterBooking, type RosterDay} from '@/generated/types.gen';
+import {buildGridLayout, type GridGrouping} from '../../shared/RosterGrid/buildGridLayout';
+import {RosterGrid} from '../../shared/RosterGrid/RosterGrid';
+import {SessionCard} from '../../shared/SessionCard';
+import {SessionSheet} from '../../shared/SessionSheet/SessionSheet';
+import {summarizeDay} from '../../shared/summarizeDay';
+import {type RosterFilters} from '../types/RosterFilters';
+
 interface DayViewProps {
   facility: FacilitySummary;
   date: LocalDate;

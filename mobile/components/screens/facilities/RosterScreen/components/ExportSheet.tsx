@@ -1,3 +1,13 @@
+import {type RosterFilter, rosterFilterSchema} from '@repside/contract/inputs/facilities';
+import {type FC} from 'react';
+import {DateTimeField} from '@/components/blocks/DateTimeField/DateTimeField';
+import {FormButton} from '@/components/blocks/FormButton/FormButton';
+import {Sheet} from '@/components/blocks/Sheet/Sheet';
+import {Typography} from '@/components/blocks/Typography/Typography';
+import {exportFacilityBookings} from '@/generated/sdk.gen';
+import {bindField, useRequestForm} from '@/hooks/useRequestForm';
+import {exportCsvFile} from '@/utils/device/exportCsvFile';
+
 export const ExportSheet: FC<{facilityId: string; filter: RosterFilter; onClose(): void}> = ({facilityId, filter, onClose}) => {
   const form = useRequestForm({
     defaultValues: filter,

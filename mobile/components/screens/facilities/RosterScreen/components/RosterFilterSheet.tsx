@@ -1,3 +1,13 @@
+import {METRIC_DAY_COUNTS, ROSTER_STATUS_LABELS, ROSTER_STATUSES} from '@repside/contract/facilities';
+import {useQuery} from '@tanstack/react-query';
+import {type FC} from 'react';
+import {Button} from '@/components/blocks/Button/Button';
+import {ChipField} from '@/components/blocks/ChipField/ChipField';
+import {QueryView} from '@/components/blocks/QueryView/QueryView';
+import {Sheet} from '@/components/blocks/Sheet/Sheet';
+import {getFacilityTrainersOptions} from '@/generated/@tanstack/react-query.gen';
+import {type RosterFilters} from '../types/RosterFilters';
+
 interface RosterFilterSheetProps {
   facilityId: string;
   filters: RosterFilters;

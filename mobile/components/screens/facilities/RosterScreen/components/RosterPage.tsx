@@ -1,3 +1,25 @@
+import {ROSTER_STATUS_LABELS} from '@repside/contract/facilities';
+import {addLocalDays, getLocalDate, getWeekday, type LocalDate, MINUTE_MS} from '@repside/contract/time';
+import {type FC, useState} from 'react';
+import {Chip} from '@/components/blocks/Chip/Chip';
+import {ChipCarousel} from '@/components/blocks/ChipCarousel/ChipCarousel';
+import {type EmptyStateProps} from '@/components/blocks/EmptyState/EmptyState';
+import {IconButton} from '@/components/blocks/IconButton/IconButton';
+import {Page} from '@/components/blocks/Page/Page';
+import {ScrollArea} from '@/components/blocks/ScrollArea/ScrollArea';
+import {SegmentedTabs} from '@/components/blocks/SegmentedTabs/SegmentedTabs';
+import {type FacilitySummary} from '@/generated/types.gen';
+import {useNow} from '@/hooks/useNow';
+import {FacilityPageTitle} from '../../shared/FacilityPageTitle';
+import {FacilitySwitcher} from '../../shared/FacilitySwitcher';
+import {type GridGrouping} from '../../shared/RosterGrid/buildGridLayout';
+import {SessionList} from '../../shared/SessionList';
+import {type RosterFilters} from '../types/RosterFilters';
+import {DayView} from './DayView';
+import {ExportSheet} from './ExportSheet';
+import {RosterFilterSheet} from './RosterFilterSheet';
+import {WeekNavigator} from './WeekNavigator';
+
 interface RosterPageProps {
   facility: FacilitySummary;
   /** Defaults to today. */

@@ -1,3 +1,14 @@
+import {formatLocalDate} from '@repside/contract/formatTime';
+import {addLocalDays, type LocalDate} from '@repside/contract/time';
+import {range} from 'es-toolkit';
+import {type FC} from 'react';
+import {View} from 'react-native';
+import {DateTile} from '@/components/blocks/DateTile/DateTile';
+import {IconButton} from '@/components/blocks/IconButton/IconButton';
+import {TextLink} from '@/components/blocks/TextLink/TextLink';
+import {Touchable} from '@/components/blocks/Touchable/Touchable';
+import {Typography} from '@/components/blocks/Typography/Typography';
+
 interface WeekNavigatorProps {
   monday: LocalDate;
   date: LocalDate;

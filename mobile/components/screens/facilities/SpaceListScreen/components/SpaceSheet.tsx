@@ -1,3 +1,19 @@
+import {type SpaceInput, spaceInputSchema} from '@repside/contract/inputs/facilities';
+import {useMutation} from '@tanstack/react-query';
+import {pick} from 'es-toolkit';
+import {type FC, useState} from 'react';
+import {Button} from '@/components/blocks/Button/Button';
+import {ConfirmSheet} from '@/components/blocks/ConfirmSheet/ConfirmSheet';
+import {FormButton} from '@/components/blocks/FormButton/FormButton';
+import {MultiChipField} from '@/components/blocks/MultiChipField/MultiChipField';
+import {Sheet} from '@/components/blocks/Sheet/Sheet';
+import {TextField} from '@/components/blocks/TextField/TextField';
+import {removeFacilitySpaceMutation} from '@/generated/@tanstack/react-query.gen';
+import {addFacilitySpace, updateFacilitySpace} from '@/generated/sdk.gen';
+import {type FacilitySettings, type FacilitySpace} from '@/generated/types.gen';
+import {bindField, useRequestForm} from '@/hooks/useRequestForm';
+import {SPORT_OPTIONS} from '@/utils/sportIcons';
+
 /** After `Cage 3`, suggests `Cage 4` with the same sports. */
 function suggestSpace({spaces, sports}: FacilitySettings): SpaceInput {
   const lastSpace = spaces.at(-1);

@@ -1,3 +1,16 @@
+import {getLocalDate, getMinuteOfDay, MINUTE_MS} from '@repside/contract/time';
+import {inRange, range} from 'es-toolkit';
+import {type FC, useRef, useState} from 'react';
+import {ScrollView, View} from 'react-native';
+import {Icon} from '@/components/blocks/Icon/Icon';
+import {Typography} from '@/components/blocks/Typography/Typography';
+import {type RosterBooking, type RosterDay} from '@/generated/types.gen';
+import {useNow} from '@/hooks/useNow';
+import {type MinuteRange} from '@/utils/weeklyHours';
+import {formatHour} from '../formatSchedule';
+import {getSessionRange, type GridLayout} from './buildGridLayout';
+import {SessionBar} from './SessionBar';
+
 interface RosterGridProps {
   day: RosterDay;
   layout: GridLayout;

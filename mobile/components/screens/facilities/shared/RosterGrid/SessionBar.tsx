@@ -1,3 +1,12 @@
+import {ROSTER_STATUS_LABELS} from '@repside/contract/facilities';
+import {type FC} from 'react';
+import {View} from 'react-native';
+import {Touchable} from '@/components/blocks/Touchable/Touchable';
+import {Typography} from '@/components/blocks/Typography/Typography';
+import {getIdentityGradient} from '@/theme/palettes';
+import {formatVenueTime} from '@/utils/displayTime';
+import {type GridSession} from './buildGridLayout';
+
 interface SessionBarProps {
   session: GridSession;
   timeZone: string;

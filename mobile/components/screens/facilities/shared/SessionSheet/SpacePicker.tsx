@@ -1,3 +1,14 @@
+import {useMutation, useQuery} from '@tanstack/react-query';
+import {type FC, useState} from 'react';
+import {View} from 'react-native';
+import {Callout} from '@/components/blocks/Callout/Callout';
+import {ChipField} from '@/components/blocks/ChipField/ChipField';
+import {QueryView} from '@/components/blocks/QueryView/QueryView';
+import {SubmitButton} from '@/components/blocks/SubmitButton/SubmitButton';
+import {Typography} from '@/components/blocks/Typography/Typography';
+import {listSessionSpacesOptions, setSessionSpaceMutation} from '@/generated/@tanstack/react-query.gen';
+import {showToast} from '@/utils/toasts';
+
 const UNAVAILABLE_STATES = [{state: 'booked', label: 'Booked'}, {state: 'blocked', label: 'Blocked'}] as const;
 
 export const SpacePicker: FC<{facilityId: string; bookingId: string; onMoved(): void}> = ({facilityId, bookingId, onMoved}) => {

@@ -1,3 +1,14 @@
+import {trainerInvitationSchema} from '@repside/contract/inputs/facilities';
+import {type FC} from 'react';
+import {FormButton} from '@/components/blocks/FormButton/FormButton';
+import {Sheet} from '@/components/blocks/Sheet/Sheet';
+import {TextField} from '@/components/blocks/TextField/TextField';
+import {Typography} from '@/components/blocks/Typography/Typography';
+import {inviteFacilityTrainer} from '@/generated/sdk.gen';
+import {type FacilitySummary} from '@/generated/types.gen';
+import {bindField, useRequestForm} from '@/hooks/useRequestForm';
+import {showToast} from '@/utils/toasts';
+
 export const InviteTrainerSheet: FC<{facility: FacilitySummary; onClose(): void}> = ({facility, onClose}) => {
   const form = useRequestForm({
     defaultValues: {handle: ''},

@@ -1,3 +1,21 @@
+import {useNavigation} from '@react-navigation/native';
+import {formatSports} from '@repside/contract/sports';
+import {formatCount} from '@repside/contract/text';
+import {orderBy} from 'es-toolkit';
+import {type FC, type ReactNode, useState} from 'react';
+import {View} from 'react-native';
+import {Avatar} from '@/components/blocks/Avatar/Avatar';
+import {Card} from '@/components/blocks/Card/Card';
+import {Chip} from '@/components/blocks/Chip/Chip';
+import {ChipCarousel} from '@/components/blocks/ChipCarousel/ChipCarousel';
+import {RowGroup} from '@/components/blocks/RowGroup/RowGroup';
+import {Touchable} from '@/components/blocks/Touchable/Touchable';
+import {Typography} from '@/components/blocks/Typography/Typography';
+import {type RankedTrainer} from '@/generated/types.gen';
+import {ChangeLabel} from '../ChangeLabel';
+import {describeBookings, describeHours, describeRevenue, type Metric} from '../describeMetrics';
+import {RatioBar} from '../RatioBar';
+
 interface Ranking {
   label: string;
   getScore(trainer: RankedTrainer): number;

@@ -1,3 +1,23 @@
+import {useNavigation} from '@react-navigation/native';
+import {type MetricDayCount} from '@repside/contract/facilities';
+import {type Sport, SPORT_LABELS} from '@repside/contract/sports';
+import {keepPreviousData, useQuery} from '@tanstack/react-query';
+import {partition} from 'es-toolkit';
+import {type FC, type ReactNode, useState} from 'react';
+import {Avatar} from '@/components/blocks/Avatar/Avatar';
+import {Button} from '@/components/blocks/Button/Button';
+import {Card} from '@/components/blocks/Card/Card';
+import {EmptyState} from '@/components/blocks/EmptyState/EmptyState';
+import {ListRow} from '@/components/blocks/ListRow/ListRow';
+import {RowGroup} from '@/components/blocks/RowGroup/RowGroup';
+import {getFacilityTrainersOptions} from '@/generated/@tanstack/react-query.gen';
+import {type FacilitySummary, type PendingFacilityLink, type TrainerRanking} from '@/generated/types.gen';
+import {EndLinkButton} from '../EndLinkButton';
+import {LinkAnswerButtons} from '../LinkAnswerButtons';
+import {SettledQueryView} from '../SettledQueryView';
+import {InviteTrainerSheet} from './InviteTrainerSheet';
+import {RankingCard} from './RankingCard';
+
 interface TrainersViewProps {
   facility: FacilitySummary;
   dayCount: MetricDayCount;
