@@ -3,6 +3,7 @@ import {accountScreens} from './areas/accountScreens';
 import {availabilityScreens} from './areas/availabilityScreens';
 import {bookingScreens} from './areas/bookingScreens';
 import {entryScreens} from './areas/entryScreens';
+import {facilityScreens} from './areas/facilityScreens';
 import {familyScreens} from './areas/familyScreens';
 import {inactiveAccountScreens} from './areas/inactiveAccountScreens';
 import {trainerScreens} from './areas/trainerScreens';
@@ -14,6 +15,7 @@ export const SCREENS: ScreenDefinition[] = [
   ...inactiveAccountScreens,
   ...trainerScreens,
   ...availabilityScreens,
+  ...facilityScreens,
   ...familyScreens,
   ...bookingScreens,
   ...accountScreens,

@@ -7,6 +7,11 @@ import {slotRoutes} from './availability/slotRoutes';
 import {bookingActionRoutes} from './bookings/bookingActionRoutes';
 import {bookingRoutes} from './bookings/bookingRoutes';
 import {cardRoutes} from './cards/cardRoutes';
+import {facilityLinkRoutes} from './facilities/facilityLinkRoutes';
+import {facilityMetricRoutes} from './facilities/facilityMetricRoutes';
+import {facilityRosterRoutes} from './facilities/facilityRosterRoutes';
+import {facilityRoutes} from './facilities/facilityRoutes';
+import {facilitySpaceRoutes} from './facilities/facilitySpaceRoutes';
 import {childRoutes} from './family/childRoutes';
 import {familyRoutes} from './family/familyRoutes';
 import {guardianLinkRoutes} from './family/guardianLinkRoutes';
@@ -39,6 +44,11 @@ export const routes: Route[] = [
   ...bookingRoutes,
   ...cardRoutes,
   ...childRoutes,
+  ...facilityLinkRoutes,
+  ...facilityMetricRoutes,
+  ...facilityRosterRoutes,
+  ...facilityRoutes,
+  ...facilitySpaceRoutes,
   ...familyRoutes,
   ...favouriteRoutes,
   ...guardianLinkRoutes,

@@ -4,6 +4,7 @@ import {z} from 'zod';
 import {createCursorSchema, createPageSchema, idParamsSchema, instantSchema} from '#server/api/commonSchemas';
 import {defineRoute, type Route} from '#server/api/defineRoute';
 import {buildPage} from '#server/rules/paging';
+import {runTransaction} from '#server/ServerContext';
 import {exportRoster} from '#server/services/FacilityService/exportRoster';
 import {listSpaceOptions, moveSession, SPACE_STATES} from '#server/services/FacilityService/moveSession';
 import {getOwnedFacility} from '#server/services/FacilityService/ownedFacilities';
@@ -69,6 +70,7 @@ export const facilityRosterRoutes: Route[] = [
     audience: OWNERS,
     params: sessionParamsSchema,
     body: z.object({spaceId: idParamsSchema.shape.id}),
-    handle: ({context, viewer, params, body}) => moveSession(context, {ownerId: viewer.id, facilityId: params.id, bookingId: params.bookingId}, body.spaceId),
+    handle: ({context, viewer, params, body}) => runTransaction(context, (transaction) =>
+      moveSession(transaction, {ownerId: viewer.id, facilityId: params.id, bookingId: params.bookingId}, body.spaceId)),
   }),
 ];

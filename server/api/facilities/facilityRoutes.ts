@@ -25,7 +25,8 @@ export const facilityRoutes: Route[] = [
     audience: OWNERS,
     body: facilityInputSchema,
     response: facilitySummarySchema,
-    handle: async ({context, viewer, body}) => buildFacilitySummary(await runTransaction(context, (transaction) => createFacility(transaction, viewer.id, body))),
+    handle: async ({context, viewer, body}) =>
+      buildFacilitySummary(await runTransaction(context, (transaction) => createFacility(transaction, viewer.id, body))),
   }),
   defineRoute({
     operationId: 'searchFacilities',

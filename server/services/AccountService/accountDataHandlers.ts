@@ -1,6 +1,7 @@
 import {availabilityAccountData} from '#server/services/AvailabilityService/availabilityAccountData';
 import {bookingAccountData} from '#server/services/BookingService/bookingAccountData';
 import {cardAccountData} from '#server/services/CardService/cardAccountData';
+import {facilityAccountData} from '#server/services/FacilityService/facilityAccountData';
 import {familyAccountData} from '#server/services/FamilyService/familyAccountData';
 import {payoutAccountData} from '#server/services/PayoutService/payoutAccountData';
 import {reviewAccountData} from '#server/services/ReviewService/reviewAccountData';
@@ -13,6 +14,7 @@ export const accountDataHandlers: AccountDataHandler[] = [
   availabilityAccountData,
   bookingAccountData,
   cardAccountData,
+  facilityAccountData,
   familyAccountData,
   payoutAccountData,
   reviewAccountData,

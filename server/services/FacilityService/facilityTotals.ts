@@ -44,8 +44,9 @@ const getHourlyStatement = cacheStatement((db) => db
   .prepare('list_facility_hourly_totals'));
 
 /** The totals of the spaces or trainers in `keys`, for each date of `period` and of the period before. */
-export const listDailyTotals = ({db}: ServerContext, facilityId: string, period: MetricPeriod, dimension: IdDimension, keys: string[]): Promise<DailyTotals[]> =>
-  getDailyStatement(db).execute({facilityId, dimension, keys, fromDate: period.previousStartDate, toDate: period.endDate});
+export const listDailyTotals = (
+  {db}: ServerContext, facilityId: string, period: MetricPeriod, dimension: IdDimension, keys: string[],
+): Promise<DailyTotals[]> => getDailyStatement(db).execute({facilityId, dimension, keys, fromDate: period.previousStartDate, toDate: period.endDate});
 
 export const listKeyTotals = ({db}: ServerContext, facilityId: string, period: MetricPeriod, dimension: IdDimension): Promise<KeyTotals[]> =>
   getKeyStatement(db).execute({facilityId, dimension, startDate: period.startDate, fromDate: period.previousStartDate, toDate: period.endDate});

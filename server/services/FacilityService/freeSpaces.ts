@@ -1,3 +1,4 @@
+import {type Sport} from '@repside/contract/sports';
 import {eq, sql} from 'drizzle-orm';
 import {cacheStatement} from '#server/db/queries';
 import {facilities} from '#server/db/schema/facilities';
@@ -10,6 +11,8 @@ export interface SpaceQuery {
   trainerId: string;
   startAt: Date;
   endAt: Date;
+  /** The session's sport. Defaults to that of `ignoreBookingId`, and then to any of the trainer's sports. */
+  sport?: Sport | null;
   /** A booking that is being moved. Its time counts as free, and its space is listed first. */
   ignoreBookingId?: string;
 }
@@ -37,15 +40,17 @@ const getScheduleStatement = cacheStatement((db) => db.select({
     ))
     from facility_links link
     join trainer_profiles trainer on trainer.user_id = link.trainer_id
-    join facility_spaces space on space.facility_id = link.facility_id and space.removed_date is null and space.sports && trainer.sports
+    left join bookings moved on moved.id = ${placeholder('ignoreBookingId')}::uuid
+    join facility_spaces space on space.facility_id = link.facility_id and space.removed_date is null
+      and coalesce(coalesce(${placeholder('sport')}::text, moved.sport) = any(space.sports), space.sports && trainer.sports)
     where link.facility_id = facilities.id and link.trainer_id = ${placeholder('trainerId')} and link.status = 'linked'
-    order by space.id is distinct from (select space_id from bookings where id = ${placeholder('ignoreBookingId')}::uuid), space.position
+    order by space.id is distinct from moved.space_id, space.position
   ))`,
 }).from(facilities).where(eq(facilities.id, placeholder('facilityId'))).prepare('load_facility_schedule'));
 
-/** Loads, in one query, the spaces that host one of the trainer's sports from `startAt` to `endAt`. An unlinked trainer gets none. */
+/** Loads, in one query, the spaces that host the session's sport from `startAt` to `endAt`. An unlinked trainer gets none. */
 export async function loadFacilitySchedule({db}: ServerContext, query: SpaceQuery): Promise<FacilitySchedule> {
-  const [row] = await getScheduleStatement(db).execute({...query, ignoreBookingId: query.ignoreBookingId ?? null});
+  const [row] = await getScheduleStatement(db).execute({...query, sport: query.sport ?? null, ignoreBookingId: query.ignoreBookingId ?? null});
   if (!row?.windows) return {openIntervals: [], spaces: []};
   return {openIntervals: listOpenIntervals(row.windows, row.timeZone, query.startAt, query.endAt), spaces: row.spaces};
 }

@@ -1,9 +1,9 @@
 import {formatInstant} from '@repside/contract/formatTime';
-import {and, eq, inArray, isNull, sql} from 'drizzle-orm';
+import {and, arrayContains, eq, inArray, isNull, or, sql} from 'drizzle-orm';
 import {type BookingRow, bookings} from '#server/db/schema/bookings';
 import {facilitySpaces} from '#server/db/schema/facilities';
 import {RequestError, requireRecord} from '#server/RequestError';
-import {runTransaction, type ServerContext} from '#server/ServerContext';
+import {type ServerContext} from '#server/ServerContext';
 import {sendNotice} from '#server/services/NoticeService/sendNotice';
 import {publishChange} from '#server/services/RealtimeService/publishEvents';
 import {getOwnedFacility, lockOwnedFacility} from './ownedFacilities';
@@ -33,8 +33,8 @@ async function lockMovableBooking(context: ServerContext, {ownerId, facilityId, 
   return booking;
 }
 
-/** The spaces that host one of the trainer's sports or one of the current space's, with their state during the session. */
-function loadSpaceOptions({db}: ServerContext, facilityId: string, {spaceId, trainerId, startAt, endAt}: BookingRow): Promise<SpaceOption[]> {
+/** The current space and those that host the session's sport, with their state during the session. */
+function loadSpaceOptions({db}: ServerContext, facilityId: string, {spaceId, sport, startAt, endAt}: BookingRow): Promise<SpaceOption[]> {
   const state = sql<SpaceOption['state']>`case
     when facility_spaces.id = ${spaceId} then 'current'
     when exists (
@@ -47,9 +47,7 @@ function loadSpaceOptions({db}: ServerContext, facilityId: string, {spaceId, tra
     ) then 'blocked'
     else 'free'
   end`;
-  const hostsSport = sql`facility_spaces.sports && (
-    (select sports from trainer_profiles where user_id = ${trainerId}) || (select sports from facility_spaces where id = ${spaceId})
-  )`;
+  const hostsSport = sport ? or(eq(facilitySpaces.id, sql`${spaceId}`), arrayContains(facilitySpaces.sports, [sport])) : undefined;
   return db.select({id: facilitySpaces.id, name: facilitySpaces.name, state}).from(facilitySpaces)
     .where(and(eq(facilitySpaces.facilityId, facilityId), isNull(facilitySpaces.removedDate), hostsSport))
     .orderBy(facilitySpaces.position);
@@ -59,7 +57,7 @@ export const listSpaceOptions = async (context: ServerContext, session: SessionR
   loadSpaceOptions(context, session.facilityId, await lockMovableBooking(context, session));
 
 /** Changes only the space, and tells the trainer and the family. */
-export const moveSession = (context: ServerContext, session: SessionReference, spaceId: string): Promise<void> => runTransaction(context, async (transaction) => {
+export async function moveSession(transaction: ServerContext, session: SessionReference, spaceId: string): Promise<void> {
   const booking = await lockMovableBooking(transaction, session);
   const facility = await lockOwnedFacility(transaction, session.ownerId, session.facilityId);
   const options = await loadSpaceOptions(transaction, facility.id, booking);
@@ -78,4 +76,4 @@ export const moveSession = (context: ServerContext, session: SessionReference, s
     text: `${facility.name} changed the space for ${formatInstant(booking.startAt, 'dayTime', facility.timeZone)}. The time is the same.`,
     path: `/bookings/${booking.id}`,
   });
-});
+}

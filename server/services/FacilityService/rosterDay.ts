@@ -1,4 +1,4 @@
-import {getLocalDate, getMinuteOfDay, type LocalDate, MINUTES_PER_DAY, resolveInstant} from '@repside/contract/time';
+import {getMinuteOfDay, type LocalDate, MINUTES_PER_DAY, resolveInstant} from '@repside/contract/time';
 import {requireRecord} from '#server/RequestError';
 import {isSpaceInService, listOpenRanges} from '#server/rules/facilityCapacity';
 import {type MinuteRange} from '#server/rules/slots';

@@ -37,7 +37,7 @@ test('trainers', async ({openApp}) => {
   await tapButton(page, 'Invite a trainer');
   await captureScreen(page, 'facility-invite-sheet');
   await closeSheet(page);
-  await tapButton(page, /Noah Castellan/);
+  await tapButton(page, /Noah Brandvold/);
   await captureScreen(page, 'facility-trainer');
   await tapButton(page, 'Unlink');
   await captureScreen(page, 'facility-unlink-sheet');

@@ -47,6 +47,12 @@ test('a booking takes a space for the trainer’s sport', async () => {
   expect(await listWednesday(venue)).toMatchObject([{spaceName: 'Cage 1', status: 'pending'}]);
 });
 
+test('a booking with a trainer of two sports takes a space for the sport that was booked', async () => {
+  const venue = await createVenue(stack, {spaces: [{name: 'Court 1', sports: ['basketball']}, {name: 'Cage 1', sports: ['baseball']}]});
+  await venue.requestSession({sport: 'baseball'});
+  expect(await listWednesday(venue)).toMatchObject([{spaceName: 'Cage 1'}]);
+});
+
 test('a request refreshes the owner’s open app without a push', async () => {
   const venue = await createVenue(stack);
   const events = await openSocket(stack, venue.owner);

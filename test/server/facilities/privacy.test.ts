@@ -2,7 +2,7 @@ import {beforeAll, expect, test} from 'vitest';
 import {createAccount, createManagedChild} from '#dev/factories/createAccount';
 import {linkTrainer} from '#dev/factories/createFacility';
 import {setUpStack} from '#test/server/support/setUpStack';
-import {createVenue, WEDNESDAY_4_PM, WEDNESDAY_CLOSURE} from './support';
+import {createVenue, WEDNESDAY_CLOSURE} from './support';
 
 const WEEK = 'startDate=2027-03-01&endDate=2027-03-07';
 

@@ -37,7 +37,7 @@ test('the list filters by status', async () => {
 
 test('a declined request leaves the roster', async () => {
   const {body: booking} = await venue.requestSession();
-  await stack.callApi(venue.trainer, 'POST', `/bookings/${booking.id}/decline`, {});
+  await stack.callApi(venue.trainer, 'POST', `/bookings/${booking.id}/decline`, {reason: null, message: ''});
   expect(await listWeekIds()).toEqual([]);
 });
 

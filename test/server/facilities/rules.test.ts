@@ -84,6 +84,7 @@ test('a period and the one before count each of their days once, and end today',
     const today = addLocalDays('2026-01-01', dayOffset);
     const rows = range(2 * dayCount).map((age) => ({date: addLocalDays(today, -age), bookingCount: 1, cancelledCount: 0, bookedMinutes: 60, revenueCents: 1}));
     const {current, previous, days} = buildTrend(buildMetricPeriod(today, dayCount), rows);
-    expect([current.bookingCount, previous.bookingCount, sumBy(days, (day) => day.bookingCount), days.at(-1).date]).toEqual([dayCount, dayCount, dayCount, today]);
+    expect([current.bookingCount, previous.bookingCount, sumBy(days, (day) => day.bookingCount)]).toEqual([dayCount, dayCount, dayCount]);
+    expect(days.at(-1).date).toBe(today);
   }));
 });

@@ -14,7 +14,8 @@ export const WEDNESDAY_CLOSURE = {
 /** Creates a facility with one linked trainer, and helpers that act on it. */
 export async function createVenue(stack, options) {
   const facility = await createOpenFacility(stack, options);
-  const addTrainer = async (trainerOptions) => linkTrainer(stack, facility, await createTrainer(stack, {profile: {sports: facility.sports}, ...trainerOptions}));
+  const addTrainer = async (trainerOptions) =>
+    linkTrainer(stack, facility, await createTrainer(stack, {profile: {sports: facility.sports}, ...trainerOptions}));
   const defaultTrainer = await addTrainer();
   const url = `/facilities/${facility.id}`;
   return {
@@ -26,9 +27,9 @@ export async function createVenue(stack, options) {
     sendRequest: (method, path, body) => stack.sendRequest(facility.owner, method, url + path, body),
 
     /** Requests a session through the API as a new athlete. Returns the response and that athlete. */
-    async requestSession({trainer = defaultTrainer, startAt = WEDNESDAY_4_PM, minutes = 60} = {}) {
+    async requestSession({trainer = defaultTrainer, startAt = WEDNESDAY_4_PM, ...overrides} = {}) {
       const athlete = await createAccount(stack, {name: 'Riley Kimball'});
-      const request = buildBookingRequest({trainer, athlete, startAt, minutes, cardId: await addCard(stack, athlete)});
+      const request = buildBookingRequest({trainer, athlete, startAt, cardId: await addCard(stack, athlete), ...overrides});
       return {...await stack.sendRequest(athlete, 'POST', '/bookings', request), athlete};
     },
 

@@ -31,7 +31,7 @@ test('a session counts once confirmed, and a late cancellation keeps half its re
   await stack.callApi(venue.trainer, 'POST', `/bookings/${booking.id}/confirm`);
   expect(await getFigures(venue)).toMatchObject({bookingCount: 1, bookedMinutes: 90, revenueCents: 9000});
 
-  await stack.callApi(athlete, 'POST', `/bookings/${booking.id}/cancel`, {expectedRefundCents: 4500});
+  await stack.callApi(athlete, 'POST', `/bookings/${booking.id}/cancel`, {reason: null, message: '', refundCents: 4500});
   expect(await getFigures(venue)).toMatchObject({bookingCount: 0, cancelledCount: 1, bookedMinutes: 0, revenueCents: 4500});
 });
 
@@ -66,9 +66,9 @@ test('after any concurrent changes to bookings, the totals equal a recount of th
     `insert into ledger_entries (booking_id, kind, amount_cents, processor_object_id, created_at)
       select id, 'refund', 7, gen_random_uuid(), now() from bookings where id = $1 for no key update`,
   ];
-  const changesArbitrary = fc.array(fc.tuple(fc.constantFrom(...changeStatements), fc.constantFrom(...bookings.map(({id}) => id))), {minLength: 4, maxLength: 8});
+  const changeArbitrary = fc.tuple(fc.constantFrom(...changeStatements), fc.constantFrom(...bookings.map(({id}) => id)));
 
-  await fc.assert(fc.asyncProperty(changesArbitrary, async (changes) => {
+  await fc.assert(fc.asyncProperty(fc.array(changeArbitrary, {minLength: 4, maxLength: 8}), async (changes) => {
     await Promise.all(changes.map(([statement, bookingId]) => pool.query(statement, [bookingId])));
     const {rows: expectedDays} = await pool.query(`
       select (start_at at time zone 'America/Chicago')::date::text as date, count(*) filter (where status = 'completed')::integer as "bookingCount",

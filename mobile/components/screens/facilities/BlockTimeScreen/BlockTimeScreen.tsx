@@ -55,7 +55,7 @@ const BlockForm: FC<{settings: FacilitySettings; date: LocalDate}> = ({settings,
     if (values.endDate === values.startDate || values.endDate < startDate) form.setFieldValue('endDate', startDate);
   };
   return (
-    <FormPage form={form} title={<FacilityPageTitle title="Block time" facility={settings} />} submitLabel={values.spaceId ? 'Block this time' : 'Close the facility then'}>
+    <FormPage form={form} title={<FacilityPageTitle title="Block time" facility={settings} />} submitLabel="Block this time">
       <form.Field name="spaceId">{(field) => <ChipField label="Where" options={spaceOptions} {...bindField(field)} />}</form.Field>
       <SwitchRow label="All day" value={isAllDay} onChange={(isOn) => setMinuteRange(isOn ? WHOLE_DAY : EVENING)} />
       <form.Field name="startDate">{(field) => <DateTimeField mode="date" label={isAllDay ? 'First day' : 'Day'} {...bindField(field)} onChange={setStartDate} />}</form.Field>
@@ -65,7 +65,13 @@ const BlockForm: FC<{settings: FacilitySettings; date: LocalDate}> = ({settings,
       <form.Field name="weekCount">{(field) => <ChipField label="Repeat weekly" options={REPEAT_OPTIONS} {...bindField(field)} />}</form.Field>
       <form.Field name="reason">{(field) => <TextField label="Reason (optional)" placeholder="League night" hint="Only you see it" {...bindField(field)} />}</form.Field>
       {clashOutcome && (
-        <ClashSheet facility={settings} outcome={clashOutcome} isPending={isSubmitting} onConfirm={form.handleSubmit} onClose={() => setClashOutcome(undefined)} />
+        <ClashSheet
+          facility={settings}
+          outcome={clashOutcome}
+          isPending={isSubmitting}
+          onConfirm={form.handleSubmit}
+          onClose={() => setClashOutcome(undefined)}
+        />
       )}
     </FormPage>
   );

@@ -1,7 +1,9 @@
+import {formatSports} from '@repside/contract/sports';
 import {useQuery} from '@tanstack/react-query';
 import {type FC} from 'react';
 import {Card} from '@/components/blocks/Card/Card';
 import {Page} from '@/components/blocks/Page/Page';
+import {PersonHero} from '@/components/blocks/PersonHero/PersonHero';
 import {QueryView} from '@/components/blocks/QueryView/QueryView';
 import {ScrollArea} from '@/components/blocks/ScrollArea/ScrollArea';
 import {TrainerCard} from '@/components/blocks/TrainerCard/TrainerCard';
@@ -10,7 +12,6 @@ import {getFacilityPageOptions} from '@/generated/@tanstack/react-query.gen';
 import {useMember} from '@/hooks/useAccount';
 import {type ScreenProps} from '@/routes/defineScreen';
 import {isAccessDenied} from '@/utils/requestErrors';
-import {FacilityHero} from './components/FacilityHero';
 import {LinkFooter} from './components/LinkFooter';
 import {VisitCard} from './components/VisitCard';
 
@@ -19,7 +20,11 @@ export const FacilityPageScreen: FC<ScreenProps<'FacilityPage'>> = ({route, navi
   const query = useQuery(getFacilityPageOptions({path: {id: route.params.facilityId}}));
   const facility = isAccessDenied(query.error) ? undefined : query.data;
   return (
-    <Page isHero subheader={facility && <FacilityHero facility={facility} />} footer={facility && role === 'trainer' && <LinkFooter facility={facility} />}>
+    <Page
+      isHero
+      subheader={facility && <PersonHero name={facility.name} avatarUrl={facility.logoUrl} caption={formatSports(facility.sports)} badge="Facility" />}
+      footer={facility && role === 'trainer' && <LinkFooter facility={facility} />}
+    >
       <ScrollArea isRefreshable>
         <QueryView query={query}>
           {(page) => (

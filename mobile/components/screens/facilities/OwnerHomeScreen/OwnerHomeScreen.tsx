@@ -32,7 +32,9 @@ export const OwnerHomeScreen: FC = () => {
         {({overview}) => (
           <>
             {overview && overview.setup.requestCount > 0 && <RequestsCard overview={overview} />}
-            {overview?.setup.hasBookings ? <BusinessOverview key={overview.facility.id} overview={overview} sport={sport} /> : <SetupSteps overview={overview} />}
+            {overview?.setup.hasBookings
+              ? <BusinessOverview key={overview.facility.id} overview={overview} sport={sport} />
+              : <SetupSteps overview={overview} />}
             {overview && <OwnerActions facilityId={overview.facility.id} />}
           </>
         )}

@@ -34,7 +34,7 @@ const SpacesPage: FC<{settings: FacilitySettings}> = ({settings}) => {
           : (
               <>
                 <Card><RowGroup>{settings.spaces.map(renderSpace)}</RowGroup></Card>
-                <Typography variant="caption">A booking takes the first free space in this list that is set up for one of the trainer’s sports.</Typography>
+                <Typography variant="caption">A booking takes the first free space in this list that is set up for its sport.</Typography>
               </>
             )}
       </ScrollArea>

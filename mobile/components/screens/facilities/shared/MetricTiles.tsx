@@ -3,6 +3,7 @@ import {View} from 'react-native';
 import {Card} from '@/components/blocks/Card/Card';
 import {Sheet} from '@/components/blocks/Sheet/Sheet';
 import {Typography} from '@/components/blocks/Typography/Typography';
+import {mergeClasses} from '@/utils/mergeClasses';
 import {ChangeLabel} from './ChangeLabel';
 import {type Metric} from './describeMetrics';
 

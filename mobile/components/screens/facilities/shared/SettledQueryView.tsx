@@ -2,6 +2,7 @@ import {type UseQueryResult} from '@tanstack/react-query';
 import {type ReactElement, type ReactNode} from 'react';
 import {View} from 'react-native';
 import {QueryView} from '@/components/blocks/QueryView/QueryView';
+import {mergeClasses} from '@/utils/mergeClasses';
 
 interface SettledQueryViewProps<Data> {
   /** A query with `keepPreviousData`. */

@@ -7,6 +7,7 @@ import {Card} from '@/components/blocks/Card/Card';
 import {Typography} from '@/components/blocks/Typography/Typography';
 import {type FacilityMetrics} from '@/generated/types.gen';
 import {usePalette} from '@/hooks/usePalette';
+import {mergeClasses} from '@/utils/mergeClasses';
 import {WEEKDAY_OPTIONS} from '@/utils/weeklyHours';
 import {AxisLabel, ChartCanvas} from '../../shared/ChartCanvas';
 import {formatPercent} from '../../shared/formatMetrics';

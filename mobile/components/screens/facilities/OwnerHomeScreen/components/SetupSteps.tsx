@@ -10,6 +10,7 @@ import {ListRow} from '@/components/blocks/ListRow/ListRow';
 import {RowGroup} from '@/components/blocks/RowGroup/RowGroup';
 import {Typography} from '@/components/blocks/Typography/Typography';
 import {type FacilityOverview} from '@/generated/types.gen';
+import {mergeClasses} from '@/utils/mergeClasses';
 import {RatioBar} from '../../shared/RatioBar';
 
 interface SetupStep {

@@ -4,9 +4,8 @@ import {pick} from 'es-toolkit';
 import {type FC, useState} from 'react';
 import {Button} from '@/components/blocks/Button/Button';
 import {ConfirmSheet} from '@/components/blocks/ConfirmSheet/ConfirmSheet';
-import {FormButton} from '@/components/blocks/FormButton/FormButton';
+import {FormSheet} from '@/components/blocks/FormSheet/FormSheet';
 import {MultiChipField} from '@/components/blocks/MultiChipField/MultiChipField';
-import {Sheet} from '@/components/blocks/Sheet/Sheet';
 import {TextField} from '@/components/blocks/TextField/TextField';
 import {removeFacilitySpaceMutation} from '@/generated/@tanstack/react-query.gen';
 import {addFacilitySpace, updateFacilitySpace} from '@/generated/sdk.gen';
@@ -46,11 +45,10 @@ export const SpaceSheet: FC<{settings: FacilitySettings; space?: FacilitySpace; 
   }
   const sportOptions = SPORT_OPTIONS.filter(({value}) => settings.sports.includes(value));
   return (
-    <Sheet title={space ? 'Edit space' : 'Add a space'} onClose={onClose}>
+    <FormSheet form={form} title={space ? 'Edit space' : 'Add a space'} submitLabel="Save space" onClose={onClose}>
       <form.Field name="name">{(field) => <TextField label="Name" placeholder="Court 1" autoCapitalize="words" {...bindField(field)} />}</form.Field>
       <form.Field name="sports">{(field) => <MultiChipField label="Sports" options={sportOptions} {...bindField(field)} />}</form.Field>
-      <FormButton form={form} label="Save space" />
       {space && <Button variant="quiet" label="Remove this space" onPress={() => setIsRemoving(true)} />}
-    </Sheet>
+    </FormSheet>
   );
 };

@@ -5,6 +5,7 @@ import {Touchable} from '@/components/blocks/Touchable/Touchable';
 import {Typography} from '@/components/blocks/Typography/Typography';
 import {getIdentityGradient} from '@/theme/palettes';
 import {formatVenueTime} from '@/utils/displayTime';
+import {mergeClasses} from '@/utils/mergeClasses';
 import {type GridSession} from './buildGridLayout';
 
 interface SessionBarProps {

@@ -1,7 +1,6 @@
 import {trainerInvitationSchema} from '@repside/contract/inputs/facilities';
 import {type FC} from 'react';
-import {FormButton} from '@/components/blocks/FormButton/FormButton';
-import {Sheet} from '@/components/blocks/Sheet/Sheet';
+import {FormSheet} from '@/components/blocks/FormSheet/FormSheet';
 import {TextField} from '@/components/blocks/TextField/TextField';
 import {Typography} from '@/components/blocks/Typography/Typography';
 import {inviteFacilityTrainer} from '@/generated/sdk.gen';
@@ -20,7 +19,7 @@ export const InviteTrainerSheet: FC<{facility: FacilitySummary; onClose(): void}
     },
   });
   return (
-    <Sheet title="Invite a trainer" onClose={onClose}>
+    <FormSheet form={form} title="Invite a trainer" submitLabel="Send invitation" onClose={onClose}>
       <Typography>Once they accept, families can book them at {facility.name}, and those sessions appear on your roster.</Typography>
       <form.Field name="handle">
         {(field) => (
@@ -37,7 +36,6 @@ export const InviteTrainerSheet: FC<{facility: FacilitySummary; onClose(): void}
           />
         )}
       </form.Field>
-      <FormButton form={form} label="Send invitation" />
-    </Sheet>
+    </FormSheet>
   );
 };
