@@ -29,6 +29,7 @@ import {teamEventRoutes} from './teams/teamEventRoutes';
 import {teamRosterRoutes} from './teams/teamRosterRoutes';
 import {teamRoutes} from './teams/teamRoutes';
 import {teamStaffRoutes} from './teams/teamStaffRoutes';
+import {trainerHomeRoutes} from './trainerHome/trainerHomeRoutes';
 import {favouriteRoutes} from './trainers/favouriteRoutes';
 import {trainerRoutes} from './trainers/trainerRoutes';
 import {webhookRoutes} from './webhooks/webhookRoutes';
@@ -67,6 +68,7 @@ export const routes: Route[] = [
   ...teamRosterRoutes,
   ...teamRoutes,
   ...teamStaffRoutes,
+  ...trainerHomeRoutes,
   ...trainerRoutes,
   ...webhookRoutes,
 ];

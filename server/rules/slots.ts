@@ -1,7 +1,6 @@
 import {MAX_LEAD_DAYS, MIN_LEAD_HOURS, START_STEP_MINUTES} from '@repside/contract/availability';
 import {type WeeklyWindow} from '@repside/contract/inputs/availability';
-import {SESSION_MINUTES} from '@repside/contract/money';
-import {addLocalDays, DAY_MS, getLocalDate, getWeekday, HOUR_MS, type LocalDate, MINUTE_MS, resolveInstant} from '@repside/contract/time';
+import {DAY_MS, getWeekday, HOUR_MS, type LocalDate, MINUTE_MS, resolveInstant} from '@repside/contract/time';
 import {range} from 'es-toolkit';
 
 export interface MinuteRange {
@@ -28,7 +27,6 @@ export interface Schedule {
 const START_STEP_MS = START_STEP_MINUTES * MINUTE_MS;
 const MIN_LEAD_MS = MIN_LEAD_HOURS * HOUR_MS;
 const MAX_LEAD_MS = MAX_LEAD_DAYS * DAY_MS;
-const [SHORTEST_SESSION_MINUTES] = SESSION_MINUTES;
 
 const hasOverlap = (interval: Interval, start: number, end: number): boolean => interval.start < end && start < interval.end;
 
@@ -76,14 +74,4 @@ export function listOpenStarts(schedule: Schedule, date: LocalDate, minutes: num
     }
   }
   return starts;
-}
-
-/** The first bookable start of the shortest session within `dayCount` dates, counting from today in the trainer's time zone. */
-export function findNextOpenStart(schedule: Schedule, now: Date, dayCount: number): Date | null {
-  const today = getLocalDate(now, schedule.timeZone);
-  for (let dayIndex = 0; dayIndex < dayCount; dayIndex += 1) {
-    const [start] = listOpenStarts(schedule, addLocalDays(today, dayIndex), SHORTEST_SESSION_MINUTES, now);
-    if (start) return start;
-  }
-  return null;
 }

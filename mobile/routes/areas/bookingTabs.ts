@@ -1,6 +1,9 @@
+import {BOOKINGS_TAB_ROLES} from '@/components/screens/bookings/BookingListScreen/bookingListRoles';
 import {BookingListScreen} from '@/components/screens/bookings/BookingListScreen/BookingListScreen';
+import {TrainerHomeScreen} from '@/components/screens/bookings/TrainerHomeScreen/TrainerHomeScreen';
 import {type TabDefinition} from '../TabDefinition';
 
 export const bookingTabs: TabDefinition[] = [
-  {name: 'Bookings', component: BookingListScreen, roles: ['athlete', 'parent', 'trainer', 'coach']},
+  {name: 'Home', component: TrainerHomeScreen, roles: ['trainer']},
+  {name: 'Bookings', component: BookingListScreen, roles: BOOKINGS_TAB_ROLES},
 ];

@@ -2,22 +2,63 @@ import {DEFAULT_SLOT_DAY_COUNT, MAX_SLOT_DAY_COUNT} from '@repside/contract/avai
 import {SESSION_MINUTES} from '@repside/contract/money';
 import {ROLES} from '@repside/contract/roles';
 import {z} from 'zod';
+import {bookingAthleteSchema} from '#server/api/bookings/bookingSchemas';
 import {idParamsSchema} from '#server/api/commonSchemas';
 import {defineRoute, type Route} from '#server/api/defineRoute';
+import {trainerSummarySchema} from '#server/api/trainers/trainerSchemas';
+import {listMoveSlots} from '#server/services/AvailabilityService/listMoveSlots';
 import {listSlotDays} from '#server/services/AvailabilityService/openSlots';
-import {slotDaysSchema} from './availabilitySchemas';
+import {listTrainingLocations} from '#server/services/AvailabilityService/trainingLocations';
+import {listBookingAthletes} from '#server/services/BookingService/bookingAthletes';
+import {getListedTrainer} from '#server/services/TrainerService/listedTrainers';
+import {locationSchema, slotDaysSchema} from './availabilitySchemas';
 
-const dayCountSchema = z.coerce.number().int().min(1).max(MAX_SLOT_DAY_COUNT).default(DEFAULT_SLOT_DAY_COUNT);
+const slotQuerySchema = z.object({
+  minutes: z.coerce.number().pipe(z.literal(SESSION_MINUTES)),
+  dayCount: z.coerce.number().int().min(1).max(MAX_SLOT_DAY_COUNT).default(DEFAULT_SLOT_DAY_COUNT),
+  facilityId: z.uuid().optional(),
+});
+
+const bookingFormSchema = z.object({
+  trainer: trainerSummarySchema.pick({id: true, name: true, sports: true, hourlyRateCents: true, timeZone: true}),
+  athletes: z.array(bookingAthleteSchema),
+  locations: z.array(locationSchema),
+}).meta({id: 'BookingForm'});
 
 export const slotRoutes: Route[] = [
+  defineRoute({
+    operationId: 'getBookingForm',
+    method: 'GET',
+    url: '/trainers/:id/booking-form',
+    audience: ROLES,
+    params: idParamsSchema,
+    response: bookingFormSchema,
+    async handle({context, viewer, params}) {
+      const [trainer, athletes, locations] = await Promise.all([
+        getListedTrainer(context, params.id),
+        listBookingAthletes(context, viewer),
+        listTrainingLocations(context, params.id),
+      ]);
+      return {trainer, athletes, locations};
+    },
+  }),
   defineRoute({
     operationId: 'listSlots',
     method: 'GET',
     url: '/trainers/:id/slots',
     audience: ROLES,
     params: idParamsSchema,
-    query: z.object({minutes: z.coerce.number().pipe(z.literal(SESSION_MINUTES)), dayCount: dayCountSchema, facilityId: z.uuid().optional()}),
+    query: slotQuerySchema,
     response: slotDaysSchema,
     handle: ({context, params, query}) => listSlotDays(context, {...query, trainerId: params.id}),
+  }),
+  defineRoute({
+    operationId: 'listMoveSlots',
+    method: 'GET',
+    url: '/bookings/:id/slots',
+    audience: ROLES,
+    params: idParamsSchema,
+    response: slotDaysSchema,
+    handle: ({context, viewer, params}) => listMoveSlots(context, viewer, params.id),
   }),
 ];

@@ -1,15 +1,19 @@
 import {addLocalDays, getLocalDate, type LocalDate, MINUTES_PER_DAY, resolveInstant} from '@repside/contract/time';
 import {addDays} from 'date-fns/addDays';
+import {and, eq, sql} from 'drizzle-orm';
 import {range} from 'es-toolkit';
+import {cacheStatement} from '#server/db/queries';
+import {users} from '#server/db/schema/accounts';
+import {trainerProfiles} from '#server/db/schema/trainers';
 import {requireRecord} from '#server/RequestError';
 import {hasFreeSpace} from '#server/rules/facilitySchedule';
 import {listOpenStarts, type Schedule} from '#server/rules/slots';
 import {type ServerContext} from '#server/ServerContext';
 import {loadFacilitySchedule} from '#server/services/FacilityService/freeSpaces';
-import {getListedTrainer} from '#server/services/TrainerService/listedTrainers';
-import {loadSchedules} from './loadSchedules';
+import {listedTrainerCondition} from '#server/services/TrainerService/listedTrainers';
+import {buildScheduleParameters, loadSchedules, scheduleColumns} from './loadSchedules';
 
-interface SlotDay {
+export interface SlotDay {
   date: LocalDate;
   starts: Date[];
 }
@@ -26,6 +30,11 @@ interface SlotQuery extends SlotOptions {
   minutes: number;
   dayCount: number;
 }
+
+const getListedScheduleStatement = cacheStatement((db) => db.select(scheduleColumns).from(trainerProfiles)
+  .innerJoin(users, eq(users.id, trainerProfiles.userId))
+  .where(and(eq(users.id, sql.placeholder('trainerId')), listedTrainerCondition))
+  .prepare('get_listed_schedule'));
 
 async function buildSlotDays(context: ServerContext, schedule: Schedule, from: Date, query: SlotQuery): Promise<SlotDay[]> {
   const {trainerId, minutes, dayCount, facilityId, ignoreBookingId} = query;
@@ -44,9 +53,12 @@ async function buildSlotDays(context: ServerContext, schedule: Schedule, from: D
 /** The open starts of a listed trainer on `query.dayCount` dates, from today in the trainer's time zone. */
 export async function listSlotDays(context: ServerContext, query: SlotQuery): Promise<SlotDay[]> {
   const now = context.clock.now();
-  await getListedTrainer(context, query.trainerId);
-  const schedules = await loadSchedules(context, [query.trainerId], now, addDays(now, query.dayCount), query.ignoreBookingId);
-  return buildSlotDays(context, requireRecord(schedules.get(query.trainerId), 'trainer'), now, query);
+  const [schedule] = await getListedScheduleStatement(context.db).execute({
+    trainerId: query.trainerId,
+    launchStates: context.settings.LAUNCH_STATES,
+    ...buildScheduleParameters(now, addDays(now, query.dayCount), query.ignoreBookingId),
+  });
+  return buildSlotDays(context, requireRecord(schedule, 'trainer'), now, query);
 }
 
 export async function isSlotOpen(context: ServerContext, trainer: {id: string}, startAt: Date, minutes: number, options: SlotOptions = {}): Promise<boolean> {

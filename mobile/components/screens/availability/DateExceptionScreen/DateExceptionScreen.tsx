@@ -3,14 +3,8 @@ import {type ScreenProps} from '@/routes/defineScreen';
 import {AvailabilityLoader} from '../AvailabilityLoader/AvailabilityLoader';
 import {DateExceptionForm} from './components/DateExceptionForm';
 
-export const DateExceptionScreen: FC<ScreenProps<'DateException'>> = ({navigation, route}) => (
+export const DateExceptionScreen: FC<ScreenProps<'DateException'>> = ({route}) => (
   <AvailabilityLoader title="Date change">
-    {({exceptions, timeZone}) => (
-      <DateExceptionForm
-        exception={exceptions.find(({id}) => id === route.params?.exceptionId)}
-        timeZone={timeZone}
-        onDone={() => navigation.popTo('Availability')}
-      />
-    )}
+    {({exceptions, timeZone}) => <DateExceptionForm exception={exceptions.find(({id}) => id === route.params?.exceptionId)} timeZone={timeZone} />}
   </AvailabilityLoader>
 );

@@ -6,19 +6,20 @@ import {FormPage} from '@/components/blocks/FormPage/FormPage';
 import {WeeklyHoursField} from '@/components/blocks/WeeklyHoursField/WeeklyHoursField';
 import {saveWeeklyHours} from '@/generated/sdk.gen';
 import {type Availability} from '@/generated/types.gen';
+import {useGoBack} from '@/hooks/useGoBack';
 import {bindField, useRequestForm} from '@/hooks/useRequestForm';
-import {type ScreenProps} from '@/routes/defineScreen';
 import {AvailabilityLoader} from '../AvailabilityLoader/AvailabilityLoader';
 
 const TITLE = 'Weekly hours';
 const GAP_OPTIONS = [0, 30, 60, 90].map((minutes) => ({value: minutes, label: minutes > 0 ? `${minutes} min` : 'None'}));
 
-const WeeklyHoursForm: FC<{availability: Availability; onDone(): void}> = ({availability: {windows, gapMinutes, timeZone}, onDone}) => {
+const WeeklyHoursForm: FC<{availability: Availability}> = ({availability: {windows, gapMinutes, timeZone}}) => {
+  const goBack = useGoBack();
   const form = useRequestForm({
     defaultValues: {windows, gapMinutes},
     schema: weeklyHoursSchema,
     sendRequest: (body) => saveWeeklyHours({body}),
-    onSuccess: onDone,
+    onSuccess: goBack,
   });
   return (
     <FormPage form={form} leading="close" title={TITLE} submitLabel="Save hours">
@@ -32,8 +33,8 @@ const WeeklyHoursForm: FC<{availability: Availability; onDone(): void}> = ({avai
   );
 };
 
-export const WeeklyHoursScreen: FC<ScreenProps<'WeeklyHours'>> = ({navigation}) => (
+export const WeeklyHoursScreen: FC = () => (
   <AvailabilityLoader title={TITLE}>
-    {(availability) => <WeeklyHoursForm availability={availability} onDone={() => navigation.popTo('Availability')} />}
+    {(availability) => <WeeklyHoursForm availability={availability} />}
   </AvailabilityLoader>
 );

@@ -1,51 +1,51 @@
-import {bookingRequestSchema} from '@repside/contract/inputs/bookings';
-import {calculatePriceCents, formatMoney, SESSION_MINUTES} from '@repside/contract/money';
-import {getFirstName} from '@repside/contract/people';
-import {useStore} from '@tanstack/react-form';
-import {useQuery} from '@tanstack/react-query';
+import {DEFAULT_SLOT_DAY_COUNT} from '@repside/contract/availability';
+import {SESSION_MINUTES} from '@repside/contract/money';
+import {usePrefetchQuery, useQuery} from '@tanstack/react-query';
 import {type FC} from 'react';
-import {Button} from '@/components/blocks/Button/Button';
-import {FormPage} from '@/components/blocks/FormPage/FormPage';
-import {SegmentedTabs} from '@/components/blocks/SegmentedTabs/SegmentedTabs';
-import {SelectField} from '@/components/blocks/SelectField/SelectField';
-import {TextField} from '@/components/blocks/TextField/TextField';
-import {getTrainerOptions, listCardsOptions, listSlotsOptions} from '@/generated/@tanstack/react-query.gen';
-import {requestBooking} from '@/generated/sdk.gen';
+import {EmptyState} from '@/components/blocks/EmptyState/EmptyState';
+import {Page} from '@/components/blocks/Page/Page';
+import {QueryView} from '@/components/blocks/QueryView/QueryView';
+import {ScrollArea} from '@/components/blocks/ScrollArea/ScrollArea';
+import {Skeleton} from '@/components/blocks/Skeleton/Skeleton';
+import {getBookingFormOptions, getBookingOptions, listSlotsOptions} from '@/generated/@tanstack/react-query.gen';
 import {useMember} from '@/hooks/useAccount';
-import {useAddCard} from '@/hooks/useAddCard';
-import {bindField, useRequestForm} from '@/hooks/useRequestForm';
 import {type ScreenProps} from '@/routes/defineScreen';
-import {formatVenueTime} from '@/utils/displayTime';
+import {isAccessDenied} from '@/utils/requestErrors';
+import {BOOKINGS_TAB_ROLES} from '../BookingListScreen/bookingListRoles';
+import {BookSessionForm} from './components/BookSessionForm';
 
-const LENGTH_OPTIONS = SESSION_MINUTES.map((minutes) => ({value: minutes, label: `${minutes} min`}));
+export const BookSessionScreen: FC<ScreenProps<'BookSession'>> = ({navigation, route: {params}}) => {
+  const {role} = useMember();
+  const path = {id: params.trainerId};
+  const query = useQuery(getBookingFormOptions({path}));
+  const repeatedQuery = useQuery({...getBookingOptions({path: {id: params.repeatBookingId ?? ''}}), enabled: params.repeatBookingId !== undefined});
+  usePrefetchQuery(listSlotsOptions({path, query: {minutes: SESSION_MINUTES[0], dayCount: DEFAULT_SLOT_DAY_COUNT}}));
 
-export const BookSessionScreen: FC<ScreenProps<'BookSession'>> = ({navigation, route}) => {
-  const {trainerId} = route.params;
-  const member = useMember();
-  const {data: trainer} = useQuery(getTrainerOptions({path: {id: trainerId}}));
-  const form = useRequestForm({
-    defaultValues: {trainerId, athleteId: member.id, address: '', priceCents: 0, minutes: 60, startAt: '', locationId: '', cardId: '', note: ''},
-    schema: bookingRequestSchema,
-    sendRequest: (body) => requestBooking({body: {...body, priceCents: calculatePriceCents(trainer?.hourlyRateCents ?? 0, body.minutes)}}),
-    onSuccess: () => navigation.popTo('Tabs', {screen: 'Bookings'}),
-  });
-  const minutes = useStore(form.store, (state) => state.values.minutes);
-  const {data: days = []} = useQuery(listSlotsOptions({path: {id: trainerId}, query: {minutes}}));
-  const {data: cards = []} = useQuery(listCardsOptions());
-  const addCard = useAddCard();
+  const openPendingBookings = (): void => {
+    if (BOOKINGS_TAB_ROLES.includes(role)) navigation.popTo('Tabs', {screen: 'Bookings', params: {section: 'pending'}});
+    else navigation.replace('FamilyBookings', {section: 'pending'});
+  };
 
-  const timeOptions = days.flatMap((day) => day.starts).map((start) => ({value: start, label: formatVenueTime(start, 'dayTime', trainer?.timeZone)}));
-  const placeOptions = trainer?.locations.map(({id, name}) => ({value: id, label: name})) ?? [];
-  const cardOptions = cards.map(({id, last4}) => ({value: id, label: `Card ending ${last4}`}));
-  const price = formatMoney(calculatePriceCents(trainer?.hourlyRateCents ?? 0, minutes));
+  const options = isAccessDenied(query.error) || repeatedQuery.isLoading ? undefined : query.data;
+  const firstAthlete = options?.athletes[0];
+  if (options && firstAthlete) {
+    const preset = {...params, sport: repeatedQuery.data?.sport ?? params.sport, ...repeatedQuery.data?.bookAgain};
+    return <BookSessionForm options={options} firstAthlete={firstAthlete} preset={preset} onRequested={openPendingBookings} />;
+  }
   return (
-    <FormPage form={form} leading="close" title={`Book ${getFirstName(trainer?.name ?? '')}`} submitLabel={`Request session · hold ${price}`}>
-      <form.Field name="minutes">{(field) => <SegmentedTabs options={LENGTH_OPTIONS} {...bindField(field)} />}</form.Field>
-      <form.Field name="startAt">{(field) => <SelectField label="Time" options={timeOptions} {...bindField(field)} />}</form.Field>
-      <form.Field name="locationId">{(field) => <SelectField label="Place" options={placeOptions} {...bindField(field)} value={field.state.value ?? ''} />}</form.Field>
-      <form.Field name="note">{(field) => <TextField multiline label="Note" {...bindField(field)} />}</form.Field>
-      <form.Field name="cardId">{(field) => <SelectField label="Card" options={cardOptions} {...bindField(field)} value={field.state.value ?? ''} />}</form.Field>
-      <Button variant="secondary" label="Add a card" isPending={addCard.isPending} onPress={addCard.mutate} />
-    </FormPage>
+    <Page leading="close" title="Book a session">
+      <ScrollArea>
+        <QueryView query={query}>
+          {({athletes}) => (athletes.length > 0 ? <Skeleton /> : (
+            <EmptyState
+              icon="account-child-outline"
+              title="Who is training?"
+              text="Add your child to book a session for them."
+              action={{label: 'Add a child', onPress: () => navigation.navigate('AddChild')}}
+            />
+          ))}
+        </QueryView>
+      </ScrollArea>
+    </Page>
   );
 };

@@ -12,6 +12,7 @@ import {SegmentedTabs} from '@/components/blocks/SegmentedTabs/SegmentedTabs';
 import {SwitchRow} from '@/components/blocks/SwitchRow/SwitchRow';
 import {addDateException, removeDateException, updateDateException} from '@/generated/sdk.gen';
 import {type DateException} from '@/generated/types.gen';
+import {useGoBack} from '@/hooks/useGoBack';
 import {bindField, useRequestForm} from '@/hooks/useRequestForm';
 import {isWholeDay, type MinuteRange, WHOLE_DAY} from '@/utils/weeklyHours';
 import {RemoveButton} from '../../RemoveButton/RemoveButton';
@@ -20,20 +21,20 @@ interface DateExceptionFormProps {
   /** Undefined when adding. */
   exception: DateException | undefined;
   timeZone: string;
-  onDone(): void;
 }
 
 const KIND_OPTIONS = [{value: true, label: 'Time off'}, {value: false, label: 'Extra hours'}];
 const DEFAULT_RANGE = {startMinute: 9 * 60, endMinute: 12 * 60};
 
-export const DateExceptionForm: FC<DateExceptionFormProps> = ({exception, timeZone, onDone}) => {
+export const DateExceptionForm: FC<DateExceptionFormProps> = ({exception, timeZone}) => {
+  const goBack = useGoBack();
   const tomorrow = addLocalDays(getLocalDate(new Date(), timeZone), 1);
   const defaultValues: DateExceptionInput = exception ?? {isBlocked: true, startDate: tomorrow, endDate: tomorrow, ...WHOLE_DAY};
   const form = useRequestForm({
     defaultValues,
     schema: dateExceptionSchema,
     sendRequest: (body) => (exception ? updateDateException({path: {id: exception.id}, body}) : addDateException({body})),
-    onSuccess: onDone,
+    onSuccess: goBack,
   });
   const values = useStore(form.store, (state) => state.values);
 
@@ -73,7 +74,7 @@ export const DateExceptionForm: FC<DateExceptionFormProps> = ({exception, timeZo
           label="Remove this date change"
           text="Your usual weekly hours will apply on these days."
           sendRequest={() => removeDateException({path: {id: exception.id}}).then(() => form.reset())}
-          onRemoved={onDone}
+          onRemoved={goBack}
         />
       )}
     </FormPage>

@@ -1,34 +1,55 @@
+import {useNavigation} from '@react-navigation/native';
+import {type TimeStyle} from '@repside/contract/formatTime';
 import {formatMoney} from '@repside/contract/money';
-import {useMutation} from '@tanstack/react-query';
-import {capitalize} from 'es-toolkit';
+import {getFirstName} from '@repside/contract/people';
 import {type FC} from 'react';
+import {View} from 'react-native';
+import {Avatar} from '@/components/blocks/Avatar/Avatar';
 import {Badge} from '@/components/blocks/Badge/Badge';
 import {Card} from '@/components/blocks/Card/Card';
-import {SubmitButton} from '@/components/blocks/SubmitButton/SubmitButton';
+import {Icon} from '@/components/blocks/Icon/Icon';
+import {Touchable} from '@/components/blocks/Touchable/Touchable';
 import {Typography} from '@/components/blocks/Typography/Typography';
-import {confirmBooking, declineBooking, withdrawBooking} from '@/generated/sdk.gen';
 import {type Booking} from '@/generated/types.gen';
+import {useMember} from '@/hooks/useAccount';
+import {getCounterpartName, getStatusBadge, summarizeAmount} from '@/utils/bookingText';
 import {formatVenueTime} from '@/utils/displayTime';
+import {AnswerButtons} from '../../AnswerButtons/AnswerButtons';
+import {TimeLeftBadge} from '../../TimeLeftBadge/TimeLeftBadge';
 
-export const BookingCard: FC<{booking: Booking}> = ({booking}) => {
-  const path = {id: booking.id};
-  const buttons = [
-    {action: 'confirm', variant: 'primary', mutation: useMutation({mutationFn: () => confirmBooking({path})})},
-    {action: 'decline', variant: 'secondary', mutation: useMutation({mutationFn: () => declineBooking({path, body: {reason: null, message: ''}})})},
-    {action: 'withdraw', variant: 'secondary', mutation: useMutation({mutationFn: () => withdrawBooking({path})})},
-  ] as const;
+export const BookingCard: FC<{booking: Booking; timeStyle: TimeStyle}> = ({booking, timeStyle}) => {
+  const navigation = useNavigation();
+  const member = useMember();
+  const name = getCounterpartName(booking);
+  const amount = summarizeAmount(booking);
+  const isForChild = booking.side !== 'trainer' && booking.athleteId !== member.id;
   return (
-    <Card title={booking.side === 'trainer' ? booking.athleteName : booking.trainerName} trailing={<Badge label={capitalize(booking.status)} />}>
-      <Typography tone="muted">{formatVenueTime(booking.startAt, 'dayTime', booking.timeZone)} · {formatMoney(booking.priceCents)}</Typography>
-      {buttons.filter(({action}) => booking.actions.includes(action)).map(({action, variant, mutation}) => (
-        <SubmitButton
-          key={action}
-          variant={variant}
-          label={capitalize(action)}
-          isPending={mutation.isPending}
-          onPress={() => mutation.mutate()}
-        />
-      ))}
+    <Card>
+      <Touchable onPress={() => navigation.navigate('BookingDetail', {bookingId: booking.id})} className="-m-15 gap-6 p-15 pb-12">
+        <View className="flex-row items-center gap-10">
+          <Avatar name={name} url={booking.avatarUrl} size={56} />
+          <View className="flex-1">
+            <Typography variant="heading">{name}</Typography>
+            <Typography className="text-[14px]">{formatVenueTime(booking.startAt, timeStyle, booking.timeZone)} · {booking.minutes}&nbsp;min</Typography>
+            <Typography variant="caption">{booking.locationName}</Typography>
+          </View>
+          <Icon name="chevron-right" tone="muted" />
+        </View>
+        <View className="flex-row items-end gap-10">
+          <View className="flex-1 flex-row flex-wrap items-center gap-6 pb-2">
+            <Badge {...getStatusBadge(booking)} />
+            {isForChild && <Badge label={`For ${getFirstName(booking.athleteName)}`} />}
+            {booking.expiresAt !== null && <TimeLeftBadge expiresAt={booking.expiresAt} variant="neutral" />}
+            {booking.proposal && <Badge variant="waiting" label="New time proposed" />}
+            {booking.problemStatus === 'open' && <Badge variant="waiting" label="Problem reported" />}
+            {booking.refundCents > 0 && <Badge label={`${formatMoney(booking.refundCents)} refunded`} />}
+          </View>
+          <Typography variant="label" tone="muted" className="font-regular">
+            <Typography variant="figure" className="text-[21px]">{formatMoney(amount.cents)}</Typography> {amount.label}
+          </Typography>
+        </View>
+      </Touchable>
+      {booking.actions.includes('decline') && <AnswerButtons key={booking.id} booking={booking} className="mt-5" />}
     </Card>
   );
 };

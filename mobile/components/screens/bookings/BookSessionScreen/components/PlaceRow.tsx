@@ -1,0 +1,27 @@
+import {type FC} from 'react';
+import {type SessionLocation} from '@/generated/types.gen';
+import {type Choice, ChoiceRow} from '../../ChoiceRow/ChoiceRow';
+
+interface PlaceRowProps {
+  locations: SessionLocation[];
+  canUseAddress: boolean;
+  /** Null stands for an address that the family types. */
+  value: string | null;
+  onChange(locationId: string | null): void;
+}
+
+const ADDRESS_CHOICE: Choice<null> = {value: null, icon: 'home-map-marker', title: 'Another address', subtitle: 'The trainer comes to you'};
+
+export const PlaceRow: FC<PlaceRowProps> = ({locations, canUseAddress, value, onChange}) => {
+  const choices = locations.map(({id, name, address, facilityId}): Choice<string | null> =>
+    ({value: id, icon: facilityId ? 'stadium-outline' : 'map-marker-outline', title: name, subtitle: address}));
+  return (
+    <ChoiceRow
+      label="Place"
+      choices={canUseAddress ? [...choices, ADDRESS_CHOICE] : choices}
+      value={value}
+      onChange={onChange}
+      placeholder={{icon: 'map-marker-outline', title: 'Choose a place'}}
+    />
+  );
+};

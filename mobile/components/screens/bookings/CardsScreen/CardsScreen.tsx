@@ -1,0 +1,64 @@
+import {formatCard} from '@repside/contract/money';
+import {useMutation, useQuery} from '@tanstack/react-query';
+import {type FC, useState} from 'react';
+import {Card} from '@/components/blocks/Card/Card';
+import {ConfirmSheet} from '@/components/blocks/ConfirmSheet/ConfirmSheet';
+import {EmptyState} from '@/components/blocks/EmptyState/EmptyState';
+import {IconButton} from '@/components/blocks/IconButton/IconButton';
+import {ListRow} from '@/components/blocks/ListRow/ListRow';
+import {Page} from '@/components/blocks/Page/Page';
+import {QueryView} from '@/components/blocks/QueryView/QueryView';
+import {RowGroup} from '@/components/blocks/RowGroup/RowGroup';
+import {ScrollArea} from '@/components/blocks/ScrollArea/ScrollArea';
+import {SubmitButton} from '@/components/blocks/SubmitButton/SubmitButton';
+import {listCardsOptions, removeCardMutation} from '@/generated/@tanstack/react-query.gen';
+import {type SavedCard} from '@/generated/types.gen';
+import {useAddCard} from '@/hooks/useAddCard';
+import {CardThumbnail} from './components/CardThumbnail';
+
+const formatExpiry = ({expiryMonth, expiryYear}: SavedCard): string => `Expires ${String(expiryMonth).padStart(2, '0')}/${String(expiryYear).slice(-2)}`;
+
+export const CardsScreen: FC = () => {
+  const query = useQuery(listCardsOptions());
+  const addition = useAddCard();
+  const [cardToRemove, setCardToRemove] = useState<SavedCard>();
+  const closeSheet = (): void => setCardToRemove(undefined);
+  const removal = useMutation({...removeCardMutation(), onSuccess: closeSheet});
+  return (
+    <Page title="Cards" footer={<SubmitButton label="Add a card" isPending={addition.isPending} onPress={addition.mutate} />}>
+      <ScrollArea isRefreshable>
+        <QueryView query={query} skeletonRowCount={2}>
+          {(cards) => (cards.length === 0
+            ? <EmptyState icon="credit-card-outline" title="No saved cards" text="Add one now, and booking takes just a few taps." />
+            : cards.map((card) => (
+                <Card key={card.id} className="py-5 pr-5">
+                  <ListRow
+                    leading={<CardThumbnail card={card} />}
+                    title={formatCard(card)}
+                    subtitle={formatExpiry(card)}
+                    trailing={<IconButton icon="trash-can-outline" label={`Remove ${formatCard(card)}`} tone="muted" onPress={() => setCardToRemove(card)} />}
+                  />
+                </Card>
+              )))}
+        </QueryView>
+        <Card title="How paying works">
+          <RowGroup>
+            <ListRow icon="timer-sand" title="A request only holds the price" subtitle="You’re charged when the trainer confirms." />
+            <ListRow icon="cash-refund" title="Refunds go back to the same card" subtitle="In full until 24 hours before, and half after that." />
+            <ListRow icon="lock-outline" title="Repside never sees your card number" subtitle="You enter it on our card processor’s own page." />
+          </RowGroup>
+        </Card>
+      </ScrollArea>
+      {cardToRemove && (
+        <ConfirmSheet
+          title={`Remove ${formatCard(cardToRemove)}?`}
+          text="Sessions that you’ve already requested with it stay as they are, and refunds still go back to it."
+          confirmLabel="Remove card"
+          isPending={removal.isPending}
+          onConfirm={() => removal.mutate({path: {id: cardToRemove.id}})}
+          onClose={closeSheet}
+        />
+      )}
+    </Page>
+  );
+};

@@ -1,0 +1,36 @@
+import {formatMoney} from '@repside/contract/money';
+import {type FC} from 'react';
+import {View} from 'react-native';
+import {Callout} from '@/components/blocks/Callout/Callout';
+import {Gradient} from '@/components/blocks/Gradient/Gradient';
+import {Typography} from '@/components/blocks/Typography/Typography';
+import {type PayoutBalances} from '@/generated/types.gen';
+import {HERO_GRADIENT} from '@/theme/palettes';
+
+const Balance: FC<{label: string; cents: number; hint: string}> = ({label, cents, hint}) => (
+  <View accessible className="min-w-120 flex-1">
+    <Typography variant="label" tone="hero-muted">{label}</Typography>
+    <Typography variant="display" tone="white" maxFontSizeMultiplier={1.2} className="text-[32px]">{formatMoney(cents)}</Typography>
+    <Typography variant="caption" tone="hero-muted">{hint}</Typography>
+  </View>
+);
+
+export const BalanceSummary: FC<{summary: PayoutBalances}> = ({summary: {accountStatus, availableCents, upcomingCents, waitingCents, heldCents}}) => (
+  <>
+    <View className="flex-row flex-wrap gap-10 overflow-hidden rounded-md bg-black p-15">
+      <Gradient colors={HERO_GRADIENT} />
+      <Balance label="Available" cents={availableCents} hint="In your next payout" />
+      <Balance label="Upcoming" cents={upcomingCents} hint="48 hours after each session" />
+    </View>
+    {accountStatus !== 'ready' && (
+      <Callout
+        variant="waiting"
+        title={waitingCents > 0 ? `${formatMoney(waitingCents)} is waiting for you` : 'Tell us where to send your money'}
+        text="Add your bank details with our card processor. Your earnings are kept for you until you do."
+      />
+    )}
+    {heldCents > 0 && (
+      <Callout variant="waiting" title={`${formatMoney(heldCents)} is held`} text="A family reported a problem. Refund the session, or wait for Repside to decide." />
+    )}
+  </>
+);

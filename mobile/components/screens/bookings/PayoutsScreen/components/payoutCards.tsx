@@ -1,0 +1,64 @@
+import {useNavigation} from '@react-navigation/native';
+import {formatInstant} from '@repside/contract/formatTime';
+import {formatMoney} from '@repside/contract/money';
+import {type FC} from 'react';
+import {View} from 'react-native';
+import {Badge, type BadgeVariant} from '@/components/blocks/Badge/Badge';
+import {Card} from '@/components/blocks/Card/Card';
+import {Typography} from '@/components/blocks/Typography/Typography';
+import {type BankPayout, type Earning} from '@/generated/types.gen';
+import {formatVenueTime} from '@/utils/displayTime';
+
+interface AmountCardProps {
+  title: string;
+  lines: string[];
+  cents: number;
+  badge: {label: string; variant: BadgeVariant};
+  onPress?(): void;
+}
+
+const AmountCard: FC<AmountCardProps> = ({title, lines, cents, badge, onPress}) => (
+  <Card onPress={onPress} className="flex-row items-center py-12">
+    <View className="flex-1">
+      <Typography variant="strong">{title}</Typography>
+      {lines.map((line) => <Typography key={line} variant="caption">{line}</Typography>)}
+    </View>
+    <View className="items-end gap-2">
+      <Typography variant="figure" className="text-[22px]">{formatMoney(cents)}</Typography>
+      <Badge {...badge} />
+    </View>
+  </Card>
+);
+
+export const EarningCard: FC<{earning: Earning}> = ({earning}) => {
+  const navigation = useNavigation();
+  const badges = {
+    upcoming: {label: `Due ${formatVenueTime(earning.payoutAt, 'monthDay')}`, variant: 'neutral'},
+    waiting: {label: 'Waiting', variant: 'waiting'},
+    held: {label: 'Held', variant: 'danger'},
+    transferred: {label: 'Sent', variant: 'good'},
+  } as const;
+  return (
+    <AmountCard
+      title={earning.athleteName}
+      lines={[
+        `${formatVenueTime(earning.startAt, 'dayTime', earning.timeZone)}${earning.isCancelled ? ' · cancelled late' : ''}`,
+        `${formatMoney(earning.paidCents)} − ${formatMoney(earning.feeCents)} fee`,
+      ]}
+      cents={earning.earningsCents}
+      badge={badges[earning.status]}
+      onPress={() => navigation.navigate('BookingDetail', {bookingId: earning.id})}
+    />
+  );
+};
+
+const PAYOUT_STATES = {
+  pending: {text: 'Expected at your bank', badge: {label: 'On its way', variant: 'waiting'}},
+  paid: {text: 'Arrived at your bank', badge: {label: 'Paid', variant: 'good'}},
+  failed: {text: 'Returned to your balance. Check your bank details.', badge: {label: 'Failed', variant: 'danger'}},
+} as const;
+
+/** The processor gives the arrival date as midnight UTC. */
+export const PayoutCard: FC<{payout: BankPayout}> = ({payout: {status, amountCents, arrivalAt}}) => (
+  <AmountCard title={formatInstant(arrivalAt, 'date', 'UTC')} lines={[PAYOUT_STATES[status].text]} cents={amountCents} badge={PAYOUT_STATES[status].badge} />
+);

@@ -1,0 +1,32 @@
+import {useNavigation} from '@react-navigation/native';
+import {type FC} from 'react';
+import {View} from 'react-native';
+import {Card} from '@/components/blocks/Card/Card';
+import {ListRow} from '@/components/blocks/ListRow/ListRow';
+import {RowGroup} from '@/components/blocks/RowGroup/RowGroup';
+import {Typography} from '@/components/blocks/Typography/Typography';
+import {type TrainerSetup} from '@/generated/types.gen';
+import {mergeClasses} from '@/utils/mergeClasses';
+
+/** Lists the steps that are left before a trainer can be booked and paid. Renders nothing once all are done. */
+export const SetupCard: FC<{setup: TrainerSetup}> = ({setup: {hasProfile, hasHours, hasLocation, hasPayouts}}) => {
+  const navigation = useNavigation();
+  const steps = [
+    {screen: 'TrainerEditor', isDone: hasProfile, icon: 'account-edit-outline', title: 'Build your profile', subtitle: 'Sports, specialties and your rate'},
+    {screen: 'WeeklyHours', isDone: hasHours, icon: 'clock-outline', title: 'Set your hours', subtitle: 'When families can book you'},
+    {screen: 'TrainingPlace', isDone: hasLocation, icon: 'map-marker-outline', title: 'Add a place', subtitle: 'Where you train'},
+    {screen: 'Payouts', isDone: hasPayouts, icon: 'bank-outline', title: 'Set up payouts', subtitle: 'Where your earnings go'},
+  ] as const;
+  const openSteps = steps.filter(({isDone}) => !isDone);
+  if (openSteps.length === 0) return null;
+
+  const doneCount = steps.length - openSteps.length;
+  return (
+    <Card title="Finish setting up" trailing={<Typography variant="caption">{doneCount} of {steps.length} done</Typography>}>
+      <View className="flex-row gap-4">
+        {steps.map(({screen}, index) => <View key={screen} className={mergeClasses('h-6 flex-1 rounded-full', index < doneCount ? 'bg-good' : 'bg-fill')} />)}
+      </View>
+      <RowGroup>{openSteps.map((step) => <ListRow key={step.screen} {...step} onPress={() => navigation.navigate(step.screen)} />)}</RowGroup>
+    </Card>
+  );
+};
