@@ -7,4 +7,12 @@ export const MIGRATIONS: string[] = [
     updated_at integer not null,
     primary key (storage_id, query_hash)
   )`,
+  `create table queued_uploads (
+    video_id text primary key,
+    storage_id text not null,
+    upload_url text not null,
+    size_bytes integer not null,
+    sent_bytes integer not null,
+    created_at integer not null
+  )`,
 ];

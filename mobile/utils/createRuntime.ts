@@ -8,6 +8,8 @@ import {createQueryClient, refreshQueries} from './createQueryClient';
 import {RealtimeService} from './RealtimeService/RealtimeService';
 import {SessionService} from './SessionService/SessionService';
 import {trackDeviceState} from './trackDeviceState';
+import {UploadService} from './UploadService/UploadService';
+import {UploadStore} from './UploadService/UploadStore';
 
 export interface RuntimeOptions {
   apiUrl: string;
@@ -20,6 +22,7 @@ export interface Runtime {
   session: SessionService;
   cache: CacheService;
   realtime: RealtimeService;
+  uploads: UploadService;
   pushGateway: PushGateway | undefined;
 }
 
@@ -31,10 +34,12 @@ export function createRuntime({apiUrl, createPushGateway}: RuntimeOptions): Runt
   const session = new SessionService();
   const cache = new CacheService(database, queryClient);
   const realtime = new RealtimeService(apiUrl);
+  const uploads = new UploadService(apiUrl, new UploadStore(database));
 
   trackDeviceState();
   configureHttpClient(apiUrl, session, queryClient);
   session.events.on('signOut', () => void cache.clearQueries());
+  session.events.on('signOut', () => void uploads.clearQueue());
   realtime.events.on('change', throttle(() => void refreshQueries(queryClient), REFRESH_THROTTLE_MS));
-  return {apiUrl, queryClient, session, cache, realtime, pushGateway: createPushGateway?.(realtime)};
+  return {apiUrl, queryClient, session, cache, realtime, uploads, pushGateway: createPushGateway?.(realtime)};
 }

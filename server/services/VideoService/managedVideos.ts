@@ -1,4 +1,4 @@
-import {and, desc, eq, inArray, lt, type SQL, sql} from 'drizzle-orm';
+import {and, desc, eq, getTableColumns, inArray, lt, type SQL, sql} from 'drizzle-orm';
 import {pick} from 'es-toolkit';
 import {cacheStatement} from '#server/db/queries';
 import {users} from '#server/db/schema/accounts';
@@ -19,7 +19,7 @@ const PAGE_SIZE = 12;
 const COLUMN_NAMES = [
   'id', 'authorId', 'kind', 'sport', 'caption', 'status', 'failureReason', 'durationSeconds', 'likeCount', 'feedPosition', 'createdAt',
 ] as const;
-const COLUMNS = {...pick(videos, COLUMN_NAMES), authorName: users.name};
+const COLUMNS = {...pick(getTableColumns(videos), COLUMN_NAMES), authorName: users.name};
 
 type ManagedRow = Pick<VideoRow, (typeof COLUMN_NAMES)[number]> & {authorName: string};
 type ManagedVideo = ManagedRow & {posterUrl: string | null};

@@ -1,5 +1,5 @@
 import {formatCount} from '@repside/contract/text';
-import {and, eq} from 'drizzle-orm';
+import {and, eq, getTableColumns} from 'drizzle-orm';
 import {pick} from 'es-toolkit';
 import {userBlocks, videoLikes, videoReports, videos} from '#server/db/schema/videos';
 import {type AccountDataHandler} from '#server/services/AccountService/AccountDataHandler';
@@ -17,8 +17,9 @@ export const videoAccountData: AccountDataHandler = {
         ...pick(video, ['id', 'kind', 'sport', 'caption', 'status', 'durationSeconds', 'likeCount', 'createdAt']),
         downloadUrl: video.status === 'published' ? settings.PUBLIC_URL + buildMediaUrls(context, video.id, 'owner').videoUrl : null,
       })),
-      videoLikes: await db.select(pick(videoLikes, ['videoId', 'createdAt'])).from(videoLikes).where(eq(videoLikes.userId, userId)),
-      videoReports: await db.select(pick(videoReports, ['videoId', 'reason', 'createdAt'])).from(videoReports).where(eq(videoReports.reporterId, userId)),
+      videoLikes: await db.select(pick(getTableColumns(videoLikes), ['videoId', 'createdAt'])).from(videoLikes).where(eq(videoLikes.userId, userId)),
+      videoReports: await db.select(pick(getTableColumns(videoReports), ['videoId', 'reason', 'createdAt']))
+        .from(videoReports).where(eq(videoReports.reporterId, userId)),
       blockedAccounts: (await listBlockedAuthors(context, userId)).map(({name}) => name),
     };
   },

@@ -1,4 +1,4 @@
-import {desc, eq, type SQL, sql} from 'drizzle-orm';
+import {desc, eq, getTableColumns, type SQL, sql} from 'drizzle-orm';
 import {pick} from 'es-toolkit';
 import {users} from '#server/db/schema/accounts';
 import {trainerProfiles} from '#server/db/schema/trainers';
@@ -11,7 +11,7 @@ import {buildMediaUrls, type MediaScope, type MediaUrls} from './videoMedia';
 
 const VIDEO_COLUMN_NAMES = ['id', 'kind', 'sport', 'caption', 'durationSeconds', 'width', 'height', 'likeCount', 'feedPosition', 'createdAt'] as const;
 
-export const AUTHOR_COLUMNS = pick(users, ['id', 'role', 'name', 'birthDate', 'timeZone', 'city', 'state', 'avatarImageId']);
+export const AUTHOR_COLUMNS = pick(getTableColumns(users), ['id', 'role', 'name', 'birthDate', 'timeZone', 'city', 'state', 'avatarImageId']);
 
 export type AuthorView = Omit<RedactedAuthor, 'avatarImageId'> & {avatarUrl: string | null};
 
@@ -42,7 +42,8 @@ export function prepareVideoQuery(context: ServerContext, {name, condition, limi
   const isLiked = sql<boolean>`(
     select true from ${videoLikes} where ${videoLikes.videoId} = ${videos.id} and ${videoLikes.userId} = ${sql.placeholder('viewerId')}
   ) is true`;
-  const statement = context.db.select({...pick(videos, VIDEO_COLUMN_NAMES), isLiked, hourlyRateCents: trainerProfiles.hourlyRateCents, author: AUTHOR_COLUMNS})
+  const videoColumns = pick(getTableColumns(videos), VIDEO_COLUMN_NAMES);
+  const statement = context.db.select({...videoColumns, isLiked, hourlyRateCents: trainerProfiles.hourlyRateCents, author: AUTHOR_COLUMNS})
     .from(videos)
     .innerJoin(users, eq(users.id, videos.authorId))
     .leftJoin(trainerProfiles, eq(trainerProfiles.userId, users.id))

@@ -6,17 +6,19 @@ import {createRuntime, type RuntimeOptions} from '@/utils/createRuntime';
 
 /** Runs the services that last as long as a sign-in. */
 const SessionEffects: FC = () => {
-  const {cache, realtime} = useRuntime();
+  const {cache, realtime, uploads} = useRuntime();
   const credentials = useCredentials();
   useEffect(() => {
     if (!credentials) return undefined;
     const stopMirroring = cache.startMirroring(credentials.storageId);
+    const stopUploads = uploads.startQueue(credentials);
     realtime.openSocket(credentials.token);
     return () => {
       stopMirroring();
+      stopUploads();
       realtime.closeSocket();
     };
-  }, [cache, realtime, credentials]);
+  }, [cache, realtime, uploads, credentials]);
   return null;
 };
 

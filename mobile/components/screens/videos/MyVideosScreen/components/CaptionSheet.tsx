@@ -1,0 +1,29 @@
+import {videoCaptionSchema} from '@repside/contract/inputs/videos';
+import {useQueryClient} from '@tanstack/react-query';
+import {type FC} from 'react';
+import {FormButton} from '@/components/blocks/FormButton/FormButton';
+import {Sheet} from '@/components/blocks/Sheet/Sheet';
+import {updateVideoCaption} from '@/generated/sdk.gen';
+import {type ManagedVideo} from '@/generated/types.gen';
+import {bindField, useRequestForm} from '@/hooks/useRequestForm';
+import {updateCachedVideo} from '@/utils/videoCache';
+import {CaptionField} from '../../CaptionField/CaptionField';
+
+export const CaptionSheet: FC<{video: ManagedVideo; onClose(): void}> = ({video, onClose}) => {
+  const queryClient = useQueryClient();
+  const form = useRequestForm({
+    defaultValues: {caption: video.caption},
+    schema: videoCaptionSchema,
+    sendRequest: (body) => updateVideoCaption({path: {id: video.id}, body}),
+    onSuccess(result, input) {
+      onClose();
+      updateCachedVideo(queryClient, video.id, input);
+    },
+  });
+  return (
+    <Sheet title="Edit caption" onClose={onClose}>
+      <form.Field name="caption">{(field) => <CaptionField {...bindField(field)} />}</form.Field>
+      <FormButton form={form} label="Save caption" />
+    </Sheet>
+  );
+};

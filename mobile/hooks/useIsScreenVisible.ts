@@ -1,0 +1,9 @@
+import {useIsFocused} from '@react-navigation/native';
+import {focusManager} from '@tanstack/react-query';
+import {useSyncExternalStore} from 'react';
+
+/** True while the calling screen is on top and the app is in the foreground. */
+export function useIsScreenVisible(): boolean {
+  const isAppInForeground = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
+  return useIsFocused() && isAppInForeground;
+}

@@ -1,0 +1,7 @@
+import {ROLES} from '@repside/contract/roles';
+import {FeedScreen} from '@/components/screens/videos/FeedScreen/FeedScreen';
+import {type TabDefinition} from '../TabDefinition';
+
+export const videoTabs: TabDefinition[] = [
+  {name: 'Feed', component: FeedScreen, roles: ROLES},
+];
