@@ -7,6 +7,7 @@ import {migrateDatabase} from './db/migrate';
 import {startWorkers} from './jobs/worker';
 import {createLogger} from './logger';
 import {type Ports, type ServerContext} from './ServerContext';
+import {logMissingFfmpeg} from './services/VideoService/ffmpeg';
 import {type Settings} from './settings';
 
 export interface Server {
@@ -32,7 +33,10 @@ export async function assembleServer(settings: Settings, ports: Ports): Promise<
     api,
     async start() {
       await migrateDatabase(context.pool);
-      if (settings.PROCESS_ROLE !== 'api') workers = await startWorkers(context);
+      if (settings.PROCESS_ROLE !== 'api') {
+        await logMissingFfmpeg(context);
+        workers = await startWorkers(context);
+      }
       if (settings.PROCESS_ROLE !== 'worker') await api.listen({host: settings.HOST, port: settings.PORT});
     },
     async stop() {
