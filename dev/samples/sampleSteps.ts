@@ -1,6 +1,7 @@
 import {seedAvailability} from './steps/seedAvailability';
 import {seedBookingHistory} from './steps/seedBookingHistory';
 import {seedFamilies} from './steps/seedFamilies';
+import {seedVideos} from './steps/seedVideos';
 import {type SampleWorld} from './SampleWorld';
 
 /** Run in this order. */
@@ -8,4 +9,5 @@ export const sampleSteps: ((world: SampleWorld) => Promise<void>)[] = [
   seedFamilies,
   seedAvailability,
   seedBookingHistory,
+  seedVideos,
 ];

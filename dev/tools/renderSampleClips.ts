@@ -13,7 +13,9 @@ import {type Scene, Stage} from './clipScenes/Stage';
 import {trackHurdles} from './clipScenes/track';
 
 const FRAMES_PER_SECOND = 30;
-const SCENES: Record<SampleClipName, Scene> = {basketballCones, basketballOutdoor, soccerSlalom, soccerNight, baseballHit, tennisRally, volleyballSpike, trackHurdles};
+const SCENES: Record<SampleClipName, Scene> = {
+  basketballCones, basketballOutdoor, soccerSlalom, soccerNight, baseballHit, tennisRally, volleyballSpike, trackHurdles,
+};
 
 const {width, height, durationSeconds} = SAMPLE_CLIP_FORMAT;
 const canvas = createCanvas(width, height);

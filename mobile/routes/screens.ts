@@ -7,6 +7,7 @@ import {facilityScreens} from './areas/facilityScreens';
 import {familyScreens} from './areas/familyScreens';
 import {inactiveAccountScreens} from './areas/inactiveAccountScreens';
 import {trainerScreens} from './areas/trainerScreens';
+import {videoScreens} from './areas/videoScreens';
 import {type ScreenDefinition} from './defineScreen';
 
 /** The first screen that an audience can open is its start screen. The side menu follows this order. */
@@ -18,6 +19,7 @@ export const SCREENS: ScreenDefinition[] = [
   ...facilityScreens,
   ...familyScreens,
   ...bookingScreens,
+  ...videoScreens,
   ...accountScreens,
   ...aboutScreens,
 ];

@@ -1,10 +1,12 @@
 import {bookingTabs} from './areas/bookingTabs';
 import {facilityTabs} from './areas/facilityTabs';
 import {trainerTabs} from './areas/trainerTabs';
+import {videoTabs} from './areas/videoTabs';
 import {type TabDefinition} from './TabDefinition';
 
 export const TABS: TabDefinition[] = [
   ...bookingTabs,
   ...facilityTabs,
   ...trainerTabs,
+  ...videoTabs,
 ];

@@ -32,6 +32,10 @@ import {teamStaffRoutes} from './teams/teamStaffRoutes';
 import {trainerHomeRoutes} from './trainerHome/trainerHomeRoutes';
 import {favouriteRoutes} from './trainers/favouriteRoutes';
 import {trainerRoutes} from './trainers/trainerRoutes';
+import {blockedAuthorRoutes} from './videos/blockedAuthorRoutes';
+import {feedRoutes} from './videos/feedRoutes';
+import {managedVideoRoutes} from './videos/managedVideoRoutes';
+import {videoUploadRoutes} from './videos/videoUploadRoutes';
 import {webhookRoutes} from './webhooks/webhookRoutes';
 import {type Route} from './defineRoute';
 
@@ -41,6 +45,7 @@ export const routes: Route[] = [
   ...agendaRoutes,
   ...authRoutes,
   ...availabilityRoutes,
+  ...blockedAuthorRoutes,
   ...bookingActionRoutes,
   ...bookingRoutes,
   ...cardRoutes,
@@ -52,11 +57,13 @@ export const routes: Route[] = [
   ...facilitySpaceRoutes,
   ...familyRoutes,
   ...favouriteRoutes,
+  ...feedRoutes,
   ...guardianLinkRoutes,
   ...healthRoutes,
   ...householdRoutes,
   ...imageRoutes,
   ...inviteRoutes,
+  ...managedVideoRoutes,
   ...payoutRoutes,
   ...realtimeRoutes,
   ...reviewRoutes,
@@ -70,5 +77,6 @@ export const routes: Route[] = [
   ...teamStaffRoutes,
   ...trainerHomeRoutes,
   ...trainerRoutes,
+  ...videoUploadRoutes,
   ...webhookRoutes,
 ];

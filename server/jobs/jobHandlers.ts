@@ -2,6 +2,7 @@ import {accountJobs} from './accountJobs';
 import {bookingJobs} from './bookingJobs';
 import {coreJobs} from './coreJobs';
 import {teamJobs} from './teamJobs';
+import {videoJobs} from './videoJobs';
 import {type JobHandler} from './JobHandler';
 
 export const jobHandlers: JobHandler[] = [
@@ -9,4 +10,5 @@ export const jobHandlers: JobHandler[] = [
   ...bookingJobs,
   ...coreJobs,
   ...teamJobs,
+  ...videoJobs,
 ];

@@ -58,8 +58,8 @@ export const baseballHit: Scene = {
     drawStand(stage, 'dusk', 34);
     drawGrass(stage, -4, 34, ['#3f9740', '#368a39']);
     drawInfield(stage);
-    const throwWeight = 1 - getProgress(seconds, 1.6, 2);
-    drawAthlete(stage, UNIFORMS.white, {position: [0, 13, 0], heading: Math.PI, kick: getPulse(seconds, 0.6, 1.5), rightReach: [getBallPosition(seconds), throwWeight]});
+    const rightReach = [getBallPosition(seconds), 1 - getProgress(seconds, 1.6, 2)] as const;
+    drawAthlete(stage, UNIFORMS.white, {position: [0, 13, 0], heading: Math.PI, kick: getPulse(seconds, 0.6, 1.5), rightReach});
     for (const x of [-4.5, 4]) drawAthlete(stage, UNIFORMS.white, {position: [x, 20, 0], heading: Math.PI, crouch: 0.2 + 0.6 * getPulse(seconds, 0.5, 3.2)});
     drawBatter(stage, seconds);
     drawBall(stage, getBallPosition, seconds, 0.075, ['#d9d9d9', '#ffffff']);

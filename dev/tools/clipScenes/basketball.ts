@@ -18,7 +18,8 @@ function getPlayerPosition(seconds: number): Vector {
 
 function getBallPosition(seconds: number): Vector {
   if (seconds <= DRIBBLE_SECONDS) {
-    return addVectors(getPlayerPosition(seconds), [0.5 * Math.tanh(4 * Math.sin(Math.PI * seconds + 0.8)), 0.25, 0.13 + 0.65 * Math.abs(Math.cos(2 * Math.PI * seconds))]);
+    const crossoverX = 0.5 * Math.tanh(4 * Math.sin(Math.PI * seconds + 0.8));
+    return addVectors(getPlayerPosition(seconds), [crossoverX, 0.25, 0.13 + 0.65 * Math.abs(Math.cos(2 * Math.PI * seconds))]);
   }
   return interpolateKeyframes([
     [DRIBBLE_SECONDS, getBallPosition(DRIBBLE_SECONDS)],

@@ -53,7 +53,8 @@ export function drawAthlete(stage: Stage, uniform: Uniform, pose: Pose): Vector 
 
   const drawLeg = (side: number): void => {
     const hip = locatePoint(0.09 * side, 0, hipHeight);
-    const runningFoot = locatePoint((0.12 + 0.22 * crouch) * side, 0.5 * amplitude * side * Math.sin(phase), 0.06 + 0.36 * amplitude * Math.max(0, side * Math.cos(phase + 0.6)));
+    const footHeight = 0.06 + 0.36 * amplitude * Math.max(0, side * Math.cos(phase + 0.6));
+    const runningFoot = locatePoint((0.12 + 0.22 * crouch) * side, 0.5 * amplitude * side * Math.sin(phase), footHeight);
     const kickingFoot = side > 0 ? locatePoint(0.1, 0.85, 0.7) : locatePoint(-0.2, -0.45, 0.3);
     const [knee, foot] = solveLimb(hip, interpolateVectors(runningFoot, kickingFoot, kick), LEG_BONE_METRES, rotateVector([0.2 * side, 1, 0]));
     stage.addShape(knee, () => {
@@ -79,7 +80,8 @@ export function drawAthlete(stage: Stage, uniform: Uniform, pose: Pose): Vector 
   stage.fillPolygon(listArcPoints([position[0], position[1], 0], 0.45), '#00000038');
   const head = locatePoint(0, 1.25 * lean, shoulderHeight + 0.22);
   stage.addShape(locatePoint(0, lean / 2, hipHeight + 0.25), () => {
-    const corners = [[-0.08, 0, hipHeight + 0.1], [0.08, 0, hipHeight + 0.1], [0.11, lean, shoulderHeight - 0.06], [-0.11, lean, shoulderHeight - 0.06]] as const;
+    const [bottom, top] = [hipHeight + 0.1, shoulderHeight - 0.06];
+    const corners = [[-0.08, 0, bottom], [0.08, 0, bottom], [0.11, lean, top], [-0.11, lean, top]] as const;
     const torso = [...corners, corners[0]].map(([x, y, z]) => locatePoint(x, y, z));
     stage.fillPolygon(torso, uniform.shirt);
     stage.strokePath(torso, 0.2, uniform.shirt);

@@ -26,13 +26,17 @@ const getTennisBallPosition = (seconds: number): Vector => interpolateKeyframes(
   [6, [0.7, 4.5, 0.08], 1.4],
 ], seconds);
 
-/** `facing` is 1 for the near player and -1 for the far one. The forehand meets the ball at `contactSeconds` of each rally. */
-function drawTennisPlayer(stage: Stage, uniform: Uniform, getPosition: (seconds: number) => Vector, facing: number, contactSeconds: number, seconds: number): void {
+/** `facing` is 1 for the near player and -1 for the far one. */
+function drawTennisPlayer(stage: Stage, uniform: Uniform, getPosition: (seconds: number) => Vector, facing: 1 | -1, seconds: number): void {
+  const contactSeconds = facing > 0 ? 0.5 : 2;
   const pose = calculateRunningPose(getPosition, seconds);
   const strokeSeconds = (seconds - contactSeconds + 1 + RALLY_SECONDS) % RALLY_SECONDS;
-  const angle = 0.9 - 2.1 * getEasedProgress(strokeSeconds, 0.1, 0.75) + 3.6 * getEasedProgress(strokeSeconds, 0.8, 1.3) - 1.5 * getEasedProgress(strokeSeconds, 1.5, 2.2);
+  const angle = 0.9 - 2.1 * getEasedProgress(strokeSeconds, 0.1, 0.75)
+    + 3.6 * getEasedProgress(strokeSeconds, 0.8, 1.3)
+    - 1.5 * getEasedProgress(strokeSeconds, 1.5, 2.2);
   const getOffset = (length: number, z: number): Vector => [facing * length * Math.cos(angle), facing * length * Math.sin(angle), z];
-  const hand = drawAthlete(stage, uniform, {...pose, heading: facing > 0 ? 0 : Math.PI, crouch: 0.45, rightReach: [addVectors(pose.position, getOffset(0.65, 1.05 + 0.12 * angle)), 1]});
+  const grip = addVectors(pose.position, getOffset(0.65, 1.05 + 0.12 * angle));
+  const hand = drawAthlete(stage, uniform, {...pose, heading: facing > 0 ? 0 : Math.PI, crouch: 0.45, rightReach: [grip, 1]});
   const racketHead = addVectors(hand, getOffset(0.42, 0.1));
   stage.addShape(racketHead, () => {
     const rim = listArcPoints([0, 0, 0], 1).map(([x, y]) => addVectors(racketHead, getOffset(0.2 * x, 0.15 * y)));
@@ -53,8 +57,8 @@ export const tennisRally: Scene = {
       stage.strokePath(listRectanglePoints(-halfWidth, near, halfWidth, far), 0.08, '#ffffff');
     }
     drawNet(stage, 10.5, 5, 0.03, 0.95);
-    drawTennisPlayer(stage, UNIFORMS.white, (time) => [-0.25 + 0.7 * Math.cos(Math.PI * (time - 0.5) / RALLY_SECONDS), 0.5, 0], 1, 0.5, seconds);
-    drawTennisPlayer(stage, UNIFORMS.red, (time) => [0.1 - 1.45 * Math.cos(Math.PI * (time - 2) / RALLY_SECONDS), 20.2, 0], -1, 2, seconds);
+    drawTennisPlayer(stage, UNIFORMS.white, (time) => [-0.25 + 0.7 * Math.cos(Math.PI * (time - 0.5) / RALLY_SECONDS), 0.5, 0], 1, seconds);
+    drawTennisPlayer(stage, UNIFORMS.red, (time) => [0.1 - 1.45 * Math.cos(Math.PI * (time - 2) / RALLY_SECONDS), 20.2, 0], -1, seconds);
     drawBall(stage, getTennisBallPosition, seconds, 0.085, ['#b5d41c', '#f2ff70']);
   },
 };
@@ -69,8 +73,10 @@ const getVolleyballPosition = (seconds: number): Vector => interpolateKeyframes(
   [6, [3.4, 17.5, 0.12], 0.6],
 ], seconds);
 
-const getHitterPosition = (seconds: number): Vector =>
-  addVectors(interpolateKeyframes([[0, [0, 2.6, 0]], [1, [-0.7, 3, 0]], [2.3, [-0.9, 3.4, 0]], [3.7, [-0.8, 6.7, 0]]], seconds, getEasedProgress), [0, 0, 0.9 * getPulse(seconds, 3.5, 4.3)]);
+function getHitterPosition(seconds: number): Vector {
+  const [x, y] = interpolateKeyframes([[0, [0, 2.6, 0]], [1, [-0.7, 3, 0]], [2.3, [-0.9, 3.4, 0]], [3.7, [-0.8, 6.7, 0]]], seconds, getEasedProgress);
+  return [x, y, 0.9 * getPulse(seconds, 3.5, 4.3)];
+}
 
 export const volleyballSpike: Scene = {
   posterSeconds: 3.82,
@@ -90,7 +96,8 @@ export const volleyballSpike: Scene = {
     const set = [ball, getPulse(seconds, 1.9, 3.2)] as const;
     const block = [[-1.4, 8.2, 3.2], getPulse(seconds, 3.3, 4.7)] as const;
     const hitterReach = seconds < 2 ? [[-0.7, 3.6, 0.8], pass] as const : [[-0.55, 7, 3.2], getPulse(seconds, 3.3, 4.3)] as const;
-    drawAthlete(stage, UNIFORMS.navy, {...calculateRunningPose(getHitterPosition, seconds), crouch: 0.15 + 0.7 * pass, leftReach: [hitterReach[0], pass], rightReach: hitterReach});
+    const hitterPose = calculateRunningPose(getHitterPosition, seconds);
+    drawAthlete(stage, UNIFORMS.navy, {...hitterPose, crouch: 0.15 + 0.7 * pass, leftReach: [hitterReach[0], pass], rightReach: hitterReach});
     drawAthlete(stage, UNIFORMS.navy, {position: [1.35, 6.9, 0.15 * getPulse(seconds, 2.4, 2.9)], heading: -1.9, leftReach: set, rightReach: set});
     drawAthlete(stage, UNIFORMS.white, {position: [-1.5, 8.8, 0.55 * getPulse(seconds, 3.65, 4.35)], heading: Math.PI, leftReach: block, rightReach: block});
     drawAthlete(stage, UNIFORMS.white, {position: [0.1, 13, 0], heading: Math.PI, crouch: 0.2 + 0.7 * getPulse(seconds, 2.5, 5.5)});

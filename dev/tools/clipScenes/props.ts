@@ -65,7 +65,8 @@ export function drawCone(stage: Stage, base: Vector): void {
 }
 
 /** Draws the ball with its shadow and a fading trail. */
-export function drawBall(stage: Stage, getPosition: (seconds: number) => Vector, seconds: number, radius: number, [color, highlightColor]: readonly [string, string]): void {
+export function drawBall(stage: Stage, getPosition: (seconds: number) => Vector, seconds: number, radius: number, colors: readonly [string, string]): void {
+  const [color, highlightColor] = colors;
   const center = getPosition(seconds);
   stage.fillPolygon(listArcPoints([center[0], center[1], 0], radius * 1.2), '#00000038');
   stage.addShape(center, () => {

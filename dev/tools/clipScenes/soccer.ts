@@ -1,5 +1,7 @@
 import {calculateRunningPose, drawAthlete, type Uniform, UNIFORMS} from './drawAthlete';
-import {addVectors, getEasedProgress, getProgress, getPulse, interpolateKeyframes, listArcPoints, listRectanglePoints, type Vector} from './geometry';
+import {
+  addVectors, getEasedProgress, getProgress, getPulse, interpolateKeyframes, listArcPoints, listRectanglePoints, listWallPoints, type Vector,
+} from './geometry';
 import {drawBall, drawCone, drawGrass, drawMesh, drawStand} from './props';
 import {type Camera, type Scene, type Stage} from './Stage';
 
@@ -14,7 +16,8 @@ function getPlayerPosition(seconds: number): Vector {
 }
 
 function getBallPosition(seconds: number): Vector {
-  if (seconds <= SHOT_SECONDS) return addVectors(getPlayerPosition(Math.min(SHOT_SECONDS, seconds + 0.14)), [0.2, 0.25 + 0.2 * Math.abs(Math.sin(6 * seconds)), 0.13]);
+  const touchDistance = 0.25 + 0.2 * Math.abs(Math.sin(6 * seconds));
+  if (seconds <= SHOT_SECONDS) return addVectors(getPlayerPosition(Math.min(SHOT_SECONDS, seconds + 0.14)), [0.2, touchDistance, 0.13]);
   return interpolateKeyframes([
     [SHOT_SECONDS, getBallPosition(SHOT_SECONDS)],
     [4.2, [2.5, GOAL_Y + 1, 1.9], 0.9],
@@ -34,7 +37,7 @@ function drawAttack(stage: Stage, uniform: Uniform, seconds: number): void {
   stage.strokePath([[-8, 9.5, 0], [8, 9.5, 0]], 0.06, '#ffffffd9');
   stage.fillPolygon(listArcPoints([0, 12.4, 0], 0.16), '#ffffffd9');
   drawMesh(stage, GOAL_Y + 1.2, GOAL_HALF_WIDTH, 0, GOAL_HEIGHT);
-  const goalFrame: Vector[] = [[-GOAL_HALF_WIDTH, GOAL_Y, 0], [-GOAL_HALF_WIDTH, GOAL_Y, GOAL_HEIGHT], [GOAL_HALF_WIDTH, GOAL_Y, GOAL_HEIGHT], [GOAL_HALF_WIDTH, GOAL_Y, 0]];
+  const goalFrame = listWallPoints(GOAL_Y, -GOAL_HALF_WIDTH, 0, GOAL_HALF_WIDTH, GOAL_HEIGHT).slice(0, -1);
   stage.strokePath(goalFrame, 0.13, '#ffffff');
 
   const dive = getPulse(seconds, 3.6, 4.5);

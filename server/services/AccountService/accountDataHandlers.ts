@@ -8,6 +8,7 @@ import {reviewAccountData} from '#server/services/ReviewService/reviewAccountDat
 import {teamAccountData} from '#server/services/TeamService/teamAccountData';
 import {trainerAccountData} from '#server/services/TrainerService/trainerAccountData';
 import {userAccountData} from '#server/services/UserService/userAccountData';
+import {videoAccountData} from '#server/services/VideoService/videoAccountData';
 import {type AccountDataHandler} from './AccountDataHandler';
 
 export const accountDataHandlers: AccountDataHandler[] = [
@@ -21,4 +22,5 @@ export const accountDataHandlers: AccountDataHandler[] = [
   teamAccountData,
   trainerAccountData,
   userAccountData,
+  videoAccountData,
 ];

@@ -1,0 +1,38 @@
+import {execFile} from 'node:child_process';
+import {mkdtemp, readFile, rm, writeFile} from 'node:fs/promises';
+import os from 'node:os';
+import path from 'node:path';
+import {promisify} from 'node:util';
+import {resolveSampleClipPath} from '#dev/samples/clips/sampleClips';
+
+export const SAMPLE_CLIP_PATH = resolveSampleClipPath('basketballOutdoor', 'mp4');
+
+export const runFfmpeg = (ffmpegArguments) => promisify(execFile)('ffmpeg', ['-loglevel', 'error', '-y', ...ffmpegArguments]);
+
+async function withTemporaryPath(extension, work) {
+  const directory = await mkdtemp(path.join(os.tmpdir(), 'repside-clip-'));
+  return work(path.join(directory, `clip.${extension}`)).finally(() => rm(directory, {recursive: true}));
+}
+
+/** Returns the file that ffmpeg writes for `ffmpegArguments`. */
+export const encodeClip = (ffmpegArguments, extension = 'mp4') => withTemporaryPath(extension, async (filePath) => {
+  await runFfmpeg([...ffmpegArguments, filePath]);
+  return readFile(filePath);
+});
+
+/** Repeats a 720p sample clip for `seconds`. By default it is not re-encoded. */
+export const loopSampleClip = (seconds, outputArguments = ['-c', 'copy'], extension = 'mp4') =>
+  encodeClip(['-stream_loop', '-1', '-i', SAMPLE_CLIP_PATH, '-t', String(seconds), ...outputArguments], extension);
+
+/** Appends an MP4 `free` box, which players skip, so that the file is `sizeBytes` long. */
+export function padClip(content, sizeBytes) {
+  const box = Buffer.alloc(sizeBytes - content.length);
+  box.writeUInt32BE(box.length);
+  box.write('free', 4);
+  return Buffer.concat([content, box]);
+}
+
+export const probeClip = (content) => withTemporaryPath('mp4', async (filePath) => {
+  await writeFile(filePath, content);
+  return JSON.parse((await promisify(execFile)('ffprobe', ['-loglevel', 'error', '-show_streams', '-show_format', '-of', 'json', filePath])).stdout);
+});
