@@ -13,6 +13,7 @@ export type RsvpAnswer = (typeof RSVP_ANSWERS)[number];
 export const RSVP_LABELS = {going: 'Going', maybe: 'Maybe', out: 'Not going'} as const;
 
 export const MAX_TOURNAMENT_DAYS = 14;
+export const DEFAULT_EVENT_MINUTES = 90;
 
 export interface EventNaming {
   kind: EventKind;

@@ -28,7 +28,7 @@ export const playerDetailsSchema = z.object({
 });
 export type PlayerDetails = z.infer<typeof playerDetailsSchema>;
 
-export const playerInvitationSchema = playerDetailsSchema.extend({name: nameSchema, email: emailSchema});
+export const playerInvitationSchema = z.object({name: nameSchema, email: emailSchema});
 export type PlayerInvitation = z.infer<typeof playerInvitationSchema>;
 
 export const staffInvitationSchema = z.object({email: emailSchema});

@@ -23,7 +23,9 @@ const agendaEntrySchema = z.object({
   path: z.string(),
 });
 
-const agendaItemSchema = agendaEntrySchema.extend({clashes: z.array(z.object({title: z.string(), isSamePerson: z.boolean()}))}).meta({id: 'AgendaItem'});
+const agendaItemSchema = agendaEntrySchema.extend({
+  clashes: z.array(z.object({id: z.string(), label: z.string(), isSamePerson: z.boolean()})),
+}).meta({id: 'AgendaItem'});
 
 export const agendaRoutes: Route[] = [
   defineRoute({

@@ -26,6 +26,7 @@ const rosterSchema = z.object({
 }).meta({id: 'TeamRoster'});
 
 const playerRecordSchema = playerSchema.extend({
+  teamId: z.string(),
   birthDate: z.string().nullable(),
   contactPhone: z.string(),
   contacts: z.array(z.object({name: z.string(), email: z.string()})),

@@ -2,6 +2,7 @@ export interface ScheduledItem {
   id: string;
   kind: string;
   title: string;
+  teamName: string | null;
   startAt: Date;
   endAt: Date;
   isTimeTbd: boolean;
@@ -12,7 +13,8 @@ export interface ScheduledItem {
 
 /** `isSamePerson` is false when two members of one household have overlapping items. */
 export interface Clash {
-  title: string;
+  id: string;
+  label: string;
   isSamePerson: boolean;
 }
 
@@ -25,7 +27,7 @@ function findClash(item: ScheduledItem, other: ScheduledItem): Clash | undefined
   const isSamePerson = item.people.some((person) => other.people.some(({id}) => id === person.id));
   // A tournament spans whole days, so it would overlap everything that a sibling does.
   if (!isSamePerson && (item.kind === 'tournament' || other.kind === 'tournament')) return undefined;
-  return {title: other.title, isSamePerson};
+  return {id: other.id, label: other.teamName ? `${other.teamName}: ${other.title}` : other.title, isSamePerson};
 }
 
 export const listClashes = (item: ScheduledItem, items: ScheduledItem[]): Clash[] =>

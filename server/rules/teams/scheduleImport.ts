@@ -1,6 +1,8 @@
 import {formatInstant} from '@repside/contract/formatTime';
 import {EMPTY_EVENT_INPUT, type EventInput, eventInputSchema} from '@repside/contract/inputs/teamEvents';
-import {type EventKind, type EventNaming, formatClockTime, formatEventStart, formatEventTitle, hasClockTime} from '@repside/contract/teamEvents';
+import {
+  DEFAULT_EVENT_MINUTES, type EventKind, type EventNaming, formatClockTime, formatEventStart, formatEventTitle, hasClockTime,
+} from '@repside/contract/teamEvents';
 import {VENUE_TIME_ZONE_LABELS, VENUE_TIME_ZONES, type VenueTimeZone} from '@repside/contract/teams';
 import {pick, startCase} from 'es-toolkit';
 import {type CsvLayout, evaluateRow, type ImportRow, readCsvRows, RowError} from './csvTable';
@@ -8,7 +10,6 @@ import {type DateOrder, detectDateOrder, extractTimeText, parseDateCell, parseDu
 import {buildEventValues, type EventValues} from './eventOccurrences';
 import {normalizeForMatching} from './playerMatching';
 
-const DEFAULT_DURATION_MINUTES = 90;
 const MIN_DURATION_MINUTES = 10;
 const MAX_DURATION_MINUTES = 18 * 60;
 const UNDECIDED_TIME = /^(|tbd|tba|tbc|allday)$/;
@@ -66,7 +67,7 @@ function inferKind({kind, title, opponent}: Cells, hasStartTime: boolean): Event
 
 function parseEndMinute({endTime, duration}: Cells, startMinute: number): number {
   if (!UNDECIDED_TIME.test(normalizeForMatching(endTime))) return parseTimeCell(endTime);
-  const minutes = duration ? parseDurationCell(duration) : DEFAULT_DURATION_MINUTES;
+  const minutes = duration ? parseDurationCell(duration) : DEFAULT_EVENT_MINUTES;
   if (minutes < MIN_DURATION_MINUTES || minutes > MAX_DURATION_MINUTES) throw new RowError(`Check the duration “${duration}”. Write it like 1:30.`);
   return startMinute + minutes;
 }

@@ -22,7 +22,6 @@ interface Person {
 /** A team event or a training session. `people` are the members of the viewer's household who take part. */
 export interface AgendaItem extends ScheduledItem {
   kind: EventKind | 'session';
-  teamName: string | null;
   people: Person[];
   timeZone: string;
   locationName: string;

@@ -100,7 +100,7 @@ export async function insertUnclaimedMembers(transaction: ServerContext, viewer:
 export async function invitePlayer(context: ServerContext, viewer: Viewer, teamId: string, input: PlayerInvitation): Promise<void> {
   await consumeRateLimit(context, INVITATION_LIMIT, viewer.id);
   await runTeamTransaction(context, {viewer, teamId}, async (transaction, team) => {
-    const player = {...input, birthDate: null};
+    const player = {...input, birthDate: null, jerseyNumber: '', position: '', contactPhone: ''};
     const roster = await listRosterIdentities(transaction, teamId);
     if (roster.some((other) => isSamePlayer(player, other))) throw createFieldError('name', 'That name is already on the roster');
     await insertUnclaimedMembers(transaction, viewer, team, [player]);

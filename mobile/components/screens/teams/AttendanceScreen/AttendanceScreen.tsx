@@ -1,0 +1,45 @@
+export const AttendanceScreen: FC<ScreenProps<'Attendance'>> = ({navigation, route}) => {
+  const {eventId} = route.params;
+  const query = useQuery(getTeamEventOptions({path: {id: eventId}}));
+  const [edits, setEdits] = useState<Record<string, boolean>>({});
+  const saving = useMutation({
+    ...recordTeamAttendanceMutation(),
+    onSuccess() {
+      showToast({kind: 'success', title: 'Attendance saved'});
+      navigation.popTo('TeamEvent', {eventId});
+    },
+  });
+  if (!query.data || isAccessDenied(query.error)) return <LoadingPage title="Attendance" query={query} />;
+
+  const {event} = query.data;
+  const players = query.data.players.map((player) => ({...player, isPresent: edits[player.id] ?? player.isPresent ?? player.answer === 'going'}));
+  const presentCount = players.filter(({isPresent}) => isPresent).length;
+  const saveAttendance = (): void => saving.mutate({path: {id: eventId}, body: {entries: players.map(({id, isPresent}) => ({memberId: id, isPresent}))}});
+  const markAllPresent = (): void => setEdits(Object.fromEntries(players.map(({id}) => [id, true])));
+
+  return (
+    <Page
+      leading="close"
+      title="Attendance"
+      footer={<SubmitButton label={`Save · ${presentCount} of ${players.length} here`} isPending={saving.isPending} onPress={saveAttendance} />}
+    >
+      <ScrollArea>
+        <Card title={formatEventTitle(event)} trailing={<TextLink label="All here" onPress={markAllPresent} />}>
+          <Typography variant="caption" className="-mt-5">{formatEventStart(event, getDeviceTimeZone())}</Typography>
+          <RowGroup>
+            {players.map(({id, name, jerseyNumber, answer, isPresent}) => (
+              <SwitchRow
+                key={id}
+                label={name}
+                hint={joinDetails(jerseyNumber && `#${jerseyNumber}`, answer ? RSVP_LABELS[answer] : 'No reply')}
+                value={isPresent}
+                onChange={(value) => setEdits({...edits, [id]: value})}
+              />
+            ))}
+          </RowGroup>
+        </Card>
+      </ScrollArea>
+      <DiscardGuard hasUnsavedChanges={Object.keys(edits).length > 0 && (saving.isIdle || saving.isError)} />
+    </Page>
+  );
+};

@@ -1,0 +1,40 @@
+export const CoachQuickActions: FC<{teams: Team[]}> = ({teams}) => {
+  const navigation = useNavigation();
+  const [isChoosingTeam, setIsChoosingTeam] = useState(false);
+
+  const openEventEditor = (teamId: string): void => {
+    setIsChoosingTeam(false);
+    navigation.navigate('EventEditor', {teamId});
+  };
+  const startEvent = (): void => {
+    if (teams.length > 1) setIsChoosingTeam(true);
+    else if (teams[0]) openEventEditor(teams[0].id);
+    else navigation.navigate('TeamEditor');
+  };
+
+  return (
+    <>
+      <QuickActions
+        actions={[
+          {icon: 'calendar-plus', label: 'Add event', onPress: startEvent},
+          {icon: 'calendar-month-outline', label: 'Agenda', onPress: () => navigation.navigate('Agenda')},
+          {icon: 'calendar-check-outline', label: 'Bookings', onPress: () => navigation.navigate('Tabs', {screen: 'Bookings'})},
+          {icon: 'video-outline', label: 'Videos', onPress: () => navigation.navigate('MyVideos')},
+          {icon: 'account-group-outline', label: 'Teams', onPress: () => navigation.navigate('Tabs', {screen: 'Teams'})},
+          {icon: 'email-fast-outline', label: 'Invites', onPress: () => navigation.navigate('Invites')},
+        ]}
+      />
+      {isChoosingTeam && (
+        <Sheet title="Which team?" onClose={() => setIsChoosingTeam(false)}>
+          <RowGroup>
+            {teams.map((team) => (
+              <Touchable key={team.id} className="py-10" onPress={() => openEventEditor(team.id)}>
+                <TeamHeading team={team} trailing={<Icon name="chevron-right" tone="muted" />} />
+              </Touchable>
+            ))}
+          </RowGroup>
+        </Sheet>
+      )}
+    </>
+  );
+};

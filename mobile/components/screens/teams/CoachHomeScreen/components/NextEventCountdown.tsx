@@ -1,0 +1,18 @@
+export const NextEventCountdown: FC<{items: TeamListItem[]}> = ({items}) => {
+  const navigation = useNavigation();
+  const events = items.flatMap(({team, nextEvent}) => (nextEvent ? [{...nextEvent, teamName: team.name}] : []));
+  // An undecided time is stored as midnight, and must not displace a timed event on the same day.
+  const event = minBy(events, ({isTimeTbd, startAt, endAt}) => Date.parse(isTimeTbd ? endAt : startAt));
+  if (!event) {
+    return <Card title="Nothing scheduled"><Typography tone="muted">Add a practice, game or tournament, and the countdown starts here.</Typography></Card>;
+  }
+  return (
+    <CountdownCard
+      label={`Next · ${event.teamName}`}
+      title={formatEventTitle(event)}
+      subtitle={joinDetails(formatUpcomingStart(event), event.locationName)}
+      startAt={event.startAt}
+      onPress={() => navigation.navigate('TeamEvent', {eventId: event.id})}
+    />
+  );
+};

@@ -1,0 +1,25 @@
+export const EventEditorScreen: FC<ScreenProps<'EventEditor'>> = ({navigation, route}) => {
+  const {teamId, eventId, tournamentId} = route.params;
+  const sourceEventId = eventId ?? tournamentId;
+  const teamQuery = useQuery({...getTeamDashboardOptions({path: {id: teamId}}), enabled: !sourceEventId});
+  const eventQuery = useQuery({...getTeamEventOptions({path: {id: sourceEventId ?? ''}}), enabled: sourceEventId !== undefined});
+
+  if (!sourceEventId) {
+    if (!teamQuery.data) return <LoadingPage title="New event" query={teamQuery} />;
+    const defaultValues = {...EMPTY_EVENT_INPUT, timeZone: teamQuery.data.team.timeZone};
+    return <EventForm title="New event" teamId={teamId} defaultValues={defaultValues} onSaved={() => navigation.popTo('Team', {teamId, section: 'events'})} />;
+  }
+
+  const title = eventId ? 'Edit event' : 'New game';
+  if (!hasFreshData(eventQuery)) return <LoadingPage title={title} query={eventQuery} />;
+  const {event} = eventQuery.data;
+  return (
+    <EventForm
+      title={title}
+      teamId={teamId}
+      editedEvent={eventId ? event : undefined}
+      defaultValues={eventId ? convertEventToInput(event) : buildTournamentGameInput(event)}
+      onSaved={() => navigation.popTo('TeamEvent', {eventId: sourceEventId})}
+    />
+  );
+};

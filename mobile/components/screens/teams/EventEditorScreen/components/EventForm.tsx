@@ -1,0 +1,31 @@
+const KIND_OPTIONS = EVENT_KINDS.map((value) => ({value, label: EVENT_KIND_LABELS[value]}));
+const SIDE_OPTIONS = [...EVENT_SIDES.map((value) => ({value, label: EVENT_SIDE_LABELS[value]})), {value: null, label: 'Neutral'}];
+
+export const EventForm: FC<EventFormOptions & {title: string}> = ({title, ...options}) => {
+  const {editedEvent, defaultValues} = options;
+  const form = useEventForm(options);
+  const kind = useStore(form.store, (state) => state.values.kind);
+  const isNewStandaloneEvent = !editedEvent && !defaultValues.tournamentId;
+  const titleLabel = kind === 'tournament' ? 'Tournament name' : 'Title (optional)';
+
+  return (
+    <FormPage leading="close" title={title} form={form} submitLabel={editedEvent ? 'Save and tell the team' : 'Add and tell the team'}>
+      {isNewStandaloneEvent && <form.Field name="kind">{(field) => <SegmentedTabs options={KIND_OPTIONS} {...bindField(field)} />}</form.Field>}
+      {editedEvent?.seriesId && <form.Field name="scope">{(field) => <SeriesScopeField {...bindField(field)} />}</form.Field>}
+      {kind === 'game' && <form.Field name="opponent">{(field) => <TextField label="Opponent" autoCapitalize="words" {...bindField(field)} />}</form.Field>}
+      <form.Field name="title">{(field) => <TextField label={titleLabel} {...bindField(field)} />}</form.Field>
+      <TimeFields form={form} canRepeat={isNewStandaloneEvent} />
+      <Card title="Where" className="gap-15">
+        <form.Field name="locationName">{(field) => <TextField label="Place" autoCapitalize="words" {...bindField(field)} />}</form.Field>
+        <form.Field name="locationAddress">{(field) => <TextField label="Address" hint="Used for directions" {...bindField(field)} />}</form.Field>
+        {kind !== 'practice' && (
+          <form.Field name="side">{(field) => <ChipField label="Home or away" options={SIDE_OPTIONS} {...bindField(field)} />}</form.Field>
+        )}
+      </Card>
+      <Card title="Details" className="gap-15">
+        <form.Field name="uniform">{(field) => <TextField label="Uniform" {...bindField(field)} />}</form.Field>
+        <form.Field name="notes">{(field) => <TextField multiline label="Notes" {...bindField(field)} />}</form.Field>
+      </Card>
+    </FormPage>
+  );
+};

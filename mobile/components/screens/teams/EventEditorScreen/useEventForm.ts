@@ -1,0 +1,15 @@
+export interface EventFormOptions {
+  teamId: string;
+  editedEvent?: TeamEvent;
+  defaultValues: EventInput;
+  onSaved(): void;
+}
+
+export type EventFormApi = ReturnType<typeof useRequestForm<EventInput, EventInput, unknown>>;
+
+export const useEventForm = ({teamId, editedEvent, defaultValues, onSaved}: EventFormOptions): EventFormApi => useRequestForm<EventInput, EventInput, unknown>({
+  defaultValues,
+  schema: eventInputSchema,
+  sendRequest: (body) => (editedEvent ? updateTeamEvent({path: {id: editedEvent.id}, body}) : createTeamEvent({path: {id: teamId}, body})),
+  onSuccess: onSaved,
+});

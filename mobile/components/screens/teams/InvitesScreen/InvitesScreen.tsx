@@ -1,0 +1,51 @@
+const DIRECTION_OPTIONS = [{value: 'received', label: 'Received'}, {value: 'sent', label: 'Sent'}] as const;
+
+const STATUS_BADGES = {
+  pending: {variant: 'waiting', label: 'Pending'},
+  accepted: {variant: 'good', label: 'Accepted'},
+  declined: {variant: 'danger', label: 'Declined'},
+  expired: {variant: 'neutral', label: 'Expired'},
+} as const;
+
+const EMPTY_MESSAGES = {
+  received: {title: 'No invites received', text: 'Invitations to a team, a facility or a family will appear here.'},
+  sent: {title: 'No invites sent', text: 'Invite someone, and you can follow their answer here.'},
+};
+
+export const InvitesScreen: FC<ScreenProps<'Invites'>> = ({navigation}) => {
+  const openPath = useOpenPath();
+  const query = useQuery(listInvitesOptions());
+  const [chosenDirection, setChosenDirection] = useState<InviteItem['direction']>();
+  // The server lists the newest pending invitation first.
+  const direction = chosenDirection ?? query.data?.[0]?.direction ?? 'received';
+
+  const renderInvites = (allInvites: InviteItem[]): ReactNode => {
+    const invites = allInvites.filter((invite) => invite.direction === direction);
+    if (invites.length === 0) {
+      const action = {label: 'See your teams', onPress: () => navigation.navigate('TeamList')};
+      return <EmptyState icon="email-fast-outline" {...EMPTY_MESSAGES[direction]} action={action} />;
+    }
+    return invites.map(({id, title, subtitle, status, path, createdAt}) => (
+      <Card key={id} className="py-2">
+        <ListRow
+          leading={<Avatar name={title} size={40} />}
+          title={title}
+          subtitle={subtitle}
+          onPress={() => openPath(path)}
+          trailing={(
+            <View className="items-end gap-2">
+              <Badge {...STATUS_BADGES[status]} />
+              <Typography variant="caption">{formatElapsedTime(createdAt)}</Typography>
+            </View>
+          )}
+        />
+      </Card>
+    ));
+  };
+
+  return (
+    <Page title="Invites" subheader={<SegmentedTabs options={DIRECTION_OPTIONS} value={direction} onChange={setChosenDirection} />}>
+      <ScrollArea isRefreshable><QueryView query={query}>{renderInvites}</QueryView></ScrollArea>
+    </Page>
+  );
+};

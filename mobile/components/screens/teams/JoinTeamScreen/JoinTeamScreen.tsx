@@ -1,0 +1,19 @@
+export const JoinTeamScreen: FC<ScreenProps<'JoinTeam'>> = ({navigation, route}) => {
+  const query = useQuery(listHouseholdAthletesOptions());
+  if (!query.data) return <LoadingPage title="Join a team" query={query} />;
+  if (query.data.length > 0) {
+    return <JoinForm athletes={query.data} initialCode={route.params?.code ?? ''} onJoined={(teamId) => navigation.replace('Team', {teamId})} />;
+  }
+  return (
+    <Page title="Join a team">
+      <ScrollArea>
+        <EmptyState
+          icon="human-male-child"
+          title="Add your child first"
+          text="Team codes are for players. Add your child to your family, then come back here to join for them."
+          action={{label: 'Add a child', onPress: () => navigation.navigate('AddChild')}}
+        />
+      </ScrollArea>
+    </Page>
+  );
+};

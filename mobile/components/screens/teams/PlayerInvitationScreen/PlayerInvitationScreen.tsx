@@ -1,0 +1,19 @@
+export const PlayerInvitationScreen: FC<ScreenProps<'PlayerInvitation'>> = ({navigation, route}) => {
+  const {teamId} = route.params;
+  const form = useRequestForm({
+    defaultValues: {name: '', email: ''},
+    schema: playerInvitationSchema,
+    sendRequest: (body) => inviteTeamPlayer({path: {id: teamId}, body}),
+    onSuccess(result, {email}) {
+      showToast({kind: 'success', title: `Invitation sent to ${email}`});
+      navigation.popTo('Team', {teamId, section: 'roster'});
+    },
+  });
+  return (
+    <FormPage leading="close" title="Invite a player" form={form} submitLabel="Send invitation">
+      <form.Field name="name">{(field) => <TextField label="Player’s full name" autoCapitalize="words" {...bindField(field)} />}</form.Field>
+      <form.Field name="email">{(field) => <EmailField label="Guardian’s e-mail" {...bindField(field)} />}</form.Field>
+      <Callout text={`We hold the place for ${INVITATION_TTL_DAYS} days. A family that joins with this address is accepted automatically.`} />
+    </FormPage>
+  );
+};

@@ -1,0 +1,41 @@
+function describeTime(event: TeamEvent): string {
+  const {startAt, endAt, timeZone} = event;
+  const deviceStart = formatVenueTime(startAt, 'time');
+  const isOtherTimeZone = deviceStart !== formatInstant(startAt, 'time', timeZone);
+  if (!hasClockTime(event)) return isOtherTimeZone ? `The venue is on ${VENUE_TIME_ZONE_LABELS[timeZone]} time` : '';
+  return joinDetails(`Ends ${formatInstant(endAt, 'time', timeZone)}`, isOtherTimeZone && `starts ${deviceStart} your time`);
+}
+
+export const EventFactsCard: FC<{event: TeamEvent; tournament: TeamEvent | null}> = ({event, tournament}) => {
+  const navigation = useNavigation();
+  const {locationName, locationAddress, arrivalMinutes} = event;
+  const destination = locationAddress || locationName;
+  return (
+    <Card>
+      <RowGroup>
+        <ListRow icon="calendar-outline" title={formatEventStart(event, getDeviceTimeZone())} subtitle={describeTime(event)} />
+        {arrivalMinutes > 0 && <ListRow icon="clock-fast" title={`Arrive by ${formatArrivalTime(event)}`} subtitle={`${arrivalMinutes} min early`} />}
+        {destination !== '' && (
+          <ListRow
+            icon="map-marker-outline"
+            title={locationName || locationAddress}
+            subtitle={locationName && locationAddress}
+            trailing={<TextLink label="Directions" onPress={() => openDirections(destination)} />}
+          />
+        )}
+        {event.uniform !== '' && <ListRow icon="tshirt-crew-outline" title={event.uniform} subtitle="Uniform" />}
+        {tournament && (
+          <ListRow
+            icon="trophy-outline"
+            title={formatEventTitle(tournament)}
+            subtitle="Tournament"
+            onPress={() => navigation.navigate('TeamEvent', {eventId: tournament.id})}
+          />
+        )}
+        {event.notes !== '' && (
+          <View className="flex-row gap-12 py-10"><Icon name="note-text-outline" /><Typography selectable className="flex-1">{event.notes}</Typography></View>
+        )}
+      </RowGroup>
+    </Card>
+  );
+};

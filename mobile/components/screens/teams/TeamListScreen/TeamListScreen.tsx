@@ -1,0 +1,40 @@
+const EMPTY_TEXTS = {
+  creator: 'Create a team, then share its code or import your roster from TeamSnap, SportsEngine or a spreadsheet.',
+  family: 'Ask the coach for the team’s 8-character code. The schedule, roster and news will all be here.',
+};
+
+export const TeamListScreen: FC = () => {
+  const navigation = useNavigation();
+  const member = useMember();
+  const query = useQuery(listTeamsOptions());
+  const canCreate = TEAM_CREATOR_ROLES.some((role) => role === member.role);
+  const openJoinScreen = (): void => navigation.navigate('JoinTeam');
+
+  const actions = (
+    <>
+      {canCreate && <IconButton icon="account-plus-outline" label="Join a team" onPress={openJoinScreen} />}
+      <IconButton icon="calendar-month-outline" label="Agenda" onPress={() => navigation.navigate('Agenda')} />
+    </>
+  );
+  const footer = canCreate
+    ? <Button label="Create a team" onPress={() => navigation.navigate('TeamEditor')} />
+    : <Button label="Join a team" onPress={openJoinScreen} />;
+
+  return (
+    <Page title="Teams" actions={actions} footer={footer}>
+      <ScrollArea isRefreshable>
+        <QueryView query={query}>
+          {({teams, invites}) => (
+            <>
+              {invites.map((invite) => <InviteCard key={invite.id} invite={invite} />)}
+              {sortBy(teams, [({team}) => team.isArchived]).map((item) => <TeamCard key={item.team.id} {...item} />)}
+              {teams.length + invites.length === 0 && (
+                <EmptyState icon="account-group-outline" title="No teams yet" text={EMPTY_TEXTS[canCreate ? 'creator' : 'family']} />
+              )}
+            </>
+          )}
+        </QueryView>
+      </ScrollArea>
+    </Page>
+  );
+};

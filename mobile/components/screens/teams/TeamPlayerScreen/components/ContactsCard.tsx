@@ -1,0 +1,23 @@
+// In a `tel:` URL a comma is the pause before an extension.
+const buildPhoneUrl = (phone: string): string => `tel:${phone.replace(/e?xt?/i, ',').replace(/[^\d+,]/g, '')}`;
+
+export const ContactsCard: FC<{player: TeamPlayerRecord}> = ({player: {contacts, contactPhone}}) => (
+  <Card title="Contacts" trailing={<Typography variant="caption">Only coaches see these</Typography>}>
+    {contacts.length === 0 && !contactPhone ? <Typography tone="muted">No guardian is linked to this player yet.</Typography> : (
+      <RowGroup>
+        {contacts.map(({name, email}) => (
+          <ListRow
+            key={email}
+            icon="email-outline"
+            title={name}
+            subtitle={email}
+            onPress={() => openExternalUrl(`mailto:${email}`, 'This device has no mail app')}
+          />
+        ))}
+        {contactPhone !== '' && (
+          <ListRow icon="phone-outline" title={contactPhone} onPress={() => openExternalUrl(buildPhoneUrl(contactPhone), 'This device can’t make calls')} />
+        )}
+      </RowGroup>
+    )}
+  </Card>
+);

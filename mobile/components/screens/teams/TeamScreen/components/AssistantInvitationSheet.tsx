@@ -1,0 +1,18 @@
+export const AssistantInvitationSheet: FC<{teamId: string; onClose(): void}> = ({teamId, onClose}) => {
+  const form = useRequestForm({
+    defaultValues: {email: ''},
+    schema: staffInvitationSchema,
+    sendRequest: (body) => inviteTeamAssistant({path: {id: teamId}, body}),
+    onSuccess() {
+      showToast({kind: 'success', title: 'Invitation sent'});
+      onClose();
+    },
+  });
+  return (
+    <Sheet title="Invite an assistant coach" onClose={onClose}>
+      <Typography tone="muted">Assistants accept players, see guardians’ contacts, run events and post news. They must be adults.</Typography>
+      <form.Field name="email">{(field) => <EmailField label="Their e-mail" {...bindField(field)} />}</form.Field>
+      <FormButton form={form} label="Send invitation" />
+    </Sheet>
+  );
+};

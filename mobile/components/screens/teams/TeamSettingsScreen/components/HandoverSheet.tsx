@@ -1,0 +1,39 @@
+export const HandoverSheet: FC<{teamId: string; onClose(): void}> = ({teamId, onClose}) => {
+  const query = useQuery({...getTeamRosterOptions({path: {id: teamId}}), select: ({staff}) => staff.filter(({isHead}) => !isHead)});
+  const [selectedId, setSelectedId] = useState<string>();
+  const handover = useMutation({
+    ...handOverTeamMutation(),
+    onSuccess() {
+      showToast({kind: 'success', title: 'Team handed over'});
+      onClose();
+    },
+  });
+
+  const renderAssistants = (assistants: TeamCoach[]): ReactElement => {
+    const successor = assistants.find(({id}) => id === selectedId) ?? assistants[0];
+    if (!successor) return <Callout text="A team can only go to one of its assistant coaches. Add one on the Roster tab first." />;
+    return (
+      <>
+        <Typography>You stay on as an assistant, and the team is told. Only the new head coach can hand it back.</Typography>
+        <RowGroup>
+          {assistants.map(({id, name, avatarUrl}) => (
+            <ListRow
+              key={id}
+              leading={<Avatar name={name} url={avatarUrl} size={40} />}
+              title={name}
+              isSelected={id === successor.id}
+              onPress={() => setSelectedId(id)}
+            />
+          ))}
+        </RowGroup>
+        <SubmitButton
+          label={`Make ${getFirstName(successor.name)} head coach`}
+          isPending={handover.isPending}
+          onPress={() => handover.mutate({path: {id: teamId}, body: {userId: successor.id}})}
+        />
+      </>
+    );
+  };
+
+  return <Sheet title="Hand the team over" onClose={onClose}><QueryView query={query} skeletonRowCount={1}>{renderAssistants}</QueryView></Sheet>;
+};

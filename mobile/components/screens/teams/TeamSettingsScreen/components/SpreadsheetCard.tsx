@@ -1,0 +1,31 @@
+const EXPORT_SUBTITLES = {roster: 'With contacts and attendance', schedule: 'Every event, past and upcoming'};
+
+export const SpreadsheetCard: FC<{team: Team}> = ({team}) => {
+  const navigation = useNavigation();
+  const download = useMutation({
+    meta: {skipRefresh: true},
+    async mutationFn(kind: CsvKind) {
+      const {data} = await exportTeamFile({path: {id: team.id, kind}, responseType: 'text'});
+      await exportCsvFile(`team-${kind}.csv`, String(data));
+    },
+  });
+
+  return (
+    <Card title="Import and export">
+      <RowGroup>
+        {!team.isArchived && CSV_KINDS.map((kind) => (
+          <ListRow
+            key={kind}
+            icon="tray-arrow-down"
+            title={`Import a ${kind}`}
+            subtitle="From TeamSnap, SportsEngine or a spreadsheet"
+            onPress={() => navigation.navigate('TeamImport', {teamId: team.id, kind})}
+          />
+        ))}
+        {CSV_KINDS.map((kind) => (
+          <ListRow key={kind} icon="tray-arrow-up" title={`Export the ${kind}`} subtitle={EXPORT_SUBTITLES[kind]} onPress={() => download.mutate(kind)} />
+        ))}
+      </RowGroup>
+    </Card>
+  );
+};

@@ -1,0 +1,18 @@
+function renderBadge({isCancelled, isOpen, householdAnswers, side}: TeamEvent): ReactElement | undefined {
+  if (isCancelled) return <Badge variant="danger" label="Cancelled" />;
+  if (isOpen && householdAnswers.some(({answer}) => !answer)) return <Badge variant="waiting" label="Reply" />;
+  return side ? <Badge variant={side === 'away' ? 'good' : 'neutral'} label={EVENT_SIDE_LABELS[side]} /> : undefined;
+}
+
+export const EventRow: FC<{event: TeamEvent}> = ({event}) => {
+  const navigation = useNavigation();
+  return (
+    <ListRow
+      leading={<DateTile date={getFirstDate(event)} />}
+      title={formatEventTitle(event)}
+      subtitle={joinDetails(formatTimeOfDay(event), event.gameCount > 0 && formatCount(event.gameCount, 'game'), event.locationName)}
+      trailing={renderBadge(event)}
+      onPress={() => navigation.dispatch(StackActions.push('TeamEvent', {eventId: event.id}))}
+    />
+  );
+};

@@ -1,0 +1,32 @@
+const AVATAR_SIZE = 42;
+const AVATAR_GAP = 5;
+const DEFAULT_SLOT_COUNT = 7;
+
+export const RosterPreview: FC<{team: Team; onPress(): void}> = ({team, onPress}) => {
+  const [slotCount, setSlotCount] = useState(DEFAULT_SLOT_COUNT);
+  const totalCount = team.playerCount + team.waitingCount;
+  const players = team.rosterPreview.slice(0, totalCount > slotCount ? slotCount - 1 : slotCount);
+  const fitSlots = (width: number): void => {
+    // A screen lower in the stack reports a width of 0.
+    if (width > 0) setSlotCount(Math.floor((width + AVATAR_GAP) / (AVATAR_SIZE + AVATAR_GAP)));
+  };
+  const names = players.map(({name, isNew}) => (isNew ? `${name} (new)` : name));
+
+  return (
+    <Touchable aria-label={[`Roster of ${team.name}`, formatCount(totalCount, 'player'), ...names].join(', ')} onPress={onPress} className="gap-10">
+      <View className="flex-row items-center justify-between">
+        <Typography variant="heading">Roster · {totalCount}</Typography>
+        {team.waitingCount > 0 && <Badge variant="waiting" label={`${team.waitingCount} new`} />}
+      </View>
+      <View className="flex-row" style={{gap: AVATAR_GAP}} onLayout={({nativeEvent}) => fitSlots(nativeEvent.layout.width)}>
+        {totalCount === 0 && <Typography tone="muted" className="flex-1">No players yet. They appear here as soon as they enter the code.</Typography>}
+        {players.map(({id, name, avatarUrl}) => <Avatar key={id} name={name} url={avatarUrl} size={AVATAR_SIZE} shape="circle" />)}
+        {totalCount > players.length && (
+          <View className="items-center justify-center rounded-full bg-fill" style={{width: AVATAR_SIZE, height: AVATAR_SIZE}}>
+            <Typography variant="figure" allowFontScaling={false} className="text-[17px]">+{totalCount - players.length}</Typography>
+          </View>
+        )}
+      </View>
+    </Touchable>
+  );
+};

@@ -1,0 +1,4 @@
+export async function copyLink(url: string): Promise<void> {
+  await setStringAsync(url);
+  showToast({kind: 'success', title: 'Link copied'});
+}

@@ -1,0 +1,1 @@
+export const TIME_ZONE_OPTIONS = VENUE_TIME_ZONES.map((value) => ({value, label: `${VENUE_TIME_ZONE_LABELS[value]} time`}));
