@@ -1,5 +1,7 @@
 import {z} from 'zod';
-import {calculateDurationMinutes, EVENT_KINDS, EVENT_SIDES, hasClockTime, MAX_TOURNAMENT_DAYS} from '../teamEvents';
+import {
+  calculateDurationMinutes, EVENT_KINDS, EVENT_SIDES, type EventTiming, getClockTime, getFirstDate, getLastDate, hasClockTime, MAX_TOURNAMENT_DAYS,
+} from '../teamEvents';
 import {VENUE_TIME_ZONES} from '../teams';
 import {addLocalDays} from '../time';
 import {createLineSchema, createTextSchema, localDateSchema} from './fields';
@@ -81,3 +83,13 @@ export const EMPTY_EVENT_INPUT: Omit<EventInput, 'timeZone'> = {
   tournamentId: null,
   scope: 'one',
 };
+
+/** The fields of `EventInput` that are stored as they are entered. */
+export type EventDetails = Omit<EventInput, 'date' | 'lastDate' | 'startTime' | 'endTime' | 'repeatUntil' | 'tournamentId' | 'scope'>;
+
+export function convertEventToInput(event: EventDetails & EventTiming): EventInput {
+  const {kind, title, opponent, side, uniform, locationName, locationAddress, notes, timeZone, isTimeTbd, arrivalMinutes} = event;
+  const details = {kind, title, opponent, side, uniform, locationName, locationAddress, notes, timeZone, isTimeTbd, arrivalMinutes};
+  const times = hasClockTime(event) && {startTime: getClockTime(event.startAt, timeZone), endTime: getClockTime(event.endAt, timeZone)};
+  return {...EMPTY_EVENT_INPUT, ...details, ...times, date: getFirstDate(event), lastDate: kind === 'tournament' ? getLastDate(event) : ''};
+}

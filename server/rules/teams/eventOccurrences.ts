@@ -1,9 +1,8 @@
-import {type EventInput} from '@repside/contract/inputs/teamEvents';
+import {convertEventToInput, type EventDetails, type EventInput} from '@repside/contract/inputs/teamEvents';
 import {calculateDurationMinutes, type EventTiming, getFirstDate, getLastDate, hasClockTime, parseClockTime} from '@repside/contract/teamEvents';
-import {addLocalDays, DAY_MS, getMinuteOfDay, type LocalDate, MINUTES_PER_DAY, resolveInstant} from '@repside/contract/time';
+import {addLocalDays, DAY_MS, type LocalDate, MINUTES_PER_DAY, resolveInstant} from '@repside/contract/time';
 import {addMinutes} from 'date-fns/addMinutes';
-import {differenceInMinutes} from 'date-fns/differenceInMinutes';
-import {pick, range} from 'es-toolkit';
+import {pick, pickBy, range} from 'es-toolkit';
 
 interface Interval {
   startAt: Date;
@@ -11,10 +10,12 @@ interface Interval {
 }
 
 const COPIED_FIELDS = ['kind', 'title', 'uniform', 'locationName', 'locationAddress', 'notes', 'timeZone'] as const;
+const TIME_FIELDS = ['isTimeTbd', 'startTime', 'endTime'] as const;
+const VENUE_FIELDS = ['timeZone', 'locationName', 'locationAddress'] as const;
 
-export type EventValues = Interval & Pick<EventInput, (typeof COPIED_FIELDS)[number] | 'opponent' | 'side' | 'isTimeTbd' | 'arrivalMinutes'>;
+export type EventValues = Interval & EventDetails;
 
-export const countDaysBetween = (from: LocalDate, to: LocalDate): number => (Date.parse(to) - Date.parse(from)) / DAY_MS;
+const countDaysBetween = (from: LocalDate, to: LocalDate): number => (Date.parse(to) - Date.parse(from)) / DAY_MS;
 
 const resolveWholeDays = (firstDate: LocalDate, lastDate: LocalDate, timeZone: string): Interval =>
   ({startAt: resolveInstant(firstDate, 0, timeZone), endAt: resolveInstant(lastDate, MINUTES_PER_DAY, timeZone)});
@@ -41,12 +42,21 @@ export function listOccurrenceDates({kind, date, repeatUntil, tournamentId}: Eve
   return range(0, countDaysBetween(date, repeatUntil) + 1, 7).map((dayCount) => addLocalDays(date, dayCount));
 }
 
-/** Moves `event` by `dayCount` calendar days, keeping its wall-clock time. */
-export function shiftInterval(event: EventTiming & Interval, dayCount: number): Interval {
-  const date = addLocalDays(getFirstDate(event), dayCount);
-  if (!hasClockTime(event)) return resolveWholeDays(date, addLocalDays(getLastDate(event), dayCount), event.timeZone);
-  const startAt = resolveInstant(date, getMinuteOfDay(event.startAt, event.timeZone), event.timeZone);
-  return {startAt, endAt: addMinutes(startAt, differenceInMinutes(event.endAt, event.startAt))};
+/** Applies to `occurrence` only what `input` changes in `editedEvent`, so that its own earlier edits survive. */
+export function applySeriesEdit(occurrence: EventValues, editedEvent: EventValues, input: EventInput): EventValues {
+  const before = convertEventToInput(editedEvent);
+  const changes = pickBy(input, (value, field) => value !== before[field]);
+  const timeChanges = TIME_FIELDS.some((field) => field in changes) && pick(input, TIME_FIELDS);
+  const date = addLocalDays(getFirstDate(occurrence), countDaysBetween(before.date, input.date));
+  return buildEventValues({...convertEventToInput(occurrence), ...changes, ...timeChanges}, date);
+}
+
+/** A game moves with a tournament whose first and last days move equally, and follows the venue fields that it shared with it. */
+export function applyTournamentEdit(game: EventValues, before: EventValues, after: EventValues): EventValues {
+  const dayCount = countDaysBetween(getFirstDate(before), getFirstDate(after));
+  const isShifted = dayCount === countDaysBetween(getLastDate(before), getLastDate(after));
+  const venue = pick(after, VENUE_FIELDS.filter((field) => game[field] === before[field]));
+  return buildEventValues({...convertEventToInput(game), ...venue}, addLocalDays(getFirstDate(game), isShifted ? dayCount : 0));
 }
 
 export const isWithinTournament = (game: EventTiming, tournament: EventTiming): boolean =>

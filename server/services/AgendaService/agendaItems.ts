@@ -7,6 +7,7 @@ import {cacheStatement} from '#server/db/queries';
 import {users} from '#server/db/schema/accounts';
 import {bookings} from '#server/db/schema/bookings';
 import {teamEvents} from '#server/db/schema/teams';
+import {type BookingState} from '#server/rules/bookingTransitions';
 import {type ScheduledItem} from '#server/rules/teams/agendaClashes';
 import {type ServerContext} from '#server/ServerContext';
 import {buildEventPath} from '#server/services/TeamEventService/eventTransaction';
@@ -41,6 +42,8 @@ interface AgendaRange {
   limit: number;
 }
 
+const PENDING_STATES: BookingState[] = ['pending', 'capturing'];
+
 const getEventsStatement = cacheStatement((db) => db.select().from(teamEvents)
   .where(and(
     sql`team_id = any(${sql.placeholder('teamIds')})`,
@@ -60,7 +63,7 @@ const getSessionsStatement = cacheStatement((db) => {
     .innerJoin(trainers, eq(trainers.id, bookings.trainerId))
     .where(and(
       sql`(${bookings.athleteId} = any(${HOUSEHOLD_IDS}) or ${bookings.trainerId} = ${sql.placeholder('viewerId')})`,
-      inArray(status, ['pending', 'confirmed', 'completed']),
+      inArray(status, [...PENDING_STATES, 'confirmed', 'completed']),
       gt(startAt, sql`${sql.placeholder('from')}::timestamptz - interval '1 day'`),
       gt(endAt, sql`${sql.placeholder('from')}`),
       lt(startAt, sql`${sql.placeholder('to')}`),
@@ -104,8 +107,8 @@ async function listSessionItems({db, clock}: ServerContext, viewer: Person, rang
     notes: '',
     isTimeTbd: false,
     isCancelled: false,
-    isPending: status === 'pending',
-    sequence: status === 'pending' ? 0 : 1,
+    isPending: PENDING_STATES.includes(status),
+    sequence: PENDING_STATES.includes(status) ? 0 : 1,
     path: `/bookings/${session.id}`,
   }));
 }

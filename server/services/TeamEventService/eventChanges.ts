@@ -1,14 +1,13 @@
 import {randomUUID} from 'node:crypto';
 import {type EventInput, type SeriesScope} from '@repside/contract/inputs/teamEvents';
-import {formatEventStart, getFirstDate, getLastDate} from '@repside/contract/teamEvents';
+import {formatEventStart} from '@repside/contract/teamEvents';
 import {formatCount} from '@repside/contract/text';
-import {addLocalDays} from '@repside/contract/time';
 import {and, eq, gte, inArray, isNull, or, sql} from 'drizzle-orm';
 import {isEqual} from 'es-toolkit';
 import {type TeamEventRow, teamEvents} from '#server/db/schema/teams';
 import {createFieldError, RequestError, requireRecord} from '#server/RequestError';
 import {
-  buildEventValues, countDaysBetween, type EventValues, isWithinTournament, listOccurrenceDates, shiftInterval,
+  applySeriesEdit, applyTournamentEdit, buildEventValues, type EventValues, isWithinTournament, listOccurrenceDates,
 } from '#server/rules/teams/eventOccurrences';
 import {type ServerContext} from '#server/ServerContext';
 import {type Viewer} from '#server/services/AuthService/sessions';
@@ -69,14 +68,18 @@ export async function createEvent(context: ServerContext, viewer: Viewer, teamId
   });
 }
 
-/** Games move with a tournament whose first and last days move equally. Any other change must still cover them. */
-async function moveTournamentGames({db}: ServerContext, before: TeamEventRow, after: EventValues): Promise<void> {
-  const games = await db.select().from(teamEvents).where(eq(teamEvents.tournamentId, before.id));
-  const dayCount = countDaysBetween(getFirstDate(before), getFirstDate(after));
-  if (dayCount !== 0 && dayCount === countDaysBetween(getLastDate(before), getLastDate(after))) {
-    for (const game of games) await db.update(teamEvents).set({...shiftInterval(game, dayCount), sequence: NEXT_SEQUENCE}).where(eq(teamEvents.id, game.id));
-  } else if (games.some((game) => !game.cancelledAt && !isWithinTournament(game, after))) {
-    throw createFieldError('date', 'A game falls outside these days. Move or cancel it first.');
+/** Returns false, and leaves the sequence, when `values` change nothing. */
+async function writeEventValues({db}: ServerContext, event: TeamEventRow, values: EventValues): Promise<boolean> {
+  if (isEqual(event, {...event, ...values})) return false;
+  await db.update(teamEvents).set({...values, sequence: NEXT_SEQUENCE}).where(eq(teamEvents.id, event.id));
+  return true;
+}
+
+async function updateTournamentGames(transaction: ServerContext, before: TeamEventRow, after: EventValues): Promise<void> {
+  for (const game of await transaction.db.select().from(teamEvents).where(eq(teamEvents.tournamentId, before.id))) {
+    const values = applyTournamentEdit(game, before, after);
+    if (!game.cancelledAt && !isWithinTournament(values, after)) throw createFieldError('date', 'A game falls outside these days. Move or cancel it first.');
+    await writeEventValues(transaction, game, values);
   }
 }
 
@@ -85,16 +88,14 @@ export async function updateEvent(context: ServerContext, viewer: Viewer, eventI
   await runEventTransaction(context, {viewer, eventId}, async (transaction, team, event) => {
     const values = buildEventValues(input);
     if ((event.kind === 'tournament') !== (input.kind === 'tournament')) throw createFieldError('kind', 'Add a tournament as a new event');
-    if (event.kind === 'tournament') await moveTournamentGames(transaction, event, values);
+    if (event.kind === 'tournament') await updateTournamentGames(transaction, event, values);
     if (event.tournamentId) await assertGameFitsTournament(transaction, team.id, event.tournamentId, values);
 
-    const dayCount = countDaysBetween(getFirstDate(event), input.date);
     const changedEvents: TeamEventRow[] = [];
     for (const occurrence of await listEventsInScope(transaction, event, input.scope)) {
-      const changes = buildEventValues(input, addLocalDays(getFirstDate(occurrence), dayCount));
-      if (isEqual(occurrence, {...occurrence, ...changes})) continue;
-      await transaction.db.update(teamEvents).set({...changes, sequence: NEXT_SEQUENCE}).where(eq(teamEvents.id, occurrence.id));
-      if (!occurrence.cancelledAt) changedEvents.push({...occurrence, ...changes});
+      const occurrenceValues = applySeriesEdit(occurrence, event, input);
+      const isChanged = await writeEventValues(transaction, occurrence, occurrenceValues);
+      if (isChanged && !occurrence.cancelledAt) changedEvents.push({...occurrence, ...occurrenceValues});
     }
     const isMoved = !isEqual(event.startAt, values.startAt);
     const note = isMoved ? `was ${formatEventStart(event, team.timeZone)}` : undefined;

@@ -1,3 +1,11 @@
+const buildTournamentGameInput = (tournament: TeamEvent): EventInput => ({
+  ...EMPTY_EVENT_INPUT,
+  ...pick(tournament, ['uniform', 'locationName', 'locationAddress', 'timeZone']),
+  kind: 'game',
+  date: getFirstDate(tournament),
+  tournamentId: tournament.id,
+});
+
 export const EventEditorScreen: FC<ScreenProps<'EventEditor'>> = ({navigation, route}) => {
   const {teamId, eventId, tournamentId} = route.params;
   const sourceEventId = eventId ?? tournamentId;
