@@ -1,3 +1,4 @@
+import {intersection, maxBy} from 'es-toolkit';
 import Papa from 'papaparse';
 import {createFieldError} from '#server/RequestError';
 import {normalizeForMatching} from './playerMatching';
@@ -5,6 +6,8 @@ import {normalizeForMatching} from './playerMatching';
 const MAX_CSV_KILOBYTES = 512;
 const MAX_ROW_COUNT = 500;
 const MAX_TITLE_ROW_COUNT = 20;
+const MAX_COLUMN_COUNT = 300;
+const INVISIBLE_CHARACTERS = /(?![\t\n])[\p{Cc}\u200b\ufeff]/gu;
 const DELIMITERS = [',', ';', '\t', '|'];
 const EMPTY_CELL = /^(-+|—|#?n\/a|null)$/i;
 // `formatCsv` and spreadsheets put an apostrophe before text that would be read as a formula or a number.
@@ -20,7 +23,7 @@ export interface CsvRow<Column extends string> {
 export interface CsvLayout<Column extends string> {
   /** Normalised headings for each column, best first. */
   headings: Record<Column, string[]>;
-  /** The header is the first row that has one of these columns. */
+  /** The header must have one of these columns. */
   keyColumns: NoInfer<Column>[];
   missingHeaderMessage: string;
 }
@@ -55,30 +58,37 @@ function cleanCell(cell: string = ''): string {
   return EMPTY_CELL.test(text) ? '' : text;
 }
 
-export function readCsvRows<Column extends string>(file: Uint8Array, layout: CsvLayout<Column>): CsvRow<Column>[] {
-  const text = decodeFile(file).normalize().replace(/\r\n?/g, '\n');
+/** The header is the row with the most known headings, so that neither a title row nor a data row is mistaken for it. */
+function findHeader<Column extends string>(text: string, layout: CsvLayout<Column>): {delimiter: string; index: number; headings: string[]} {
+  const knownHeadings = Object.values<string[]>(layout.headings).flat();
+  const candidates = DELIMITERS.flatMap((delimiter) => Papa.parse<string[]>(text, {delimiter, preview: MAX_TITLE_ROW_COUNT}).data
+    .map((record, index) => ({delimiter, index, headings: record.slice(0, MAX_COLUMN_COUNT).map(normalizeHeading)})));
+  const header = maxBy(candidates, ({headings}) => intersection(knownHeadings, headings).length);
   const keyHeadings = layout.keyColumns.flatMap((column) => layout.headings[column]);
-  const isHeader = (record: string[]): boolean => record.some((cell) => keyHeadings.includes(normalizeHeading(cell)));
-  const delimiter = DELIMITERS.find((candidate) => Papa.parse<string[]>(text, {delimiter: candidate, preview: MAX_TITLE_ROW_COUNT}).data.some(isHeader));
-  if (!delimiter) throw createFieldError('file', layout.missingHeaderMessage);
+  if (!header || intersection(keyHeadings, header.headings).length === 0) throw createFieldError('file', layout.missingHeaderMessage);
+  return header;
+}
 
-  const {data: records, errors: [quoteError]} = Papa.parse<string[]>(text, {delimiter});
+/** Omits blank rows, repeats of the header, and rows that have values only in unknown columns. */
+export function readCsvRows<Column extends string>(file: Uint8Array, layout: CsvLayout<Column>): CsvRow<Column>[] {
+  const text = decodeFile(file).normalize().replace(/\r\n?/g, '\n').replaceAll('\u00a0', ' ').replace(INVISIBLE_CHARACTERS, '');
+  const header = findHeader(text, layout);
+  const {data: records, errors: [quoteError]} = Papa.parse<string[]>(text, {delimiter: header.delimiter});
   if (quoteError) throw createFieldError('file', `Row ${(quoteError.row ?? 0) + 1} has a quotation mark that isn’t closed`);
 
-  const headerIndex = records.findIndex(isHeader);
-  const header = (records[headerIndex] ?? []).map(normalizeHeading);
-  const columnIndexes = Object.entries<string[]>(layout.headings)
-    .map(([column, headings]) => ({column, indexes: headings.map((heading) => header.indexOf(heading)).filter((index) => index >= 0)}));
+  const columns = Object.entries<string[]>(layout.headings)
+    .map(([name, headings]) => ({name, indexes: intersection(headings, header.headings).map((heading) => header.headings.indexOf(heading))}));
+  const knownIndexes = columns.flatMap(({indexes}) => indexes);
   const readCells = (record: string[]): Record<string, string> =>
-    Object.fromEntries(columnIndexes.map(({column, indexes}) => [column, indexes.map((index) => cleanCell(record[index])).find(Boolean) ?? '']));
+    Object.fromEntries(columns.map(({name, indexes}) => [name, indexes.map((index) => cleanCell(record[index])).find(Boolean) ?? '']));
   const isDataRecord = (record: string[]): boolean =>
-    record.some((cell) => cell.trim()) && !record.every((cell, index) => normalizeHeading(cell) === header[index]);
+    knownIndexes.some((index) => record[index] && cleanCell(record[index]) && normalizeHeading(record[index]) !== header.headings[index]);
 
-  const dataRecords = [...records.entries()].filter(([index, record]) => index > headerIndex && isDataRecord(record));
+  const dataRecords = [...records.entries()].filter(([index, record]) => index > header.index && isDataRecord(record));
   if (dataRecords.length === 0) throw createFieldError('file', 'That file has no rows under its headings');
   if (dataRecords.length > MAX_ROW_COUNT) throw createFieldError('file', `That file has over ${MAX_ROW_COUNT} rows. Split it and import each part.`);
   return dataRecords.map(([index, record]) =>
-    ({rowNumber: index + 1, cells: readCells(record), hasExtraCells: record.slice(header.length).some((cell) => cell.trim())}));
+    ({rowNumber: index + 1, cells: readCells(record), hasExtraCells: record.slice(header.headings.length).some((cell) => cell.trim())}));
 }
 
 /** Calls `evaluate`, and turns a `RowError` into a `problem` row with `problemTitle`. */

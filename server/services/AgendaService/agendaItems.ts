@@ -7,7 +7,7 @@ import {cacheStatement} from '#server/db/queries';
 import {users} from '#server/db/schema/accounts';
 import {bookings} from '#server/db/schema/bookings';
 import {teamEvents} from '#server/db/schema/teams';
-import {type BookingState} from '#server/rules/bookingTransitions';
+import {type BookingState} from '#server/rules/bookingFacts';
 import {type ScheduledItem} from '#server/rules/teams/agendaClashes';
 import {type ServerContext} from '#server/ServerContext';
 import {buildEventPath} from '#server/services/TeamEventService/eventTransaction';

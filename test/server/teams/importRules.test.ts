@@ -18,6 +18,9 @@ describe('a roster', () => {
     ['a title without separators', `Spring roster, final\n\n${sample}`],
     ['spaces around cells', sample.replaceAll(';', ' ; ')],
     ['decomposed accents', sample.normalize('NFD')],
+    ['NUL padding', sample.replaceAll(';', '\0;')],
+    ['a title row that has a heading’s word', `Name;Hawks\n${sample}`],
+    ['a value in an unknown column of every row', sample.replaceAll('\n', ';Paid\n')],
     ['its content twice', sample + sample],
     ['a total row', `${sample};;Total: 4\n`],
   ])('with %s gives the same players', (label, content) => {
@@ -53,6 +56,7 @@ describe('a roster', () => {
 
   test.each([
     ['no headings', 'Max,Quill', 'couldn’t find a “First Name”'],
+    ['no column of first names', 'Role,Last Name\nPlayer,Quill', 'couldn’t find a “First Name”'],
     ['no rows', 'First Name,Last Name\n', 'no rows under its headings'],
     ['another encoding', Buffer.from('Name\nZoë Quill', 'latin1'), 'isn’t UTF-8'],
     ['an open quotation mark', 'Name\nMax Quill\n"Ty Varrow\nZoë Quill', 'Row 3 has a quotation mark'],

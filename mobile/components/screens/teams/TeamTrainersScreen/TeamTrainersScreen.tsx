@@ -1,0 +1,39 @@
+export const TeamTrainersScreen: FC<ScreenProps<'TeamTrainers'>> = ({navigation, route}) => {
+  const {teamId} = route.params;
+  const query = useQuery(getTeamTrainersOptions({path: {id: teamId}}));
+  const [isPicking, setIsPicking] = useState(false);
+  const withdrawal = useMutation(withdrawRecommendationMutation());
+
+  const renderTrainers = ({trainers, canManage, canBook}: TeamTrainers): ReactNode => {
+    if (trainers.length === 0) {
+      const text = canManage ? 'Recommend verified trainers, and families can book them from here.' : 'Trainers that the coaches recommend will appear here.';
+      const action = {label: 'Find a trainer', onPress: () => navigation.navigate('FindTrainer')};
+      return <EmptyState icon="whistle-outline" title="No recommendations yet" text={text} action={canManage ? undefined : action} />;
+    }
+    return trainers.map((trainer) => (
+      <View key={trainer.id} className="rounded-md bg-fill">
+        <TrainerCard trainer={trainer} onPress={() => navigation.navigate('TrainerProfile', {trainerId: trainer.id})} />
+        <View className="flex-row flex-wrap justify-around">
+          {canBook && (
+            <Button variant="quiet" label={`Book ${getFirstName(trainer.name)}`} onPress={() => navigation.navigate('BookSession', {trainerId: trainer.id})} />
+          )}
+          {canManage && (
+            <SubmitButton
+              variant="secondary"
+              label="Stop recommending"
+              isPending={withdrawal.isPending && withdrawal.variables.path.trainerId === trainer.id}
+              onPress={() => withdrawal.mutate({path: {id: teamId, trainerId: trainer.id}})}
+            />
+          )}
+        </View>
+      </View>
+    ));
+  };
+
+  return (
+    <Page title="Recommended trainers" footer={query.data?.canManage && <Button label="Recommend a trainer" onPress={() => setIsPicking(true)} />}>
+      <ScrollArea isRefreshable><QueryView query={query}>{renderTrainers}</QueryView></ScrollArea>
+      {isPicking && query.data && <TrainerPickerSheet teamId={teamId} current={query.data} onClose={() => setIsPicking(false)} />}
+    </Page>
+  );
+};

@@ -1,0 +1,42 @@
+export const TrainerPickerSheet: FC<{teamId: string; current: TeamTrainers; onClose(): void}> = ({teamId, current, onClose}) => {
+  const [sport, setSport] = useState<Sport | undefined>(current.sport);
+  const query = useInfiniteQuery({...searchTrainersInfiniteOptions({query: {sport}}), ...CURSOR_PAGING});
+  const recommendation = useMutation({...recommendTrainerMutation(), onSuccess: onClose});
+
+  const renderCandidates = (results: TrainerResult[]): ReactElement => {
+    const candidates = results.filter((result) => !current.trainers.some(({id}) => id === result.id));
+    if (candidates.length === 0) return <Callout text="There are no other verified trainers near you for this choice of sport." />;
+    return (
+      <RowGroup>
+        {candidates.map(({id, name, avatarUrl, hourlyRateCents, distanceMi}) => (
+          <ListRow
+            key={id}
+            leading={<Avatar name={name} url={avatarUrl} size={40} />}
+            title={name}
+            subtitle={joinDetails(`${formatPrice(hourlyRateCents)} an hour`, formatDistance(distanceMi))}
+            trailing={(
+              <SubmitButton
+                variant="secondary"
+                label="Add"
+                className="min-h-44"
+                isPending={recommendation.isPending && recommendation.variables.path.trainerId === id}
+                onPress={() => recommendation.mutate({path: {id: teamId, trainerId: id}})}
+              />
+            )}
+          />
+        ))}
+      </RowGroup>
+    );
+  };
+
+  return (
+    <Sheet title="Trainers near you" onClose={onClose}>
+      <View className="flex-row gap-6">
+        <Chip icon={SPORT_ICONS[current.sport]} label={SPORT_LABELS[current.sport]} isSelected={sport !== undefined} onPress={() => setSport(current.sport)} />
+        <Chip label="All sports" isSelected={sport === undefined} onPress={() => setSport(undefined)} />
+      </View>
+      <QueryView query={query} skeletonRowCount={2}>{({pages}) => renderCandidates(pages.flatMap(({items}) => items))}</QueryView>
+      {query.hasNextPage && <Button variant="secondary" label="Show more" isPending={query.isFetchingNextPage} onPress={query.fetchNextPage} />}
+    </Sheet>
+  );
+};

@@ -1,0 +1,19 @@
+import {expect} from '@playwright/test';
+import {findText, tapButton, tapTab} from './actions';
+
+/** Starts on any tab of an athlete or parent, and ends on the team's screen. `childFirstName` picks one of a guardian's children. */
+export async function joinTeamWithCode(page, code, childFirstName) {
+  await tapTab(page, 'Teams');
+  await tapButton(page, 'Join a team');
+  if (childFirstName) await page.getByRole('checkbox', {name: new RegExp(`^${childFirstName},`)}).click();
+  await page.getByLabel('Team code').fill(code);
+  await expect(findText(page, /^Coached by/)).toBeVisible();
+  await tapButton(page, 'Join team');
+  await expect(page.getByRole('button', {name: 'Team settings'})).toBeVisible();
+}
+
+/** Starts on the import screen. */
+export async function chooseCsvFile(page, content) {
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), tapButton(page, /^Choose (a CSV|another) file/)]);
+  await chooser.setFiles({name: 'spring.csv', mimeType: 'text/csv', buffer: Buffer.from(content)});
+}
