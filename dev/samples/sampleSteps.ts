@@ -1,6 +1,7 @@
 import {seedAvailability} from './steps/seedAvailability';
 import {seedBookingHistory} from './steps/seedBookingHistory';
 import {seedFamilies} from './steps/seedFamilies';
+import {seedTeams} from './steps/seedTeams';
 import {seedVideos} from './steps/seedVideos';
 import {type SampleWorld} from './SampleWorld';
 
@@ -9,5 +10,6 @@ export const sampleSteps: ((world: SampleWorld) => Promise<void>)[] = [
   seedFamilies,
   seedAvailability,
   seedBookingHistory,
+  seedTeams,
   seedVideos,
 ];

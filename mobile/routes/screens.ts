@@ -6,6 +6,7 @@ import {entryScreens} from './areas/entryScreens';
 import {facilityScreens} from './areas/facilityScreens';
 import {familyScreens} from './areas/familyScreens';
 import {inactiveAccountScreens} from './areas/inactiveAccountScreens';
+import {teamScreens} from './areas/teamScreens';
 import {trainerScreens} from './areas/trainerScreens';
 import {videoScreens} from './areas/videoScreens';
 import {type ScreenDefinition} from './defineScreen';
@@ -16,6 +17,7 @@ export const SCREENS: ScreenDefinition[] = [
   ...inactiveAccountScreens,
   ...trainerScreens,
   ...availabilityScreens,
+  ...teamScreens,
   ...facilityScreens,
   ...familyScreens,
   ...bookingScreens,

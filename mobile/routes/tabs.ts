@@ -1,5 +1,6 @@
 import {bookingTabs} from './areas/bookingTabs';
 import {facilityTabs} from './areas/facilityTabs';
+import {teamTabs} from './areas/teamTabs';
 import {trainerTabs} from './areas/trainerTabs';
 import {videoTabs} from './areas/videoTabs';
 import {type TabDefinition} from './TabDefinition';
@@ -7,6 +8,7 @@ import {type TabDefinition} from './TabDefinition';
 export const TABS: TabDefinition[] = [
   ...bookingTabs,
   ...facilityTabs,
+  ...teamTabs,
   ...trainerTabs,
   ...videoTabs,
 ];

@@ -29,6 +29,7 @@ import {teamEventRoutes} from './teams/teamEventRoutes';
 import {teamRosterRoutes} from './teams/teamRosterRoutes';
 import {teamRoutes} from './teams/teamRoutes';
 import {teamStaffRoutes} from './teams/teamStaffRoutes';
+import {teamTrainerRoutes} from './teams/teamTrainerRoutes';
 import {trainerHomeRoutes} from './trainerHome/trainerHomeRoutes';
 import {favouriteRoutes} from './trainers/favouriteRoutes';
 import {trainerRoutes} from './trainers/trainerRoutes';
@@ -75,6 +76,7 @@ export const routes: Route[] = [
   ...teamRosterRoutes,
   ...teamRoutes,
   ...teamStaffRoutes,
+  ...teamTrainerRoutes,
   ...trainerHomeRoutes,
   ...trainerRoutes,
   ...videoUploadRoutes,

@@ -38,10 +38,13 @@ declare module '../defineScreen' {
 }
 
 const audience = SELECTABLE_ROLES;
+// Registered twice, so that only the roles without a Teams tab get a menu link.
+const teamList = {name: 'TeamList', component: TeamListScreen, path: 'my-teams'} as const;
 
 export const teamScreens = [
   defineScreen({name: 'Agenda', component: AgendaScreen, path: 'agenda', audience, menu: {label: 'Agenda', icon: 'calendar-month-outline'}}),
-  defineScreen({name: 'TeamList', component: TeamListScreen, path: 'my-teams', audience, menu: {label: 'Teams', icon: 'account-group-outline'}}),
+  defineScreen({...teamList, audience: ['athlete', 'parent', 'coach']}),
+  defineScreen({...teamList, audience: ['trainer', 'facility'], menu: {label: 'Teams', icon: 'account-group-outline'}}),
   defineScreen({name: 'Invites', component: InvitesScreen, path: 'invites', audience, menu: {label: 'Invites', icon: 'email-fast-outline'}}),
   defineScreen({name: 'JoinTeam', component: JoinTeamScreen, path: 'join/:code?', audience}),
   defineScreen({name: 'TeamEditor', component: TeamEditorScreen, path: 'team-editor/:teamId?', audience}),

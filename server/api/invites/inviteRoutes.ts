@@ -2,10 +2,11 @@ import {SELECTABLE_ROLES} from '@repside/contract/roles';
 import {sortBy} from 'es-toolkit';
 import {z} from 'zod';
 import {defineRoute, type Route} from '#server/api/defineRoute';
+import {listFamilyInvites} from '#server/services/FamilyService/familyInvites';
 import {listTeamInvites} from '#server/services/TeamService/teamInvites';
 import {inviteItemSchema} from './inviteSchemas';
 
-const INVITE_SOURCES = [listTeamInvites];
+const INVITE_SOURCES = [listTeamInvites, listFamilyInvites];
 
 export const inviteRoutes: Route[] = [
   defineRoute({

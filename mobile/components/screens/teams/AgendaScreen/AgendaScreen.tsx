@@ -1,3 +1,20 @@
+import {formatLocalDate} from '@repside/contract/formatTime';
+import {getFirstDate} from '@repside/contract/teamEvents';
+import {addLocalDays, getLocalDate} from '@repside/contract/time';
+import {useInfiniteQuery} from '@tanstack/react-query';
+import {type FC, type ReactElement, useState} from 'react';
+import {View} from 'react-native';
+import {Chip} from '@/components/blocks/Chip/Chip';
+import {Page} from '@/components/blocks/Page/Page';
+import {PagedList} from '@/components/blocks/PagedList/PagedList';
+import {Typography} from '@/components/blocks/Typography/Typography';
+import {listAgendaInfiniteOptions} from '@/generated/@tanstack/react-query.gen';
+import {type AgendaItem} from '@/generated/types.gen';
+import {type ScreenProps} from '@/routes/defineScreen';
+import {CURSOR_PAGING} from '@/utils/cursorPaging';
+import {AgendaCard} from './components/AgendaCard';
+import {CalendarFeedSheet} from './components/CalendarFeedSheet';
+
 /** An item that started on an earlier day, such as a tournament, is listed under today. */
 function formatDayHeading(item: AgendaItem | undefined): string | undefined {
   if (!item) return undefined;

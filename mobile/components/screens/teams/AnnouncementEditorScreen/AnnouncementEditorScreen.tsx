@@ -1,3 +1,12 @@
+import {announcementInputSchema} from '@repside/contract/inputs/teams';
+import {type FC} from 'react';
+import {FormPage} from '@/components/blocks/FormPage/FormPage';
+import {SwitchRow} from '@/components/blocks/SwitchRow/SwitchRow';
+import {TextField} from '@/components/blocks/TextField/TextField';
+import {postAnnouncement} from '@/generated/sdk.gen';
+import {bindField, useRequestForm} from '@/hooks/useRequestForm';
+import {type ScreenProps} from '@/routes/defineScreen';
+
 export const AnnouncementEditorScreen: FC<ScreenProps<'AnnouncementEditor'>> = ({navigation, route}) => {
   const {teamId} = route.params;
   const form = useRequestForm({

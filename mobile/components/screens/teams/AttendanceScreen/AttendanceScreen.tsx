@@ -1,3 +1,23 @@
+import {formatEventStart, formatEventTitle, RSVP_LABELS} from '@repside/contract/teamEvents';
+import {useMutation, useQuery} from '@tanstack/react-query';
+import {type FC, useState} from 'react';
+import {Card} from '@/components/blocks/Card/Card';
+import {DiscardGuard} from '@/components/blocks/DiscardGuard/DiscardGuard';
+import {Page} from '@/components/blocks/Page/Page';
+import {RowGroup} from '@/components/blocks/RowGroup/RowGroup';
+import {ScrollArea} from '@/components/blocks/ScrollArea/ScrollArea';
+import {SubmitButton} from '@/components/blocks/SubmitButton/SubmitButton';
+import {SwitchRow} from '@/components/blocks/SwitchRow/SwitchRow';
+import {TextLink} from '@/components/blocks/TextLink/TextLink';
+import {Typography} from '@/components/blocks/Typography/Typography';
+import {LoadingPage} from '@/components/screens/teams/shared/LoadingPage';
+import {joinDetails} from '@/components/screens/teams/shared/teamText';
+import {getTeamEventOptions, recordTeamAttendanceMutation} from '@/generated/@tanstack/react-query.gen';
+import {type ScreenProps} from '@/routes/defineScreen';
+import {getDeviceTimeZone} from '@/utils/displayTime';
+import {isAccessDenied} from '@/utils/requestErrors';
+import {showToast} from '@/utils/toasts';
+
 export const AttendanceScreen: FC<ScreenProps<'Attendance'>> = ({navigation, route}) => {
   const {eventId} = route.params;
   const query = useQuery(getTeamEventOptions({path: {id: eventId}}));

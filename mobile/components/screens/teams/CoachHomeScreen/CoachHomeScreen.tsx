@@ -1,3 +1,18 @@
+import {useNavigation} from '@react-navigation/native';
+import {type Sport} from '@repside/contract/sports';
+import {useQuery} from '@tanstack/react-query';
+import {uniq} from 'es-toolkit';
+import {type FC, useState} from 'react';
+import {Button} from '@/components/blocks/Button/Button';
+import {Card} from '@/components/blocks/Card/Card';
+import {ProHomePage} from '@/components/blocks/ProHomePage/ProHomePage';
+import {QueryView} from '@/components/blocks/QueryView/QueryView';
+import {Typography} from '@/components/blocks/Typography/Typography';
+import {getCoachHomeOptions} from '@/generated/@tanstack/react-query.gen';
+import {CoachQuickActions} from './components/CoachQuickActions';
+import {CoachTeamCard} from './components/CoachTeamCard';
+import {NextEventCountdown} from './components/NextEventCountdown';
+
 export const CoachHomeScreen: FC = () => {
   const navigation = useNavigation();
   const query = useQuery(getCoachHomeOptions());

@@ -1,3 +1,15 @@
+import {convertEventToInput, EMPTY_EVENT_INPUT, type EventInput} from '@repside/contract/inputs/teamEvents';
+import {getFirstDate} from '@repside/contract/teamEvents';
+import {useQuery} from '@tanstack/react-query';
+import {pick} from 'es-toolkit';
+import {type FC} from 'react';
+import {hasFreshData} from '@/components/screens/teams/shared/hasFreshData';
+import {LoadingPage} from '@/components/screens/teams/shared/LoadingPage';
+import {getTeamDashboardOptions, getTeamEventOptions} from '@/generated/@tanstack/react-query.gen';
+import {type TeamEvent} from '@/generated/types.gen';
+import {type ScreenProps} from '@/routes/defineScreen';
+import {EventForm} from './components/EventForm';
+
 const buildTournamentGameInput = (tournament: TeamEvent): EventInput => ({
   ...EMPTY_EVENT_INPUT,
   ...pick(tournament, ['uniform', 'locationName', 'locationAddress', 'timeZone']),

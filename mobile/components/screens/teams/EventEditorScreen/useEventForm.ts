@@ -1,3 +1,8 @@
+import {type EventInput, eventInputSchema} from '@repside/contract/inputs/teamEvents';
+import {createTeamEvent, updateTeamEvent} from '@/generated/sdk.gen';
+import {type TeamEvent} from '@/generated/types.gen';
+import {useRequestForm} from '@/hooks/useRequestForm';
+
 export interface EventFormOptions {
   teamId: string;
   editedEvent?: TeamEvent;

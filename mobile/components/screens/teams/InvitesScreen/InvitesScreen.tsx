@@ -1,3 +1,22 @@
+import {useQuery} from '@tanstack/react-query';
+import {type FC, type ReactNode, useState} from 'react';
+import {View} from 'react-native';
+import {Avatar} from '@/components/blocks/Avatar/Avatar';
+import {Badge} from '@/components/blocks/Badge/Badge';
+import {Card} from '@/components/blocks/Card/Card';
+import {EmptyState} from '@/components/blocks/EmptyState/EmptyState';
+import {ListRow} from '@/components/blocks/ListRow/ListRow';
+import {Page} from '@/components/blocks/Page/Page';
+import {QueryView} from '@/components/blocks/QueryView/QueryView';
+import {ScrollArea} from '@/components/blocks/ScrollArea/ScrollArea';
+import {SegmentedTabs} from '@/components/blocks/SegmentedTabs/SegmentedTabs';
+import {Typography} from '@/components/blocks/Typography/Typography';
+import {listInvitesOptions} from '@/generated/@tanstack/react-query.gen';
+import {type InviteItem} from '@/generated/types.gen';
+import {useOpenPath} from '@/hooks/useOpenPath';
+import {type ScreenProps} from '@/routes/defineScreen';
+import {formatElapsedTime} from '@/utils/displayTime';
+
 const DIRECTION_OPTIONS = [{value: 'received', label: 'Received'}, {value: 'sent', label: 'Sent'}] as const;
 
 const STATUS_BADGES = {

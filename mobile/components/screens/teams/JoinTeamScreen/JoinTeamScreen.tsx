@@ -1,3 +1,13 @@
+import {useQuery} from '@tanstack/react-query';
+import {type FC} from 'react';
+import {EmptyState} from '@/components/blocks/EmptyState/EmptyState';
+import {Page} from '@/components/blocks/Page/Page';
+import {ScrollArea} from '@/components/blocks/ScrollArea/ScrollArea';
+import {LoadingPage} from '@/components/screens/teams/shared/LoadingPage';
+import {listHouseholdAthletesOptions} from '@/generated/@tanstack/react-query.gen';
+import {type ScreenProps} from '@/routes/defineScreen';
+import {JoinForm} from './components/JoinForm';
+
 export const JoinTeamScreen: FC<ScreenProps<'JoinTeam'>> = ({navigation, route}) => {
   const query = useQuery(listHouseholdAthletesOptions());
   if (!query.data) return <LoadingPage title="Join a team" query={query} />;

@@ -1,3 +1,15 @@
+import {playerInvitationSchema} from '@repside/contract/inputs/teams';
+import {INVITATION_TTL_DAYS} from '@repside/contract/teams';
+import {type FC} from 'react';
+import {Callout} from '@/components/blocks/Callout/Callout';
+import {EmailField} from '@/components/blocks/EmailField/EmailField';
+import {FormPage} from '@/components/blocks/FormPage/FormPage';
+import {TextField} from '@/components/blocks/TextField/TextField';
+import {inviteTeamPlayer} from '@/generated/sdk.gen';
+import {bindField, useRequestForm} from '@/hooks/useRequestForm';
+import {type ScreenProps} from '@/routes/defineScreen';
+import {showToast} from '@/utils/toasts';
+
 export const PlayerInvitationScreen: FC<ScreenProps<'PlayerInvitation'>> = ({navigation, route}) => {
   const {teamId} = route.params;
   const form = useRequestForm({

@@ -1,3 +1,26 @@
+import {EVENT_KIND_LABELS, formatEventTitle} from '@repside/contract/teamEvents';
+import {useQuery} from '@tanstack/react-query';
+import {type FC} from 'react';
+import {View} from 'react-native';
+import {Badge} from '@/components/blocks/Badge/Badge';
+import {Button} from '@/components/blocks/Button/Button';
+import {Callout} from '@/components/blocks/Callout/Callout';
+import {Card} from '@/components/blocks/Card/Card';
+import {IconButton} from '@/components/blocks/IconButton/IconButton';
+import {Page} from '@/components/blocks/Page/Page';
+import {RowGroup} from '@/components/blocks/RowGroup/RowGroup';
+import {ScrollArea} from '@/components/blocks/ScrollArea/ScrollArea';
+import {TextLink} from '@/components/blocks/TextLink/TextLink';
+import {Typography} from '@/components/blocks/Typography/Typography';
+import {EventRow} from '@/components/screens/teams/shared/EventRow';
+import {LoadingPage} from '@/components/screens/teams/shared/LoadingPage';
+import {getTeamEventOptions} from '@/generated/@tanstack/react-query.gen';
+import {type ScreenProps} from '@/routes/defineScreen';
+import {isAccessDenied} from '@/utils/requestErrors';
+import {AnswersCard} from './components/AnswersCard';
+import {CancellationActions} from './components/CancellationActions';
+import {EventFactsCard} from './components/EventFactsCard';
+
 export const TeamEventScreen: FC<ScreenProps<'TeamEvent'>> = ({navigation, route}) => {
   const {eventId} = route.params;
   const query = useQuery(getTeamEventOptions({path: {id: eventId}}));

@@ -1,3 +1,22 @@
+import {CSV_KINDS, INVITATION_TTL_DAYS} from '@repside/contract/teams';
+import {formatCount} from '@repside/contract/text';
+import {useMutation} from '@tanstack/react-query';
+import {type DocumentPickerAsset, getDocumentAsync} from 'expo-document-picker';
+import {type FC} from 'react';
+import {Callout} from '@/components/blocks/Callout/Callout';
+import {Card} from '@/components/blocks/Card/Card';
+import {ListRow} from '@/components/blocks/ListRow/ListRow';
+import {Page} from '@/components/blocks/Page/Page';
+import {RowGroup} from '@/components/blocks/RowGroup/RowGroup';
+import {ScrollArea} from '@/components/blocks/ScrollArea/ScrollArea';
+import {SubmitButton} from '@/components/blocks/SubmitButton/SubmitButton';
+import {importTeamFile, previewTeamImport} from '@/generated/sdk.gen';
+import {type ScreenProps} from '@/routes/defineScreen';
+import {buildUploadRequest} from '@/utils/device/buildUploadRequest';
+import {parseRequestError} from '@/utils/requestErrors';
+import {showToast} from '@/utils/toasts';
+import {ImportPreview} from './components/ImportPreview';
+
 const KINDS = {
   roster: {
     noun: 'player',

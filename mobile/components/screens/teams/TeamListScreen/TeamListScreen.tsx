@@ -1,3 +1,19 @@
+import {useNavigation} from '@react-navigation/native';
+import {TEAM_CREATOR_ROLES} from '@repside/contract/teams';
+import {useQuery} from '@tanstack/react-query';
+import {sortBy} from 'es-toolkit';
+import {type FC} from 'react';
+import {Button} from '@/components/blocks/Button/Button';
+import {EmptyState} from '@/components/blocks/EmptyState/EmptyState';
+import {IconButton} from '@/components/blocks/IconButton/IconButton';
+import {Page} from '@/components/blocks/Page/Page';
+import {QueryView} from '@/components/blocks/QueryView/QueryView';
+import {ScrollArea} from '@/components/blocks/ScrollArea/ScrollArea';
+import {listTeamsOptions} from '@/generated/@tanstack/react-query.gen';
+import {useMember} from '@/hooks/useAccount';
+import {InviteCard} from './components/InviteCard';
+import {TeamCard} from './components/TeamCard';
+
 const EMPTY_TEXTS = {
   creator: 'Create a team, then share its code or import your roster from TeamSnap, SportsEngine or a spreadsheet.',
   family: 'Ask the coach for the team’s 8-character code. The schedule, roster and news will all be here.',

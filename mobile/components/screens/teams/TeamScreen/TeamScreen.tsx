@@ -1,3 +1,22 @@
+import {isStaffRole} from '@repside/contract/teams';
+import {useQuery} from '@tanstack/react-query';
+import {type FC, type ReactElement} from 'react';
+import {Button} from '@/components/blocks/Button/Button';
+import {IconButton} from '@/components/blocks/IconButton/IconButton';
+import {Page} from '@/components/blocks/Page/Page';
+import {QueryView} from '@/components/blocks/QueryView/QueryView';
+import {ScrollArea} from '@/components/blocks/ScrollArea/ScrollArea';
+import {SegmentedTabs} from '@/components/blocks/SegmentedTabs/SegmentedTabs';
+import {getTeamDashboardOptions} from '@/generated/@tanstack/react-query.gen';
+import {type ScreenProps} from '@/routes/defineScreen';
+import {isAccessDenied} from '@/utils/requestErrors';
+import {EventsSection} from './components/EventsSection';
+import {NewsSection} from './components/NewsSection';
+import {OverviewSection} from './components/OverviewSection';
+import {RosterSection} from './components/RosterSection';
+import {TeamTitle} from './components/TeamTitle';
+import {WaitingNotice} from './components/WaitingNotice';
+
 const SECTIONS = [
   {value: 'overview', label: 'Overview'},
   {value: 'roster', label: 'Roster'},

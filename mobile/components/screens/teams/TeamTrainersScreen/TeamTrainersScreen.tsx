@@ -1,3 +1,19 @@
+import {getFirstName} from '@repside/contract/people';
+import {useMutation, useQuery} from '@tanstack/react-query';
+import {type FC, type ReactNode, useState} from 'react';
+import {View} from 'react-native';
+import {Button} from '@/components/blocks/Button/Button';
+import {EmptyState} from '@/components/blocks/EmptyState/EmptyState';
+import {Page} from '@/components/blocks/Page/Page';
+import {QueryView} from '@/components/blocks/QueryView/QueryView';
+import {ScrollArea} from '@/components/blocks/ScrollArea/ScrollArea';
+import {SubmitButton} from '@/components/blocks/SubmitButton/SubmitButton';
+import {TrainerCard} from '@/components/blocks/TrainerCard/TrainerCard';
+import {getTeamTrainersOptions, withdrawRecommendationMutation} from '@/generated/@tanstack/react-query.gen';
+import {type TeamTrainers} from '@/generated/types.gen';
+import {type ScreenProps} from '@/routes/defineScreen';
+import {TrainerPickerSheet} from './components/TrainerPickerSheet';
+
 export const TeamTrainersScreen: FC<ScreenProps<'TeamTrainers'>> = ({navigation, route}) => {
   const {teamId} = route.params;
   const query = useQuery(getTeamTrainersOptions({path: {id: teamId}}));

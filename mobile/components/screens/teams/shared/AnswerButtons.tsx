@@ -1,3 +1,13 @@
+import {RSVP_ANSWERS, RSVP_LABELS, type RsvpAnswer} from '@repside/contract/teamEvents';
+import {useMutation} from '@tanstack/react-query';
+import {type FC} from 'react';
+import {View} from 'react-native';
+import {Touchable} from '@/components/blocks/Touchable/Touchable';
+import {Typography} from '@/components/blocks/Typography/Typography';
+import {answerTeamEventMutation} from '@/generated/@tanstack/react-query.gen';
+import {useIsOnline} from '@/hooks/useIsOnline';
+import {mergeClasses} from '@/utils/mergeClasses';
+
 const SELECTED_STYLES = {
   going: {classes: 'border-good bg-good-tint', tone: 'good'},
   maybe: {classes: 'border-waiting bg-waiting-tint', tone: 'waiting'},

@@ -1,3 +1,15 @@
+import {formatCount} from '@repside/contract/text';
+import {useMutation} from '@tanstack/react-query';
+import {type FC} from 'react';
+import {View} from 'react-native';
+import {TextLink} from '@/components/blocks/TextLink/TextLink';
+import {Typography} from '@/components/blocks/Typography/Typography';
+import {remindTeamEventMutation} from '@/generated/@tanstack/react-query.gen';
+import {type TeamEvent} from '@/generated/types.gen';
+import {useIsOnline} from '@/hooks/useIsOnline';
+import {showToast} from '@/utils/toasts';
+import {joinDetails} from './teamText';
+
 export const AnswerCounts: FC<{event: TeamEvent; canRemind: boolean}> = ({event, canRemind}) => {
   const isOnline = useIsOnline();
   const reminder = useMutation({

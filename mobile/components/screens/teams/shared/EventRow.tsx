@@ -1,3 +1,13 @@
+import {StackActions, useNavigation} from '@react-navigation/native';
+import {EVENT_SIDE_LABELS, formatEventTitle, getFirstDate} from '@repside/contract/teamEvents';
+import {formatCount} from '@repside/contract/text';
+import {type FC, type ReactElement} from 'react';
+import {Badge} from '@/components/blocks/Badge/Badge';
+import {DateTile} from '@/components/blocks/DateTile/DateTile';
+import {ListRow} from '@/components/blocks/ListRow/ListRow';
+import {type TeamEvent} from '@/generated/types.gen';
+import {formatTimeOfDay, joinDetails} from './teamText';
+
 function renderBadge({isCancelled, isOpen, householdAnswers, side}: TeamEvent): ReactElement | undefined {
   if (isCancelled) return <Badge variant="danger" label="Cancelled" />;
   if (isOpen && householdAnswers.some(({answer}) => !answer)) return <Badge variant="waiting" label="Reply" />;

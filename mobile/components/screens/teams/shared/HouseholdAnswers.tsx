@@ -1,3 +1,14 @@
+import {getFirstName} from '@repside/contract/people';
+import {RSVP_LABELS} from '@repside/contract/teamEvents';
+import {type FC, useState} from 'react';
+import {View} from 'react-native';
+import {AthletePicker} from '@/components/blocks/AthletePicker/AthletePicker';
+import {Typography} from '@/components/blocks/Typography/Typography';
+import {type TeamEvent} from '@/generated/types.gen';
+import {useMember} from '@/hooks/useAccount';
+import {AnswerButtons} from './AnswerButtons';
+import {joinDetails} from './teamText';
+
 /** Lets the viewer answer for each of their own players. Renders nothing when they have none on the team. */
 export const HouseholdAnswers: FC<{event: TeamEvent}> = ({event}) => {
   const member = useMember();

@@ -1,3 +1,14 @@
+import {formatInviteCode} from '@repside/contract/teams';
+import {useMutation} from '@tanstack/react-query';
+import {type FC, useState} from 'react';
+import {View} from 'react-native';
+import {ConfirmSheet} from '@/components/blocks/ConfirmSheet/ConfirmSheet';
+import {IconButton} from '@/components/blocks/IconButton/IconButton';
+import {Typography} from '@/components/blocks/Typography/Typography';
+import {regenerateTeamCodeMutation} from '@/generated/@tanstack/react-query.gen';
+import {type Team} from '@/generated/types.gen';
+import {ShareCodeSheet} from './ShareCodeSheet';
+
 export const InviteCodeRow: FC<{team: Team; code: string}> = ({team, code}) => {
   const [openSheet, setOpenSheet] = useState<'share' | 'regenerate' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);

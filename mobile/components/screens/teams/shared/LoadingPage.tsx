@@ -1,3 +1,8 @@
+import {type FC} from 'react';
+import {Page} from '@/components/blocks/Page/Page';
+import {QueryView} from '@/components/blocks/QueryView/QueryView';
+import {ScrollArea} from '@/components/blocks/ScrollArea/ScrollArea';
+
 interface LoadingPageProps {
   title: string;
   query: Parameters<typeof QueryView>[0]['query'];

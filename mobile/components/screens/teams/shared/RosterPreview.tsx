@@ -1,3 +1,12 @@
+import {formatCount} from '@repside/contract/text';
+import {type FC, useState} from 'react';
+import {View} from 'react-native';
+import {Avatar} from '@/components/blocks/Avatar/Avatar';
+import {Badge} from '@/components/blocks/Badge/Badge';
+import {Touchable} from '@/components/blocks/Touchable/Touchable';
+import {Typography} from '@/components/blocks/Typography/Typography';
+import {type Team} from '@/generated/types.gen';
+
 const AVATAR_SIZE = 42;
 const AVATAR_GAP = 5;
 const DEFAULT_SLOT_COUNT = 7;

@@ -1,3 +1,15 @@
+import {buildAppUrl} from '@repside/contract/links';
+import {buildJoinPath, formatInviteCode} from '@repside/contract/teams';
+import {type FC} from 'react';
+import {View} from 'react-native';
+import QRCode from 'react-native-qrcode-svg';
+import {Button} from '@/components/blocks/Button/Button';
+import {Sheet} from '@/components/blocks/Sheet/Sheet';
+import {Typography} from '@/components/blocks/Typography/Typography';
+import {useRuntime} from '@/hooks/useRuntime';
+import {shareText} from '@/utils/device/sharing';
+import {copyLink} from './copyLink';
+
 const QR_CODE_SIZE = 180;
 
 export const ShareCodeSheet: FC<{teamName: string; code: string; onClose(): void}> = ({teamName, code, onClose}) => {

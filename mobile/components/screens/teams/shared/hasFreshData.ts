@@ -1,3 +1,5 @@
+import {isAccessDenied} from '@/utils/requestErrors';
+
 interface QueryState {
   data: unknown;
   error: unknown;

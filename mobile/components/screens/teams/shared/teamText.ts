@@ -1,3 +1,10 @@
+import {formatInstant, formatLocalDate} from '@repside/contract/formatTime';
+import {SPORT_LABELS} from '@repside/contract/sports';
+import {type EventTiming, formatEventStart, getFirstDate, getLastDate, hasClockTime} from '@repside/contract/teamEvents';
+import {MINUTE_MS} from '@repside/contract/time';
+import {type TeamEvent, type TeamIdentity} from '@/generated/types.gen';
+import {formatUpcomingTime, formatVenueTime, getDeviceTimeZone} from '@/utils/displayTime';
+
 export const joinDetails = (...details: (string | false | null | undefined)[]): string => details.filter(Boolean).join(' · ');
 
 /** `Basketball · 14U` */

@@ -1,3 +1,19 @@
+import {formatInstant} from '@repside/contract/formatTime';
+import {getFirstName} from '@repside/contract/people';
+import {hasClockTime} from '@repside/contract/teamEvents';
+import {type FC} from 'react';
+import {View} from 'react-native';
+import {Badge} from '@/components/blocks/Badge/Badge';
+import {Card} from '@/components/blocks/Card/Card';
+import {Icon} from '@/components/blocks/Icon/Icon';
+import {Typography} from '@/components/blocks/Typography/Typography';
+import {formatTimeOfDay, joinDetails} from '@/components/screens/teams/shared/teamText';
+import {type AgendaItem} from '@/generated/types.gen';
+import {useMember} from '@/hooks/useAccount';
+import {useOpenPath} from '@/hooks/useOpenPath';
+import {formatVenueTime} from '@/utils/displayTime';
+import {mergeClasses} from '@/utils/mergeClasses';
+
 const KIND_ICONS = {practice: 'traffic-cone', game: 'scoreboard-outline', tournament: 'trophy-outline', session: 'whistle-outline'} as const;
 
 export const AgendaCard: FC<{item: AgendaItem}> = ({item}) => {

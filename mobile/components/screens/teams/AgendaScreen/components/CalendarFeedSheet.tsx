@@ -1,3 +1,17 @@
+import {useMutation, useQuery} from '@tanstack/react-query';
+import {type FC, type ReactElement, useState} from 'react';
+import {Platform, View} from 'react-native';
+import {Button} from '@/components/blocks/Button/Button';
+import {Callout} from '@/components/blocks/Callout/Callout';
+import {ConfirmSheet} from '@/components/blocks/ConfirmSheet/ConfirmSheet';
+import {QueryView} from '@/components/blocks/QueryView/QueryView';
+import {Sheet} from '@/components/blocks/Sheet/Sheet';
+import {SubmitButton} from '@/components/blocks/SubmitButton/SubmitButton';
+import {Typography} from '@/components/blocks/Typography/Typography';
+import {copyLink} from '@/components/screens/teams/shared/copyLink';
+import {openExternalUrl} from '@/components/screens/teams/shared/openExternalUrl';
+import {createCalendarFeedMutation, getCalendarFeedOptions, revokeCalendarFeedMutation} from '@/generated/@tanstack/react-query.gen';
+
 // Android has no handler for `webcal:`, so Google Calendar's subscription page takes the address there.
 function buildSubscriptionUrl(feedUrl: string): string {
   const webcalUrl = feedUrl.replace(/^https?:/, 'webcal:');
@@ -37,7 +51,7 @@ export const CalendarFeedSheet: FC<{onClose(): void}> = ({onClose}) => {
 
   return (
     <Sheet title="Sync with your calendar" onClose={onClose}>
-      <Typography>See this agenda in Apple, Google or Outlook Calendar. They can take up to a day to refresh, so we still tell you about every change.</Typography>
+      <Typography>See this agenda in Apple, Google or Outlook Calendar. They can take a day to refresh, so we still tell you about every change.</Typography>
       <QueryView query={query} skeletonRowCount={1}>{renderFeed}</QueryView>
     </Sheet>
   );

@@ -1,3 +1,13 @@
+import {useNavigation} from '@react-navigation/native';
+import {type FC, useState} from 'react';
+import {Icon} from '@/components/blocks/Icon/Icon';
+import {QuickActions} from '@/components/blocks/QuickActions/QuickActions';
+import {RowGroup} from '@/components/blocks/RowGroup/RowGroup';
+import {Sheet} from '@/components/blocks/Sheet/Sheet';
+import {Touchable} from '@/components/blocks/Touchable/Touchable';
+import {TeamHeading} from '@/components/screens/teams/shared/TeamHeading';
+import {type Team} from '@/generated/types.gen';
+
 export const CoachQuickActions: FC<{teams: Team[]}> = ({teams}) => {
   const navigation = useNavigation();
   const [isChoosingTeam, setIsChoosingTeam] = useState(false);
@@ -19,7 +29,7 @@ export const CoachQuickActions: FC<{teams: Team[]}> = ({teams}) => {
           {icon: 'calendar-plus', label: 'Add event', onPress: startEvent},
           {icon: 'calendar-month-outline', label: 'Agenda', onPress: () => navigation.navigate('Agenda')},
           {icon: 'calendar-check-outline', label: 'Bookings', onPress: () => navigation.navigate('Tabs', {screen: 'Bookings'})},
-          {icon: 'video-outline', label: 'Videos', onPress: () => navigation.navigate('MyVideos')},
+          {icon: 'magnify', label: 'Trainers', onPress: () => navigation.navigate('FindTrainer')},
           {icon: 'account-group-outline', label: 'Teams', onPress: () => navigation.navigate('Tabs', {screen: 'Teams'})},
           {icon: 'email-fast-outline', label: 'Invites', onPress: () => navigation.navigate('Invites')},
         ]}

@@ -1,3 +1,13 @@
+import {useNavigation} from '@react-navigation/native';
+import {type FC} from 'react';
+import {Card} from '@/components/blocks/Card/Card';
+import {Icon} from '@/components/blocks/Icon/Icon';
+import {Touchable} from '@/components/blocks/Touchable/Touchable';
+import {InviteCodeRow} from '@/components/screens/teams/shared/InviteCodeRow';
+import {RosterPreview} from '@/components/screens/teams/shared/RosterPreview';
+import {TeamHeading} from '@/components/screens/teams/shared/TeamHeading';
+import {type Team} from '@/generated/types.gen';
+
 export const CoachTeamCard: FC<{team: Team}> = ({team}) => {
   const navigation = useNavigation();
   return (

@@ -1,3 +1,13 @@
+import {useNavigation} from '@react-navigation/native';
+import {formatEventTitle} from '@repside/contract/teamEvents';
+import {minBy} from 'es-toolkit';
+import {type FC} from 'react';
+import {Card} from '@/components/blocks/Card/Card';
+import {CountdownCard} from '@/components/blocks/CountdownCard/CountdownCard';
+import {Typography} from '@/components/blocks/Typography/Typography';
+import {formatUpcomingStart, joinDetails} from '@/components/screens/teams/shared/teamText';
+import {type TeamListItem} from '@/generated/types.gen';
+
 export const NextEventCountdown: FC<{items: TeamListItem[]}> = ({items}) => {
   const navigation = useNavigation();
   const events = items.flatMap(({team, nextEvent}) => (nextEvent ? [{...nextEvent, teamName: team.name}] : []));

@@ -1,3 +1,16 @@
+import {EVENT_KIND_LABELS, EVENT_KINDS, EVENT_SIDE_LABELS, EVENT_SIDES} from '@repside/contract/teamEvents';
+import {useStore} from '@tanstack/react-form';
+import {type FC} from 'react';
+import {Card} from '@/components/blocks/Card/Card';
+import {ChipField} from '@/components/blocks/ChipField/ChipField';
+import {FormPage} from '@/components/blocks/FormPage/FormPage';
+import {SegmentedTabs} from '@/components/blocks/SegmentedTabs/SegmentedTabs';
+import {TextField} from '@/components/blocks/TextField/TextField';
+import {SeriesScopeField} from '@/components/screens/teams/shared/SeriesScopeField';
+import {bindField} from '@/hooks/useRequestForm';
+import {type EventFormOptions, useEventForm} from '../useEventForm';
+import {TimeFields} from './TimeFields';
+
 const KIND_OPTIONS = EVENT_KINDS.map((value) => ({value, label: EVENT_KIND_LABELS[value]}));
 const SIDE_OPTIONS = [...EVENT_SIDES.map((value) => ({value, label: EVENT_SIDE_LABELS[value]})), {value: null, label: 'Neutral'}];
 

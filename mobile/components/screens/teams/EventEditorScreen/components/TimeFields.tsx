@@ -1,3 +1,18 @@
+import {calculateDurationMinutes, DEFAULT_EVENT_MINUTES, formatClockTime, hasClockTime, parseClockTime} from '@repside/contract/teamEvents';
+import {useStore} from '@tanstack/react-form';
+import {uniq} from 'es-toolkit';
+import {type FC} from 'react';
+import {View} from 'react-native';
+import {Card} from '@/components/blocks/Card/Card';
+import {DateTimeField} from '@/components/blocks/DateTimeField/DateTimeField';
+import {RowGroup} from '@/components/blocks/RowGroup/RowGroup';
+import {SelectField} from '@/components/blocks/SelectField/SelectField';
+import {SwitchRow} from '@/components/blocks/SwitchRow/SwitchRow';
+import {TIME_ZONE_OPTIONS} from '@/components/screens/teams/shared/timeZoneOptions';
+import {bindField} from '@/hooks/useRequestForm';
+import {type Option} from '@/types/FieldProps';
+import {type EventFormApi} from '../useEventForm';
+
 const ARRIVAL_MINUTES = [0, 10, 15, 20, 30, 45, 60, 90];
 
 const buildArrivalOptions = (currentMinutes: number): Option<number>[] =>

@@ -1,3 +1,25 @@
+import {inviteCodeSchema, joinTeamSchema} from '@repside/contract/inputs/teams';
+import {useStore} from '@tanstack/react-form';
+import {useQuery} from '@tanstack/react-query';
+import {type FC} from 'react';
+import {AthletePicker} from '@/components/blocks/AthletePicker/AthletePicker';
+import {Callout} from '@/components/blocks/Callout/Callout';
+import {Card} from '@/components/blocks/Card/Card';
+import {FieldFrame} from '@/components/blocks/FieldFrame/FieldFrame';
+import {FormButton} from '@/components/blocks/FormButton/FormButton';
+import {Icon} from '@/components/blocks/Icon/Icon';
+import {Page} from '@/components/blocks/Page/Page';
+import {ScrollArea} from '@/components/blocks/ScrollArea/ScrollArea';
+import {TextField} from '@/components/blocks/TextField/TextField';
+import {Typography} from '@/components/blocks/Typography/Typography';
+import {TeamHeading} from '@/components/screens/teams/shared/TeamHeading';
+import {getTeamByCodeOptions} from '@/generated/@tanstack/react-query.gen';
+import {joinTeam} from '@/generated/sdk.gen';
+import {type HouseholdAthlete} from '@/generated/types.gen';
+import {useMember} from '@/hooks/useAccount';
+import {bindField, useRequestForm} from '@/hooks/useRequestForm';
+import {parseRequestError} from '@/utils/requestErrors';
+
 interface JoinFormProps {
   athletes: HouseholdAthlete[];
   initialCode: string;

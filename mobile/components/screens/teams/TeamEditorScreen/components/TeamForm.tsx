@@ -1,3 +1,20 @@
+import {teamInputSchema} from '@repside/contract/inputs/teams';
+import {AGE_GROUPS, findVenueTimeZone, TEAM_TYPE_LABELS, TEAM_TYPES} from '@repside/contract/teams';
+import {useStore} from '@tanstack/react-form';
+import {type FC} from 'react';
+import {View} from 'react-native';
+import {ChipField} from '@/components/blocks/ChipField/ChipField';
+import {FormPage} from '@/components/blocks/FormPage/FormPage';
+import {SelectField} from '@/components/blocks/SelectField/SelectField';
+import {TextField} from '@/components/blocks/TextField/TextField';
+import {PhotoField} from '@/components/screens/common/PhotoField/PhotoField';
+import {TIME_ZONE_OPTIONS} from '@/components/screens/teams/shared/timeZoneOptions';
+import {createTeam, updateTeam} from '@/generated/sdk.gen';
+import {type Team} from '@/generated/types.gen';
+import {bindField, useRequestForm} from '@/hooks/useRequestForm';
+import {getDeviceTimeZone} from '@/utils/displayTime';
+import {SPORT_OPTIONS} from '@/utils/sportIcons';
+
 const AGE_GROUP_OPTIONS = AGE_GROUPS.map((value) => ({value, label: value}));
 const TYPE_OPTIONS = TEAM_TYPES.map((value) => ({value, label: TEAM_TYPE_LABELS[value]}));
 

@@ -1,3 +1,19 @@
+import {RSVP_ANSWERS, RSVP_LABELS} from '@repside/contract/teamEvents';
+import {sortBy} from 'es-toolkit';
+import {type FC, useState} from 'react';
+import {Avatar} from '@/components/blocks/Avatar/Avatar';
+import {Badge} from '@/components/blocks/Badge/Badge';
+import {Card} from '@/components/blocks/Card/Card';
+import {ListRow} from '@/components/blocks/ListRow/ListRow';
+import {RowGroup} from '@/components/blocks/RowGroup/RowGroup';
+import {Sheet} from '@/components/blocks/Sheet/Sheet';
+import {Typography} from '@/components/blocks/Typography/Typography';
+import {AnswerButtons} from '@/components/screens/teams/shared/AnswerButtons';
+import {AnswerCounts} from '@/components/screens/teams/shared/AnswerCounts';
+import {HouseholdAnswers} from '@/components/screens/teams/shared/HouseholdAnswers';
+import {joinDetails} from '@/components/screens/teams/shared/teamText';
+import {type TeamEventDetail, type TeamEventPlayer} from '@/generated/types.gen';
+
 const ANSWER_ORDER = [...RSVP_ANSWERS, null];
 const BADGE_VARIANTS = {going: 'good', maybe: 'waiting', out: 'danger'} as const;
 

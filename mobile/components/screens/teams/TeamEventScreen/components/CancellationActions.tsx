@@ -1,3 +1,13 @@
+import {type SeriesScope} from '@repside/contract/inputs/teamEvents';
+import {useMutation} from '@tanstack/react-query';
+import {type FC, useState} from 'react';
+import {Button} from '@/components/blocks/Button/Button';
+import {ConfirmSheet} from '@/components/blocks/ConfirmSheet/ConfirmSheet';
+import {SubmitButton} from '@/components/blocks/SubmitButton/SubmitButton';
+import {SeriesScopeField} from '@/components/screens/teams/shared/SeriesScopeField';
+import {cancelTeamEventMutation, deleteTeamEventMutation, restoreTeamEventMutation} from '@/generated/@tanstack/react-query.gen';
+import {type TeamEvent} from '@/generated/types.gen';
+
 export const CancellationActions: FC<{event: TeamEvent; onDeleted(): void}> = ({event, onDeleted}) => {
   const path = {id: event.id};
   const [isConfirming, setIsConfirming] = useState(false);

@@ -1,3 +1,20 @@
+import {useNavigation} from '@react-navigation/native';
+import {formatInstant} from '@repside/contract/formatTime';
+import {formatEventStart, formatEventTitle, hasClockTime} from '@repside/contract/teamEvents';
+import {VENUE_TIME_ZONE_LABELS} from '@repside/contract/teams';
+import {type FC} from 'react';
+import {View} from 'react-native';
+import {Card} from '@/components/blocks/Card/Card';
+import {Icon} from '@/components/blocks/Icon/Icon';
+import {ListRow} from '@/components/blocks/ListRow/ListRow';
+import {RowGroup} from '@/components/blocks/RowGroup/RowGroup';
+import {TextLink} from '@/components/blocks/TextLink/TextLink';
+import {Typography} from '@/components/blocks/Typography/Typography';
+import {formatArrivalTime, joinDetails} from '@/components/screens/teams/shared/teamText';
+import {type TeamEvent} from '@/generated/types.gen';
+import {openDirections} from '@/utils/device/openDirections';
+import {formatVenueTime, getDeviceTimeZone} from '@/utils/displayTime';
+
 function describeTime(event: TeamEvent): string {
   const {startAt, endAt, timeZone} = event;
   const deviceStart = formatVenueTime(startAt, 'time');

@@ -1,3 +1,13 @@
+import {type FC} from 'react';
+import {View} from 'react-native';
+import {Badge} from '@/components/blocks/Badge/Badge';
+import {Card} from '@/components/blocks/Card/Card';
+import {ListRow} from '@/components/blocks/ListRow/ListRow';
+import {RowGroup} from '@/components/blocks/RowGroup/RowGroup';
+import {TextLink} from '@/components/blocks/TextLink/TextLink';
+import {Typography} from '@/components/blocks/Typography/Typography';
+import {type ImportRow} from '@/generated/types.gen';
+
 const GROUPS = [
   {status: 'problem', label: 'To fix', tone: 'link', note: 'These rows are left out. Fix them and import the file again: nothing is added twice.'},
   {status: 'ready', label: 'Ready', tone: 'good', note: null},

@@ -1,3 +1,15 @@
+import {useMutation} from '@tanstack/react-query';
+import {type FC, type ReactElement} from 'react';
+import {View} from 'react-native';
+import {Badge} from '@/components/blocks/Badge/Badge';
+import {Button} from '@/components/blocks/Button/Button';
+import {Card} from '@/components/blocks/Card/Card';
+import {SubmitButton} from '@/components/blocks/SubmitButton/SubmitButton';
+import {Typography} from '@/components/blocks/Typography/Typography';
+import {answerStaffInvitationMutation} from '@/generated/@tanstack/react-query.gen';
+import {type TeamInvite} from '@/generated/types.gen';
+import {useOpenPath} from '@/hooks/useOpenPath';
+
 export const InviteCard: FC<{invite: TeamInvite}> = ({invite}) => {
   const openPath = useOpenPath();
   const reply = useMutation(answerStaffInvitationMutation());

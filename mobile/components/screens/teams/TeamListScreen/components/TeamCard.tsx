@@ -1,3 +1,19 @@
+import {useNavigation} from '@react-navigation/native';
+import {getFirstName} from '@repside/contract/people';
+import {formatEventTitle, getFirstDate} from '@repside/contract/teamEvents';
+import {isStaffRole} from '@repside/contract/teams';
+import {formatCount} from '@repside/contract/text';
+import {type FC, type ReactElement} from 'react';
+import {View} from 'react-native';
+import {Badge} from '@/components/blocks/Badge/Badge';
+import {Card} from '@/components/blocks/Card/Card';
+import {DateTile} from '@/components/blocks/DateTile/DateTile';
+import {Icon} from '@/components/blocks/Icon/Icon';
+import {Typography} from '@/components/blocks/Typography/Typography';
+import {TeamHeading} from '@/components/screens/teams/shared/TeamHeading';
+import {formatUpcomingStart, joinDetails} from '@/components/screens/teams/shared/teamText';
+import {type Team, type TeamListItem} from '@/generated/types.gen';
+
 function renderStatus({isArchived, role, waitingCount}: Team): ReactElement {
   if (isArchived) return <Badge label="Archived" />;
   if (role === 'waiting') return <Badge variant="waiting" label="Waiting" />;

@@ -1,3 +1,19 @@
+import {playerDetailsSchema} from '@repside/contract/inputs/teams';
+import {useMutation} from '@tanstack/react-query';
+import {pick} from 'es-toolkit';
+import {type FC, useState} from 'react';
+import {View} from 'react-native';
+import {Button} from '@/components/blocks/Button/Button';
+import {ConfirmSheet} from '@/components/blocks/ConfirmSheet/ConfirmSheet';
+import {FormPage} from '@/components/blocks/FormPage/FormPage';
+import {TextField} from '@/components/blocks/TextField/TextField';
+import {removeTeamMemberMutation} from '@/generated/@tanstack/react-query.gen';
+import {updateTeamMember} from '@/generated/sdk.gen';
+import {type TeamPlayerRecord} from '@/generated/types.gen';
+import {bindField, useRequestForm} from '@/hooks/useRequestForm';
+import {ContactsCard} from './ContactsCard';
+import {PlayerSummary} from './PlayerSummary';
+
 const REMOVAL_TEXTS = {
   accepted: {label: 'Remove from the team', text: 'They lose access at once, their answers and attendance are deleted, and their family is told.'},
   waiting: {label: 'Decline the request', text: 'They are told that they weren’t added. If you don’t know them, make a new invite code too.'},

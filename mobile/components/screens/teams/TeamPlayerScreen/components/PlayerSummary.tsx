@@ -1,3 +1,13 @@
+import {formatLocalDate} from '@repside/contract/formatTime';
+import {type FC} from 'react';
+import {View} from 'react-native';
+import {Avatar} from '@/components/blocks/Avatar/Avatar';
+import {Badge} from '@/components/blocks/Badge/Badge';
+import {Card} from '@/components/blocks/Card/Card';
+import {Typography} from '@/components/blocks/Typography/Typography';
+import {type TeamPlayerRecord} from '@/generated/types.gen';
+import {formatVenueTime} from '@/utils/displayTime';
+
 export const PlayerSummary: FC<{player: TeamPlayerRecord}> = ({player}) => {
   const {birthDate, expiresAt, presentCount, absentCount} = player;
   const recordedCount = presentCount + absentCount;

@@ -1,3 +1,17 @@
+import {useMutation} from '@tanstack/react-query';
+import {type FC} from 'react';
+import {View} from 'react-native';
+import {Avatar} from '@/components/blocks/Avatar/Avatar';
+import {Badge} from '@/components/blocks/Badge/Badge';
+import {Card} from '@/components/blocks/Card/Card';
+import {IconButton} from '@/components/blocks/IconButton/IconButton';
+import {TextLink} from '@/components/blocks/TextLink/TextLink';
+import {Typography} from '@/components/blocks/Typography/Typography';
+import {setAnnouncementPinnedMutation} from '@/generated/@tanstack/react-query.gen';
+import {type TeamAnnouncement} from '@/generated/types.gen';
+import {useIsOnline} from '@/hooks/useIsOnline';
+import {formatVenueTime} from '@/utils/displayTime';
+
 interface AnnouncementCardProps {
   announcement: TeamAnnouncement;
   playerCount: number;

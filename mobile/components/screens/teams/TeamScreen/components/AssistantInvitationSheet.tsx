@@ -1,3 +1,13 @@
+import {staffInvitationSchema} from '@repside/contract/inputs/teams';
+import {type FC} from 'react';
+import {EmailField} from '@/components/blocks/EmailField/EmailField';
+import {FormButton} from '@/components/blocks/FormButton/FormButton';
+import {Sheet} from '@/components/blocks/Sheet/Sheet';
+import {Typography} from '@/components/blocks/Typography/Typography';
+import {inviteTeamAssistant} from '@/generated/sdk.gen';
+import {bindField, useRequestForm} from '@/hooks/useRequestForm';
+import {showToast} from '@/utils/toasts';
+
 export const AssistantInvitationSheet: FC<{teamId: string; onClose(): void}> = ({teamId, onClose}) => {
   const form = useRequestForm({
     defaultValues: {email: ''},

@@ -1,3 +1,14 @@
+import {useIsFocused} from '@react-navigation/native';
+import {useInfiniteQuery, useMutation} from '@tanstack/react-query';
+import {type FC, type ReactElement, useEffect, useState} from 'react';
+import {ConfirmSheet} from '@/components/blocks/ConfirmSheet/ConfirmSheet';
+import {PagedList} from '@/components/blocks/PagedList/PagedList';
+import {deleteAnnouncementMutation, listAnnouncementsInfiniteOptions, markAnnouncementsSeenMutation} from '@/generated/@tanstack/react-query.gen';
+import {type Team, type TeamAnnouncement} from '@/generated/types.gen';
+import {CURSOR_PAGING} from '@/utils/cursorPaging';
+import {AnnouncementCard} from './AnnouncementCard';
+import {ReadersSheet} from './ReadersSheet';
+
 export const NewsSection: FC<{team: Team; canManage: boolean}> = ({team, canManage}) => {
   const isFocused = useIsFocused();
   const query = useInfiniteQuery({...listAnnouncementsInfiniteOptions({path: {id: team.id}}), ...CURSOR_PAGING});

@@ -1,3 +1,18 @@
+import {useNavigation} from '@react-navigation/native';
+import {formatEventTitle} from '@repside/contract/teamEvents';
+import {MINUTE_MS} from '@repside/contract/time';
+import {type FC} from 'react';
+import {View} from 'react-native';
+import {Card} from '@/components/blocks/Card/Card';
+import {Touchable} from '@/components/blocks/Touchable/Touchable';
+import {Typography} from '@/components/blocks/Typography/Typography';
+import {AnswerCounts} from '@/components/screens/teams/shared/AnswerCounts';
+import {HouseholdAnswers} from '@/components/screens/teams/shared/HouseholdAnswers';
+import {formatArrivalTime, formatUpcomingStart, joinDetails} from '@/components/screens/teams/shared/teamText';
+import {type TeamEvent} from '@/generated/types.gen';
+import {useNow} from '@/hooks/useNow';
+import {formatDuration} from '@/utils/displayTime';
+
 export const NextEventCard: FC<{event: TeamEvent; canManage: boolean}> = ({event, canManage}) => {
   const navigation = useNavigation();
   const remainingMs = Date.parse(event.startAt) - useNow(MINUTE_MS);

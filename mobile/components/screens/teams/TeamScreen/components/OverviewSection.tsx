@@ -1,3 +1,19 @@
+import {useNavigation} from '@react-navigation/native';
+import {type FC} from 'react';
+import {Button} from '@/components/blocks/Button/Button';
+import {Callout} from '@/components/blocks/Callout/Callout';
+import {Card} from '@/components/blocks/Card/Card';
+import {Icon} from '@/components/blocks/Icon/Icon';
+import {ListRow} from '@/components/blocks/ListRow/ListRow';
+import {RowGroup} from '@/components/blocks/RowGroup/RowGroup';
+import {ScrollArea} from '@/components/blocks/ScrollArea/ScrollArea';
+import {Typography} from '@/components/blocks/Typography/Typography';
+import {EventRow} from '@/components/screens/teams/shared/EventRow';
+import {InviteCodeRow} from '@/components/screens/teams/shared/InviteCodeRow';
+import {RosterPreview} from '@/components/screens/teams/shared/RosterPreview';
+import {type TeamDashboard} from '@/generated/types.gen';
+import {NextEventCard} from './NextEventCard';
+
 interface OverviewSectionProps {
   dashboard: TeamDashboard;
   canManage: boolean;

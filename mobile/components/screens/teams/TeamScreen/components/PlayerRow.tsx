@@ -1,3 +1,16 @@
+import {useNavigation} from '@react-navigation/native';
+import {useMutation} from '@tanstack/react-query';
+import {type FC} from 'react';
+import {View} from 'react-native';
+import {Avatar} from '@/components/blocks/Avatar/Avatar';
+import {Badge} from '@/components/blocks/Badge/Badge';
+import {ListRow} from '@/components/blocks/ListRow/ListRow';
+import {SubmitButton} from '@/components/blocks/SubmitButton/SubmitButton';
+import {Typography} from '@/components/blocks/Typography/Typography';
+import {joinDetails} from '@/components/screens/teams/shared/teamText';
+import {acceptTeamMemberMutation} from '@/generated/@tanstack/react-query.gen';
+import {type Team, type TeamPlayer} from '@/generated/types.gen';
+
 export const PlayerRow: FC<{team: Team; player: TeamPlayer; canManage: boolean}> = ({team, player, canManage}) => {
   const navigation = useNavigation();
   const acceptance = useMutation(acceptTeamMemberMutation());

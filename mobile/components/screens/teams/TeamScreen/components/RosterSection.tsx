@@ -1,3 +1,19 @@
+import {useNavigation} from '@react-navigation/native';
+import {INVITATION_TTL_DAYS, type MemberStatus} from '@repside/contract/teams';
+import {useQuery} from '@tanstack/react-query';
+import {type FC, type ReactElement} from 'react';
+import {Badge} from '@/components/blocks/Badge/Badge';
+import {Card} from '@/components/blocks/Card/Card';
+import {QueryView} from '@/components/blocks/QueryView/QueryView';
+import {RowGroup} from '@/components/blocks/RowGroup/RowGroup';
+import {ScrollArea} from '@/components/blocks/ScrollArea/ScrollArea';
+import {TextLink} from '@/components/blocks/TextLink/TextLink';
+import {Typography} from '@/components/blocks/Typography/Typography';
+import {getTeamRosterOptions} from '@/generated/@tanstack/react-query.gen';
+import {type Team, type TeamPlayer, type TeamRoster} from '@/generated/types.gen';
+import {PlayerRow} from './PlayerRow';
+import {StaffCard} from './StaffCard';
+
 export const RosterSection: FC<{team: Team; canManage: boolean}> = ({team, canManage}) => {
   const navigation = useNavigation();
   const query = useQuery(getTeamRosterOptions({path: {id: team.id}}));

@@ -1,3 +1,19 @@
+import {useMutation} from '@tanstack/react-query';
+import {type FC, type ReactNode, useState} from 'react';
+import {View} from 'react-native';
+import {Avatar} from '@/components/blocks/Avatar/Avatar';
+import {Card} from '@/components/blocks/Card/Card';
+import {ConfirmSheet} from '@/components/blocks/ConfirmSheet/ConfirmSheet';
+import {Icon} from '@/components/blocks/Icon/Icon';
+import {IconButton} from '@/components/blocks/IconButton/IconButton';
+import {ListRow} from '@/components/blocks/ListRow/ListRow';
+import {RowGroup} from '@/components/blocks/RowGroup/RowGroup';
+import {TextLink} from '@/components/blocks/TextLink/TextLink';
+import {removeTeamAssistantMutation, withdrawStaffInvitationMutation} from '@/generated/@tanstack/react-query.gen';
+import {type Team, type TeamCoach, type TeamRoster} from '@/generated/types.gen';
+import {useIsOnline} from '@/hooks/useIsOnline';
+import {AssistantInvitationSheet} from './AssistantInvitationSheet';
+
 export const StaffCard: FC<{team: Team; roster: TeamRoster}> = ({team, roster}) => {
   const isOnline = useIsOnline();
   const [isInviting, setIsInviting] = useState(false);

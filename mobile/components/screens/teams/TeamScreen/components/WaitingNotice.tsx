@@ -1,3 +1,9 @@
+import {getFirstName} from '@repside/contract/people';
+import {type FC} from 'react';
+import {EmptyState} from '@/components/blocks/EmptyState/EmptyState';
+import {ScrollArea} from '@/components/blocks/ScrollArea/ScrollArea';
+import {type Team} from '@/generated/types.gen';
+
 export const WaitingNotice: FC<{team: Team}> = ({team}) => {
   const names = team.householdPlayers.map(({name}) => getFirstName(name)).join(' and ');
   const message = team.isArchived

@@ -1,3 +1,18 @@
+import {getFirstName} from '@repside/contract/people';
+import {useMutation, useQuery} from '@tanstack/react-query';
+import {type FC, type ReactElement, useState} from 'react';
+import {Avatar} from '@/components/blocks/Avatar/Avatar';
+import {Callout} from '@/components/blocks/Callout/Callout';
+import {ListRow} from '@/components/blocks/ListRow/ListRow';
+import {QueryView} from '@/components/blocks/QueryView/QueryView';
+import {RowGroup} from '@/components/blocks/RowGroup/RowGroup';
+import {Sheet} from '@/components/blocks/Sheet/Sheet';
+import {SubmitButton} from '@/components/blocks/SubmitButton/SubmitButton';
+import {Typography} from '@/components/blocks/Typography/Typography';
+import {getTeamRosterOptions, handOverTeamMutation} from '@/generated/@tanstack/react-query.gen';
+import {type TeamCoach} from '@/generated/types.gen';
+import {showToast} from '@/utils/toasts';
+
 export const HandoverSheet: FC<{teamId: string; onClose(): void}> = ({teamId, onClose}) => {
   const query = useQuery({...getTeamRosterOptions({path: {id: teamId}}), select: ({staff}) => staff.filter(({isHead}) => !isHead)});
   const [selectedId, setSelectedId] = useState<string>();

@@ -1,3 +1,13 @@
+import {useMutation} from '@tanstack/react-query';
+import {type FC, useState} from 'react';
+import {Card} from '@/components/blocks/Card/Card';
+import {ConfirmSheet} from '@/components/blocks/ConfirmSheet/ConfirmSheet';
+import {ListRow} from '@/components/blocks/ListRow/ListRow';
+import {RowGroup} from '@/components/blocks/RowGroup/RowGroup';
+import {setTeamArchivedMutation} from '@/generated/@tanstack/react-query.gen';
+import {type Team} from '@/generated/types.gen';
+import {HandoverSheet} from './HandoverSheet';
+
 const ARCHIVE_TEXTS = {
   title: 'Archive this team?',
   text: 'Families are told, its events leave every agenda and its code stops working. Its history stays, and you can restore it.',

@@ -1,3 +1,13 @@
+import {StackActions, useNavigation} from '@react-navigation/native';
+import {getFirstName} from '@repside/contract/people';
+import {useMutation} from '@tanstack/react-query';
+import {type FC, useState} from 'react';
+import {Button} from '@/components/blocks/Button/Button';
+import {ConfirmSheet} from '@/components/blocks/ConfirmSheet/ConfirmSheet';
+import {removeTeamAssistant, removeTeamMember} from '@/generated/sdk.gen';
+import {type Team} from '@/generated/types.gen';
+import {useMember} from '@/hooks/useAccount';
+
 interface Departure {
   id: string;
   label: string;

@@ -1,3 +1,14 @@
+import {useNavigation} from '@react-navigation/native';
+import {CSV_KINDS, type CsvKind} from '@repside/contract/teams';
+import {useMutation} from '@tanstack/react-query';
+import {type FC} from 'react';
+import {Card} from '@/components/blocks/Card/Card';
+import {ListRow} from '@/components/blocks/ListRow/ListRow';
+import {RowGroup} from '@/components/blocks/RowGroup/RowGroup';
+import {exportTeamFile} from '@/generated/sdk.gen';
+import {type Team} from '@/generated/types.gen';
+import {exportCsvFile} from '@/utils/device/exportCsvFile';
+
 const EXPORT_SUBTITLES = {roster: 'With contacts and attendance', schedule: 'Every event, past and upcoming'};
 
 export const SpreadsheetCard: FC<{team: Team}> = ({team}) => {

@@ -1,3 +1,24 @@
+import {formatPrice} from '@repside/contract/money';
+import {type Sport, SPORT_LABELS} from '@repside/contract/sports';
+import {useInfiniteQuery, useMutation} from '@tanstack/react-query';
+import {type FC, type ReactElement, useState} from 'react';
+import {View} from 'react-native';
+import {Avatar} from '@/components/blocks/Avatar/Avatar';
+import {Button} from '@/components/blocks/Button/Button';
+import {Callout} from '@/components/blocks/Callout/Callout';
+import {Chip} from '@/components/blocks/Chip/Chip';
+import {ListRow} from '@/components/blocks/ListRow/ListRow';
+import {QueryView} from '@/components/blocks/QueryView/QueryView';
+import {RowGroup} from '@/components/blocks/RowGroup/RowGroup';
+import {Sheet} from '@/components/blocks/Sheet/Sheet';
+import {SubmitButton} from '@/components/blocks/SubmitButton/SubmitButton';
+import {joinDetails} from '@/components/screens/teams/shared/teamText';
+import {recommendTrainerMutation, searchTrainersInfiniteOptions} from '@/generated/@tanstack/react-query.gen';
+import {type TeamTrainers, type TrainerResult} from '@/generated/types.gen';
+import {CURSOR_PAGING} from '@/utils/cursorPaging';
+import {formatDistance} from '@/utils/displayTrainer';
+import {SPORT_ICONS} from '@/utils/sportIcons';
+
 export const TrainerPickerSheet: FC<{teamId: string; current: TeamTrainers; onClose(): void}> = ({teamId, current, onClose}) => {
   const [sport, setSport] = useState<Sport | undefined>(current.sport);
   const query = useInfiniteQuery({...searchTrainersInfiniteOptions({query: {sport}}), ...CURSOR_PAGING});
