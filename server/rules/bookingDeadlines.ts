@@ -1,3 +1,4 @@
+import {MIN_LEAD_HOURS} from '@repside/contract/availability';
 import {FULL_REFUND_HOURS, PAYOUT_DELAY_HOURS} from '@repside/contract/money';
 import {HOUR_MS, MINUTE_MS} from '@repside/contract/time';
 import {max as getLatest} from 'date-fns/max';
@@ -35,7 +36,7 @@ export const calculateApprovalExpiry = (askedAt: Date, startAt: Date): Date => g
 
 /** A proposal lapses when the session starts, or when the proposed time becomes too near to book. */
 export const getProposalExpiry = ({startAt, proposedStartAt}: ActionFacts): Date | null =>
-  proposedStartAt && getEarliest([startAt, addHours(proposedStartAt, -3)]);
+  proposedStartAt && getEarliest([startAt, addHours(proposedStartAt, -MIN_LEAD_HOURS)]);
 
 /** The side whose proposal is open at `now`. */
 export function findProposingSide(booking: ActionFacts, now: Date): BookingSide | null {

@@ -1,11 +1,10 @@
+import {MIN_LEAD_HOURS} from '@repside/contract/availability';
 import {addLocalDays, getLocalDate, getMinuteOfDay, HOUR_MS, resolveInstant} from '@repside/contract/time';
 import {calculateExpiry, calculateRequestReminder, calculateSessionReminder, getEndAt, getRequestedAt} from './bookingDeadlines';
 import {type BookingFacts} from './bookingFacts';
 import {calculateMovedRefundDeadline} from './bookingRefunds';
 
 export const NO_PROPOSAL = {proposedStartAt: null, proposedBy: null, proposedAt: null} as const;
-
-const MIN_REPEAT_LEAD_MS = 3 * HOUR_MS;
 
 /** The changes to `booking` when its open proposal is accepted. */
 export function calculateMoveChanges(booking: BookingFacts, now: Date): Partial<BookingFacts> {
@@ -25,6 +24,6 @@ export function calculateRepeatStart(startAt: Date, timeZone: string, now: Date)
   do {
     date = addLocalDays(date, 7);
     repeatAt = resolveInstant(date, minuteOfDay, timeZone);
-  } while (repeatAt.getTime() < now.getTime() + MIN_REPEAT_LEAD_MS);
+  } while (repeatAt.getTime() < now.getTime() + MIN_LEAD_HOURS * HOUR_MS);
   return repeatAt;
 }

@@ -3,6 +3,8 @@ import {type ProcessorEvent} from '#server/ports/CardProcessor';
 import {RequestError} from '#server/RequestError';
 import {getObjectId} from './conversions';
 
+const PAYMENT_SUBJECTS = {'refund.created': 'refunds', 'refund.failed': 'failed_refund', 'charge.dispute.created': 'dispute'} as const;
+
 function convertEvent(event: Stripe.Event): ProcessorEvent | undefined {
   const {id} = event;
   if (event.account) return {id, subject: 'payout_account', accountId: event.account};
@@ -10,11 +12,13 @@ function convertEvent(event: Stripe.Event): ProcessorEvent | undefined {
     case 'payment_intent.amount_capturable_updated':
     case 'payment_intent.payment_failed': {
       const operationId = event.data.object.metadata.operation_id;
-      return operationId ? {id, subject: 'hold', operationId} : undefined;
+      return operationId ? {id, subject: 'hold', operationId, paymentId: event.data.object.id} : undefined;
     }
-    case 'refund.created': {
+    case 'refund.created':
+    case 'refund.failed':
+    case 'charge.dispute.created': {
       const paymentId = getObjectId(event.data.object.payment_intent);
-      return paymentId ? {id, subject: 'refunds', paymentId} : undefined;
+      return paymentId ? {id, subject: PAYMENT_SUBJECTS[event.type], paymentId} : undefined;
     }
     case 'payment_method.automatically_updated': {
       const customerId = getObjectId(event.data.object.customer);

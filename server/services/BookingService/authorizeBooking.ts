@@ -51,7 +51,7 @@ export async function approveBooking(context: ServerContext, viewer: Viewer, boo
   const result = await performAction(context, viewer, {
     bookingId,
     action: 'approve',
-    hasSameParameters: (booking) => booking.isLive && booking.cardId === cardId,
+    isAlreadyApplied: (booking) => booking.isLive && booking.cardId === cardId,
     async prepareInput(transaction, booking) {
       await getListedTrainer(transaction, booking.trainerId);
       return {changes};

@@ -31,7 +31,7 @@ export async function confirmBooking(context: ServerContext, viewer: Viewer, boo
   await performAction(context, viewer, {
     bookingId,
     action: 'confirm',
-    hasSameParameters: ({status}) => status === 'capturing' || status === 'confirmed',
+    isAlreadyApplied: ({status}) => status === 'capturing' || status === 'confirmed',
     async prepareInput(transaction, booking) {
       await assertTrainerApproved(transaction, booking);
       return {};

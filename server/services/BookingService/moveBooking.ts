@@ -14,7 +14,7 @@ export async function proposeMove(context: ServerContext, viewer: Viewer, bookin
   await performAction(context, viewer, {
     bookingId,
     action: 'propose_move',
-    hasSameParameters: ({proposedStartAt}) => proposedStartAt !== null && isEqual(proposedStartAt, startAt),
+    isAlreadyApplied: ({proposedStartAt}) => proposedStartAt !== null && isEqual(proposedStartAt, startAt),
     async prepareInput(transaction, booking) {
       if (isEqual(booking.startAt, startAt)) throw createFieldError('startAt', 'Choose a different time');
       await claimSlot(transaction, {...booking, startAt}, booking.id);
@@ -28,7 +28,7 @@ export async function acceptMove(context: ServerContext, viewer: Viewer, booking
   await performAction(context, viewer, {
     bookingId,
     action: 'accept_move',
-    hasSameParameters: (booking) => isEqual(booking.startAt, startAt),
+    isAlreadyApplied: (booking) => isEqual(booking.startAt, startAt),
     async prepareInput(transaction, booking) {
       if (!booking.proposedStartAt || !isEqual(booking.proposedStartAt, startAt)) throw new RequestError('conflict', 'The proposed time has changed');
       return {changes: await claimSlot(transaction, {...booking, startAt}, booking.id)};

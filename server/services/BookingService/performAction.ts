@@ -17,8 +17,8 @@ export interface ActionRequest {
   action: BookingAction;
   /** Validates the request against the locked booking and returns the transition's input. */
   prepareInput?(transaction: ServerContext, booking: BookingRow, transition: UserTransition): TransitionInput | Promise<TransitionInput>;
-  /** Whether this request has the same parameters as the viewer's previous use of `action`. Defaults to true. */
-  hasSameParameters?(booking: BookingRow): boolean;
+  /** Whether `booking` already shows this request's result, given that `action` was also the viewer's latest. Defaults to true. */
+  isAlreadyApplied?(booking: BookingRow): boolean;
 }
 
 type ActionResult = 'applied' | 'repeated';
@@ -32,7 +32,7 @@ async function findLatestUserEvent({db}: ServerContext, bookingId: string): Prom
 
 async function isRepeat(transaction: ServerContext, viewer: Viewer, booking: BookingRow, request: ActionRequest): Promise<boolean> {
   const event = await findLatestUserEvent(transaction, booking.id);
-  return event?.actorId === viewer.id && TRANSITIONS[event.transition].action === request.action && (request.hasSameParameters?.(booking) ?? true);
+  return event?.actorId === viewer.id && TRANSITIONS[event.transition].action === request.action && (request.isAlreadyApplied?.(booking) ?? true);
 }
 
 function createRefusal(booking: BookingRow, participant: Participant, action: BookingAction): RequestError {

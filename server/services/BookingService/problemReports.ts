@@ -30,7 +30,12 @@ const isOpen = sql`${bookings.problemStatus} = 'open'`;
 
 export async function reportProblem(context: ServerContext, viewer: Viewer, bookingId: string, {reason, details}: Problem): Promise<void> {
   const description = compact([PROBLEM_REASON_LABELS[reason], details]).join(': ');
-  await performAction(context, viewer, {bookingId, action: 'report_problem', prepareInput: () => ({reason: description})});
+  await performAction(context, viewer, {
+    bookingId,
+    action: 'report_problem',
+    isAlreadyApplied: ({problemStatus}) => problemStatus === 'open',
+    prepareInput: () => ({reason: description}),
+  });
 }
 
 /** The oldest `limit` reports that wait for a decision. */

@@ -67,6 +67,7 @@ const attemptCapture: Attempt = async ({cards}, operation, booking) => {
 
 const attemptRelease: Attempt = async ({cards}, operation) => {
   const payment = await cards.releaseHold(operation.targetId, buildRequest(operation).idempotencyKey);
+  // The processor would replay this rejection, so the retry needs a new key.
   if (payment.status === 'held') throw new CardProcessorError('release_rejected', {isRejected: true, isReplayed: true});
   return convertPayment(payment, 'released', operation);
 };

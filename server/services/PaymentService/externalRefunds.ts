@@ -7,19 +7,16 @@ import {runTransaction, type ServerContext} from '#server/ServerContext';
 import {applyTransition} from '#server/services/BookingService/applyTransition';
 import {lockBooking} from '#server/services/BookingService/bookingLocks';
 import {appendLedgerEntry, listLedgerEntries} from './ledger';
-import {listOpenOperations, openOperation, updateOpenOperation} from './paymentOperations';
+import {closeOperation, listOpenOperations, openOperation} from './paymentOperations';
 import {settlePayments} from './settlePayments';
 
 /** Replaces each open refund that no longer fits into the payment, and so can never succeed, with one for what is left. */
 async function shrinkOpenRefunds(transaction: ServerContext, booking: BookingRow, refunds: Movement[]): Promise<void> {
-  let remainingCents = booking.priceCents - sumBy(refunds, ({amountCents}) => amountCents);
-  for (const operation of await listOpenOperations(transaction, booking.id)) {
-    if (operation.kind !== 'refund' || refunds.some(({operationId}) => operationId === operation.id)) continue;
-    if (operation.amountCents > remainingCents) {
-      await updateOpenOperation(transaction, operation.id, {status: 'failed'});
-      if (remainingCents > 0) await openOperation(transaction, booking, 'refund', remainingCents);
-    }
-    remainingCents = Math.max(remainingCents - operation.amountCents, 0);
+  const remainingCents = booking.priceCents - sumBy(refunds, ({amountCents}) => amountCents);
+  for (const {id, kind, amountCents} of await listOpenOperations(transaction, booking.id)) {
+    if (kind !== 'refund' || amountCents <= remainingCents || refunds.some(({operationId}) => operationId === id)) continue;
+    await closeOperation(transaction, id, {status: 'failed'});
+    if (remainingCents > 0) await openOperation(transaction, booking, 'refund', remainingCents);
   }
 }
 
@@ -32,11 +29,11 @@ export async function syncExternalRefunds(context: ServerContext, paymentId: str
 
   await runTransaction(context, async (transaction) => {
     const booking = await lockBooking(transaction, match.id);
+    await shrinkOpenRefunds(transaction, booking, refunds);
     const recordedIds = (await listLedgerEntries(transaction, booking.id)).map(({processorObjectId}) => processorObjectId);
     const newRefunds = refunds.filter(({id, operationId}) => !operationId && !recordedIds.includes(id));
     if (newRefunds.length === 0) return;
     for (const {id, amountCents} of newRefunds) await appendLedgerEntry(transaction, {bookingId: booking.id, kind: 'refund', amountCents, processorObjectId: id});
-    await shrinkOpenRefunds(transaction, booking, refunds);
     const refundedCents = sumBy(newRefunds, ({amountCents}) => amountCents);
     const changes = calculateRefundChanges(booking, Math.min(refundedCents, getRefundableCents(booking)));
     await applyTransition(transaction, booking, 'external_refund', {changes, refundedCents});

@@ -1,4 +1,4 @@
-import {and, eq, sql} from 'drizzle-orm';
+import {and, eq, isNull, sql} from 'drizzle-orm';
 import {getOnlyRow} from '#server/db/queries';
 import {type BookingRow} from '#server/db/schema/bookings';
 import {type PaymentOperationRow, paymentOperations} from '#server/db/schema/payments';
@@ -8,7 +8,12 @@ import {findCustomerId} from '#server/services/CardService/savedCards';
 import {listLedgerEntries, sumAmounts} from './ledger';
 
 type NewOperation = Pick<PaymentOperationRow, 'bookingId' | 'kind' | 'amountCents' | 'targetId'>;
-type OperationChanges = Partial<Pick<PaymentOperationRow, 'status' | 'processorObjectId' | 'refusalMessage'>>;
+
+interface OperationResult {
+  status: 'succeeded' | 'failed';
+  processorObjectId?: string;
+  refusalMessage?: string;
+}
 
 const isOpen = eq(paymentOperations.status, 'open');
 
@@ -46,9 +51,10 @@ export async function rotateIdempotencyKey({db}: ServerContext, {id, keyVersion}
   await db.update(paymentOperations).set({keyVersion: keyVersion + 1}).where(and(eq(paymentOperations.id, id), eq(paymentOperations.keyVersion, keyVersion)));
 }
 
-/** Returns false if the operation is no longer open. */
-export async function updateOpenOperation({db}: ServerContext, id: string, changes: OperationChanges): Promise<boolean> {
-  const rows = await db.update(paymentOperations).set(changes).where(and(eq(paymentOperations.id, id), isOpen)).returning();
+/** Returns false if the operation is already closed, or if `result` names no object although a webhook has reported one since. */
+export async function closeOperation({db}: ServerContext, id: string, result: OperationResult): Promise<boolean> {
+  const isCurrent = result.processorObjectId ? undefined : isNull(paymentOperations.processorObjectId);
+  const rows = await db.update(paymentOperations).set(result).where(and(eq(paymentOperations.id, id), isOpen, isCurrent)).returning();
   return rows.length > 0;
 }
 

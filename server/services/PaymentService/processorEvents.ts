@@ -9,6 +9,7 @@ import {scheduleBooking} from '#server/services/BookingService/scheduleBooking';
 import {resolveCardCheckSession} from '#server/services/CardCheckService/cardChecks';
 import {invalidateCardCache} from '#server/services/CardService/savedCards';
 import {defineJobType, enqueueJob} from '#server/services/JobService/jobQueue';
+import {enqueueMail} from '#server/services/MailService/mailDelivery';
 import {syncPayoutAccount} from '#server/services/PayoutService/syncPayoutAccount';
 import {syncExternalRefunds} from './externalRefunds';
 import {findOperation} from './paymentOperations';
@@ -19,23 +20,29 @@ export const processorEventJob = defineJobType('handle_processor_event', z.custo
 export const enqueueProcessorEvent = (context: ServerContext, event: ProcessorEvent): Promise<void> =>
   enqueueJob(context, processorEventJob, event, {key: `${processorEventJob.name}:${event.id}`});
 
-async function syncHold(context: ServerContext, operationId: string): Promise<void> {
+async function syncHold(context: ServerContext, operationId: string, paymentId: string): Promise<void> {
   const operation = z.uuid().safeParse(operationId).success ? await findOperation(context, operationId) : undefined;
-  if (!operation || operation.processorObjectId) return;
+  if (!operation || (operation.processorObjectId && operation.status !== 'open')) return;
   await runTransaction(context, async (transaction) => {
     const booking = await lockBooking(transaction, operation.bookingId);
     // Reopens a hold that was given up as never placed, and reached the processor after all.
-    await transaction.db.update(paymentOperations).set({status: 'open'})
+    await transaction.db.update(paymentOperations).set({status: 'open', processorObjectId: paymentId})
       .where(and(eq(paymentOperations.id, operationId), isNull(paymentOperations.processorObjectId)));
     await scheduleBooking(transaction, booking);
   });
   await advanceBooking(context, operation);
 }
 
+/** For events that only a person can resolve. */
+const alertOperator = (context: ServerContext, subject: string, paymentId: string): Promise<void> =>
+  enqueueMail(context, {to: context.settings.SUPPORT_EMAIL, subject, paragraphs: [`Open payment ${paymentId} on the card processor’s dashboard.`]});
+
 export function handleProcessorEvent(context: ServerContext, event: ProcessorEvent): Promise<void> {
   switch (event.subject) {
-    case 'hold': return syncHold(context, event.operationId);
+    case 'hold': return syncHold(context, event.operationId, event.paymentId);
     case 'refunds': return syncExternalRefunds(context, event.paymentId);
+    case 'failed_refund': return alertOperator(context, 'A refund failed', event.paymentId);
+    case 'dispute': return alertOperator(context, 'A payment is disputed', event.paymentId);
     case 'cards': return invalidateCardCache(context, event.customerId);
     case 'hosted_charge': return resolveCardCheckSession(context, event.sessionId);
     case 'payout_account': return syncPayoutAccount(context, event);

@@ -11,7 +11,7 @@ import {scheduleBooking} from '#server/services/BookingService/scheduleBooking';
 import {adjustAvailableBalance} from '#server/services/PayoutService/payoutAccounts';
 import {isHoldNeeded, type Outcome} from './attemptOperation';
 import {appendLedgerEntry, listLedgerEntries} from './ledger';
-import {insertOperation, updateOpenOperation} from './paymentOperations';
+import {closeOperation, insertOperation} from './paymentOperations';
 
 type FinalOutcome = Extract<Outcome, {status: 'succeeded' | 'failed'}>;
 type FollowUp = (transaction: ServerContext, booking: BookingRow, operation: PaymentOperationRow, outcome: FinalOutcome) => Promise<unknown>;
@@ -52,10 +52,10 @@ async function hasMovedMoney(transaction: ServerContext, {kind, bookingId, targe
   return (await listLedgerEntries(transaction, bookingId)).some((entry) => entry.kind === 'hold' && entry.processorObjectId === targetId);
 }
 
-async function closeOperation(transaction: ServerContext, booking: BookingRow, operation: PaymentOperationRow, outcome: FinalOutcome): Promise<void> {
+async function recordResult(transaction: ServerContext, booking: BookingRow, operation: PaymentOperationRow, outcome: FinalOutcome): Promise<void> {
   const {id, kind} = operation;
   const refusalMessage = outcome.status === 'failed' ? outcome.refusalMessage : undefined;
-  if (!await updateOpenOperation(transaction, id, {status: outcome.status, processorObjectId: outcome.objectId, refusalMessage})) return;
+  if (!await closeOperation(transaction, id, {status: outcome.status, processorObjectId: outcome.objectId, refusalMessage})) return;
   if (outcome.status === 'succeeded' && await hasMovedMoney(transaction, operation)) {
     await appendLedgerEntry(transaction, {bookingId: booking.id, kind, amountCents: outcome.amountCents, processorObjectId: outcome.objectId});
   }
@@ -70,7 +70,7 @@ async function recordChallenge(
 ): Promise<void> {
   if (isHoldNeeded(booking, operation)) {
     await transaction.db.update(bookings).set({authenticationUrl: authenticationUrl ?? null}).where(eq(bookings.id, booking.id));
-  } else if (await updateOpenOperation(transaction, operation.id, {status: 'failed', processorObjectId: objectId})) {
+  } else if (await closeOperation(transaction, operation.id, {status: 'failed', processorObjectId: objectId})) {
     // Cancels the payment, so that passing the bank's page later holds nothing.
     await openRelease(transaction, operation, objectId);
   }
@@ -80,6 +80,6 @@ async function recordChallenge(
 export async function recordOutcome(transaction: ServerContext, operation: PaymentOperationRow, outcome: Exclude<Outcome, {status: 'unknown'}>): Promise<void> {
   const booking = await lockBooking(transaction, operation.bookingId);
   if (outcome.status === 'action_required') await recordChallenge(transaction, booking, operation, outcome);
-  else await closeOperation(transaction, booking, operation, outcome);
+  else await recordResult(transaction, booking, operation, outcome);
   await scheduleBooking(transaction, await lockBooking(transaction, booking.id));
 }

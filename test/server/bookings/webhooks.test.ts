@@ -1,0 +1,94 @@
+import {MINUTE_MS} from '@repside/contract/time';
+import {expect, test} from 'vitest';
+import {onboardTrainer} from '#dev/factories/onboardTrainer';
+import {addPaymentIntent, addRefund, failPayout, payOutBalance, placeHold} from '#dev/standIns/processor/processorActions';
+import {emitEvent} from '#dev/standIns/processor/ProcessorState';
+import {SESSION_START, setUpScenario} from './setUpScenario';
+
+const scenario = setUpScenario();
+const {stack, deliverWebhooks, listLedger} = scenario;
+
+const PLATFORM_EVENT = {id: 'evt_1', object: 'event', type: 'customer.created', data: {object: {}}};
+const ACCOUNT_EVENT = {...PLATFORM_EVENT, type: 'account.updated', account: 'acct_unknown'};
+
+const sendEvent = (event, overrides) => stack.processor.webhooks.sendEvent(event, overrides);
+const refundOnDashboard = (amountCents) => addRefund(stack.processor.state, scenario.listIntents()[0].id, amountCents);
+
+test.each([['platform', PLATFORM_EVENT], ['account', ACCOUNT_EVENT]])('a signed %s event about nothing of ours is acknowledged', async (name, event) => {
+  expect(await sendEvent(event)).toBe(204);
+});
+
+test('each endpoint refuses the other’s secret', async () => {
+  const {secrets} = stack.processor.webhooks.target;
+  expect(await sendEvent(PLATFORM_EVENT, {secret: secrets.accounts})).toBe(400);
+  expect(await sendEvent(ACCOUNT_EVENT, {secret: secrets.platform})).toBe(400);
+});
+
+test('a signature older than five minutes is refused', async () => {
+  expect(await sendEvent(PLATFORM_EVENT, {signedAt: new Date(Date.now() - 6 * MINUTE_MS)})).toBe(400);
+});
+
+test.each(['platform', 'accounts'])('an unsigned request to the %s endpoint is refused', async (endpoint) => {
+  expect((await stack.sendRequest(null, 'POST', `/processor/webhooks/${endpoint}`, PLATFORM_EVENT)).status).toBe(400);
+});
+
+test('events that are repeated in reverse order change nothing', async () => {
+  const accountId = await onboardTrainer(stack, scenario.trainer);
+  const booking = await scenario.createConfirmedBooking();
+  await scenario.runJobsAt(booking.endAt, 48);
+  refundOnDashboard(1000);
+  failPayout(stack.processor.state, payOutBalance(stack.processor.state, accountId));
+  const events = [...stack.processor.state.undeliveredEvents];
+  await deliverWebhooks();
+  await scenario.recoverProcessor();
+  const readState = () => Promise.all([`/bookings/${booking.id}`, '/payouts', '/payouts/history', '/activities'].map((url) => stack.callApi(scenario.trainer, 'GET', url)));
+  const expectedState = await readState();
+
+  for (const event of events.toReversed()) {
+    await sendEvent(event);
+    await stack.runDueJobs();
+  }
+  expect(await readState()).toEqual(expectedState);
+});
+
+test('a refund on the processor’s dashboard shrinks the fee and reverses part of the transfer', async () => {
+  await onboardTrainer(stack, scenario.trainer);
+  const booking = await scenario.createConfirmedBooking();
+  await scenario.runJobsAt(booking.endAt, 48);
+  refundOnDashboard(3000);
+  await deliverWebhooks();
+  await scenario.runJobsAfter(MINUTE_MS);
+  expect((await listLedger(booking)).slice(2)).toEqual(['transfer 8100', 'refund 3000', 'reversal 2700']);
+});
+
+test('a refund on the dashboard shrinks an open refund that no longer fits', async () => {
+  const booking = await scenario.createConfirmedBooking();
+  await scenario.setClock(SESSION_START, -10);
+  stack.processor.fault = {mode: 'down'};
+  await scenario.cancelBooking(scenario.athlete, booking);
+  stack.processor.fault = undefined;
+  refundOnDashboard(6000);
+  await deliverWebhooks();
+  await scenario.recoverProcessor();
+  expect((await listLedger(booking)).slice(2)).toEqual(['refund 6000', 'refund 3000']);
+});
+
+test('a hold that reaches the processor after it was given up is released', async () => {
+  const {state} = stack.processor;
+  stack.processor.fault = {mode: 'down', urlPart: '/v1/payment_intents'};
+  await scenario.sendBookingRequest();
+  await scenario.recoverProcessor();
+  const {rows: [booking]} = await stack.context.pool.query('select id, hold_operation_id from bookings where athlete_id = $1', [scenario.athlete.id]);
+  const metadata = {operation_id: booking.hold_operation_id};
+  placeHold(state, addPaymentIntent(state, {
+    amount: 9000, status: 'requires_capture', customer: state.paymentMethods[scenario.cardId].customer, transfer_group: booking.id, metadata,
+  }));
+  await deliverWebhooks();
+  expect(await listLedger(booking)).toEqual(['hold 9000', 'release 9000']);
+});
+
+test.each([['refund.failed', 'A refund failed'], ['charge.dispute.created', 'A payment is disputed']])('%s is mailed to support', async (type, subject) => {
+  emitEvent(stack.processor.state, type, {payment_intent: 'pi_1'});
+  await deliverWebhooks();
+  expect(stack.context.mailer.sendMail).toHaveBeenLastCalledWith(expect.objectContaining({to: stack.context.settings.SUPPORT_EMAIL, subject}));
+});
