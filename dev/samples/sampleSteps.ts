@@ -1,6 +1,8 @@
 import {seedAvailability} from './steps/seedAvailability';
+import {seedBookingActivity} from './steps/seedBookingActivity';
 import {seedBookingHistory} from './steps/seedBookingHistory';
 import {seedFamilies} from './steps/seedFamilies';
+import {seedPayouts} from './steps/seedPayouts';
 import {seedTeams} from './steps/seedTeams';
 import {seedVideos} from './steps/seedVideos';
 import {type SampleWorld} from './SampleWorld';
@@ -10,6 +12,8 @@ export const sampleSteps: ((world: SampleWorld) => Promise<void>)[] = [
   seedFamilies,
   seedAvailability,
   seedBookingHistory,
+  seedBookingActivity,
+  seedPayouts,
   seedTeams,
   seedVideos,
 ];

@@ -24,7 +24,7 @@ async function formatTrainerReason(context: ServerContext, booking: BookingRow, 
   if (message && await isMinorWithoutGuardian(context, await getUser(context, booking.athleteId))) {
     throw createFieldError('message', 'This athlete is under 18 with no parent linked, so choose one of the listed reasons');
   }
-  return compact([reason && TRAINER_REASON_LABELS[reason], message]).join(': ') || undefined;
+  return compact([reason && TRAINER_REASON_LABELS[reason], message]).join('. ') || undefined;
 }
 
 export async function confirmBooking(context: ServerContext, viewer: Viewer, bookingId: string): Promise<void> {

@@ -27,7 +27,7 @@ export async function listBookingAthletes(context: ServerContext, viewer: Viewer
   return athletes.map((athlete) => {
     const age = getAge(athlete, now);
     const permissions = athlete.id === viewer.id
-      ? {canPay: age >= CONSENT_AGE, canAskGuardian: hasGuardian, canUseAddress: hasGuardian || !isMinor(athlete, now)}
+      ? {canPay: age >= CONSENT_AGE, canAskGuardian: hasGuardian, canUseAddress: !isMinor(athlete, now) || (hasGuardian && age >= CONSENT_AGE)}
       : {canPay: true, canAskGuardian: false, canUseAddress: true};
     return {id: athlete.id, name: athlete.name, age, ...permissions};
   });

@@ -95,8 +95,8 @@ export const NOTICE_BUILDERS: Partial<Record<TransitionName, NoticeBuilder>> = {
     roster: 'cancelled',
   }),
   family_left: (labels) => ({
-    family: ['Session cancelled', `${formatSession(labels)} is cancelled because an account was closed. ${formatRefund(labels)}`],
-    trainer: ['Session cancelled', `The session on ${labels.time} is cancelled because an account was closed. You earn ${labels.earnings}.`],
+    family: ['Session cancelled', `${formatSession(labels)} is cancelled after a change to the family’s account. ${formatRefund(labels)}`],
+    trainer: ['Session cancelled', `The session on ${labels.time} is cancelled after a change to the family’s account. You earn ${labels.earnings}.`],
     roster: 'cancelled',
   }),
   trainer_left: (labels) => ({

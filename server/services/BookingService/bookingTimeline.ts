@@ -47,7 +47,7 @@ const ENTRY_DEFINITIONS: Partial<Record<TransitionName, EntryDefinition>> = {
   late_capture_failed: {title: 'Nothing was charged', detail: 'released'},
   family_cancel: {title: 'Cancelled by the family', detail: 'refunded'},
   trainer_cancel: {title: 'Cancelled by the trainer', detail: 'refunded'},
-  family_left: {title: 'Cancelled because an account was closed', detail: 'refunded'},
+  family_left: {title: 'Cancelled after a change to the family’s account', detail: 'refunded'},
   trainer_left: {title: 'Cancelled because the trainer is unavailable', detail: 'refunded'},
   waive: {title: 'Late charge waived', detail: 'refunded'},
   complete: {title: 'Session completed'},

@@ -11,8 +11,9 @@ import {enqueueAdvance} from './scheduleBooking';
 
 export interface BulkCancellation {
   userId: string;
-  /** A trainer's cause covers the sessions that they give; the others also cover those that the user attends or pays for. */
-  cause: DeactivationCause | 'trainer_unverified' | 'trainer_suspended';
+  cause: DeactivationCause | 'guardian_removed' | 'trainer_unverified' | 'trainer_suspended';
+  /** Cancels only this athlete's bookings. */
+  athleteId?: string;
   /** Keeps the sessions that end at or before this instant. */
   endingAfter?: Date;
 }
@@ -30,8 +31,13 @@ export function findLeavingTransition(booking: BookingRow, userId: string, now: 
   return now < booking.startAt ? 'family_left' : undefined;
 }
 
-export function listFutureBookings({db, clock}: ServerContext, {userId, cause, endingAfter}: BulkCancellation): Promise<BookingRow[]> {
-  const isAffected = cause === 'trainer_unverified' || cause === 'trainer_suspended' ? eq(bookings.trainerId, userId) : buildParticipantCondition(userId);
+function buildCauseCondition(cause: BulkCancellation['cause'], userId: string): SQL | undefined {
+  if (cause === 'trainer_unverified' || cause === 'trainer_suspended') return eq(bookings.trainerId, userId);
+  return cause === 'guardian_removed' ? eq(bookings.bookedById, userId) : buildParticipantCondition(userId);
+}
+
+export function listFutureBookings({db, clock}: ServerContext, {userId, cause, athleteId, endingAfter}: BulkCancellation): Promise<BookingRow[]> {
+  const isAffected = and(buildCauseCondition(cause, userId), athleteId ? eq(bookings.athleteId, athleteId) : undefined);
   const now = clock.now();
   return db.select().from(bookings).where(and(isAffected, bookings.isLive, gt(bookings.endAt, getLatest([now, endingAfter ?? now])))).orderBy(bookings.id);
 }

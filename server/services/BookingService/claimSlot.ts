@@ -8,7 +8,7 @@ import {isSlotOpen} from '#server/services/AvailabilityService/openSlots';
 import {listFreeSpaceIds} from '#server/services/FacilityService/freeSpaces';
 import {getUser} from '#server/services/UserService/getAccount';
 
-type Slot = Pick<BookingRow, 'trainerId' | 'athleteId' | 'facilityId' | 'startAt' | 'minutes'>;
+type Slot = Pick<BookingRow, 'trainerId' | 'athleteId' | 'facilityId' | 'sport' | 'startAt' | 'minutes'>;
 
 export const createSlotTakenError = (): RequestError => new RequestError('slot_taken', 'Slot taken');
 
@@ -21,14 +21,14 @@ export const listAthleteOverlaps = ({db}: ServerContext, slot: Pick<Slot, 'athle
  * The answer holds until the commit only if `transaction` has locked both calendars.
  */
 export async function claimSlot(transaction: ServerContext, slot: Slot, ignoreBookingId?: string): Promise<{spaceId: string | null}> {
-  const {trainerId, athleteId, facilityId, startAt, minutes} = slot;
+  const {trainerId, athleteId, facilityId, sport, startAt, minutes} = slot;
   if (!await isSlotOpen(transaction, {id: trainerId}, startAt, minutes, {facilityId, ignoreBookingId})) throw createSlotTakenError();
   if ((await listAthleteOverlaps(transaction, slot)).some(({id}) => id !== ignoreBookingId)) {
     const message = `${getFirstName((await getUser(transaction, athleteId)).name)} already has a session at that time`;
     throw new RequestError('conflict', message, {startAt: message});
   }
   if (!facilityId) return {spaceId: null};
-  const [spaceId] = await listFreeSpaceIds(transaction, {facilityId, trainerId, startAt, endAt: getEndAt(slot), ignoreBookingId});
+  const [spaceId] = await listFreeSpaceIds(transaction, {facilityId, trainerId, sport, startAt, endAt: getEndAt(slot), ignoreBookingId});
   if (!spaceId) throw createSlotTakenError();
   return {spaceId};
 }

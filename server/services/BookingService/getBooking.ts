@@ -73,7 +73,8 @@ export async function getBooking(context: ServerContext, viewer: Viewer, booking
 
   const isFamilyHidden = isTrainer && !row.isAthleteVisible;
   const refundingTransition = listAllowedTransitions(row, participant, now).find(({getRefundCents}) => getRefundCents);
-  const canBookAgain = !isTrainer && row.isAthleteVisible && row.isTrainerActive && (row.status === 'confirmed' || !row.isLive);
+  const canBookForAthlete = row.isAthleteVisible && (participant === 'guardian' || row.athleteId === viewer.id);
+  const canBookAgain = canBookForAthlete && row.isTrainerActive && (row.status === 'confirmed' || !row.isLive);
   return {
     ...summary,
     endAt: row.endAt,

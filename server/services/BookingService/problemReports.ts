@@ -29,7 +29,7 @@ const MAX_LISTED_COUNT = 100;
 const isOpen = sql`${bookings.problemStatus} = 'open'`;
 
 export async function reportProblem(context: ServerContext, viewer: Viewer, bookingId: string, {reason, details}: Problem): Promise<void> {
-  const description = compact([PROBLEM_REASON_LABELS[reason], details]).join(': ');
+  const description = compact([PROBLEM_REASON_LABELS[reason], details]).join('. ');
   await performAction(context, viewer, {
     bookingId,
     action: 'report_problem',

@@ -27,7 +27,7 @@ const MAX_AWAITING_APPROVAL_COUNT = 3;
 
 async function buildPlaceColumns(context: ServerContext, request: ParsedRequest, athlete: BookingAthlete): Promise<PlaceColumns> {
   if (request.locationId === null) {
-    if (!athlete.canUseAddress) throw createFieldError('locationId', 'Choose one of the trainer’s places, or link a parent to train somewhere else');
+    if (!athlete.canUseAddress) throw createFieldError('locationId', 'Choose one of the trainer’s places. A parent can book another address.');
     return {locationId: null, locationName: request.address, locationAddress: request.address, isOwnAddress: true, facilityId: null};
   }
   const location = (await listTrainingLocations(context, request.trainerId)).find(({id}) => id === request.locationId);
@@ -74,17 +74,17 @@ async function insertBooking(transaction: ServerContext, viewer: Viewer, request
   const now = transaction.clock.now();
   const athlete = await requireBookingAthlete(transaction, viewer, request);
   const trainer = await getListedTrainer(transaction, trainerId);
-  if (request.sport && !trainer.sports.includes(request.sport)) throw createFieldError('sport', 'Choose one of the trainer’s sports');
+  const sport = request.sport ?? trainer.sports[0] ?? null;
+  if (sport && !trainer.sports.includes(sport)) throw createFieldError('sport', 'Choose one of the trainer’s sports');
   const priceCents = calculatePriceCents(trainer.hourlyRateCents, minutes);
   if (priceCents !== request.priceCents) throw new RequestError('conflict', `The price is now ${formatMoney(priceCents)}. Nothing was booked.`);
   const place = await buildPlaceColumns(transaction, request, athlete);
-  const {spaceId} = await claimSlot(transaction, {...request, facilityId: place.facilityId});
+  const {spaceId} = await claimSlot(transaction, {...request, sport, facilityId: place.facilityId});
 
   // Without ON CONFLICT, concurrent inserts deadlock on the exclusion constraints.
   const [booking] = await transaction.db.insert(bookings).values({
-    athleteId, trainerId, startAt, minutes, note, spaceId, priceCents, ...place,
+    athleteId, trainerId, sport, startAt, minutes, note, spaceId, priceCents, ...place,
     ...(payer ? {...payer, status: 'authorizing'} : {bookedById: viewer.id, needsApproval: true, status: 'awaiting_approval'}),
-    sport: request.sport ?? trainer.sports[0],
     endAt: getEndAt(request),
     timeZone: trainer.timeZone,
     feeCents: calculateFeeCents(priceCents),

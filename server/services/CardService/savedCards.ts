@@ -26,7 +26,7 @@ export async function findCustomerId({db}: ServerContext, userId: string): Promi
   return customer?.customerId;
 }
 
-export async function ensureCustomerId(context: ServerContext, userId: string): Promise<string> {
+async function ensureCustomerId(context: ServerContext, userId: string): Promise<string> {
   const existingId = await findCustomerId(context, userId);
   if (existingId) return existingId;
   const customerId = await context.cards.createCustomer();

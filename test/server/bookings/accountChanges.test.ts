@@ -23,7 +23,8 @@ async function deleteAccount(user) {
   await stack.runDueJobs();
 }
 
-async function cancelTrainerBookings(options) {
+/** Defaults to suspending the trainer. */
+async function cancelBookings(options) {
   await runTransaction(stack.context, (transaction) => cancelFutureBookings(transaction, {userId: scenario.trainer.id, cause: 'trainer_suspended', ...options}));
   await stack.runDueJobs();
 }
@@ -53,7 +54,7 @@ test('deletion first states the refunds', async () => {
 
 test.each([
   ['deleting', () => deleteAccount(scenario.trainer)],
-  ['suspending', () => cancelTrainerBookings()],
+  ['suspending', () => cancelBookings()],
 ])('%s a trainer refunds everything', async (name, removeTrainer) => {
   const bookings = await createFutureBookings();
   await removeTrainer();
@@ -62,7 +63,7 @@ test.each([
 
 test('a lapsing document cancels only the sessions that end after it', async () => {
   const bookings = await createFutureBookings();
-  await cancelTrainerBookings({cause: 'trainer_unverified', endingAfter: new Date(bookings[0].endAt)});
+  await cancelBookings({cause: 'trainer_unverified', endingAfter: new Date(bookings[0].endAt)});
   expect(await listLastEntries(bookings)).toEqual(['capture 9000', 'refund 9000', 'release 9000']);
 });
 
@@ -70,15 +71,27 @@ test('a suspended trainer’s own child keeps their sessions', async () => {
   const {trainer: user} = scenario;
   const athlete = await createManagedChild(stack, user, 'Riley Kim', 14);
   const booking = await createConfirmedBooking({user, athlete, trainer: await createTrainer(stack), cardId: await addCard(stack, user)});
-  await cancelTrainerBookings();
+  await cancelBookings();
   expect((await getBooking(booking, user)).status).toBe('confirmed');
+});
+
+test('removing a guardian cancels only what they paid for that child', async () => {
+  const user = await createAccount(stack, {role: 'parent'});
+  const cardId = await addCard(stack, user);
+  const [child, sibling] = [await createManagedChild(stack, user, 'Riley Kim', 14), await createManagedChild(stack, user, 'Sam Kim', 15)];
+  const bookings = [
+    await createConfirmedBooking({user, cardId, athlete: child}),
+    await createConfirmedBooking({user, cardId, athlete: sibling, startAt: LATER_START}),
+  ];
+  await cancelBookings({userId: user.id, cause: 'guardian_removed', athleteId: child.id});
+  expect(await listLastEntries(bookings)).toEqual(['refund 9000', 'capture 9000']);
 });
 
 test('a suspension during a capture whose reply was lost refunds it', async () => {
   const booking = await scenario.requestBooking();
   stack.processor.fault = {mode: 'lose_reply'};
   await scenario.sendAction(scenario.trainer, booking, 'confirm');
-  await cancelTrainerBookings();
+  await cancelBookings();
   await scenario.recoverProcessor();
   expect(await listLedger(booking)).toEqual(['hold 9000', 'capture 9000', 'refund 9000']);
 });

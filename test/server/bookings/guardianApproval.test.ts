@@ -79,6 +79,11 @@ test('a child under 13 cannot pay', async () => {
   expect(body.fieldErrors).toEqual({cardId: 'Ask your parent to approve and pay'});
 });
 
+test('a child under 13 cannot give an address', async () => {
+  const {body} = await scenario.sendBookingRequest({athlete: child, cardId: null, locationId: null, address: '12 Elm St, Austin'});
+  expect(body.fieldErrors).toHaveProperty('locationId');
+});
+
 test('a child cannot approve their own request', async () => {
   expect((await sendAction(child, await askGuardian(), 'approve', {cardId: await addCard(stack, child)})).status).toBe(403);
 });
