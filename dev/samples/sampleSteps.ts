@@ -2,7 +2,9 @@ import {seedAvailability} from './steps/seedAvailability';
 import {seedBookingActivity} from './steps/seedBookingActivity';
 import {seedBookingHistory} from './steps/seedBookingHistory';
 import {seedFamilies} from './steps/seedFamilies';
+import {seedFavourites} from './steps/seedFavourites';
 import {seedPayouts} from './steps/seedPayouts';
+import {seedReviews} from './steps/seedReviews';
 import {seedTeams} from './steps/seedTeams';
 import {seedVideos} from './steps/seedVideos';
 import {type SampleWorld} from './SampleWorld';
@@ -14,6 +16,8 @@ export const sampleSteps: ((world: SampleWorld) => Promise<void>)[] = [
   seedBookingHistory,
   seedBookingActivity,
   seedPayouts,
+  seedReviews,
+  seedFavourites,
   seedTeams,
   seedVideos,
 ];

@@ -12,7 +12,7 @@ type TextColumn = 'name' | 'gender' | 'zip' | 'sports' | 'specialties' | 'headli
 type TrainerRecord = Record<TextColumn, string> & Record<'rate' | 'radiusMi' | 'years' | 'minAge' | 'maxAge', number>;
 
 const TYPICAL_LEVEL_AGES: Record<Level, number> = {beginner: 8, recreational: 10, travel: 14, varsity: 17, prospect: 19};
-const VENUE_PREFIXES = ['Cedar Hollow', 'Brookside', 'Northgate', 'Pecan Grove', 'Lakeview', 'Old Mill', 'Fairmont', 'Heritage Oaks', 'Millbrook', 'Sunset Ridge'];
+const VENUE_PREFIXES = ['Cedar Hollow', 'Brookside', 'Northgate', 'Pecan Grove', 'Lakeview', 'Old Mill', 'Fairmont', 'Heritage Oaks', 'Millbrook'];
 const VENUE_KINDS: Record<string, string> = {
   basketball: 'Gym', volleyball: 'Gym', swimming: 'Aquatic Center', tennis: 'Tennis Center', golf: 'Golf Range', hockey: 'Ice Rink', track: 'Track',
   baseball: 'Ballpark', softball: 'Ballpark', soccer: 'Fields', football: 'Fields', lacrosse: 'Fields',

@@ -34,16 +34,19 @@ function generateReview(faker: Faker, trainer: SampleTrainer, booking: BookingRo
   };
 }
 
-/** Reviews about half of the completed sessions, and has one critical review reported by its trainer. */
+/** Reviews about half of the recent completed sessions, and has one critical review reported by its trainer. */
 export async function seedReviews({stack, faker, trainers, accounts}: SampleWorld): Promise<void> {
   const {db, clock} = stack.context;
   const completedBookings = await db.select().from(bookings)
     .where(and(eq(bookings.status, 'completed'), lt(bookings.endAt, subDays(clock.now(), UNREVIEWED_DAY_COUNT))))
     .orderBy(bookings.startAt);
   const savedReviews = await db.insert(reviews).values(trainers.flatMap((trainer) => {
-    const fiveStarWeight = trainer.id === accounts.trainer.id ? 55 : faker.number.int({min: 8, max: 30});
+    const isSampleAccount = trainer.id === accounts.trainer.id;
+    const fiveStarWeight = isSampleAccount ? 55 : faker.number.int({min: 8, max: 30});
+    const maxReviewCount = isSampleAccount ? 62 : faker.number.int({min: 15, max: 50});
     return completedBookings
       .filter(({trainerId}) => trainerId === trainer.id && faker.datatype.boolean(REVIEW_PROBABILITY))
+      .slice(-maxReviewCount)
       .map((booking) => generateReview(faker, trainer, booking, fiveStarWeight));
   })).returning();
 

@@ -1,6 +1,7 @@
 import {sportSchema} from '@repside/contract/inputs/fields';
 import {GENDERS, LEVELS} from '@repside/contract/trainers';
 import {z} from 'zod';
+import {locationSchema} from '#server/api/availability/availabilitySchemas';
 import {instantSchema} from '#server/api/commonSchemas';
 import {ratingShape, reviewSchema} from '#server/api/reviews/reviewSchemas';
 
@@ -33,7 +34,7 @@ export const trainerProfileSchema = trainerSummarySchema.extend({
   isFavourite: z.boolean(),
   shareUrl: z.string(),
   figures: z.object({sessionCount: z.number(), repeatClientCount: z.number(), replyMinutes: z.number().nullable()}),
-  locations: z.array(z.object({id: z.string(), name: z.string(), address: z.string(), facilityId: z.string().nullable()})),
+  locations: z.array(locationSchema),
   week: z.array(z.object({date: z.string(), startCount: z.number()})),
   nextFreeAt: instantSchema.nullable(),
   reviews: z.array(reviewSchema),

@@ -1,17 +1,18 @@
 import {REVIEW_EDIT_DAYS, type ReviewInput} from '@repside/contract/inputs/reviews';
-import {eq} from 'drizzle-orm';
+import {eq, sql} from 'drizzle-orm';
 import {difference, union} from 'es-toolkit';
+import {cacheStatement, getOnlyRow} from '#server/db/queries';
 import {users} from '#server/db/schema/accounts';
-import {type BookingRow, bookings} from '#server/db/schema/bookings';
+import {type BookingRow} from '#server/db/schema/bookings';
 import {type ReviewRow, reviews} from '#server/db/schema/reviews';
 import {trainerProfiles} from '#server/db/schema/trainers';
-import {createFieldError, RequestError, requireRecord} from '#server/RequestError';
+import {createFieldError, RequestError} from '#server/RequestError';
 import {canEditReview} from '#server/rules/reviews';
 import {runTransaction, type ServerContext} from '#server/ServerContext';
 import {type Viewer} from '#server/services/AuthService/sessions';
+import {requireBookingAccess} from '#server/services/BookingService/bookingAccess';
 import {sendNotice} from '#server/services/NoticeService/sendNotice';
 import {getUser} from '#server/services/UserService/getAccount';
-import {listGuardianIds} from '#server/services/UserService/household';
 import {buildReviewView, type ReviewView} from './listReviews';
 import {redactMinorName} from './redactMinorName';
 import {clearDecidedReports} from './reviewReports';
@@ -34,20 +35,19 @@ interface ReviewedBooking {
 
 const ALREADY_REVIEWED_MESSAGE = 'This session already has a review';
 
+const getReviewStatement = cacheStatement((db) => db.select({review: reviews, trainerName: users.name, specialties: trainerProfiles.specialties})
+  .from(trainerProfiles)
+  .innerJoin(users, eq(users.id, trainerProfiles.userId))
+  .leftJoin(reviews, eq(reviews.bookingId, sql.placeholder('bookingId')))
+  .where(eq(users.id, sql.placeholder('trainerId')))
+  .prepare('get_booking_review'));
+
 const isReviewer = (booking: BookingRow, viewer: Viewer): boolean => viewer.id === booking.athleteId || viewer.id === booking.bookedById;
 
 async function getReviewedBooking(context: ServerContext, viewer: Viewer, bookingId: string): Promise<ReviewedBooking> {
-  const [row] = await context.db.select({booking: bookings, review: reviews, trainerName: users.name, specialties: trainerProfiles.specialties})
-    .from(bookings)
-    .innerJoin(users, eq(users.id, bookings.trainerId))
-    .innerJoin(trainerProfiles, eq(trainerProfiles.userId, bookings.trainerId))
-    .leftJoin(reviews, eq(reviews.bookingId, bookings.id))
-    .where(eq(bookings.id, bookingId));
-  const isVisible = row && (
-    isReviewer(row.booking, viewer) || viewer.id === row.booking.trainerId || (await listGuardianIds(context, row.booking.athleteId)).includes(viewer.id)
-  );
-  const {specialties, ...reviewedBooking} = requireRecord(isVisible ? row : undefined, 'booking');
-  return {...reviewedBooking, specialtyOptions: union(specialties, reviewedBooking.review?.specialties ?? [])};
+  const {booking} = await requireBookingAccess(context, viewer, bookingId);
+  const {review, trainerName, specialties} = getOnlyRow(await getReviewStatement(context.db).execute({bookingId, trainerId: booking.trainerId}));
+  return {booking, review, trainerName, specialtyOptions: union(specialties, review?.specialties ?? [])};
 }
 
 export async function getBookingReview(context: ServerContext, viewer: Viewer, bookingId: string): Promise<BookingReview> {

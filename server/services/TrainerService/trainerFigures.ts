@@ -20,7 +20,7 @@ export const trainerFiguresColumn = sql<TrainerFigures>`(
     'repeatClientCount', count(*) filter (where session_count > 1),
     'replyMinutes', (
       select ceil(percentile_cont(0.5) within group (order by reply_minutes)) from (
-        select greatest(0, date_part('epoch', answered_at - created_at) / 60) as reply_minutes from bookings
+        select greatest(0, date_part('epoch', answered_at - coalesce(requested_at, created_at)) / 60) as reply_minutes from bookings
         where trainer_id = ${users.id} and answered_at is not null order by start_at desc limit ${RECENT_ANSWER_COUNT}
       ) answers
       having count(*) >= ${MIN_ANSWER_COUNT}

@@ -95,7 +95,9 @@ test('sessions and repeat clients count completed bookings only', async () => {
 
 test('the usual reply time is the median', async () => {
   const createdAt = addDays(stack.clock.now(), -5);
-  for (const minutes of [10, 40, 1200]) await insertCompletedBooking(stack, trainer, athlete, {columns: {createdAt, answeredAt: addMinutes(createdAt, minutes)}});
+  for (const minutes of [10, 40, 1200]) {
+    await insertCompletedBooking(stack, trainer, athlete, {columns: {createdAt, answeredAt: addMinutes(createdAt, minutes)}});
+  }
   expect((await getProfile()).figures.replyMinutes).toBe(40);
 });
 

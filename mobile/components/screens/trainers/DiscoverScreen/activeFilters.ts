@@ -4,6 +4,7 @@ import {formatPrice} from '@repside/contract/money';
 import {listSpecialties} from '@repside/contract/specialties';
 import {type Sport, SPORT_LABELS} from '@repside/contract/sports';
 import {GENDER_LABELS} from '@repside/contract/trainers';
+import {WEEKDAY_OPTIONS} from '@/utils/weeklyHours';
 
 export interface ActiveFilter {
   label: string;
@@ -11,7 +12,6 @@ export interface ActiveFilter {
   keys: (keyof TrainerFilters)[];
 }
 
-export const WEEKDAY_LABELS = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'];
 const WEEKDAY_GROUP_LABELS: Record<string, string> = {'06': 'Weekends', 12345: 'Weekdays', '0123456': 'Any day'};
 
 function formatRange(low: number | undefined, high: number | undefined, formatBound: (bound: number) => string, highPrefix: string): string | undefined {
@@ -21,7 +21,8 @@ function formatRange(low: number | undefined, high: number | undefined, formatBo
 
 export const formatHour = (minuteOfDay: number): string => formatMinuteOfDay(minuteOfDay).replace(':00', '');
 
-const formatWeekdays = (digits: string): string => WEEKDAY_GROUP_LABELS[digits] ?? [...digits].map((digit) => WEEKDAY_LABELS[Number(digit)]).join(', ');
+const formatWeekdays = (digits: string): string =>
+  WEEKDAY_GROUP_LABELS[digits] ?? WEEKDAY_OPTIONS.filter(({value}) => digits.includes(String(value))).map(({shortLabel}) => shortLabel).join(', ');
 
 export function listActiveFilters(filters: TrainerFilters): ActiveFilter[] {
   const candidates: (Pick<ActiveFilter, 'keys'> & {label: string | undefined})[] = [

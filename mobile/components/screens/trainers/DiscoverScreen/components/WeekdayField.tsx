@@ -6,13 +6,13 @@ import {Touchable} from '@/components/blocks/Touchable/Touchable';
 import {Typography} from '@/components/blocks/Typography/Typography';
 import {type FieldProps} from '@/types/FieldProps';
 import {mergeClasses} from '@/utils/mergeClasses';
-import {WEEKDAY_LABELS} from '../activeFilters';
+import {WEEKDAY_OPTIONS} from '@/utils/weeklyHours';
 
 /** The value has one digit for each selected weekday, and is undefined when none is selected. */
 export const WeekdayField: FC<FieldProps<string | undefined>> = ({value = '', onChange, ...frame}) => (
   <FieldFrame {...frame}>
     <View role="group" aria-label={frame.label} className="-mx-2 flex-row">
-      {WEEKDAY_LABELS.map((label, weekday) => {
+      {WEEKDAY_OPTIONS.map(({value: weekday, shortLabel: label}) => {
         const digit = String(weekday);
         const isSelected = value.includes(digit);
         const toggleWeekday = (): void => onChange(xor([...value], [digit]).sort().join('') || undefined);
