@@ -1,6 +1,6 @@
 import {type Role} from './roles';
 
-/** The roles that book trainers and save them as favourites. */
+/** The roles that have the Discover and Favourites tabs. */
 export const FAMILY_ROLES: readonly Role[] = ['athlete', 'parent'];
 
 export const GENDER_LABELS = {female: 'Female', male: 'Male', other: 'Other'} as const;

@@ -22,7 +22,7 @@ export function useDevicePosition(): DevicePosition {
     enabled: isAllowed,
     networkMode: 'always',
     refetchOnWindowFocus: false,
-    meta: {skipRefresh: true},
+    meta: {skipRefresh: true, skipPersistence: true},
   });
   if (!isAllowed) return {position: null};
   return {

@@ -1,8 +1,8 @@
 import {REVIEW_EDIT_DAYS} from '@repside/contract/inputs/reviews';
-import {abbreviateName, ADULT_AGE} from '@repside/contract/people';
+import {abbreviateName} from '@repside/contract/people';
 import {DAY_MS} from '@repside/contract/time';
 import {deburr} from 'es-toolkit';
-import {getAge} from './accountStatus';
+import {isMinor} from './accountStatus';
 
 export interface ReviewPerson {
   name: string;
@@ -27,8 +27,6 @@ const DICTIONARY_NAMES = new Set([
   'hope', 'joy', 'lane', 'little', 'long', 'love', 'mark', 'max', 'may', 'miles', 'park', 'power', 'price', 'rose', 'short', 'so', 'son', 'strong',
   'summer', 'will', 'young',
 ]);
-
-export const isMinor = (person: ReviewPerson, now: Date): boolean => getAge(person, now) < ADULT_AGE;
 
 /** Only an adult who reviews their own session is named: a parent's name would identify the child. */
 export function getAuthorLabel(review: ReviewFacts, author: ReviewPerson): string {

@@ -4,6 +4,7 @@ import {z} from 'zod';
 import {locationSchema} from '#server/api/availability/availabilitySchemas';
 import {instantSchema} from '#server/api/commonSchemas';
 import {ratingShape, reviewSchema} from '#server/api/reviews/reviewSchemas';
+import {videoSchema} from '#server/api/videos/videoSchemas';
 
 export const trainerSummarySchema = z.object({
   id: z.string(),
@@ -38,4 +39,5 @@ export const trainerProfileSchema = trainerSummarySchema.extend({
   week: z.array(z.object({date: z.string(), startCount: z.number()})),
   nextFreeAt: instantSchema.nullable(),
   reviews: z.array(reviewSchema),
+  videos: z.array(videoSchema),
 }).meta({id: 'TrainerProfile'});

@@ -1,4 +1,5 @@
-import {isMinor, redactName} from '#server/rules/reviews';
+import {isMinor} from '#server/rules/accountStatus';
+import {redactName} from '#server/rules/reviews';
 import {type ServerContext} from '#server/ServerContext';
 import {getUser} from '#server/services/UserService/getAccount';
 

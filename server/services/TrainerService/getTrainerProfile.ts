@@ -11,6 +11,8 @@ import {findNextFreeStart, listFreeStarts} from '#server/rules/freeTime';
 import {type ServerContext} from '#server/ServerContext';
 import {type Viewer} from '#server/services/AuthService/sessions';
 import {listReviews, type ReviewView} from '#server/services/ReviewService/listReviews';
+import {listAuthorVideos} from '#server/services/VideoService/videoLists';
+import {type VideoView} from '#server/services/VideoService/videoViews';
 import {listedTrainerCondition} from './listedTrainers';
 import {buildCalendarParameters, calendarColumns, loadCalendar} from './trainerCalendars';
 import {type TrainerFigures, trainerFiguresColumn} from './trainerFigures';
@@ -29,9 +31,10 @@ export interface TrainerProfile extends TrainerSummary, Pick<TrainerProfileRow, 
   week: {date: LocalDate; startCount: number}[];
   nextFreeAt: Date | null;
   reviews: ReviewView[];
+  videos: VideoView[];
 }
 
-const PREVIEW_REVIEW_COUNT = 3;
+const PREVIEW_REVIEW_COUNT = 2;
 const {placeholder} = sql;
 
 const getProfileStatement = cacheStatement((db) => db.select({
@@ -66,5 +69,6 @@ export async function getTrainerProfile(context: ServerContext, viewer: Viewer, 
     week: dates.map((date) => ({date, startCount: listFreeStarts(calendar, date, now).length})),
     nextFreeAt: findNextFreeStart(calendar, now),
     reviews: row.ratingCount > 0 ? await listReviews(context, viewer, {trainerId, limit: PREVIEW_REVIEW_COUNT}) : [],
+    videos: await listAuthorVideos(context, viewer, trainerId),
   };
 }

@@ -3,13 +3,14 @@ import {addDays} from 'date-fns/addDays';
 import fc from 'fast-check';
 import {expect, test} from 'vitest';
 import {createAccount} from '#dev/factories/createAccount';
+import {buildDailyWindows, createOpenFacility, linkTrainer} from '#dev/factories/createFacility';
 import {createTrainer} from '#dev/factories/createTrainer';
 import {insertPaidBooking} from '#dev/factories/insertBooking';
 import {availabilityExceptions} from '#server/db/schema/availability';
 import {setUpStack} from '#test/server/support/setUpStack';
 import {listAllItems} from './support';
 
-const TRAINER_COUNT = 24;
+const TRAINER_COUNT = 30;
 const INSTANT_COUNT = 4;
 // Austin is on Central time and El Paso on Mountain time.
 const ZIPS = ['78701', '78702', '79901'];
@@ -24,6 +25,7 @@ const exceptionArbitrary = fc.record({dayOffset: fc.nat(20), extraDayCount: fc.n
 
 const trainerArbitrary = fc.record({
   zip: fc.constantFrom(...ZIPS),
+  isFacilityOnly: fc.constantFrom(false, false, true),
   gapMinutes: fc.constantFrom(0, 15, 30),
   verifiedDayCount: fc.constantFrom(9, 365, 365),
   windows: fc.array(fc.record({weekday: fc.nat(6), range: createRangeArbitrary(1, 8), isBooked: fc.boolean()}), {maxLength: 5}),
@@ -33,12 +35,16 @@ const trainerArbitrary = fc.record({
 const windowArbitrary = fc.tuple(fc.subarray([0, 1, 2, 3, 4, 5, 6], {minLength: 1}), createRangeArbitrary(2, 24))
   .map(([weekdays, range]) => ({weekdays: weekdays.join(''), ...range}));
 
-async function insertTrainer({zip, gapMinutes, verifiedDayCount, windows, exceptions}) {
+async function insertTrainer({zip, isFacilityOnly, gapMinutes, verifiedDayCount, windows, exceptions}) {
   const trainer = await createTrainer(stack, {
     zip,
     profile: {gapMinutes, verifiedUntil: addDays(stack.clock.now(), verifiedDayCount)},
     windows: windows.map(({weekday, range}) => ({weekday, ...range})),
   });
+  if (isFacilityOnly) {
+    await stack.context.pool.query('delete from training_locations where trainer_id = $1', [trainer.id]);
+    await linkTrainer(stack, await createOpenFacility(stack, {windows: buildDailyWindows(6, 18)}), trainer);
+  }
   const today = getLocalDate(stack.clock.now(), trainer.timeZone);
   for (const {dayOffset, extraDayCount, range, isBlocked} of exceptions) {
     const startDate = addLocalDays(today, dayOffset);

@@ -2,6 +2,7 @@ import {useQuery} from '@tanstack/react-query';
 import {type FC} from 'react';
 import {Callout} from '@/components/blocks/Callout/Callout';
 import {QueryView} from '@/components/blocks/QueryView/QueryView';
+import {VideoStrip} from '@/components/blocks/VideoStrip/VideoStrip';
 import {getTrainerOptions} from '@/generated/@tanstack/react-query.gen';
 import {type ScreenProps} from '@/routes/defineScreen';
 import {isAccessDenied} from '@/utils/requestErrors';
@@ -33,6 +34,7 @@ export const TrainerProfileScreen: FC<ScreenProps<'TrainerProfile'>> = ({route})
             {trainer.specialties.length > 0 && <SpecialtiesCard trainer={trainer} />}
             <WeekCard trainer={trainer} />
             <ReviewsCard trainer={trainer} />
+            <VideoStrip videos={trainer.videos} />
             {trainer.isListed && <VerifiedCard trainerName={trainer.name} />}
             <ExperienceCard trainer={trainer} />
             <LocationsCard trainer={trainer} />

@@ -1,6 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
 import {formatPrice} from '@repside/contract/money';
-import {FAMILY_ROLES} from '@repside/contract/trainers';
 import {type FC} from 'react';
 import {View} from 'react-native';
 import {Button} from '@/components/blocks/Button/Button';
@@ -8,10 +7,12 @@ import {Typography} from '@/components/blocks/Typography/Typography';
 import {type TrainerProfile} from '@/generated/types.gen';
 import {useMember} from '@/hooks/useAccount';
 import {formatUpcomingTime} from '@/utils/displayTime';
+import {useCanBook} from '../useCanBook';
 
 export const ProfileFooter: FC<{trainer: TrainerProfile}> = ({trainer: {id, hourlyRateCents, nextFreeAt, timeZone}}) => {
   const navigation = useNavigation();
   const member = useMember();
+  const canBook = useCanBook(id);
   return (
     <View className="flex-row items-center gap-10">
       <View className="flex-1">
@@ -21,7 +22,7 @@ export const ProfileFooter: FC<{trainer: TrainerProfile}> = ({trainer: {id, hour
         </View>
         <Typography variant="caption">{nextFreeAt ? `Next: ${formatUpcomingTime(nextFreeAt, timeZone)}` : 'No times for 2 weeks'}</Typography>
       </View>
-      {FAMILY_ROLES.includes(member.role) && <Button label="Book" className="w-[44%]" onPress={() => navigation.navigate('BookSession', {trainerId: id})} />}
+      {canBook && <Button label="Book" className="w-[44%]" onPress={() => navigation.navigate('BookSession', {trainerId: id})} />}
       {member.id === id && <Button label="Edit profile" className="w-[44%]" onPress={() => navigation.navigate('TrainerEditor', undefined, {pop: true})} />}
     </View>
   );

@@ -2,7 +2,6 @@ import {tzName} from '@date-fns/tz';
 import {useNavigation} from '@react-navigation/native';
 import {formatLocalDate} from '@repside/contract/formatTime';
 import {formatCount} from '@repside/contract/text';
-import {FAMILY_ROLES} from '@repside/contract/trainers';
 import {type FC} from 'react';
 import {View} from 'react-native';
 import {Card} from '@/components/blocks/Card/Card';
@@ -10,14 +9,14 @@ import {DateTile} from '@/components/blocks/DateTile/DateTile';
 import {Touchable} from '@/components/blocks/Touchable/Touchable';
 import {Typography} from '@/components/blocks/Typography/Typography';
 import {type TrainerProfile} from '@/generated/types.gen';
-import {useMember} from '@/hooks/useAccount';
+import {useCanBook} from '../useCanBook';
 
 /** `Central Standard Time` becomes `Central time`. */
 const formatZoneName = (timeZone: string): string => tzName(timeZone, new Date(), 'long').replace(/ (Standard|Daylight) Time$/, ' time');
 
 export const WeekCard: FC<{trainer: TrainerProfile}> = ({trainer}) => {
   const navigation = useNavigation();
-  const canBook = FAMILY_ROLES.includes(useMember().role);
+  const canBook = useCanBook(trainer.id);
   const hasStarts = trainer.week.some(({startCount}) => startCount > 0);
   return (
     <Card title="This week" trailing={<Typography variant="caption">{formatZoneName(trainer.timeZone)}</Typography>}>
