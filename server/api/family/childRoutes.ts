@@ -9,13 +9,12 @@ import {requireAccountHolder} from '#server/services/AccountService/accountAcces
 import {deleteAccount, previewDeletion} from '#server/services/AccountService/deleteAccount';
 import {exportAccount} from '#server/services/AccountService/exportAccount';
 import {type Session} from '#server/services/AuthService/sessions';
-import {addChild} from '#server/services/FamilyService/addChild';
 import {revokeConsent, setPostingConsent, startOwnConsent} from '#server/services/FamilyService/childConsent';
+import {addChild, updateChild} from '#server/services/FamilyService/childProfiles';
 import {requireDependent} from '#server/services/FamilyService/familyMembers';
 import {getChildDetail} from '#server/services/FamilyService/familyViews';
 import {inviteSecondGuardian} from '#server/services/FamilyService/sendLinks';
 import {removeGuardian} from '#server/services/FamilyService/unlinkGuardian';
-import {updateProfile} from '#server/services/UserService/updateProfile';
 import {childDetailSchema} from './familySchemas';
 
 async function requireDependentId(context: ServerContext, session: Session, childId: string): Promise<string> {
@@ -49,7 +48,7 @@ export const childRoutes: Route[] = [
     audience: ROLES,
     params: idParamsSchema,
     body: childProfileSchema,
-    handle: async ({context, session, viewer, params, body}) => updateProfile(context, viewer.id, await requireDependentId(context, session, params.id), body),
+    handle: ({context, viewer, params, body}) => updateChild(context, viewer, params.id, body),
   }),
   defineRoute({
     operationId: 'startChildConsent',

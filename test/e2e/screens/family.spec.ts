@@ -95,7 +95,7 @@ test('a teenager, an approval and long names', async ({stack, openApp}) => {
   await findText(teenPage, 'Needs approval').waitFor();
   await captureScreen(teenPage, 'family-teen');
   const page = await openApp(parent, '/family');
-  await findText(page, 'Approve a new guardian?').waitFor();
+  await findText(page, 'Needs your approval').waitFor();
   await captureScreen(page, 'family-approval');
   await tapButton(page, /^Maximiliana/);
   await captureScreen(page, 'family-child-long-name');

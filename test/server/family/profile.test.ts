@@ -54,6 +54,12 @@ test.each([['2016-05-05', 204], ['2013-05-05', 400]])('a guardian who changes th
   expect((await editChild(parent, child, {birthDate})).status).toBe(expectedStatus);
 });
 
+test('the profile of a locked child cannot be edited', async () => {
+  const {parent, child} = await createFamily();
+  await stack.callApi(parent, 'DELETE', `/children/${child.id}/consent`);
+  expect((await editChild(parent, child, {birthDate: '2014-03-02'})).status).toBe(409);
+});
+
 test.each([[{name: 'Someone Else'}, 404], [{birthDate: '1980-01-01'}, 404], [{zip: '78704'}, 200]])(
   'after a trainer changes %o, their public profile returns %i',
   async (changes, expectedStatus) => {

@@ -2,7 +2,8 @@ import {DAY_MS, HOUR_MS} from '@repside/contract/time';
 import {expect, test} from 'vitest';
 import {createAccount, linkGuardian} from '#dev/factories/createAccount';
 import {setUpStack} from '#test/server/support/setUpStack';
-import {acceptLink, createChildAccount, findStoredTexts, generateEmail, getStatus, listChildIds, runRetention, sendLink, signInByEmail} from './familyActions';
+import {findStoredTexts} from '#test/support/findStoredTexts';
+import {acceptLink, createChildAccount, generateEmail, getStatus, listChildIds, runRetention, sendLink, signInByEmail} from './familyActions';
 
 const stack = setUpStack({isolateTests: true});
 

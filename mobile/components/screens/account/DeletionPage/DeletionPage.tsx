@@ -2,7 +2,6 @@ import {getFirstName} from '@repside/contract/people';
 import {ERASURE_DELAY_DAYS} from '@repside/contract/privacy';
 import {type UseQueryResult} from '@tanstack/react-query';
 import {type FC, useState} from 'react';
-import {Badge} from '@/components/blocks/Badge/Badge';
 import {Button} from '@/components/blocks/Button/Button';
 import {Card} from '@/components/blocks/Card/Card';
 import {ConfirmSheet} from '@/components/blocks/ConfirmSheet/ConfirmSheet';
@@ -12,6 +11,7 @@ import {QueryView} from '@/components/blocks/QueryView/QueryView';
 import {ScrollArea} from '@/components/blocks/ScrollArea/ScrollArea';
 import {type DeletionPreview} from '@/generated/types.gen';
 import {DataDownloadRow, type DataDownloadRowProps} from '../DataDownloadRow/DataDownloadRow';
+import {PersonEffectsCard} from './components/PersonEffectsCard';
 
 interface DeletionPageProps extends Pick<DataDownloadRowProps, 'fetchData'> {
   /** `my` or `Riley’s`. */
@@ -22,19 +22,14 @@ interface DeletionPageProps extends Pick<DataDownloadRowProps, 'fetchData'> {
 
 const CLOSING_FACT: Fact = {icon: 'eye-off-outline', text: 'The account is signed out everywhere, and its profile and content are hidden.'};
 
+const SOLE_GUARDIAN_FACT: Fact = {icon: 'account-plus-outline', text: 'To keep this account, first invite another guardian in Family.'};
+
 const ERASURE_FACTS: Fact[] = [
   {icon: 'eraser', text: 'The name, e-mail, photos, videos and other personal data are erased for good. Until then, the e-mail can’t sign up again.'},
   {icon: 'receipt-text-outline', text: 'Payment records stay, without names.'},
 ];
 
 const convertToFacts = (effects: string[]): Fact[] => effects.map((text) => ({icon: 'alert-circle-outline', text}));
-
-const describeChild = ({name, isDeleted}: DeletionPreview['children'][number]): Fact => ({
-  icon: 'account-child-outline',
-  text: isDeleted
-    ? `You’re the only guardian, so ${getFirstName(name)}’s account goes with yours. To keep it, first invite another guardian in Family.`
-    : `${getFirstName(name)} keeps their account, without you as a guardian.`,
-});
 
 /** Shows what deleting an account will do, and asks for confirmation. */
 export const DeletionPage: FC<DeletionPageProps> = ({possessive, query, deletion, fetchData}) => {
@@ -44,13 +39,12 @@ export const DeletionPage: FC<DeletionPageProps> = ({possessive, query, deletion
     <Page title="Delete account" footer={query.data && <Button variant="quiet" label={`Delete ${possessive} account`} onPress={() => setIsConfirming(true)} />}>
       <ScrollArea isRefreshable>
         <QueryView query={query}>
-          {({effects, children}) => (
+          {({name, effects, children}) => (
             <>
-              <Card title="Right away"><FactList facts={[CLOSING_FACT, ...convertToFacts(effects)]} /></Card>
-              {children.map((child) => (
-                <Card key={child.id} title={child.name} trailing={child.isDeleted ? <Badge variant="danger" label="Also deleted" /> : <Badge label="Stays" />}>
-                  <FactList facts={[describeChild(child), ...convertToFacts(child.effects)]} />
-                </Card>
+              <PersonEffectsCard name={name} subtitle="Takes effect right away" isDeleted facts={[CLOSING_FACT, ...convertToFacts(effects)]} />
+              {children.map((child) => (child.isDeleted
+                ? <PersonEffectsCard key={child.id} {...child} subtitle="You’re the only guardian" facts={[SOLE_GUARDIAN_FACT, ...convertToFacts(child.effects)]} />
+                : <PersonEffectsCard key={child.id} {...child} subtitle="You stop being their guardian" facts={[]} />
               ))}
               <Card title={`After ${ERASURE_DELAY_DAYS} days`}><FactList facts={ERASURE_FACTS} /></Card>
               <Card className="py-5"><DataDownloadRow title={`Download ${possessive} data first`} fetchData={fetchData} /></Card>
@@ -61,7 +55,7 @@ export const DeletionPage: FC<DeletionPageProps> = ({possessive, query, deletion
       {isConfirming && (
         <ConfirmSheet
           title={`Delete ${possessive} account?`}
-          text={deletedChildNames ? `This also deletes ${deletedChildNames}. It can’t be undone.` : 'This can’t be undone.'}
+          text={deletedChildNames ? `This also deletes ${deletedChildNames} account. It can’t be undone.` : 'This can’t be undone.'}
           confirmLabel="Delete for good"
           cancelLabel="Keep the account"
           isPending={deletion.isPending}

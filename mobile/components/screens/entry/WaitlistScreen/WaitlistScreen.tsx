@@ -20,7 +20,7 @@ export const WaitlistScreen: FC<ScreenProps<'Waitlist'>> = ({navigation}) => {
   return (
     <Page leading="none" title={<Logo />} actions={<IconButton icon="logout" label="Sign out" tone="muted" onPress={signOut} />}>
       <ScrollArea isRefreshable>
-        <HeroBanner icon="map-clock-outline" title="You’re on the waitlist" text={`Repside isn’t in ${city}, ${state} yet. We’ll send one e-mail, on the day that it opens.`} />
+        <HeroBanner icon="map-clock-outline" title="You’re on the waitlist" text={`Repside isn’t in ${city}, ${state} yet. We’ll write to you once, on the day that it opens.`} />
         <LaunchStatesCard />
         {age < CONSENT_AGE
           ? <Callout variant="waiting" title="Ask a parent to join the waitlist" text={`We keep a child’s details for only ${CONSENT_WAIT_DAYS} days without a parent’s consent.`} />

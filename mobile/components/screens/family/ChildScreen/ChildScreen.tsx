@@ -28,7 +28,7 @@ export const ChildScreen: FC<ScreenProps<'Child'>> = ({navigation, route}) => {
   return (
     <Page
       isHero
-      actions={isActive && header?.isDependent && editButton}
+      actions={isActive && header?.isDependent && header.removalAt === null && editButton}
       subheader={header && <PersonHero {...header} caption={header.username ? `@${header.username}` : 'Managed by you'} badge={`Age ${header.age}`} />}
       footer={header?.canGiveConsent && <Button label="Give consent" onPress={() => navigation.navigate('GiveConsent', {childId})} />}
     >

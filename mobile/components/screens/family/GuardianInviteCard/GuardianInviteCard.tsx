@@ -2,6 +2,7 @@ import {ADULT_AGE} from '@repside/contract/people';
 import {useMutation} from '@tanstack/react-query';
 import {type FC} from 'react';
 import {View} from 'react-native';
+import {Avatar} from '@/components/blocks/Avatar/Avatar';
 import {Badge} from '@/components/blocks/Badge/Badge';
 import {Card} from '@/components/blocks/Card/Card';
 import {ListRow} from '@/components/blocks/ListRow/ListRow';
@@ -23,13 +24,11 @@ export const GuardianInviteCard: FC<{invite: GuardianInvite}> = ({invite: {id, s
     const subtitle = status === 'awaiting_approval' ? 'Waiting for a current guardian to approve' : 'Open the invitation to answer';
     return <Card className="py-5"><ListRow icon="email-outline" title={`Be ${childName}’s guardian`} subtitle={subtitle} onPress={() => openPath(path)} /></Card>;
   }
-  if (status === 'awaiting_approval' && age >= ADULT_AGE) {
+  if (status === 'awaiting_approval' && adultName && age >= ADULT_AGE) {
     return (
-      <Card title="Approve a new guardian?" trailing={<Badge variant="waiting" label="Needs you" />}>
-        <Typography>
-          {childName} invited <Typography variant="strong">{adultName}</Typography> ({email}), who would see every session and team event.
-          Approve only someone you know.
-        </Typography>
+      <Card title="New guardian" trailing={<Badge variant="waiting" label="Needs your approval" />}>
+        <ListRow leading={<Avatar name={adultName} shape="circle" />} title={adultName} subtitle={email} className="py-0" />
+        <Typography tone="muted">{childName} invited this person, who would see every session and team event. Approve only someone you know.</Typography>
         <View className="flex-row gap-10">
           <SubmitButton label="Decline" className="flex-1" {...cancelProps} />
           <SubmitButton label="Approve" className="flex-1" isPending={approval.isPending} onPress={() => approval.mutate({path: {id}})} />
@@ -41,7 +40,7 @@ export const GuardianInviteCard: FC<{invite: GuardianInvite}> = ({invite: {id, s
   const waitingLabel = status === 'awaiting_approval' ? 'Needs approval' : 'Sent';
   return (
     <Card title="Guardian invitation" trailing={<Badge variant={isDeclined ? 'danger' : 'waiting'} label={isDeclined ? 'Declined' : waitingLabel} />}>
-      <ListRow icon="email-outline" title={email} subtitle={`For ${childName}`} className="py-0" />
+      <ListRow icon="email-outline" title={`For ${childName}`} subtitle={email} className="py-0" />
       <SubmitButton label={isDeclined ? 'Dismiss' : 'Cancel invitation'} {...cancelProps} />
     </Card>
   );

@@ -1,8 +1,7 @@
 import {guardianInviteSchema} from '@repside/contract/inputs/family';
 import {type FC} from 'react';
 import {EmailField} from '@/components/blocks/EmailField/EmailField';
-import {FormButton} from '@/components/blocks/FormButton/FormButton';
-import {Sheet} from '@/components/blocks/Sheet/Sheet';
+import {FormSheet} from '@/components/blocks/FormSheet/FormSheet';
 import {Typography} from '@/components/blocks/Typography/Typography';
 import {bindField, useRequestForm} from '@/hooks/useRequestForm';
 import {showToast} from '@/utils/toasts';
@@ -26,10 +25,9 @@ export const InviteGuardianSheet: FC<InviteGuardianSheetProps> = ({title, text, 
     },
   });
   return (
-    <Sheet title={title} onClose={onClose}>
+    <FormSheet form={form} title={title} submitLabel="Send the link" onClose={onClose}>
       <Typography>{text}</Typography>
       <form.Field name="email">{(field) => <EmailField label="Their e-mail" onSubmitEditing={() => form.handleSubmit()} {...bindField(field)} />}</form.Field>
-      <FormButton form={form} label="Send the link" />
-    </Sheet>
+    </FormSheet>
   );
 };

@@ -1,10 +1,10 @@
 import {useMutation} from '@tanstack/react-query';
 import {type FC, useState} from 'react';
+import {View} from 'react-native';
 import {Badge} from '@/components/blocks/Badge/Badge';
+import {Button} from '@/components/blocks/Button/Button';
 import {Card} from '@/components/blocks/Card/Card';
-import {ListRow} from '@/components/blocks/ListRow/ListRow';
 import {SubmitButton} from '@/components/blocks/SubmitButton/SubmitButton';
-import {TextLink} from '@/components/blocks/TextLink/TextLink';
 import {Typography} from '@/components/blocks/Typography/Typography';
 import {InviteGuardianSheet} from '@/components/screens/family/InviteGuardianSheet/InviteGuardianSheet';
 import {inviteOwnGuardianMutation} from '@/generated/@tanstack/react-query.gen';
@@ -23,9 +23,14 @@ export const SentRequestCard: FC<{status: keyof typeof STATUSES; email: string}>
   const resend = useMutation({...inviteOwnGuardianMutation(), onSuccess: () => showToast({kind: 'success', title: 'We sent a new link'})});
   return (
     <Card title="Parental consent" trailing={<Badge {...badge} />}>
-      <Typography tone="muted">{text}</Typography>
-      <ListRow icon="email-outline" title={email} className="py-0" trailing={<TextLink label="Change" onPress={() => setIsEditing(true)} />} />
-      <SubmitButton variant={status === 'expired' ? 'primary' : 'secondary'} label="Send again" isPending={resend.isPending} onPress={() => resend.mutate({body: {email}})} />
+      <View>
+        <Typography variant="strong">{email}</Typography>
+        <Typography tone="muted">{text}</Typography>
+      </View>
+      <View className="flex-row gap-10">
+        <Button variant="secondary" label="Change" className="flex-1" onPress={() => setIsEditing(true)} />
+        <SubmitButton label="Send again" className="flex-1" isPending={resend.isPending} onPress={() => resend.mutate({body: {email}})} />
+      </View>
       {isEditing && (
         <InviteGuardianSheet
           title="Change the address"

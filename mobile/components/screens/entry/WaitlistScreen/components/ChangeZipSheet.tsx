@@ -1,7 +1,6 @@
 import {homeZipSchema} from '@repside/contract/inputs/account';
 import {type FC} from 'react';
-import {FormButton} from '@/components/blocks/FormButton/FormButton';
-import {Sheet} from '@/components/blocks/Sheet/Sheet';
+import {FormSheet} from '@/components/blocks/FormSheet/FormSheet';
 import {ZipField} from '@/components/screens/common/ZipField/ZipField';
 import {updateHomeZip} from '@/generated/sdk.gen';
 import {bindField, useRequestForm} from '@/hooks/useRequestForm';
@@ -9,9 +8,8 @@ import {bindField, useRequestForm} from '@/hooks/useRequestForm';
 export const ChangeZipSheet: FC<{zip: string; onClose(): void}> = ({zip, onClose}) => {
   const form = useRequestForm({defaultValues: {zip}, schema: homeZipSchema, sendRequest: (body) => updateHomeZip({body}), onSuccess: onClose});
   return (
-    <Sheet title="Change ZIP code" onClose={onClose}>
+    <FormSheet form={form} title="Change ZIP code" submitLabel="Save ZIP code" onClose={onClose}>
       <form.Field name="zip">{(field) => <ZipField {...bindField(field)} />}</form.Field>
-      <FormButton form={form} label="Save ZIP code" />
-    </Sheet>
+    </FormSheet>
   );
 };

@@ -17,7 +17,7 @@ import {useIsOnline} from '@/hooks/useIsOnline';
 import {formatVenueTime} from '@/utils/displayTime';
 
 const REVOCATION_EFFECTS: Fact[] = [
-  {icon: 'eye-off-outline', text: 'Their videos, reviews and team places are hidden.'},
+  {icon: 'eye-off-outline', text: 'They leave their teams, their reviews are removed and their videos are hidden.'},
   {icon: 'calendar-remove-outline', text: 'Future sessions are cancelled: a full refund, or half within 24 hours of the start.'},
   {icon: 'delete-clock-outline', text: `The account is deleted in ${REVOKED_RETENTION_DAYS} days unless you give consent again.`},
 ];

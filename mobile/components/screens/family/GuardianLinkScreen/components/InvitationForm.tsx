@@ -3,10 +3,8 @@ import {getFirstName} from '@repside/contract/people';
 import {type FC, useState} from 'react';
 import {Card} from '@/components/blocks/Card/Card';
 import {DateTimeField} from '@/components/blocks/DateTimeField/DateTimeField';
-import {FormButton} from '@/components/blocks/FormButton/FormButton';
-import {Page} from '@/components/blocks/Page/Page';
+import {FormPage} from '@/components/blocks/FormPage/FormPage';
 import {RowGroup} from '@/components/blocks/RowGroup/RowGroup';
-import {ScrollArea} from '@/components/blocks/ScrollArea/ScrollArea';
 import {SwitchRow} from '@/components/blocks/SwitchRow/SwitchRow';
 import {TextField} from '@/components/blocks/TextField/TextField';
 import {TextLink} from '@/components/blocks/TextLink/TextLink';
@@ -32,8 +30,7 @@ export const InvitationForm: FC<OpenLinkProps> = (props) => {
   });
   if (step === 'notice') return <InvitationNotice {...props} onContinue={showQuestions} />;
   return (
-    <Page leading="none" title="Confirm it’s you" footer={<FormButton form={form} label="Continue to card check" />}>
-      <ScrollArea>
+    <FormPage leading="close" title="Confirm it’s you" form={form} submitLabel="Continue to card check">
         <Card>
           <form.Field name="childBirthDate">
             {(field) => <DateTimeField mode="date" label={`${childName}’s birth date`} hint="It shows that this link reached the right person" {...bindField(field)} />}
@@ -62,8 +59,7 @@ export const InvitationForm: FC<OpenLinkProps> = (props) => {
             {link.kind === 'consent' && <form.Field name="allowsPosting">{(field) => <PostingSwitch className="py-10" {...bindField(field)} />}</form.Field>}
           </RowGroup>
         </Card>
-      </ScrollArea>
       {step === 'card_check' && <CardCheckSheet token={token} onPassed={showQuestions} onClose={showQuestions} />}
-    </Page>
+    </FormPage>
   );
 };

@@ -1,4 +1,4 @@
-import {type NewChildInput} from '@repside/contract/inputs/family';
+import {type ChildProfileInput, type NewChildInput} from '@repside/contract/inputs/family';
 import {ADULT_AGE, getFirstName} from '@repside/contract/people';
 import {MAX_CHILDREN_PER_GUARDIAN} from '@repside/contract/privacy';
 import {guardianships} from '#server/db/schema/accounts';
@@ -9,7 +9,8 @@ import {type Viewer} from '#server/services/AuthService/sessions';
 import {consumeRateLimit, type RateLimit} from '#server/services/RateLimitService/rateLimits';
 import {createUser} from '#server/services/UserService/createUser';
 import {lockUser} from '#server/services/UserService/lockUser';
-import {listChildren} from './familyMembers';
+import {updateProfile} from '#server/services/UserService/updateProfile';
+import {listChildren, requireDependent} from './familyMembers';
 
 const ADD_CHILD_LIMIT: RateLimit = {name: 'add-child', maxCount: 30, windowMinutes: 60};
 
@@ -31,4 +32,11 @@ export async function addChild(context: ServerContext, viewer: Viewer, input: Ne
     await transaction.db.insert(guardianships).values({guardianId: viewer.id, childId: child.id, createdAt: now});
     return {id: child.id, needsConsent: isLocked({...child, consentStatus: null}, now)};
   });
+}
+
+/** Refused for a locked child, about whom nothing more may be collected. */
+export async function updateChild(context: ServerContext, viewer: Viewer, childId: string, input: ChildProfileInput): Promise<void> {
+  const child = await requireDependent(context, viewer.id, childId);
+  if (isLocked(child, context.clock.now())) throw new RequestError('conflict', `Give consent for ${getFirstName(child.name)} first`);
+  await updateProfile(context, viewer.id, childId, input);
 }
