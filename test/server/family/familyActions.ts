@@ -1,7 +1,9 @@
 import {randomBytes} from 'node:crypto';
+import sharp from 'sharp';
 import {createAccount} from '#dev/factories/createAccount';
 import {TEST_CARDS} from '#dev/standIns/processor/testCards';
 import {createSession, upsertIdentity} from '#server/services/AuthService/sessions';
+import {storeImage} from '#server/services/PhotoService/images';
 import {readGuardianLinkToken} from '#test/support/readGuardianLinkToken';
 
 export const NEW_ADULT = {name: 'Robin Vance', birthDate: '1985-04-12'};
@@ -47,6 +49,10 @@ export async function acceptLink(stack, linkUrl, child, overrides) {
 export async function giveOwnConsent(stack, guardian, childId) {
   const {token} = await stack.callApi(guardian, 'POST', `/children/${childId}/consent`, {isGuardian: true});
   return runCardCheck(stack, `/guardian-links/${token}`);
+}
+
+export async function uploadPhoto(stack, user) {
+  return storeImage(stack.context, user.id, await sharp({create: {width: 8, height: 8, channels: 3, background: 'red'}}).png().toBuffer());
 }
 
 export async function runRetention(stack) {

@@ -1,12 +1,10 @@
 import {pick} from 'es-toolkit';
-import sharp from 'sharp';
 import {expect, test} from 'vitest';
 import {createAccount, createManagedChild} from '#dev/factories/createAccount';
 import {createTrainer} from '#dev/factories/createTrainer';
 import {sendNotice} from '#server/services/NoticeService/sendNotice';
-import {storeImage} from '#server/services/PhotoService/images';
 import {setUpStack} from '#test/server/support/setUpStack';
-import {getStatus, signInByEmail} from './familyActions';
+import {getStatus, signInByEmail, uploadPhoto} from './familyActions';
 
 const stack = setUpStack();
 
@@ -14,10 +12,6 @@ const buildProfile = (user, changes) => ({...pick(user, ['name', 'username', 'bi
 const editProfile = (user, changes) => stack.sendRequest(user, 'PUT', '/me/profile', buildProfile(user, changes));
 const editChild = (guardian, child, changes) => stack.sendRequest(guardian, 'PUT', `/children/${child.id}`, buildProfile(child, changes));
 const getImageStatus = async (imageId) => (await stack.sendRequest(null, 'GET', `/images/${imageId}`)).status;
-
-async function uploadPhoto(user) {
-  return storeImage(stack.context, user.id, await sharp({create: {width: 8, height: 8, channels: 3, background: 'red'}}).png().toBuffer());
-}
 
 async function createFamily() {
   const parent = await createAccount(stack, {role: 'parent'});
@@ -70,20 +64,20 @@ test.each([[{name: 'Someone Else'}, 404], [{birthDate: '1980-01-01'}, 404], [{zi
 );
 
 test('the photo of another user cannot be adopted', async () => {
-  const avatarImageId = await uploadPhoto(await createAccount(stack));
+  const avatarImageId = await uploadPhoto(stack, await createAccount(stack));
   expect((await editProfile(await createAccount(stack), {avatarImageId})).status).toBe(404);
 });
 
 test('a replaced photo is deleted', async () => {
   const user = await createAccount(stack);
-  const imageIds = [await uploadPhoto(user), await uploadPhoto(user)];
+  const imageIds = [await uploadPhoto(stack, user), await uploadPhoto(stack, user)];
   for (const avatarImageId of imageIds) await editProfile(user, {avatarImageId});
   expect(await Promise.all(imageIds.map(getImageStatus))).toEqual([404, 200]);
 });
 
 test('the photo of a child stops being served when consent is revoked', async () => {
   const {parent, child} = await createFamily();
-  const avatarImageId = await uploadPhoto(parent);
+  const avatarImageId = await uploadPhoto(stack, parent);
   await editChild(parent, child, {avatarImageId});
   await stack.callApi(parent, 'DELETE', `/children/${child.id}/consent`);
   expect(await getImageStatus(avatarImageId)).toBe(404);

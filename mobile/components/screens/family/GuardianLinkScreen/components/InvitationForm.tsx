@@ -31,34 +31,34 @@ export const InvitationForm: FC<OpenLinkProps> = (props) => {
   if (step === 'notice') return <InvitationNotice {...props} onContinue={showQuestions} />;
   return (
     <FormPage leading="close" title="Confirm it’s you" form={form} submitLabel="Continue to card check">
-        <Card>
-          <form.Field name="childBirthDate">
-            {(field) => <DateTimeField mode="date" label={`${childName}’s birth date`} hint="It shows that this link reached the right person" {...bindField(field)} />}
-          </form.Field>
-        </Card>
-        <Card title="Your account">
-          <Typography tone="muted">
-            {invitation.hasAccount ? `${childName} is added to your Repside account,` : 'We set up a free parent account for'} {link.email}.
-          </Typography>
-          {!invitation.hasAccount && (
-            <>
-              <form.Field name="adult.name">
-                {(field) => <TextField label="Your full name" autoComplete="name" {...bindField(field)} value={field.state.value ?? ''} />}
-              </form.Field>
-              <form.Field name="adult.birthDate">
-                {(field) => <DateTimeField mode="date" label="Your birth date" {...bindField(field)} value={field.state.value ?? ''} />}
-              </form.Field>
-            </>
-          )}
-        </Card>
-        <Card title="Your decision" trailing={<TextLink label="Reread notice" onPress={() => setStep('notice')} />}>
-          <RowGroup>
-            <form.Field name="isGuardian">
-              {(field) => <SwitchRow label={`I’m ${childName}’s parent or legal guardian, and I agree`} className="py-10" {...bindField(field)} />}
+      <Card>
+        <form.Field name="childBirthDate">
+          {(field) => <DateTimeField mode="date" label={`${childName}’s birth date`} hint="It shows that this link reached the right person" {...bindField(field)} />}
+        </form.Field>
+      </Card>
+      <Card title="Your account">
+        <Typography tone="muted">
+          {invitation.hasAccount ? `${childName} is added to your Repside account,` : 'We set up a free parent account for'} {link.email}.
+        </Typography>
+        {!invitation.hasAccount && (
+          <>
+            <form.Field name="adult.name">
+              {(field) => <TextField label="Your full name" autoComplete="name" {...bindField(field)} value={field.state.value ?? ''} />}
             </form.Field>
-            {link.kind === 'consent' && <form.Field name="allowsPosting">{(field) => <PostingSwitch className="py-10" {...bindField(field)} />}</form.Field>}
-          </RowGroup>
-        </Card>
+            <form.Field name="adult.birthDate">
+              {(field) => <DateTimeField mode="date" label="Your birth date" {...bindField(field)} value={field.state.value ?? ''} />}
+            </form.Field>
+          </>
+        )}
+      </Card>
+      <Card title="Your decision" trailing={<TextLink label="Reread notice" onPress={() => setStep('notice')} />}>
+        <RowGroup>
+          <form.Field name="isGuardian">
+            {(field) => <SwitchRow label={`I’m ${childName}’s parent or legal guardian, and I agree`} className="py-10" {...bindField(field)} />}
+          </form.Field>
+          {link.kind === 'consent' && <form.Field name="allowsPosting">{(field) => <PostingSwitch className="py-10" {...bindField(field)} />}</form.Field>}
+        </RowGroup>
+      </Card>
       {step === 'card_check' && <CardCheckSheet token={token} onPassed={showQuestions} onClose={showQuestions} />}
     </FormPage>
   );
