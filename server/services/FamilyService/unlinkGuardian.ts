@@ -5,6 +5,7 @@ import {guardianLinks} from '#server/db/schema/families';
 import {RequestError, requireRecord} from '#server/RequestError';
 import {canRemoveGuardian} from '#server/rules/guardianship';
 import {runTransaction, type ServerContext} from '#server/ServerContext';
+import {cancelFutureBookings} from '#server/services/BookingService/cancelFutureBookings';
 import {listGuardians, lockOwnChild} from './familyMembers';
 import {sendFamilyNotice} from './sendFamilyNotice';
 
@@ -33,5 +34,7 @@ export const removeGuardian = (context: ServerContext, actorId: string, childId:
       const message = actor === target ? `${childName} needs a guardian. Invite another one first.` : 'You can only remove guardians who were added after you';
       throw new RequestError('forbidden', message);
     }
+    // As the payer, the former guardian would still see where the child will be.
+    await cancelFutureBookings(transaction, {userId: guardianId, cause: 'guardian_removed', athleteId: childId});
     await unlinkGuardian(transaction, childId, guardianId, `${target.name} is no longer ${childName}’s guardian.`);
   });

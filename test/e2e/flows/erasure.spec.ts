@@ -1,18 +1,26 @@
+import {expect, test as base} from '@playwright/test';
 import {abbreviateName} from '@repside/contract/people';
 import {DAY_MS} from '@repside/contract/time';
 import {SAMPLE_ACCOUNTS} from '#dev/samples/sampleAccounts';
 import {signInSampleAccount} from '#dev/samples/signInSampleAccount';
 import {findStoredTexts} from '#test/support/findStoredTexts';
-import {expect, test} from '../support/fixtures';
+import {SAMPLE_TEMPLATE} from '#test/support/sampleTemplate';
+import {startTestStack} from '#test/support/startTestStack';
 
-// These need no browser. They are here because the sample data fills the tables of every feature.
+// These tests need no browser. They are here because the sample data fills the tables of every feature.
+const test = base.extend({
+  async stack({}, provide) {
+    const stack = await startTestStack({template: SAMPLE_TEMPLATE, environment: {PROCESS_ROLE: 'api'}});
+    await provide(stack);
+    await stack.stop();
+  },
+});
 
-async function expectErasure(stack, {name, email, username}) {
-  await stack.runDueJobs();
-  await stack.advanceClock(30 * DAY_MS);
+async function listRemainsAfterErasure(stack, {name, email, username}) {
+  stack.clock.offsetMs += 30 * DAY_MS;
   await stack.runScheduledJob('enforce_retention');
-  const personalTexts = [name, abbreviateName(name), email, username].filter(Boolean);
-  await expect.poll(() => findStoredTexts(stack, personalTexts), {timeout: 60_000}).toEqual([]);
+  await stack.runDueJobs();
+  return findStoredTexts(stack, [name, abbreviateName(name), email, username].filter(Boolean));
 }
 
 for (const role of Object.keys(SAMPLE_ACCOUNTS)) {
@@ -20,7 +28,7 @@ for (const role of Object.keys(SAMPLE_ACCOUNTS)) {
     const user = await signInSampleAccount(stack, role);
     const {profile} = await stack.callApi(user, 'GET', '/me/export');
     await stack.callApi(user, 'DELETE', '/me');
-    await expectErasure(stack, profile);
+    expect(await listRemainsAfterErasure(stack, profile)).toEqual([]);
   });
 }
 
@@ -28,5 +36,5 @@ test('erasure: 30 days after a parent deletes a child, no table holds the name o
   const parent = await signInSampleAccount(stack, 'parent');
   const child = (await stack.callApi(parent, 'GET', '/family')).children.find(({age}) => age < 13);
   await stack.callApi(parent, 'DELETE', `/children/${child.id}`);
-  await expectErasure(stack, child);
+  expect(await listRemainsAfterErasure(stack, child)).toEqual([]);
 });

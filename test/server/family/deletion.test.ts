@@ -35,7 +35,7 @@ async function verifyNewCode(email) {
 }
 
 test.each([['parent', 48, 6000], ['parent', 10, 3000], ['trainer', 10, 6000]])(
-  'deleting the %s %i h before a $60 session refunds %i cents',
+  'deleting the %s %i h before a session of 6000 cents refunds %i cents',
   async (role, hoursAhead, expectedCents) => {
     const family = await createBookedFamily(hoursAhead);
     await deleteAccount(family[role]);
@@ -46,6 +46,13 @@ test.each([['parent', 48, 6000], ['parent', 10, 3000], ['trainer', 10, 6000]])(
 test('revoking consent refunds the future session of the child', async () => {
   const {parent, child, booking} = await createBookedFamily(48);
   await stack.callApi(parent, 'DELETE', `/children/${child.id}/consent`);
+  expect(await getRefundedCents(booking)).toBe(6000);
+});
+
+test('removing a guardian refunds the future session that they booked for the child', async () => {
+  const {parent, child, booking} = await createBookedFamily(48);
+  await linkGuardian(stack, await createParent(), child);
+  await stack.callApi(parent, 'DELETE', `/children/${child.id}/guardians/${parent.id}`);
   expect(await getRefundedCents(booking)).toBe(6000);
 });
 

@@ -15,7 +15,7 @@ const OPERATIONS = Object.entries(openApiDocument.paths).flatMap(([path, methods
 
 // These ignore the session. Add one only if it reveals nothing personal without a secret in its URL or body.
 const PUBLIC_OPERATIONS = [
-  'requestSignInCode', 'verifySignInCode', 'getZip', 'getServiceInfo', 'getImage', 'getProcessorReturnPage',
+  'requestSignInCode', 'verifySignInCode', 'getZip', 'getServiceInfo', 'getImage', 'getVideoMedia', 'getProcessorReturnPage',
   'getHealth', 'getReadiness', 'receivePlatformWebhook', 'receiveAccountWebhook', 'claimEarnings', 'downloadCalendarFeed',
   'getGuardianLink', 'answerGuardianLink', 'declineGuardianLink', 'startGuardianCardCheck', 'finishGuardianCardCheck',
 ];

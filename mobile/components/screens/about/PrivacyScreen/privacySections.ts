@@ -7,8 +7,8 @@ export const PRIVACY_SECTIONS: {title: string; facts: Fact[]}[] = [
     title: 'What we collect, and why',
     facts: [
       {icon: 'account-outline', title: 'Your account', text: 'Your e-mail, to sign you in and send notices. Your name, username, role and photo, so that people know you. Your birth date, to apply the age rules.'},
-      {icon: 'map-marker-outline', title: 'Location', text: 'Your ZIP code, to find what’s nearby. If you search from your phone’s location, we use it for that search and don’t store it. We remove location data from photos and videos.'},
-      {icon: 'calendar-check-outline', title: 'Bookings and payments', text: 'Times, places, notes and amounts. Card and bank numbers go straight to our payment provider; we see only a card’s brand, last four digits and expiry.'},
+      {icon: 'map-marker-outline', title: 'Location', text: 'Your ZIP code, to find what’s nearby. If you search from your phone’s location, we round it to about a mile, use it for that search and keep no copy on our server. We remove location data from photos and videos.'},
+      {icon: 'calendar-check-outline', title: 'Bookings and payments', text: 'Times, places (an address, if you give one), notes and amounts. Card and bank numbers go straight to our payment provider; we see only a card’s brand, last four digits and expiry.'},
       {icon: 'account-group-outline', title: 'Teams and facilities', text: 'Rosters, answers, attendance and which announcements you have seen. A coach may give us a player’s name and a guardian’s contact details, to invite them.'},
       {icon: 'video-outline', title: 'What you share', text: 'Videos, reviews, likes, favourites, reports and blocks.'},
       {icon: 'card-account-details-outline', title: 'Trainers’ documents', text: 'An ID and a background-check certificate, to verify the trainer. We read them on our own server and store them encrypted.'},
@@ -18,9 +18,10 @@ export const PRIVACY_SECTIONS: {title: string; facts: Fact[]}[] = [
   {
     title: 'Who sees it',
     facts: [
-      {icon: 'earth', title: 'Every member', text: `Trainers’ profiles, facilities, reviews and published videos. On a video, anyone under ${ADULT_AGE} shows as a first name, an initial and a state.`},
-      {icon: 'whistle-outline', title: 'The people you train with', text: 'A trainer sees your bookings with them, and a facility those held there. Teammates see the roster. Only a team’s coaches see guardians’ contact details.'},
+      {icon: 'earth', title: 'Every member', text: `Trainers’ profiles, facilities, reviews and published videos. On a video, anyone under ${ADULT_AGE} shows as a first name, an initial and a state. A review never shows a minor’s name.`},
+      {icon: 'whistle-outline', title: 'The people you train with', text: 'A trainer sees your bookings with them, and a facility those held there. Teammates see your name, photo, number, position and answers. Only a team’s coaches see birth dates, attendance and guardians’ contact details.'},
       {icon: 'human-male-female-child', title: 'Guardians', text: 'A child’s profile, sessions, teams, videos and notices. Nobody sees another person’s cards.'},
+      {icon: 'calendar-sync-outline', title: 'Your calendar', text: 'If you sync your agenda, anyone with its secret address can read it until you turn it off.'},
       {icon: 'shield-account-outline', title: 'Repside’s staff and providers', text: 'Our admins see documents and reports, and each look at a document is logged. Our payment and e-mail providers get what they need to charge, pay and deliver.'},
     ],
   },

@@ -41,6 +41,7 @@ export const AccountSettingsScreen: FC<ScreenProps<'Settings'>> = ({navigation})
         <Card title="Privacy">
           <RowGroup>
             <DataDownloadRow title="Download my data" fetchData={() => exportAccountData()} />
+            <ListRow icon="account-cancel-outline" title="Blocked accounts" onPress={() => navigation.navigate('BlockedAccounts')} />
             <ListRow icon="shield-lock-outline" title="Privacy notice" onPress={() => navigation.navigate('Privacy')} />
           </RowGroup>
         </Card>

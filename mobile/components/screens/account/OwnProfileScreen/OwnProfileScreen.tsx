@@ -31,6 +31,10 @@ export const OwnProfileScreen: FC<ScreenProps<'Profile'>> = ({navigation}) => {
         </DetailsCard>
         <Card>
           <RowGroup>
+            {member.role === 'trainer' && (
+              <ListRow icon="whistle-outline" title="Trainer profile" subtitle="What families see: bio, sports and rate" onPress={() => navigation.navigate('TrainerEditor')} />
+            )}
+            {member.role !== 'admin' && <ListRow icon="video-outline" title="My videos" subtitle="Your clips and their likes" onPress={() => navigation.navigate('MyVideos')} />}
             <ListRow
               icon="human-male-female-child"
               title="Family"

@@ -1,9 +1,6 @@
-import {signUpSchema} from '@repside/contract/inputs/account';
-import {ADULT_AGE, calculateAge} from '@repside/contract/people';
 import {type Role, ROLE_LABELS} from '@repside/contract/roles';
-import {getLocalDate} from '@repside/contract/time';
 import {useStore} from '@tanstack/react-form';
-import {type FC, useEffect} from 'react';
+import {type FC} from 'react';
 import {View} from 'react-native';
 import {Card} from '@/components/blocks/Card/Card';
 import {DateTimeField} from '@/components/blocks/DateTimeField/DateTimeField';
@@ -20,23 +17,18 @@ import {completeOnboarding} from '@/generated/sdk.gen';
 import {bindField, useRequestForm} from '@/hooks/useRequestForm';
 import {useSignOut} from '@/hooks/useSignOut';
 import {type ScreenProps} from '@/routes/defineScreen';
-import {getDeviceTimeZone} from '@/utils/displayTime';
 import {RolePick} from './components/RolePick';
+import {hasGuardianField, SIGN_UP_DEFAULTS, signUpFormSchema} from './signUpForm';
 
 export const OnboardingScreen: FC<ScreenProps<'Onboarding'>> = ({navigation}) => {
   const signOut = useSignOut();
   const form = useRequestForm({
-    defaultValues: {role: null as Role | null, name: '', username: '', birthDate: '', zip: '', guardianEmail: undefined as string | undefined},
-    schema: signUpSchema,
+    defaultValues: SIGN_UP_DEFAULTS,
+    schema: signUpFormSchema,
     sendRequest: (body) => completeOnboarding({body}),
   });
   const role = useStore(form.store, (state) => state.values.role);
-  const birthDate = useStore(form.store, (state) => state.values.birthDate);
-  // Every minor is offered the same field, so that the form does not hint at the age of consent.
-  const isMinorAthlete = role === 'athlete' && birthDate !== '' && calculateAge(birthDate, getLocalDate(new Date(), getDeviceTimeZone())) < ADULT_AGE;
-  useEffect(() => {
-    if (!isMinorAthlete && form.getFieldValue('guardianEmail')) form.deleteField('guardianEmail');
-  }, [form, isMinorAthlete]);
+  const showsGuardianField = useStore(form.store, (state) => hasGuardianField(state.values));
   const actions = <IconButton icon="logout" label="Sign out" tone="muted" onPress={signOut} />;
   if (!role) {
     return <Page leading="none" title="What brings you here?" actions={actions}><RolePick onPick={(picked) => form.setFieldValue('role', picked)} /></Page>;
@@ -53,15 +45,13 @@ export const OnboardingScreen: FC<ScreenProps<'Onboarding'>> = ({navigation}) =>
         </form.Field>
         <form.Field name="birthDate">{(field) => <DateTimeField mode="date" label="Birth date" {...bindField(field)} />}</form.Field>
         <form.Field name="zip">{(field) => <ZipField hint="Sets your city and state" {...bindField(field)} />}</form.Field>
-        {isMinorAthlete && (
+        {showsGuardianField && (
           <form.Field name="guardianEmail">
             {(field) => (
               <EmailField
                 label="Parent’s or guardian’s e-mail"
                 hint="We’ll send them a link, so they can book and pay for you. You can add it later."
                 {...bindField(field)}
-                value={field.state.value ?? ''}
-                onChange={(email) => field.handleChange(email.trim() || undefined)}
               />
             )}
           </form.Field>

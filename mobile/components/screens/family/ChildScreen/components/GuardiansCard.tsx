@@ -50,7 +50,7 @@ export const GuardiansCard: FC<{child: ChildDetail; canInvite: boolean}> = ({chi
       {guardianToRemove && (
         <ConfirmSheet
           title={isSteppingDown ? `Stop being ${childName}’s guardian?` : `Remove ${getFirstName(guardianToRemove.name)}?`}
-          text={`${isSteppingDown ? 'You' : 'They'} can no longer book for ${childName}, see their teams or get their notices. Sessions already paid for stay booked.`}
+          text={`This ends ${isSteppingDown ? 'your' : 'their'} access to ${childName}’s sessions, teams and notices. Future sessions that ${isSteppingDown ? 'you' : 'they'} booked are cancelled: a full refund, or half within 24 hours of the start.`}
           confirmLabel={isSteppingDown ? 'Step down' : 'Remove guardian'}
           isPending={removal.isPending}
           onConfirm={() => removal.mutate({path: {id: child.id, guardianId: guardianToRemove.id}})}
