@@ -1,5 +1,4 @@
 import Constants from 'expo-constants';
-import {openURL} from 'expo-linking';
 import {type FC} from 'react';
 import {View} from 'react-native';
 import {Card} from '@/components/blocks/Card/Card';
@@ -11,6 +10,7 @@ import {RowGroup} from '@/components/blocks/RowGroup/RowGroup';
 import {ScrollArea} from '@/components/blocks/ScrollArea/ScrollArea';
 import {Typography} from '@/components/blocks/Typography/Typography';
 import {type ScreenProps} from '@/routes/defineScreen';
+import {openExternalUrl} from '@/components/screens/teams/shared/openExternalUrl';
 import {ContactRow} from '../ContactRow/ContactRow';
 import {LaunchStatesCard} from '../LaunchStatesCard/LaunchStatesCard';
 
@@ -45,7 +45,7 @@ export const AboutScreen: FC<ScreenProps<'About'>> = ({navigation}) => {
         <Card title="Data and credits">
           <RowGroup>
             {CREDITS.map(({url, ...credit}) => (
-              <ListRow key={url} {...credit} trailing={<Icon name="open-in-new" size={18} tone="muted" />} onPress={() => openURL(url)} />
+              <ListRow key={url} {...credit} trailing={<Icon name="open-in-new" size={18} tone="muted" />} onPress={() => openExternalUrl(url, url)} />
             ))}
           </RowGroup>
         </Card>

@@ -1,4 +1,4 @@
-import {type Role, ROLE_LABELS} from '@repside/contract/roles';
+import {ROLE_LABELS} from '@repside/contract/roles';
 import {useStore} from '@tanstack/react-form';
 import {type FC} from 'react';
 import {View} from 'react-native';
