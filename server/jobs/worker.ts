@@ -18,6 +18,8 @@ async function startWorker(context: ServerContext, handlers: JobHandler[], concu
     concurrency,
     noHandleSignals: true,
     taskList: createTaskList(context, handlers),
+    // Only batched results are awaited by `runner.stop()`; unbatched ones could outlive the pool.
+    preset: {worker: {completeJobBatchDelay: 0, failJobBatchDelay: 0}},
     parsedCronItems: parseCronItems(cronItems),
     // graphile-worker's messages quote error text, which can hold user data.
     logger: new Logger(() => (level, message) => context.logger.debug({workerLevel: level}, message)),

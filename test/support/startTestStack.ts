@@ -49,7 +49,8 @@ export async function startTestStack({template, ...options} = {}) {
     async runDueJobs({allowFailures = false} = {}) {
       const errors = [];
       const events = new EventEmitter().on('job:error', ({error}) => errors.push(error));
-      await runOnce({pgPool: context.pool, taskList: createTaskList(context), events, noHandleSignals: true, logger: new Logger(() => () => {})});
+      const preset = {worker: {completeJobBatchDelay: 0, failJobBatchDelay: 0}};
+      await runOnce({pgPool: context.pool, taskList: createTaskList(context), events, preset, noHandleSignals: true, logger: new Logger(() => () => {})});
       if (errors.length > 0 && !allowFailures) throw errors[0];
     },
 

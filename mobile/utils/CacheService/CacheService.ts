@@ -26,7 +26,7 @@ export class CacheService {
       const {queryHash, state} = event.query;
       // Only a restored result carries its own `dataUpdatedAt`.
       const isNewResult = event.action.type === 'success' && event.action.dataUpdatedAt === undefined;
-      if (isNewResult) void this.saveQuery({storageId, queryHash, data: state.data, updatedAt: state.dataUpdatedAt});
+      if (isNewResult && state.data !== null) void this.saveQuery({storageId, queryHash, data: state.data, updatedAt: state.dataUpdatedAt});
       if (event.action.type === 'error' && isAccessDenied(state.error)) void this.deleteQuery(storageId, queryHash);
     });
     return () => {

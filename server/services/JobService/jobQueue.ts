@@ -32,3 +32,10 @@ export async function enqueueJob<Payload>(context: ServerContext, type: JobType<
     max_attempts => ${options.maxAttempts ?? null}
   )`);
 }
+
+/** Requeues the jobs of a killed worker, which graphile-worker would keep locked for four hours. No job runs for 15 minutes. */
+export async function unlockStalledJobs({db}: ServerContext): Promise<void> {
+  await db.execute(sql`
+    select graphile_worker.force_unlock_workers(array_agg(distinct locked_by)) from graphile_worker.jobs where locked_at < now() - interval '15 minutes'
+  `);
+}
