@@ -15,7 +15,7 @@ export const EXPIRED_REASON = 'Document expired';
 export const RENEWAL_NOTICE_DAYS = 30;
 export const MAX_DOCUMENT_PAGES = 10;
 
-/** Why a document needs review, most important first. Trainers and admins see the same words. */
+/** Why a document needs review, most important first. */
 export const REVIEW_FLAG_LABELS = {
   unreadable: 'The text couldn’t be read',
   wrong_kind: 'It doesn’t look like the right kind of document',

@@ -4,6 +4,7 @@ import {type ZipTable} from './data/zipTable';
 import {type Database} from './db/connection';
 import {type CardProcessor} from './ports/CardProcessor';
 import {type Clock} from './ports/Clock';
+import {type FileReader} from './ports/FileReader';
 import {type Mailer} from './ports/Mailer';
 import {type MediaStore} from './ports/MediaStore';
 import {type Settings} from './settings';
@@ -13,6 +14,7 @@ export interface Ports {
   mailer: Mailer;
   cards: CardProcessor;
   media: MediaStore;
+  files: FileReader;
 }
 
 /** The first parameter of every service function. */

@@ -2,7 +2,7 @@ import {build} from 'esbuild';
 import packageJson from './package.json';
 
 await build({
-  entryPoints: ['main.ts', 'commands/*.ts'],
+  entryPoints: ['main.ts', 'commands/*.ts', 'adapters/fileReader/child/main.ts'],
   outbase: '.',
   splitting: true,
   outdir: 'dist',

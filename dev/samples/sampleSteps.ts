@@ -4,8 +4,10 @@ import {seedBookingHistory} from './steps/seedBookingHistory';
 import {seedFamilies} from './steps/seedFamilies';
 import {seedFavourites} from './steps/seedFavourites';
 import {seedPayouts} from './steps/seedPayouts';
+import {seedProblemReports} from './steps/seedProblemReports';
 import {seedReviews} from './steps/seedReviews';
 import {seedTeams} from './steps/seedTeams';
+import {seedVerification} from './steps/seedVerification';
 import {seedVideos} from './steps/seedVideos';
 import {type SampleWorld} from './SampleWorld';
 
@@ -18,6 +20,8 @@ export const sampleSteps: ((world: SampleWorld) => Promise<void>)[] = [
   seedPayouts,
   seedReviews,
   seedFavourites,
+  seedProblemReports,
   seedTeams,
+  seedVerification,
   seedVideos,
 ];

@@ -1,4 +1,5 @@
 import {bookingTabs} from './areas/bookingTabs';
+import {deskTabs} from './areas/deskTabs';
 import {facilityTabs} from './areas/facilityTabs';
 import {teamTabs} from './areas/teamTabs';
 import {trainerTabs} from './areas/trainerTabs';
@@ -7,6 +8,7 @@ import {type TabDefinition} from './TabDefinition';
 
 export const TABS: TabDefinition[] = [
   ...bookingTabs,
+  ...deskTabs,
   ...facilityTabs,
   ...teamTabs,
   ...trainerTabs,

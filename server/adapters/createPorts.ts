@@ -1,6 +1,7 @@
 import {type Ports} from '#server/ServerContext';
 import {type Settings} from '#server/settings';
 import {createDiskMediaStore} from './diskMediaStore';
+import {createFileReader} from './fileReader/createFileReader';
 import {createSmtpMailer} from './smtpMailer';
 import {createCardProcessor} from './cardProcessor/createCardProcessor';
 
@@ -10,5 +11,6 @@ export function createPorts(settings: Settings): Ports {
     mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
     cards: createCardProcessor(settings),
     media: createDiskMediaStore(settings.MEDIA_DIRECTORY),
+    files: createFileReader(),
   };
 }

@@ -7,6 +7,9 @@ import {slotRoutes} from './availability/slotRoutes';
 import {bookingActionRoutes} from './bookings/bookingActionRoutes';
 import {bookingRoutes} from './bookings/bookingRoutes';
 import {cardRoutes} from './cards/cardRoutes';
+import {deskReportRoutes} from './desk/deskReportRoutes';
+import {deskRoutes} from './desk/deskRoutes';
+import {deskTrainerRoutes} from './desk/deskTrainerRoutes';
 import {facilityLinkRoutes} from './facilities/facilityLinkRoutes';
 import {facilityMetricRoutes} from './facilities/facilityMetricRoutes';
 import {facilityRosterRoutes} from './facilities/facilityRosterRoutes';
@@ -33,6 +36,7 @@ import {teamTrainerRoutes} from './teams/teamTrainerRoutes';
 import {trainerHomeRoutes} from './trainerHome/trainerHomeRoutes';
 import {favouriteRoutes} from './trainers/favouriteRoutes';
 import {trainerRoutes} from './trainers/trainerRoutes';
+import {verificationRoutes} from './verification/verificationRoutes';
 import {blockedAuthorRoutes} from './videos/blockedAuthorRoutes';
 import {feedRoutes} from './videos/feedRoutes';
 import {managedVideoRoutes} from './videos/managedVideoRoutes';
@@ -51,6 +55,9 @@ export const routes: Route[] = [
   ...bookingRoutes,
   ...cardRoutes,
   ...childRoutes,
+  ...deskReportRoutes,
+  ...deskRoutes,
+  ...deskTrainerRoutes,
   ...facilityLinkRoutes,
   ...facilityMetricRoutes,
   ...facilityRosterRoutes,
@@ -79,6 +86,7 @@ export const routes: Route[] = [
   ...teamTrainerRoutes,
   ...trainerHomeRoutes,
   ...trainerRoutes,
+  ...verificationRoutes,
   ...videoUploadRoutes,
   ...webhookRoutes,
 ];

@@ -2,6 +2,7 @@ import {accountJobs} from './accountJobs';
 import {bookingJobs} from './bookingJobs';
 import {coreJobs} from './coreJobs';
 import {teamJobs} from './teamJobs';
+import {verificationJobs} from './verificationJobs';
 import {videoJobs} from './videoJobs';
 import {type JobHandler} from './JobHandler';
 
@@ -10,5 +11,6 @@ export const jobHandlers: JobHandler[] = [
   ...bookingJobs,
   ...coreJobs,
   ...teamJobs,
+  ...verificationJobs,
   ...videoJobs,
 ];

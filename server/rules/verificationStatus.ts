@@ -1,5 +1,5 @@
-import {addLocalDays, type LocalDate, resolveInstant} from '@repside/contract/time';
-import {DOCUMENT_KINDS, type DocumentKind, type DocumentStatus, EXPIRED_REASON, type VerificationStatus} from '@repside/contract/verification';
+import {addLocalDays, DAY_MS, type LocalDate, resolveInstant} from '@repside/contract/time';
+import {DOCUMENT_KINDS, type DocumentKind, type DocumentStatus, EXPIRED_REASON, RENEWAL_NOTICE_DAYS, type VerificationStatus} from '@repside/contract/verification';
 import {maxBy} from 'es-toolkit';
 
 interface DocumentState {
@@ -18,6 +18,9 @@ export interface TrainerVerification {
 
 /** A document is valid through the whole of its expiry day in `timeZone`. */
 export const calculateValidUntil = (expiry: LocalDate, timeZone: string): Date => resolveInstant(addLocalDays(expiry, 1), 0, timeZone);
+
+/** Renewal is due for a document whose `validUntil` is at or before the result. The extra day is the expiry day itself. */
+export const calculateRenewalCutoff = (now: Date): Date => new Date(now.getTime() + (RENEWAL_NOTICE_DAYS + 1) * DAY_MS);
 
 /** The approved, unexpired document of `kind` that lasts longest. */
 export function findValidDocument<Document extends DocumentState>(documents: Document[], kind: DocumentKind, now: Date): Document | undefined {

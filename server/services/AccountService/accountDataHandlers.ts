@@ -8,6 +8,7 @@ import {reviewAccountData} from '#server/services/ReviewService/reviewAccountDat
 import {teamAccountData} from '#server/services/TeamService/teamAccountData';
 import {trainerAccountData} from '#server/services/TrainerService/trainerAccountData';
 import {userAccountData} from '#server/services/UserService/userAccountData';
+import {verificationAccountData} from '#server/services/VerificationService/verificationAccountData';
 import {videoAccountData} from '#server/services/VideoService/videoAccountData';
 import {type AccountDataHandler} from './AccountDataHandler';
 
@@ -22,5 +23,6 @@ export const accountDataHandlers: AccountDataHandler[] = [
   teamAccountData,
   trainerAccountData,
   userAccountData,
+  verificationAccountData,
   videoAccountData,
 ];

@@ -17,7 +17,7 @@ export const buildImageUrl = (imageId: string | null): string | null => imageId 
 export async function storeImage(context: ServerContext, ownerId: string, file: Buffer): Promise<string> {
   await consumeRateLimit(context, UPLOAD_LIMIT, ownerId);
   const id = randomUUID();
-  await context.media.writeFile(buildImageKey(id), await resizePhoto(file));
+  await context.media.writeFile(buildImageKey(id), await resizePhoto(context, file));
   await context.db.insert(images).values({id, ownerId, createdAt: context.clock.now()});
   return id;
 }

@@ -1,4 +1,4 @@
-import {and, desc, eq, isNull, ne} from 'drizzle-orm';
+import {and, eq, isNull, ne} from 'drizzle-orm';
 import {z} from 'zod';
 import {type UserRow, users} from '#server/db/schema/accounts';
 import {trainerProfiles} from '#server/db/schema/trainers';
@@ -20,14 +20,17 @@ export async function lockTrainer({db}: ServerContext, trainerId: string): Promi
   return requireRecord(trainer, 'trainer');
 }
 
-/** Newest first. */
-export const listTrainerDocuments = ({db}: ServerContext, trainerId: string): Promise<DocumentRow[]> =>
-  db.select().from(verificationDocuments).where(eq(verificationDocuments.trainerId, trainerId)).orderBy(desc(verificationDocuments.sequenceNumber));
+export async function findDocument({db}: ServerContext, documentId: string): Promise<DocumentRow | undefined> {
+  const [document] = await db.select().from(verificationDocuments).where(eq(verificationDocuments.id, documentId));
+  return document;
+}
+
+export const listCurrentDocuments = ({db}: ServerContext, trainerId: string): Promise<DocumentRow[]> =>
+  db.select().from(verificationDocuments).where(and(eq(verificationDocuments.trainerId, trainerId), isNull(verificationDocuments.replacedAt)));
 
 /** Derives the trainer's status from their documents. Call it after every change to them, holding `lockTrainer`. */
 export async function updateTrainerStatus(transaction: ServerContext, trainerId: string): Promise<TrainerVerification> {
-  const documents = await listTrainerDocuments(transaction, trainerId);
-  const status = deriveVerification(documents.filter((document) => !document.replacedAt), transaction.clock.now());
+  const status = deriveVerification(await listCurrentDocuments(transaction, trainerId), transaction.clock.now());
   await transaction.db.update(trainerProfiles).set(status).where(eq(trainerProfiles.userId, trainerId));
   await publishChange(transaction, [trainerId]);
   return status;

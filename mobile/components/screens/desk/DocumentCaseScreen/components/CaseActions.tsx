@@ -1,0 +1,44 @@
+import {getFirstName} from '@repside/contract/people';
+import {type DocumentKind, EXPIRED_REASON} from '@repside/contract/verification';
+import {type FC, useState} from 'react';
+import {View} from 'react-native';
+import {Button} from '@/components/blocks/Button/Button';
+import {rejectDocument} from '@/generated/sdk.gen';
+import {type DocumentCase} from '@/generated/types.gen';
+import {showToast} from '@/utils/toasts';
+import {ReasonSheet} from '../../ReasonSheet/ReasonSheet';
+import {ApprovalSheet} from './ApprovalSheet';
+
+const SUGGESTED_REASONS: Record<DocumentKind, string[]> = {
+  id: ['Too hard to read', 'Name doesn’t match', 'Birth date doesn’t match', 'Not a government ID', EXPIRED_REASON],
+  background: ['Too hard to read', 'Name doesn’t match', 'Result isn’t a pass', 'Not a background check', EXPIRED_REASON],
+};
+
+export const CaseActions: FC<{documentCase: DocumentCase; onDecided(): void}> = ({documentCase, onDecided}) => {
+  const {document, trainer, canApprove, canReject} = documentCase;
+  const [openSheet, setOpenSheet] = useState<'approve' | 'reject'>();
+  const closeSheet = (): void => setOpenSheet(undefined);
+  const finishDecision = (title: string): void => {
+    closeSheet();
+    showToast({kind: 'success', title});
+    onDecided();
+  };
+  return (
+    <View className="flex-row gap-10">
+      {canReject && <Button variant="secondary" label="Reject" className="flex-1" onPress={() => setOpenSheet('reject')} />}
+      {canApprove && <Button label={document.status === 'approved' ? 'Confirm' : 'Approve'} className="flex-1" onPress={() => setOpenSheet('approve')} />}
+      {openSheet === 'approve' && <ApprovalSheet documentCase={documentCase} onSuccess={() => finishDecision('Document approved')} onClose={closeSheet} />}
+      {openSheet === 'reject' && (
+        <ReasonSheet
+          title="Reject this document?"
+          text={`Without another approved one, ${getFirstName(trainer.name)} is hidden and every upcoming session is refunded.`}
+          suggestions={SUGGESTED_REASONS[document.kind]}
+          submitLabel="Reject document"
+          sendRequest={(body) => rejectDocument({path: {id: document.id}, body})}
+          onSuccess={() => finishDecision('Document rejected')}
+          onClose={closeSheet}
+        />
+      )}
+    </View>
+  );
+};

@@ -1,0 +1,31 @@
+import {useNavigation} from '@react-navigation/native';
+import {useInfiniteQuery} from '@tanstack/react-query';
+import {type FC} from 'react';
+import {Card} from '@/components/blocks/Card/Card';
+import {Page} from '@/components/blocks/Page/Page';
+import {PagedList} from '@/components/blocks/PagedList/PagedList';
+import {listQueuedDocumentsInfiniteOptions} from '@/generated/@tanstack/react-query.gen';
+import {CURSOR_PAGING} from '@/utils/cursorPaging';
+import {QueuedDocumentRow} from '../QueuedDocumentRow/QueuedDocumentRow';
+
+const DocumentQueueScreen: FC<{queue: 'flagged' | 'automatic'; title: string; emptyText: string}> = ({queue, title, emptyText}) => {
+  const navigation = useNavigation();
+  const query = useInfiniteQuery({...listQueuedDocumentsInfiniteOptions({query: {queue}}), ...CURSOR_PAGING});
+  return (
+    <Page title={title}>
+      <PagedList
+        query={query}
+        renderItem={(document) => (
+          <Card onPress={() => navigation.navigate('DocumentCase', {documentId: document.id})}><QueuedDocumentRow document={document} /></Card>
+        )}
+        empty={{icon: 'check-all', title: 'All caught up', text: emptyText}}
+      />
+    </Page>
+  );
+};
+
+export const FlaggedDocumentsScreen: FC = () =>
+  <DocumentQueueScreen queue="flagged" title="Documents to review" emptyText="We’ll notify you when the reader can’t decide on a document." />;
+
+export const AutomaticApprovalsScreen: FC = () =>
+  <DocumentQueueScreen queue="automatic" title="Automatic approvals" emptyText="Documents that the reader approves wait here for a spot check for two weeks." />;

@@ -1,0 +1,4 @@
+import {REVIEW_FLAG_LABELS, type ReviewFlag} from '@repside/contract/verification';
+
+/** Unlike trainers, admins are told that another account is involved. */
+export const ADMIN_FLAG_LABELS: Record<ReviewFlag, string> = {...REVIEW_FLAG_LABELS, duplicate_file: 'Another account sent the same file'};

@@ -1,0 +1,17 @@
+import sharp, {type Sharp} from 'sharp';
+
+/** One byte per pixel, row by row. */
+export interface GrayImage {
+  pixels: Uint8Array;
+  width: number;
+  height: number;
+}
+
+export const WHITE = 255;
+
+export const createPipeline = ({pixels, width, height}: GrayImage): Sharp => sharp(pixels, {raw: {width, height, channels: 1}});
+
+export async function renderGrayImage(pipeline: Sharp): Promise<GrayImage> {
+  const {data, info} = await pipeline.toColourspace('b-w').raw().toBuffer({resolveWithObject: true});
+  return {pixels: data, width: info.width, height: info.height};
+}

@@ -1,0 +1,47 @@
+import {type DocumentKind} from '@repside/contract/verification';
+import {type Word} from '#server/ports/FileReader';
+import {type DetectedKind, detectKinds} from './detectKind';
+import {type Fact} from './facts';
+import {type DateFact, EXPIRY_MENTION, findDates} from './findDates';
+import {findMrzDates} from './findMrzDates';
+import {findResults, type Result} from './findResults';
+import {findSubjectNames} from './findSubjectNames';
+import {findHeadingName, findIdNameCandidates, findNumberedName} from './findUnlabelledNames';
+import {detectDateOrder} from './parseDates';
+import {groupCells, groupPassages} from './textLayout';
+
+/** What one reading pass found on all the pages of a document. */
+export interface DocumentFacts {
+  legibleWordCount: number;
+  kinds: DetectedKind[];
+  subjectNames: Fact<string>[];
+  /** Used only when no pass finds a subject name. */
+  unlabelledNames: Fact<string>[];
+  dates: DateFact[];
+  results: Fact<Result>[];
+  /** The document has an expiry label, or a validity period under a year, so its completion date does not give its expiry. */
+  statesOwnExpiry: boolean;
+}
+
+const LEGIBLE_CONFIDENCE = 70;
+const MAX_LABEL_WORD_COUNT = 6;
+const SHORT_VALIDITY = /\b(valid|good|expires?)\b[^.]{0,30}\b(days|weeks|(\d|1[01]|one|two|three|four|six|nine)\)? months?)\b/i;
+const EXPIRED_STATEMENT = /\b((has|is|now) (expired|lapsed)|no longer valid|(expir\w+|until|through)( on| in)? \S*( \S+)? ?\d{4})\b/i;
+
+/** `pages` holds the words of each page. */
+export function extractFacts(pages: Word[][], kind: DocumentKind): DocumentFacts {
+  const layouts = pages.map(groupCells).map((cells) => ({cells, passages: groupPassages(cells)}));
+  const allPassages = layouts.flatMap(({passages}) => passages);
+  const text = allPassages.map((passage) => passage.text).join('\n');
+  const dateOrder = detectDateOrder(text);
+  const hasExpiryLabel = allPassages.some((passage) => passage.words.length <= MAX_LABEL_WORD_COUNT && EXPIRY_MENTION.test(passage.text));
+  return {
+    legibleWordCount: pages.flat().filter((word) => word.confidence >= LEGIBLE_CONFIDENCE && word.text.length > 2).length,
+    kinds: detectKinds(allPassages),
+    subjectNames: layouts.flatMap(({cells, passages}) => [...findSubjectNames(cells, passages), ...kind === 'id' ? findNumberedName(cells) : []]),
+    unlabelledNames: layouts.flatMap(({cells}) => (kind === 'id' ? findIdNameCandidates(cells) : findHeadingName(cells))),
+    dates: layouts.flatMap(({cells, passages}) => [...findDates(passages, dateOrder), ...findMrzDates(cells)]),
+    results: kind === 'background' ? layouts.flatMap(({cells, passages}) => findResults(cells, passages)) : [],
+    statesOwnExpiry: hasExpiryLabel || SHORT_VALIDITY.test(text) || EXPIRED_STATEMENT.test(text),
+  };
+}

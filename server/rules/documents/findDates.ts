@@ -1,0 +1,79 @@
+import {type LocalDate} from '@repside/contract/time';
+import {type Fact} from './facts';
+import {type DateOrder, parseDates} from './parseDates';
+import {type Cell, findNeighbour, getLowestConfidence, measureGap, sliceWords} from './textLayout';
+import {joinAlternatives} from './vocabulary';
+
+/** `incidental` dates have a label that says nothing about validity, such as "Printed". */
+export type DateRole = 'birth' | 'expiry' | 'completion' | 'issue' | 'incidental' | 'unlabelled';
+
+export type DateFact = Fact<LocalDate> & {role: DateRole};
+
+const EXPIRY_LABEL = joinAlternatives(
+  String.raw`exp\.?|expir\w+|caducidad|laps(?:es|ed)|end date|(?:coverage|clearance|eligibility|validity) ends|not valid after|void after`,
+  String.raw`(?:valid|good|current|effect(?:ive)?|active|cleared|eligible|approved|force)(?: up)? (?:until|till?|through|thru|to)|until`,
+  String.raw`(?:renew(?:al|s)?|re-?check|re-?screen(?:ing)?|recertif\w+|next (?:background )?(?:check|screening|renewal))(?: is)?(?: due| required)?(?: by| before)?`,
+);
+const COMPLETION_LABEL = joinAlternatives(
+  'complet(?:ed|ion)|conducted|performed|cleared|screened|checked|searched|processed|finali[sz]ed|finished|run|reported|adjudicated|carried out',
+  '(?:report|check|screening|search|clearance|result|determination) date|date of (?:background )?(?:report|check|screening|search|clearance|result)',
+);
+const LABEL_ENDING = String.raw`(?: (?:date|on|is|was|of|as|at|the|this))*(?: ?\([^)]*\))?(?: ?/[^:]*)?[ :.,(-]*$`;
+
+/** Each pattern matches the end of the text before a date. The first that matches decides. */
+const ROLE_PATTERNS = ([
+  ['incidental', String.raw`(?:link|password|code|offer|invitation|commission|subscription|membership|insurance|cpr|training) ${EXPIRY_LABEL}`],
+  ['birth', String.raw`d\.?[o0]\.?[b8]\.?|birth ?(?:date|day)?|born|naissance|nacimiento|^\d?po[bse]`],
+  ['expiry', EXPIRY_LABEL],
+  ['completion', COMPLETION_LABEL],
+  ['issue', '[i1l]ss|issued?|issuance|effective(?: from)?|valid from|certified|granted|awarded|given|dated|start date'],
+  ['incidental', 'print(?:ed)?|generated|downloaded|viewed|retrieved|request(?:ed)?|order(?:ed)?|submitted|received|created|signed|sent|since|rev(?:ised)?'],
+] as const).map(([role, source]) => ({role, pattern: new RegExp(String.raw`(?:^|[^a-z]|(?:\d|^[as])[a-d])${joinAlternatives(source)}${LABEL_ENDING}`, 'i')}));
+
+/** "completed a background check on Jane Doe on" */
+const COMPLETION_SENTENCE = /\b(completed|conducted|performed|passed|underwent|ran)\b(?:(?!\b(?:valid|expir|until|renew|end))[^;])* on (the )?$/i;
+const RANGE_LABEL = /\b(valid(ity)?|effective|coverage|period|term)\b[^.]*$/i;
+const RANGE_SEPARATOR = /^,? ?(-|to|through|thru|until) ?$/i;
+const MAX_LABEL_WORD_COUNT = 12;
+
+export const EXPIRY_MENTION = /\b(expir\w+|exp\b|(valid|good) (until|through|thru|to)\b|renew(al)? (by|due))/i;
+
+function matchRole(precedingText: string): DateRole | undefined {
+  return ROLE_PATTERNS.find(({pattern}) => pattern.test(precedingText))?.role ?? (COMPLETION_SENTENCE.test(precedingText) ? 'completion' : undefined);
+}
+
+/** For a date that starts its cell: the label to its left, or else the nearer of the labels above and below it. */
+function findLabelText(cells: Cell[], cell: Cell, order: DateOrder): string {
+  const hasDate = (other: Cell | undefined): boolean => other !== undefined && parseDates(other.text, order).length > 0;
+  const isLabel = (other: Cell | undefined): other is Cell => other !== undefined && other.words.length <= MAX_LABEL_WORD_COUNT && !hasDate(other);
+  const left = findNeighbour(cells, cell, 'left');
+  const above = findNeighbour(cells, cell, 'above');
+  const below = findNeighbour(cells, cell, 'below');
+  const isCaptioned = below && (!above || measureGap(cell, below, 'below') < 0.7 * measureGap(cell, above, 'above'));
+  const vertical = isCaptioned ? below : above;
+  // A label with a date to its right belongs to that date.
+  const verticalText = isLabel(vertical) && !hasDate(findNeighbour(cells, vertical, 'right')) ? vertical.text : '';
+  const leftText = isLabel(left) ? left.text : '';
+  const isRecognised = (text: string): boolean => matchRole(text) !== undefined || RANGE_LABEL.test(text);
+  // In a grid with labels above, the cell to the left can be a value that reads like a label, such as "Cleared".
+  const isGrid = isLabel(left) && isLabel(vertical) && vertical.left > left.right && findNeighbour(cells, vertical, 'left') !== undefined;
+  return (isGrid && /^(cleared|completed)$/i.test(leftText) ? [verticalText, leftText] : [leftText, verticalText]).find(isRecognised) ?? '';
+}
+
+/** Gives each date on a page the role that its label or sentence states. */
+export function findDates(passages: Cell[], order: DateOrder): DateFact[] {
+  return passages.flatMap((passage) => {
+    const matches = parseDates(passage.text, order);
+    const precedingTexts = matches.map((match, index) => {
+      const text = passage.text.slice(matches[index - 1]?.endIndex ?? 0, match.startIndex).replace(/\b(mon|tues|wednes|thurs|fri|satur|sun)day,? $/i, '');
+      return index === 0 && !/\p{L}{2}/u.test(text) ? findLabelText(passages, passage, order) : text;
+    });
+    const startsRange = (index: number): boolean => RANGE_LABEL.test(precedingTexts[index] ?? '') && RANGE_SEPARATOR.test(precedingTexts[index + 1] ?? '');
+    const getRole = (index: number): DateRole => {
+      if (startsRange(index)) return 'issue';
+      return startsRange(index - 1) ? 'expiry' : matchRole(precedingTexts[index] ?? '') ?? 'unlabelled';
+    };
+    return matches.flatMap(({date, startIndex, endIndex}, index) =>
+      (date ? [{value: date, role: getRole(index), confidence: getLowestConfidence(sliceWords(passage, startIndex, endIndex))}] : []));
+  });
+}

@@ -1,0 +1,62 @@
+import {compact, maxBy, median} from 'es-toolkit';
+import {type Word} from '#server/ports/FileReader';
+import {type Fact} from './facts';
+import {type NameFact, readFullName, readName} from './readName';
+import {type Cell, findNeighbour} from './textLayout';
+import {THIRD_PARTY} from './vocabulary';
+
+/** A heading is at least this much taller than the page's median text. */
+const HEADING_SCALE = 1.15;
+
+/** Licences put a small field number or code before each name, which OCR reads as anything. */
+function removeFieldCode({words, textHeight}: Cell): Word[] {
+  const [first] = words;
+  const isFieldCode = first && first.text.length <= 3 && (/\d|^[LF]N$/.test(first.text) || first.bottom - first.top < 0.8 * textHeight);
+  return isFieldCode ? words.slice(1) : words.map((word) => (word === first ? {...word, text: word.text.replace(/^[12]\.?/, '')} : word));
+}
+
+function readWholeCell(cell: Cell | undefined): NameFact | undefined {
+  const words = cell ? removeFieldCode(cell) : [];
+  const name = readName(words, 'field');
+  return name?.wordCount === words.length ? name : undefined;
+}
+
+function hasThirdPartyLabel(cells: Cell[], cell: Cell): boolean {
+  const [left, above, below] = (['left', 'above', 'below'] as const).map((direction) => findNeighbour(cells, cell, direction));
+  // Below a name, "Requested by" starts the next field, whereas a job title describes the name.
+  const caption = below && !/ by\b|:|^organi/i.test(below.text) ? below : undefined;
+  return compact([cell, left, above, caption]).some(({text}) => THIRD_PARTY.test(text));
+}
+
+/** Fields 1 and 2 of a US licence are the family name and the given names. */
+export function findNumberedName(cells: Cell[]): Fact<string>[] {
+  const [family, given] = [/^1\b/, /^2\b/].map((fieldNumber) => {
+    const isNumbered = (cell: Cell): boolean => fieldNumber.test(cell.text) || fieldNumber.test(findNeighbour(cells, cell, 'left')?.text.match(/^\d\W?$/)?.[0] ?? '');
+    return compact(cells.filter(isNumbered).map(readWholeCell))[0];
+  });
+  return family && given ? [{value: `${family.value}, ${given.value}`, confidence: Math.min(family.confidence, given.confidence)}] : [];
+}
+
+/** Every line, and pair of stacked lines, that could be the holder's name. An ID describes one person, so no label is needed. */
+export function findIdNameCandidates(cells: Cell[]): Fact<string>[] {
+  return cells.filter((cell) => !hasThirdPartyLabel(cells, cell)).flatMap((cell) => {
+    const name = readWholeCell(cell);
+    if (!name) return [];
+    const nextName = readWholeCell(findNeighbour(cells, cell, 'below'));
+    if (!nextName) return [name];
+    const confidence = Math.min(name.confidence, nextName.confidence);
+    const values = [`${name.value}, ${nextName.value}`, `${nextName.value}, ${name.value}`];
+    return [name, ...values.map((value) => ({value, confidence}))];
+  });
+}
+
+/** On a certificate without a labelled subject: the name set as a heading in the upper half, as screening apps show it. */
+export function findHeadingName(cells: Cell[]): Fact<string>[] {
+  const nameCells = cells.filter((cell) => readFullName(cell.words, 'field')?.wordCount === cell.words.length && !hasThirdPartyLabel(cells, cell));
+  const middleY = (Math.min(...cells.map(({top}) => top)) + Math.max(...cells.map(({bottom}) => bottom))) / 2;
+  // The first line is the issuer's own name, which can look like a person's.
+  const [cell, ...otherCells] = nameCells.filter((nameCell) => nameCell !== maxBy(cells.filter(({text}) => /\p{L}{4}/u.test(text)), ({top}) => -top));
+  if (!cell || otherCells.length > 0) return [];
+  const isHeading = cell.top < middleY && cell.textHeight >= HEADING_SCALE * median(cells.map(({textHeight}) => textHeight));
+  return isHeading ? compact([readFullName(cell.words, 'field')]) : [];
+}

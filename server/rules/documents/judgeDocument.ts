@@ -1,0 +1,91 @@
+import {type LocalDate} from '@repside/contract/time';
+import {type DocumentKind, type DocumentStatus, REVIEW_FLAGS, type ReviewFlag} from '@repside/contract/verification';
+import {isSamePerson} from './compareNames';
+import {isExpectedKind} from './detectKind';
+import {determineExpiry, resolveDate} from './determineExpiry';
+import {type DocumentFacts} from './extractFacts';
+import {resolveField} from './facts';
+
+/** What the document is supposed to prove. */
+export interface Claim {
+  kind: DocumentKind;
+  name: string;
+  birthDate: LocalDate;
+}
+
+/** What was read, for an admin to compare with the picture. */
+export interface ExtractedFields {
+  name: string | null;
+  birthDate: LocalDate | null;
+  result: string | null;
+  expiry: LocalDate | null;
+}
+
+export interface Verdict {
+  status: Exclude<DocumentStatus, 'pending'>;
+  flags: ReviewFlag[];
+  fields: ExtractedFields;
+}
+
+interface FieldCheck {
+  value: string | undefined;
+  flag?: ReviewFlag;
+}
+
+const MIN_LEGIBLE_WORD_COUNT = 6;
+/** A failing result counts at a confidence far below that needed to trust a passing one. */
+const FAILING_RESULT_CONFIDENCE = 30;
+/** Another reading pass cannot remove these flags. */
+const FINAL_FLAGS: ReviewFlag[] = ['name_mismatch', 'birth_date_mismatch', 'result_not_passing'];
+
+function checkName(passes: DocumentFacts[], claim: Claim): FieldCheck {
+  const isClaimant = (name: string): boolean => isSamePerson(name, claim.name);
+  const hasSubjectName = passes.some(({subjectNames}) => subjectNames.length > 0);
+  const names = passes.map(({subjectNames, unlabelledNames}) => {
+    const usesUnlabelledNames = claim.kind === 'id' ? subjectNames.length === 0 : !hasSubjectName;
+    return usesUnlabelledNames ? unlabelledNames.filter(({value}) => isClaimant(value)) : subjectNames;
+  });
+  const {trustedValues, agreedValue} = resolveField(names, (name) => isClaimant(name) || name);
+  const otherName = trustedValues.find((name) => !isClaimant(name));
+  if (otherName) return {value: otherName, flag: 'name_mismatch'};
+  return {value: agreedValue, flag: agreedValue ? undefined : 'name_not_found'};
+}
+
+/** An ID must have the birth date. A certificate need not, but must not have another. */
+function checkBirthDate(passes: DocumentFacts[], claim: Claim): FieldCheck {
+  const {trustedValues, agreedValue} = resolveDate(passes, 'birth');
+  const otherDate = trustedValues.find((date) => date !== claim.birthDate);
+  if (otherDate) return {value: otherDate, flag: 'birth_date_mismatch'};
+  // The tiny label is often illegible, and no other date on a valid ID is as old as an adult's birth date.
+  const value = agreedValue ?? resolveDate(passes, 'unlabelled').trustedValues.find((date) => date === claim.birthDate);
+  return {value, flag: value || claim.kind === 'background' ? undefined : 'birth_date_not_found'};
+}
+
+function checkResult(passes: DocumentFacts[], claim: Claim): FieldCheck {
+  if (claim.kind === 'id') return {value: undefined};
+  const results = passes.map((pass) => pass.results);
+  const failure = results.flat().find(({value, confidence}) => value.outcome === 'failing' && confidence >= FAILING_RESULT_CONFIDENCE);
+  if (failure) return {value: failure.value.text, flag: 'result_not_passing'};
+  const {agreedValue} = resolveField(results, ({outcome}) => outcome);
+  return agreedValue?.outcome === 'passing' ? {value: agreedValue.text} : {value: undefined, flag: 'result_not_found'};
+}
+
+/** `passes` holds the facts of each reading pass so far. `today` is the date in the trainer's time zone. */
+export function judgeDocument(passes: DocumentFacts[], claim: Claim, today: LocalDate): Verdict {
+  const name = checkName(passes, claim);
+  const birthDate = checkBirthDate(passes, claim);
+  const result = checkResult(passes, claim);
+  const expiry = determineExpiry(passes, claim.kind, today);
+  const fields = {name: name.value ?? null, birthDate: birthDate.value ?? null, result: result.value ?? null, expiry: expiry ?? null};
+  if (passes.every((pass) => pass.legibleWordCount < MIN_LEGIBLE_WORD_COUNT)) return {status: 'needs_review', flags: ['unreadable'], fields};
+
+  const isRightKind = isExpectedKind(passes.flatMap((pass) => pass.kinds), claim.kind);
+  const raisedFlags = [name.flag, birthDate.flag, result.flag, !isRightKind && 'wrong_kind', !expiry && 'expiry_unclear'];
+  const flags = REVIEW_FLAGS.filter((flag) => raisedFlags.includes(flag));
+  if (expiry && expiry < today) return {status: 'rejected', flags, fields};
+  return {status: flags.length > 0 ? 'needs_review' : 'approved', flags, fields};
+}
+
+/** False when another reading pass could change the status. */
+export const isFinalVerdict = ({status, flags}: Verdict): boolean =>
+  status !== 'needs_review' || (!flags.includes('expiry_unclear') && flags.some((flag) => FINAL_FLAGS.includes(flag)));

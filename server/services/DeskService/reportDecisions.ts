@@ -1,0 +1,34 @@
+import {formatMoney} from '@repside/contract/money';
+import {runTransaction, type ServerContext} from '#server/ServerContext';
+import {recordAuditEntry} from '#server/services/AuditService/auditLog';
+import {getBookingRow} from '#server/services/BookingService/bookingAccess';
+import {decideProblemReport} from '#server/services/BookingService/problemReports';
+import {decideReviewReport} from '#server/services/ReviewService/reviewReports';
+import {decideVideoReport} from '#server/services/VideoService/videoModeration';
+import {publishDeskChange} from './admins';
+
+export function settleReviewReport(context: ServerContext, actorId: string, refId: string, decision: 'keep' | 'hide'): Promise<void> {
+  return runTransaction(context, async (transaction) => {
+    const {trainerId} = await decideReviewReport(transaction, refId, decision);
+    await recordAuditEntry(transaction, {actorId, refId, subjectUserId: trainerId, action: decision === 'keep' ? 'review_kept' : 'review_hidden'});
+    await publishDeskChange(transaction);
+  });
+}
+
+export function settleProblemReport(context: ServerContext, actorId: string, refId: string, decision: 'refund' | 'release'): Promise<void> {
+  return runTransaction(context, async (transaction) => {
+    await decideProblemReport(transaction, refId, decision);
+    const {trainerId, priceCents} = await getBookingRow(transaction, refId);
+    const action = decision === 'refund' ? 'booking_refunded' : 'booking_released';
+    await recordAuditEntry(transaction, {actorId, refId, subjectUserId: trainerId, action, detail: formatMoney(priceCents)});
+    await publishDeskChange(transaction);
+  });
+}
+
+export function settleVideoReport(context: ServerContext, actorId: string, refId: string, decision: 'restore' | 'remove'): Promise<void> {
+  return runTransaction(context, async (transaction) => {
+    const {authorId} = await decideVideoReport(transaction, refId, decision);
+    await recordAuditEntry(transaction, {actorId, refId, subjectUserId: authorId, action: decision === 'restore' ? 'video_restored' : 'video_removed'});
+    await publishDeskChange(transaction);
+  });
+}

@@ -1,0 +1,64 @@
+import {type VerificationStatus} from '@repside/contract/verification';
+import {and, eq, type SQL, sql} from 'drizzle-orm';
+import {type Database} from '#server/db/connection';
+import {cacheStatement} from '#server/db/queries';
+import {identities, type UserRow, users} from '#server/db/schema/accounts';
+import {trainerProfiles} from '#server/db/schema/trainers';
+import {requireRecord} from '#server/RequestError';
+import {type ServerContext} from '#server/ServerContext';
+import {type AuditEntry, listAuditEntries} from '#server/services/AuditService/auditLog';
+import {getVerificationOverview, type VerificationOverview} from '#server/services/VerificationService/verificationViews';
+
+type DirectoryEntry = Pick<UserRow, 'id' | 'name' | 'username' | 'city' | 'state'> & {verification: VerificationStatus; isSuspended: boolean};
+
+interface DirectoryFilter {
+  /** Part of a name or username, or a whole e-mail address. */
+  text: string;
+  onlySuspended: boolean;
+  /** The last entry of the previous page. */
+  afterId?: string;
+}
+
+interface TrainerRecord {
+  trainer: DirectoryEntry & {email: string | null};
+  documents: VerificationOverview['documents'];
+  history: AuditEntry[];
+}
+
+const HISTORY_COUNT = 5;
+
+const {id, name, username, city, state} = users;
+const IS_SUSPENDED = sql<boolean>`${trainerProfiles.suspendedAt} is not null`;
+const IS_TRAINER = sql`${users.role} = 'trainer' and ${users.deletedAt} is null`;
+const ENTRY_COLUMNS = {id, name, username, city, state, verification: trainerProfiles.verification, isSuspended: IS_SUSPENDED};
+
+const getTrainerStatement = cacheStatement((db) => db.select({...ENTRY_COLUMNS, email: identities.email}).from(users)
+  .innerJoin(trainerProfiles, eq(trainerProfiles.userId, id))
+  .leftJoin(identities, eq(identities.id, users.authId))
+  .where(and(eq(id, sql.placeholder('trainerId')), IS_TRAINER))
+  .prepare('get_trainer_record'));
+
+function buildTextCondition(db: Database, text: string): SQL | undefined {
+  if (/^\S+@\S+$/.test(text)) return eq(users.authId, db.select({id: identities.id}).from(identities).where(eq(identities.email, text.toLowerCase())));
+  const patterns = text.split(/[\s,]+/).filter(Boolean).map((word) => `%${word.replace(/[\\%_]/g, '\\$&')}%`);
+  return and(...patterns.map((pattern) => sql`(${name} || ' @' || ${username}) ilike ${pattern}`));
+}
+
+/** Every trainer, listed or not, by name. */
+export function searchTrainerDirectory({db}: ServerContext, {text, onlySuspended, afterId}: DirectoryFilter, limit: number): Promise<DirectoryEntry[]> {
+  const isAfterCursor = afterId ? sql`(${name}, ${id}) > ((select previous.name from users previous where previous.id = ${afterId}), ${afterId})` : undefined;
+  return db.select(ENTRY_COLUMNS).from(users)
+    .innerJoin(trainerProfiles, eq(trainerProfiles.userId, id))
+    .where(and(IS_TRAINER, buildTextCondition(db, text), onlySuspended ? IS_SUSPENDED : undefined, isAfterCursor))
+    .orderBy(name, id)
+    .limit(limit);
+}
+
+export async function getTrainerRecord(context: ServerContext, trainerId: string): Promise<TrainerRecord> {
+  const [[trainer], {documents}, history] = await Promise.all([
+    getTrainerStatement(context.db).execute({trainerId}),
+    getVerificationOverview(context, trainerId),
+    listAuditEntries(context, {subjectUserId: trainerId, limit: HISTORY_COUNT}),
+  ]);
+  return {trainer: requireRecord(trainer, 'trainer'), documents, history};
+}

@@ -1,0 +1,21 @@
+import {tapButton} from './actions';
+
+export const findDocumentCard = (page, title) => page.getByRole('group', {name: title});
+
+/** On the Verification screen, sends `file` (a path, or `{name, mimeType, buffer}`) from the card with `title`. */
+export async function sendDocument(page, title, file, sourceLabel = /^Choose a file/) {
+  await tapButton(findDocumentCard(page, title), /^(Add|Replace|Renew)/);
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), tapButton(page.getByRole('dialog'), sourceLabel)]);
+  await chooser.setFiles(file);
+}
+
+/** Keeps uploaded documents pending until the returned function is called. The server cannot stop before that. */
+export function pauseReading({context: {files}}) {
+  const {recognizeWords} = files;
+  let resumeReading;
+  const resumed = new Promise((resolve) => {
+    resumeReading = resolve;
+  });
+  files.recognizeWords = (page, pass) => resumed.then(() => recognizeWords(page, pass));
+  return resumeReading;
+}

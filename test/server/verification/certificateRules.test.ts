@@ -1,0 +1,176 @@
+import {describe, expect, test} from 'vitest';
+import {buildCertificate, judgePasses, judgeText} from './support/judgeText';
+
+const judgeCertificate = (overrides) => judgeText('background', buildCertificate(overrides));
+
+describe('subject', () => {
+  test.each([
+    'Name: Eric Moss',
+    'Applicant name      MOSS, ERIC JAMES',
+    'Subject\nEric J. Moss Jr.',
+    'Volunteer: Mr. Eric Moss',
+    'Name: Eric Moss DOB: 06/09/1990',
+    'Name (Last, First): Moss, Eric',
+    'Name of individual screened     Eric Moss',
+    'Person checked     Eric Moss',
+    'Coach name: Eric Moss',
+    'Report for: Eric Moss',
+    'Last name     First name\nMoss          Eric',
+    'First name     Eric\nMiddle name    James\nLast name      Moss',
+    'Candidate      Requested by\nEric Moss      Ann Lee',
+    'Requested by     Ann Lee\nName             Eric Moss',
+    'This certifies that\nEric Moss',
+    'THIS CERTIFICATE IS AWARDED TO\nERIC MOSS',
+    'We confirm that Eric Moss, born June 9, 1990, was screened.',
+    'We ran a criminal background check on Eric\nMoss at the request of Ann Lee.',
+    'Eric Moss has completed our screening process for coaches.',
+    'At the request of Ann Lee, we screened Eric Moss against national files.',
+    'Dear Eric Moss,\n\nWe have finished your background check for this season.',
+    'Re: Eric Moss',
+  ])('approves %j', (subject) => {
+    expect(judgeCertificate({subject})).toMatchObject({status: 'approved', flags: []});
+  });
+
+  test.each([
+    'Candidate: Erica Moss',
+    'Candidate: Eric Mossman',
+    'Candidate: John Eric Moss',
+    'Candidate: Eric Moss Smith',
+    'Candidate: E. Moss',
+    'Candidate: Ann Lee\nRequested by: Eric Moss',
+    'Requested by: Eric Moss',
+    'Requested by\nEric Moss',
+    'Requester name: Eric Moss',
+    'Name of requester: Eric Moss',
+    'Name (requester): Eric Moss',
+    'Prepared for: Eric Moss',
+    'Screened party: Ann Lee\nIssued to: Eric Moss',
+    'Candidate      Requested by\nAnn Lee        Eric Moss',
+    'Candidate      Requested by\n               Eric Moss',
+    'Requester details\nOrganization: Anytown League\nName: Eric Moss',
+    'Authorized by\nName: Eric Moss',
+    'Name: Eric Moss\nTitle: Director',
+    'Candidate: Eric Moss\nCandidate: Ann Lee',
+    'Volunteer coordinator: Eric Moss',
+    'This certifies that Eric Moss requested a search of our files.',
+    'We completed a background check for Eric Moss on Ann Lee last week.',
+    'Eric Moss has completed a background check on the person below.',
+    'Dear Eric Moss,\n\nWe have finished your background check on Ann Lee.',
+    'Dear Eric Moss,\n\nThe check that you ordered is finished.',
+    'Sincerely,\nEric Moss\nDirector of Screening',
+    'Candidate: Eric Moss\nDate of birth: 06/09/1962',
+  ])('sends %j to review', (subject) => {
+    expect(judgeCertificate({subject}).status).toBe('needs_review');
+  });
+});
+
+describe('result', () => {
+  test.each([
+    'Result: Clear', 'Status: CLEARED', 'Overall result     Green Light', 'Determination\nEligible', 'Outcome: No Record', 'Findings: No records found',
+    'Adjudication: Pass', 'Eligibility: Eligible to volunteer', 'Result: Clear - no records found', 'Status: Complete - Clear', 'Decision: Meets criteria',
+    'Status: Complete\nResult: Clear', 'CLEAR', 'Result: Clear\nRecords found: None', 'Result: Clear\nPending charges     None', 'Result: No disqualifying records',
+    'No disqualifying records were found in any search that we ran.',
+    'The applicant has passed the screening and is eligible to coach.',
+    'Result: Clear\n\nThe candidate may dispute any incomplete item. Pending charges are reported where allowed.',
+    'Result: Clear\n\nThis certificate is void if altered in any way.',
+    'Result: Clear\n\nCounty felony and misdemeanor search     Clear',
+    'Result: Clear\n\nThis report is not a guarantee of future conduct.',
+    'Overall result: Clear\n\n\nSearch                    Result\nSex offender registry     No match\nSSN trace                 Complete',
+  ])('approves %j', (result) => {
+    expect(judgeCertificate({result})).toMatchObject({status: 'approved', flags: []});
+  });
+
+  test.each([
+    'Consider', 'Pending', 'Suspended', 'Canceled', 'Red Light', 'Record', 'Record found', 'Under Review', 'Ineligible', 'Not eligible', 'NOT CLEARED', 'Not clear',
+    'Unclear', 'Did not pass', 'Failed', 'Complete', 'Clear with conditions', 'Provisionally cleared', 'Clear except county search', 'Escalated', 'No', 'Non-eligible',
+    'Eligible for appeal', 'Does not meet criteria', 'No pass', 'Pre-approved', 'Not\ncleared', 'No information',
+  ])('sends the result %j to review', (value) => {
+    expect(judgeCertificate({result: `Result: ${value}`}).status).toBe('needs_review');
+  });
+
+  test.each([
+    '',
+    'Status: Complete\n\nSex offender registry     Clear',
+    'Status: Complete\n\nSex offender registry: no records were found',
+    'Status: Escalated\n\nNo records were found in the national database.',
+    'Search                    Result\nSex offender registry     Clear',
+    'Result: Clear\n\nCounty criminal search     Pending',
+    'Result: Clear\n\nCounty criminal search     2 records found',
+    'Result: Clear\nAdjudication: Escalated',
+    'Result: Clear\n\nREVOKED',
+    'Eligible     No',
+    'Eligible: No',
+    'NOT\nCLEARED',
+    'The applicant is not\neligible to coach and may appeal this decision.',
+    'We cannot confirm that the applicant is eligible to coach.',
+    'We are unable to say that the applicant is cleared to coach.',
+    'We will write again once the applicant is cleared to coach.',
+    'If no records are found, the applicant is eligible to coach.',
+    'No records were found nationally, but the county search revealed a conviction.',
+    'No records were found so far, and the search of county files is still pending.',
+    'No records were found nationally. One record was found, including a charge that may disqualify.',
+  ])('sends %j to review', (result) => {
+    expect(judgeCertificate({result}).status).toBe('needs_review');
+  });
+});
+
+describe('expiry', () => {
+  test.each([
+    ['Expires: 01/07/2027', 'approved', '2027-01-07'],
+    ['Expires: 01/06/2027', 'rejected', '2027-01-06'],
+    ['Expiration date     June 3, 2028', 'approved', '2028-06-03'],
+    ['Good until\n3 JUN 2028', 'approved', '2028-06-03'],
+    ['Issued         Valid through\n06/03/2026     06/03/2028', 'approved', '2028-06-03'],
+    ['Expires        Printed\n06/03/2026     01/02/2027', 'rejected', '2026-06-03'],
+    ['Valid: 06/03/2026 - 06/03/2028', 'approved', '2028-06-03'],
+    ['Valid from June 3, 2024 to June 3, 2026', 'rejected', '2026-06-03'],
+    ['It was completed on 06/03/2026 and remains valid\nthrough 06/03/2028.', 'approved', '2028-06-03'],
+    ['Next screening due: 2028-06-03', 'approved', '2028-06-03'],
+    ['Completed: 03/01/2024\nExpires: 03/01/2029', 'approved', '2029-03-01'],
+    ['Completed: 11/01/2026\nExpired on: 12/01/2026', 'rejected', '2026-12-01'],
+    ['Expires: 06/03/2026\nLink expires: 06/03/2028', 'rejected', '2026-06-03'],
+    ['Completed: 01/07/2026', 'approved', '2027-01-07'],
+    ['Completed: 01/06/2026', 'rejected', '2027-01-06'],
+    ['Completed: 02/29/2024', 'rejected', '2025-02-28'],
+    ['Date of report: 10/12/2026', 'approved', '2027-10-12'],
+    ['Issued this 12th day of October, 2026', 'approved', '2027-10-12'],
+    ['Completed: 03/01/2024\nIssued: 12/01/2026', 'rejected', '2025-03-01'],
+    ['Completed: 03/01/2024\nPrinted: 01/05/2027', 'rejected', '2025-03-01'],
+    ['', 'needs_review', null],
+    ['06/03/2028', 'needs_review', null],
+    ['Printed: 01/05/2027', 'needs_review', null],
+    ['Completed: 03/01/2027', 'needs_review', null],
+    ['Completed: 03/01/2024\nExpires: 0#/0#/20##', 'needs_review', null],
+    ['Completed: 03/01/2024\nHorizon: 03/01/2029', 'needs_review', null],
+    ['Completed: 06/01/2026\nExpires: 09/2026', 'needs_review', null],
+    ['Completed: 06/01/2026\n\nThis report is valid for 90 days from completion.', 'needs_review', null],
+    ['Expires: 06/03/2026\nValid until: 06/03/2028', 'needs_review', null],
+    ['Expires: 02/30/2028', 'needs_review', null],
+    ['Expires: 06/03/2078', 'needs_review', null],
+    ['Expires: 01.03.2027', 'needs_review', null],
+    ['Issued: 06/03/2026\nExpires: 06/03/2023', 'needs_review', null],
+  ])('%j is %s', (dates, status, expiry) => {
+    expect(judgeCertificate({dates})).toMatchObject({status, fields: {expiry}});
+  });
+});
+
+test.each([
+  'CPR / AED Certificate', 'Coaching Diploma of the Sample League', 'Background Check Consent Form', 'Receipt\nBackground check', 'Background Check Awareness Training',
+  'Youth Coaching Diploma\n\nHolders must also pass a background check before they coach.',
+])('%j is the wrong kind', (title) => {
+  expect(judgeCertificate({title}).flags).toEqual(['wrong_kind']);
+});
+
+describe('reading passes', () => {
+  test('one doubtful reading is not enough', () => {
+    expect(judgePasses('background', [[buildCertificate(), 72]]).status).toBe('needs_review');
+  });
+
+  test('two doubtful readings that agree are enough', () => {
+    expect(judgePasses('background', [[buildCertificate(), 72], [buildCertificate(), 72]]).status).toBe('approved');
+  });
+
+  test.each([{subject: 'Candidate: Erica Moss'}, {result: 'Result: Not clear'}, {dates: 'Expires: 06/30/2026'}])('a later pass cannot overrule %j', (overrides) => {
+    expect(judgePasses('background', [[buildCertificate(overrides)], [buildCertificate()]]).status).toBe('needs_review');
+  });
+});
