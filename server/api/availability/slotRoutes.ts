@@ -1,4 +1,5 @@
 import {DEFAULT_SLOT_DAY_COUNT, MAX_SLOT_DAY_COUNT} from '@repside/contract/availability';
+import {sportSchema} from '@repside/contract/inputs/fields';
 import {SESSION_MINUTES} from '@repside/contract/money';
 import {ROLES} from '@repside/contract/roles';
 import {z} from 'zod';
@@ -17,6 +18,7 @@ const slotQuerySchema = z.object({
   minutes: z.coerce.number().pipe(z.literal(SESSION_MINUTES)),
   dayCount: z.coerce.number().int().min(1).max(MAX_SLOT_DAY_COUNT).default(DEFAULT_SLOT_DAY_COUNT),
   facilityId: z.uuid().optional(),
+  sport: sportSchema.optional(),
 });
 
 const bookingFormSchema = z.object({

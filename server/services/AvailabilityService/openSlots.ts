@@ -1,3 +1,4 @@
+import {type Sport} from '@repside/contract/sports';
 import {addLocalDays, getLocalDate, type LocalDate, MINUTES_PER_DAY, resolveInstant} from '@repside/contract/time';
 import {addDays} from 'date-fns/addDays';
 import {and, eq, sql} from 'drizzle-orm';
@@ -19,8 +20,9 @@ export interface SlotDay {
 }
 
 interface SlotOptions {
-  /** Limits the starts to those at which this facility is open and has a free space. */
+  /** Limits the starts to those at which this facility is open and has a free space for `sport`. */
   facilityId?: string | null;
+  sport?: Sport;
   /** The booking being moved, whose own time counts as free. */
   ignoreBookingId?: string;
 }
@@ -37,7 +39,7 @@ const getListedScheduleStatement = cacheStatement((db) => db.select(scheduleColu
   .prepare('get_listed_schedule'));
 
 async function buildSlotDays(context: ServerContext, schedule: Schedule, from: Date, query: SlotQuery): Promise<SlotDay[]> {
-  const {trainerId, minutes, dayCount, facilityId, ignoreBookingId} = query;
+  const {trainerId, minutes, dayCount, facilityId, sport, ignoreBookingId} = query;
   const now = context.clock.now();
   const firstDate = getLocalDate(from, schedule.timeZone);
   const dates = range(dayCount).map((dayIndex) => addLocalDays(firstDate, dayIndex));
@@ -46,7 +48,7 @@ async function buildSlotDays(context: ServerContext, schedule: Schedule, from: D
 
   const startAt = resolveInstant(firstDate, 0, schedule.timeZone);
   const endAt = resolveInstant(firstDate, dayCount * MINUTES_PER_DAY, schedule.timeZone);
-  const facility = await loadFacilitySchedule(context, {facilityId, trainerId, startAt, endAt, ignoreBookingId});
+  const facility = await loadFacilitySchedule(context, {facilityId, trainerId, sport, startAt, endAt, ignoreBookingId});
   return days.map(({date, starts}) => ({date, starts: starts.filter((start) => hasFreeSpace(facility, start.getTime(), minutes))}));
 }
 

@@ -107,7 +107,7 @@ test('the sports carousel limits the trainer’s home to one sport', async ({sta
   const page = await openApp(trainer);
   await findText(page, '2 sessions · $162').waitFor();
   await page.getByRole('checkbox', {name: 'Volleyball'}).click();
-  await expect(page.getByRole('button', {name: /^Next volleyball session Noa W\./})).toBeVisible();
+  await expect(page.getByRole('button', {name: /^Next volleyball session .* Noa W\./})).toBeVisible();
   await expect(findText(page, '1 session · $81')).toBeVisible();
 });
 

@@ -26,6 +26,9 @@ export const TrainerHomeScreen: FC = () => {
     {icon: 'calendar-check-outline', label: 'Bookings', onPress: () => openBookings('upcoming')},
     {icon: 'clock-outline', label: 'Availability', onPress: () => navigate('Availability')},
     {icon: 'bank-outline', label: 'Payouts', onPress: () => navigate('Payouts')},
+    {icon: 'video-outline', label: 'Videos', onPress: () => navigate('MyVideos')},
+    {icon: 'account-group-outline', label: 'Teams', onPress: () => navigate('TeamList')},
+    {icon: 'email-fast-outline', label: 'Invites', onPress: () => navigate('Invites')},
   ];
   return (
     <ProHomePage sports={sports} selectedSport={sport} onSelectSport={setSport} activities={query.data?.activities}>

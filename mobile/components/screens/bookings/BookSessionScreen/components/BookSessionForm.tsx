@@ -63,9 +63,9 @@ export const BookSessionForm: FC<BookSessionFormProps> = ({options, firstAthlete
   const payment = usePaymentChoice(athlete, request.clearFailure);
 
   const [dayCount, setDayCount] = useState(getInitialDayCount(preset.date, trainer.timeZone));
-  const facilityId = locations.find(({id}) => id === values.locationId)?.facilityId ?? undefined;
+  const facilityId = locations.find(({id}) => id === values.locationId)?.facilityId;
   const slotsQuery = useQuery({
-    ...listSlotsOptions({path: {id: trainer.id}, query: {minutes: values.minutes, dayCount, facilityId}}),
+    ...listSlotsOptions({path: {id: trainer.id}, query: {minutes: values.minutes, dayCount, ...(facilityId && {facilityId, sport: values.sport})}}),
     placeholderData: keepPreviousData,
     // A request in progress holds its own slot, which a refetch would show as taken.
     enabled: !request.isInProgress,

@@ -14,7 +14,7 @@ import {openDirections} from '@/utils/device/openDirections';
 
 export const SessionCard: FC<{booking: BookingDetail}> = ({booking}) => {
   const navigation = useNavigation();
-  const {locationName, locationAddress, note} = booking;
+  const {locationName, locationAddress, facilityId, note} = booking;
   const calendarExport = useMutation({mutationFn: addToCalendar, meta: {skipRefresh: true}});
   const calendarEntry = {
     ...booking,
@@ -30,6 +30,7 @@ export const SessionCard: FC<{booking: BookingDetail}> = ({booking}) => {
           subtitle={locationAddress === locationName ? undefined : locationAddress}
           trailing={locationAddress !== '' && <TextLink label="Directions" onPress={() => openDirections(locationAddress)} />}
         />
+        {facilityId !== null && <ListRow icon="stadium-outline" title="About this facility" onPress={() => navigation.navigate('FacilityPage', {facilityId})} />}
         {note !== '' && <ListRow icon="note-text-outline" title="Note" subtitle={note} />}
         {booking.status === 'confirmed' && <ListRow icon="calendar-plus" title="Add to calendar" onPress={() => calendarExport.mutate(calendarEntry)} />}
         {booking.actions.includes('propose_move') && (
