@@ -1,6 +1,7 @@
 import {formatLocalDate} from '@repside/contract/formatTime';
 import {HOUR_MS} from '@repside/contract/time';
-import {addCard, createAccount, linkGuardian} from '#dev/factories/createAccount';
+import {addCard, createAccount, createManagedChild, linkGuardian} from '#dev/factories/createAccount';
+import {addTeamPlayer, buildEventInput, createSampleTeam} from '#dev/factories/createTeam';
 import {TEST_CARDS} from '#dev/standIns/processor/testCards';
 import {findText, saveCardInPopup, tapButton} from '../support/actions';
 import {
@@ -114,6 +115,45 @@ test('while the processor is down the form says "Try again shortly", and a retry
   stack.processor.fault = undefined;
   await submitBookingForm(page);
   await expectPendingTab(page);
+});
+
+test('a retry after a lost reply makes one booking', async ({openApp, trainer, athlete, readLedger}) => {
+  const page = await openApp(athlete, buildFormPath(trainer));
+  await fillBookingForm(page);
+  await page.route('**/bookings', (route) => route.fetch().then(() => route.abort()), {times: 1});
+  await submitBookingForm(page);
+  await expect(page.getByRole('alert')).toContainText('Try again shortly');
+  await submitBookingForm(page);
+  await expectPendingTab(page);
+  expect(await readLedger()).toEqual(['hold 6000']);
+});
+
+test('a missing address stops being an error once a listed place is chosen', async ({openApp, trainer, athlete}) => {
+  const page = await openApp(athlete, buildFormPath(trainer));
+  await fillBookingForm(page, {placeName: 'Another address'});
+  await submitBookingForm(page);
+  await expect(page.getByRole('alert')).toHaveText('Enter the street and city');
+  await requestSession(page, {placeName: 'Riverside Park'});
+});
+
+test('a time during a team event shows a warning', async ({stack, openApp, trainer, athlete}) => {
+  const team = await createSampleTeam(stack);
+  await addTeamPlayer(stack, team, athlete);
+  await stack.callApi(team.coach, 'POST', `/teams/${team.id}/events`, buildEventInput(stack, {date: getFutureDate(3), startTime: '09:30', endTime: '11:00'}));
+  const page = await openApp(athlete, buildFormPath(trainer));
+  await fillBookingForm(page);
+  await expect(findText(page, 'Clashes with a team event')).toBeInViewport();
+});
+
+test('a child added from the form is selected', async ({stack, openApp, trainer}) => {
+  const parent = await createAccount(stack, {role: 'parent'});
+  await createManagedChild(stack, parent, 'Avery Lindqvist', 15);
+  const page = await openApp(parent, buildFormPath(trainer));
+  await tapButton(page, 'Add a child');
+  await page.getByRole('textbox', {name: 'name'}).fill('Remy Lindqvist');
+  await page.getByLabel('Birth date').fill(getFutureDate(-14 * 370));
+  await tapButton(page, 'Add child');
+  await expect(page.getByRole('checkbox', {name: 'Remy, 14'})).toBeChecked();
 });
 
 test('a double tap makes one booking', async ({openApp, trainer, athlete, readLedger}) => {

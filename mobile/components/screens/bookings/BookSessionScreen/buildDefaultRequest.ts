@@ -18,7 +18,9 @@ export interface BookingPreset {
 export function buildDefaultRequest({trainer, athletes, locations}: BookingForm, preset: BookingPreset): BookingRequest {
   const minutes = SESSION_MINUTES.find((option) => option === preset.minutes) ?? SESSION_MINUTES[0];
   const presetLocation = locations.find(({id, facilityId}) => id === preset.locationId || facilityId === preset.facilityId);
-  const location = presetLocation ?? (preset.address ? undefined : locations[0]);
+  // A location that is not a facility offers every start that search and the profile show.
+  const defaultLocation = locations.find(({facilityId}) => facilityId === null) ?? locations[0];
+  const location = presetLocation ?? (preset.address ? undefined : defaultLocation);
   return {
     trainerId: trainer.id,
     athleteId: (athletes.find(({id}) => id === preset.athleteId) ?? athletes[0])?.id ?? '',

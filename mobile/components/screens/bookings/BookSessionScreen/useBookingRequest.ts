@@ -11,6 +11,8 @@ export interface BookingRequestState {
   sendRequest(body: BookingRequest): void;
   /** True from sending until the request fails, including any 3-D Secure step. */
   isInProgress: boolean;
+  /** True while the request may occupy its own slot: in progress, or after a failure in which only the reply may have been lost. */
+  mayHoldSlot: boolean;
   failure: ErrorBody | undefined;
   clearFailure(): void;
   /** Set while the card's bank waits for 3-D Secure. */
@@ -35,13 +37,15 @@ export function useBookingRequest(onRequested: () => void): BookingRequestState 
   const request = useMutation({...requestBookingMutation(), ...handlers});
   const authentication = useBankCheck(handlers);
   const withdrawal = useMutation(withdrawBookingMutation());
+  const isInProgress = request.isPending || bankCheck !== undefined || withdrawal.isPending;
 
   return {
     sendRequest(body) {
       setFailure(undefined);
       request.mutate({body});
     },
-    isInProgress: request.isPending || bankCheck !== undefined || withdrawal.isPending,
+    isInProgress,
+    mayHoldSlot: isInProgress || failure?.code === 'unavailable',
     failure,
     clearFailure: () => setFailure(undefined),
     bankStep: bankCheck && {

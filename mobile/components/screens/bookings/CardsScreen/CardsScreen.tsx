@@ -1,4 +1,5 @@
 import {formatCard} from '@repside/contract/money';
+import {CONSENT_AGE} from '@repside/contract/people';
 import {useMutation, useQuery} from '@tanstack/react-query';
 import {type FC, useState} from 'react';
 import {Card} from '@/components/blocks/Card/Card';
@@ -13,23 +14,26 @@ import {ScrollArea} from '@/components/blocks/ScrollArea/ScrollArea';
 import {SubmitButton} from '@/components/blocks/SubmitButton/SubmitButton';
 import {listCardsOptions, removeCardMutation} from '@/generated/@tanstack/react-query.gen';
 import {type SavedCard} from '@/generated/types.gen';
+import {useMember} from '@/hooks/useAccount';
 import {useAddCard} from '@/hooks/useAddCard';
 import {CardThumbnail} from './components/CardThumbnail';
 
 const formatExpiry = ({expiryMonth, expiryYear}: SavedCard): string => `Expires ${String(expiryMonth).padStart(2, '0')}/${String(expiryYear).slice(-2)}`;
 
 export const CardsScreen: FC = () => {
+  const canPay = useMember().age >= CONSENT_AGE;
+  const emptyText = canPay ? 'Add one now, and booking takes just a few taps.' : 'Your parent approves and pays for your sessions.';
   const query = useQuery(listCardsOptions());
   const addition = useAddCard();
   const [cardToRemove, setCardToRemove] = useState<SavedCard>();
   const closeSheet = (): void => setCardToRemove(undefined);
   const removal = useMutation({...removeCardMutation(), onSuccess: closeSheet});
   return (
-    <Page title="Cards" footer={<SubmitButton label="Add a card" isPending={addition.isPending} onPress={addition.mutate} />}>
+    <Page title="Cards" footer={canPay && <SubmitButton label="Add a card" isPending={addition.isPending} onPress={addition.mutate} />}>
       <ScrollArea isRefreshable>
         <QueryView query={query} skeletonRowCount={2}>
           {(cards) => (cards.length === 0
-            ? <EmptyState icon="credit-card-outline" title="No saved cards" text="Add one now, and booking takes just a few taps." />
+            ? <EmptyState icon="credit-card-outline" title="No saved cards" text={emptyText} />
             : cards.map((card) => (
                 <Card key={card.id} className="py-5 pr-5">
                   <ListRow

@@ -1,3 +1,4 @@
+import {FULL_REFUND_HOURS} from '@repside/contract/money';
 import {getLocalDate} from '@repside/contract/time';
 import {useMutation, useQuery} from '@tanstack/react-query';
 import {type FC, useState} from 'react';
@@ -21,7 +22,7 @@ function describeTerms(booking: BookingDetail): string {
   const name = getCounterpartFirstName(booking);
   return booking.side === 'trainer'
     ? `The session moves only if ${name} accepts. They can also cancel for a full refund instead.`
-    : `The session moves only if ${name} accepts, with no second charge. Moving doesn’t bring back a full refund that has already ended.`;
+    : `The session moves only if ${name} accepts, with no second charge. The full refund then lasts until ${FULL_REFUND_HOURS} hours before the new time, unless it has already ended.`;
 }
 
 export const MoveBookingScreen: FC<ScreenProps<'MoveBooking'>> = ({navigation, route: {params: {bookingId}}}) => {

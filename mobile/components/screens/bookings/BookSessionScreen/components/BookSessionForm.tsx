@@ -67,8 +67,8 @@ export const BookSessionForm: FC<BookSessionFormProps> = ({options, firstAthlete
   const slotsQuery = useQuery({
     ...listSlotsOptions({path: {id: trainer.id}, query: {minutes: values.minutes, dayCount, ...(facilityId && {facilityId, sport: values.sport})}}),
     placeholderData: keepPreviousData,
-    // A request in progress holds its own slot, which a refetch would show as taken.
-    enabled: !request.isInProgress,
+    // A refetch would show the request's own slot as taken.
+    enabled: !request.mayHoldSlot,
   });
 
   const trainerName = getFirstName(trainer.name);
@@ -84,7 +84,9 @@ export const BookSessionForm: FC<BookSessionFormProps> = ({options, firstAthlete
       timeZone={trainer.timeZone}
       hasFieldErrors={hasFieldErrors}
       onSubmit={(cardId) => form.handleSubmit({cardId, priceCents})}
-    />
+    >
+      {startAt !== undefined && <ClashWarning athleteId={athlete.id} startAt={startAt} minutes={values.minutes} />}
+    </RequestFooter>
   );
   return (
     <Page leading="close" title={`Book ${trainerName}`} footer={footer}>
@@ -106,7 +108,6 @@ export const BookSessionForm: FC<BookSessionFormProps> = ({options, firstAthlete
             </QueryView>
           )}
         </form.Field>
-        {startAt !== undefined && <ClashWarning athleteId={athlete.id} startAt={startAt} minutes={values.minutes} />}
         <Card>
           <RowGroup>
             {trainer.sports.length > 1 && <form.Field name="sport">{(field) => <SportRow sports={trainer.sports} {...bindField(field)} />}</form.Field>}

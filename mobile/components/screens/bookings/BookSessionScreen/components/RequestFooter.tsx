@@ -1,6 +1,6 @@
 import {type ErrorCode} from '@repside/contract/errors';
 import {calculateFullRefundDeadline, formatMoney, FULL_REFUND_HOURS} from '@repside/contract/money';
-import {type FC} from 'react';
+import {type FC, type PropsWithChildren} from 'react';
 import {Callout} from '@/components/blocks/Callout/Callout';
 import {SubmitButton} from '@/components/blocks/SubmitButton/SubmitButton';
 import {Typography} from '@/components/blocks/Typography/Typography';
@@ -45,13 +45,14 @@ const RequestButton: FC<RequestFooterProps> = ({request, payment: {cardId, cards
   );
 };
 
-/** The refund terms are pinned here, because a long list of times pushes the total out of view. */
-export const RequestFooter: FC<RequestFooterProps> = (props) => {
-  const {request: {failure}, startAt, timeZone, hasFieldErrors} = props;
+/** The refund terms and the warnings in `children` are pinned here, because a long list of times would push them out of view. */
+export const RequestFooter: FC<PropsWithChildren<RequestFooterProps>> = (props) => {
+  const {request: {failure}, startAt, timeZone, hasFieldErrors, children} = props;
   const nextStep = failure && NEXT_STEPS[failure.code];
   return (
     <>
       {failure && (nextStep ? <Callout variant="danger" title={failure.message} text={nextStep} /> : <Callout variant="danger" text={failure.message} />)}
+      {!failure && children}
       {hasFieldErrors && <Typography variant="label" tone="link" className="text-center">Check the marked fields</Typography>}
       {startAt !== undefined && <Typography variant="caption" className="-my-3 text-center">{describeRefundTerms(startAt, timeZone)}</Typography>}
       <RequestButton {...props} />

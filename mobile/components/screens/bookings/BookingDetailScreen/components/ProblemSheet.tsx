@@ -2,8 +2,7 @@ import {PROBLEM_REASON_LABELS, problemSchema} from '@repside/contract/inputs/boo
 import {formatMoney} from '@repside/contract/money';
 import {type FC} from 'react';
 import {ChipField} from '@/components/blocks/ChipField/ChipField';
-import {FormButton} from '@/components/blocks/FormButton/FormButton';
-import {Sheet} from '@/components/blocks/Sheet/Sheet';
+import {FormSheet} from '@/components/blocks/FormSheet/FormSheet';
 import {TextField} from '@/components/blocks/TextField/TextField';
 import {Typography} from '@/components/blocks/Typography/Typography';
 import {reportProblem} from '@/generated/sdk.gen';
@@ -21,11 +20,10 @@ export const ProblemSheet: FC<BookingSheetProps> = ({booking, onClose}) => {
     onSuccess: onClose,
   });
   return (
-    <Sheet title="Report a problem" onClose={onClose}>
+    <FormSheet form={form} title="Report a problem" submitLabel="Send report" onClose={onClose}>
       <Typography>We’ll hold the {formatMoney(booking.receipt.paidCents)} until {getCounterpartFirstName(booking)} refunds it or our team decides.</Typography>
       <form.Field name="reason">{(field) => <ChipField label="What went wrong?" options={REASON_OPTIONS} {...bindField(field)} />}</form.Field>
       <form.Field name="details">{(field) => <TextField multiline label="Details" {...bindField(field)} />}</form.Field>
-      <FormButton form={form} label="Send report" />
-    </Sheet>
+    </FormSheet>
   );
 };

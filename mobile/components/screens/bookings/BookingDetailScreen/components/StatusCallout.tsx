@@ -24,6 +24,7 @@ function describeNextStep(booking: BookingDetail): {title: string; text: string}
   }
   if (status === 'authorizing') return {title: 'Waiting for the bank', text: `The request goes to ${trainerName} once the bank holds ${price}.`};
   if (status !== 'pending') return undefined;
+  if (!expiresAt) return {title: 'Confirming the payment', text: `The session is booked as soon as the ${price} charge goes through.`};
   return side === 'trainer'
     ? {title: `Answer ${deadline}`, text: `The family is charged ${price} when you confirm.`}
     : {title: `Waiting for ${trainerName}`, text: `If ${trainerName} doesn’t confirm ${deadline}, the ${price} hold is released.`};

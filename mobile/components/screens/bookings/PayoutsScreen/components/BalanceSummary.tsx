@@ -1,4 +1,4 @@
-import {formatMoney} from '@repside/contract/money';
+import {formatMoney, PAYOUT_DELAY_HOURS} from '@repside/contract/money';
 import {type FC} from 'react';
 import {View} from 'react-native';
 import {Callout} from '@/components/blocks/Callout/Callout';
@@ -20,7 +20,7 @@ export const BalanceSummary: FC<{summary: PayoutBalances}> = ({summary: {account
     <View className="flex-row flex-wrap gap-10 overflow-hidden rounded-md bg-black p-15">
       <Gradient colors={HERO_GRADIENT} />
       <Balance label="Available" cents={availableCents} hint="In your next payout" />
-      <Balance label="Upcoming" cents={upcomingCents} hint="48 hours after each session" />
+      <Balance label="Upcoming" cents={upcomingCents} hint={`Sent ${PAYOUT_DELAY_HOURS} h after a session`} />
     </View>
     {accountStatus !== 'ready' && (
       <Callout

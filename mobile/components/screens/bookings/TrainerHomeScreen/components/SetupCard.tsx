@@ -35,7 +35,9 @@ export const SetupCard: FC<{setup: TrainerSetup}> = ({setup: {hasProfile, verifi
       <View className="flex-row gap-4">
         {steps.map(({screen}, index) => <View key={screen} className={mergeClasses('h-6 flex-1 rounded-full', index < doneCount ? 'bg-good' : 'bg-fill')} />)}
       </View>
-      <RowGroup>{openSteps.map((step) => <ListRow key={step.screen} {...step} onPress={() => navigation.navigate(step.screen)} />)}</RowGroup>
+      <RowGroup>
+        {openSteps.map((step) => <ListRow key={step.screen} {...step} onPress={() => navigation.navigate({name: step.screen, params: undefined})} />)}
+      </RowGroup>
     </Card>
   );
 };
