@@ -1,9 +1,10 @@
 import {randomUUID} from 'node:crypto';
-import {and, eq} from 'drizzle-orm';
-import {images} from '#server/db/schema/accounts';
+import {and, eq, not, notExists} from 'drizzle-orm';
+import {images, users} from '#server/db/schema/accounts';
 import {requireRecord} from '#server/RequestError';
 import {type ServerContext} from '#server/ServerContext';
 import {consumeRateLimit, type RateLimit} from '#server/services/RateLimitService/rateLimits';
+import {buildVisibleUserCondition} from '#server/services/UserService/userVisibility';
 import {resizePhoto} from './resizePhoto';
 
 const UPLOAD_LIMIT: RateLimit = {name: 'image-upload', maxCount: 30, windowMinutes: 60};
@@ -22,8 +23,10 @@ export async function storeImage(context: ServerContext, ownerId: string, file: 
   return id;
 }
 
-export async function readImage({db, media}: ServerContext, imageId: string): Promise<Buffer> {
-  const [image] = await db.select().from(images).where(eq(images.id, imageId));
+/** The profile photo of a deleted user or a locked child is not found. */
+export async function readImage({db, media, clock}: ServerContext, imageId: string): Promise<Buffer> {
+  const hiddenUsers = db.select({id: users.id}).from(users).where(and(eq(users.avatarImageId, imageId), not(buildVisibleUserCondition(clock.now()))));
+  const [image] = await db.select().from(images).where(and(eq(images.id, imageId), notExists(hiddenUsers)));
   return media.readFile(buildImageKey(requireRecord(image, 'photo').id));
 }
 

@@ -1,20 +1,9 @@
-import {expect, test as base} from '@playwright/test';
 import {abbreviateName} from '@repside/contract/people';
 import {DAY_MS} from '@repside/contract/time';
 import {SAMPLE_ACCOUNTS} from '#dev/samples/sampleAccounts';
 import {signInSampleAccount} from '#dev/samples/signInSampleAccount';
 import {findStoredTexts} from '#test/support/findStoredTexts';
-import {SAMPLE_TEMPLATE} from '#test/support/sampleTemplate';
-import {startTestStack} from '#test/support/startTestStack';
-
-// These tests need no browser. They are here because the sample data fills the tables of every feature.
-const test = base.extend({
-  async stack({}, provide) {
-    const stack = await startTestStack({template: SAMPLE_TEMPLATE, environment: {PROCESS_ROLE: 'api'}});
-    await provide(stack);
-    await stack.stop();
-  },
-});
+import {expect, test} from '../support/apiFixtures';
 
 async function listRemainsAfterErasure(stack, {name, email, username}) {
   stack.clock.offsetMs += 30 * DAY_MS;

@@ -50,6 +50,8 @@ test('waitlist', async ({stack, openApp}) => {
   const page = await openApp(await createAccount(stack, {zip: '02108'}));
   await findText(page, 'Where we are').waitFor();
   await captureScreen(page, 'account-waitlist');
+  await tapButton(page, /^Change ZIP code/);
+  await captureScreen(page, 'account-waitlist-zip');
 });
 
 test('onboarding of a minor', async ({stack, openApp}) => {

@@ -21,6 +21,9 @@ test('the link of a parent', async ({stack, openApp}) => {
   const page = await openApp(null, await waitForLinkPath(stack, 'robin@example.com'));
   await findText(page, 'Notice to parents').waitFor();
   await captureScreen(page, 'family-link-notice');
+  await tapButton(page, 'Decline');
+  await captureScreen(page, 'family-link-decline');
+  await tapButton(page, 'Not now');
   await answerGuardianLink(page, '2016-01-01', 'Robin Vance');
   await findText(page, '4 tries left').waitFor();
   await captureScreen(page, 'family-link-questions');
@@ -41,7 +44,7 @@ test('an expired link', async ({openApp}) => {
 
 test('family and child', async ({openApp}) => {
   const page = await openApp('parent', '/family');
-  await findText(page, 'Riley Kessler').waitFor();
+  await findText(page, 'Coming up').waitFor();
   await captureScreen(page, 'family-list');
   await tapButton(page, /^Riley Kessler/);
   await captureScreen(page, 'family-child');

@@ -38,7 +38,7 @@ export const PRIVACY_SECTIONS: {title: string; facts: Fact[]}[] = [
     facts: [
       {icon: 'account-clock-outline', title: `${ERASURE_DELAY_DAYS} days after you delete`, text: 'Your account is hidden at once. We then erase your personal data and files. Payment records stay, without names.'},
       {icon: 'timer-sand', title: `${CONSENT_WAIT_DAYS} days without consent`, text: `We then erase the child’s account and the parent’s e-mail. The same goes for an unfinished sign-up. After revoked consent, the account is deleted in ${REVOKED_RETENTION_DAYS} days.`},
-      {icon: 'bell-outline', title: 'Short-lived records', text: `Activity lasts ${ACTIVITY_RETENTION_DAYS} days, unclaimed roster places 30, guardian invitations ${GUARDIAN_LINK_TTL_DAYS} and unfinished uploads 3.`},
+      {icon: 'bell-outline', title: 'Short-lived records', text: `A trainer’s replaced document lasts 90 days, activity ${ACTIVITY_RETENTION_DAYS}, unclaimed roster places 30, guardian invitations ${GUARDIAN_LINK_TTL_DAYS} and unfinished uploads 3.`},
     ],
   },
   {
