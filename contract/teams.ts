@@ -21,8 +21,8 @@ export type MemberStatus = (typeof MEMBER_STATUSES)[number];
 export const INVITATION_TTL_DAYS = 30;
 
 export const INVITE_CODE_LENGTH = 8;
-/** Omits 0, O, 1, I, L, 2, Z, 5, S, 8, B, U and V, which are mistaken for each other. */
-export const INVITE_CODE_ALPHABET = '34679ACDEFGHJKMNPQRTWXY';
+/** Omits 0, O, 1, I, L, 2, Z, 5, S, 6, 8, B, U and V, which are mistaken for each other. */
+export const INVITE_CODE_ALPHABET = '3479ACDEFGHJKMNPQRTWXY';
 
 export const normalizeInviteCode = (text: string): string => text.replace(/[\s-]/g, '').toUpperCase();
 

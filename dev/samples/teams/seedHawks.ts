@@ -12,7 +12,7 @@ import {joinTeam} from '#server/services/TeamService/joinTeam';
 import {invitePlayer} from '#server/services/TeamService/playerInvitations';
 import {createSampleFamily, createSampleRoster} from './createSampleRoster';
 
-const PHOENIX_VENUE = {timeZone: 'America/Phoenix', locationName: 'Phoenix Sports Hall', locationAddress: '400 Sample Ave, Phoenix, AZ'} as const;
+const PHOENIX_VENUE = {timeZone: 'America/Phoenix', locationName: 'Phoenix Arena', locationAddress: '400 Sample Ave, Phoenix, AZ'} as const;
 
 /** Returns the next game. */
 async function seedSchedule({stack}: SampleWorld, team: SampleTeam, members: TeamMemberRow[]): Promise<TeamEventRow> {
@@ -53,7 +53,8 @@ export async function seedHawks(world: SampleWorld): Promise<void> {
   await addTeamAssistant(stack, team, assistant);
   const members = await createSampleRoster(world, team, {knownAthletes: children, playerCount: 11, age: 14, positions: ['Guard', 'Forward', 'Center']});
   const game = await seedSchedule(world, team, members);
-  await context.db.insert(teamTrainers).values(trainers.slice(0, 2).map(({id}) => ({teamId: team.id, trainerId: id, createdAt: now})));
+  const localTrainers = trainers.filter(({sports, city}) => sports.includes(team.sport) && city === coach.city);
+  await context.db.insert(teamTrainers).values(localTrainers.slice(0, 2).map(({id}) => ({teamId: team.id, trainerId: id, createdAt: now})));
 
   const pinnedText = 'Winter Classic is in Phoenix, so game times are Arizona time. Pack both jerseys, and bring a copy of your birth certificate for check-in.';
   const pinned = await postAnnouncement(context, coach, team.id, {text: pinnedText, isPinned: true});

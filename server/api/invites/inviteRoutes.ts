@@ -2,11 +2,12 @@ import {SELECTABLE_ROLES} from '@repside/contract/roles';
 import {sortBy} from 'es-toolkit';
 import {z} from 'zod';
 import {defineRoute, type Route} from '#server/api/defineRoute';
+import {listFacilityInvites} from '#server/services/FacilityService/linkViews';
 import {listFamilyInvites} from '#server/services/FamilyService/familyInvites';
 import {listTeamInvites} from '#server/services/TeamService/teamInvites';
 import {inviteItemSchema} from './inviteSchemas';
 
-const INVITE_SOURCES = [listTeamInvites, listFamilyInvites];
+const INVITE_SOURCES = [listTeamInvites, listFacilityInvites, listFamilyInvites];
 
 export const inviteRoutes: Route[] = [
   defineRoute({

@@ -8,6 +8,7 @@ import {cancelEvent, createEvent, deleteEvent, restoreEvent, updateEvent} from '
 import {getEventDetail} from '#server/services/TeamEventService/eventDetail';
 import {answerEvent, recordAttendance, remindUnanswered} from '#server/services/TeamEventService/eventResponses';
 import {listEventPage} from '#server/services/TeamEventService/eventViews';
+import {listTeamVenues} from '#server/services/TeamEventService/teamVenues';
 import {personSchema, teamEventSchema} from './teamSchemas';
 
 const memberIdSchema = idParamsSchema.shape.id;
@@ -36,6 +37,15 @@ export const teamEventRoutes: Route[] = [
     query: z.object({period: z.enum(['upcoming', 'past']).default('upcoming'), cursor: createCursorSchema(z.tuple([z.iso.datetime(), z.uuid()]))}),
     response: createPageSchema(teamEventSchema),
     handle: ({context, viewer, params, query}) => listEventPage(context, viewer, params.id, query),
+  }),
+  defineRoute({
+    operationId: 'listTeamVenues',
+    method: 'GET',
+    url: '/teams/:id/venues',
+    audience: SELECTABLE_ROLES,
+    params: idParamsSchema,
+    response: z.array(teamEventSchema.pick({locationName: true, locationAddress: true, timeZone: true}).meta({id: 'TeamVenue'})),
+    handle: ({context, viewer, params}) => listTeamVenues(context, viewer, params.id),
   }),
   defineRoute({
     operationId: 'createTeamEvent',

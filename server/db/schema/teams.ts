@@ -74,6 +74,10 @@ export const teamEvents = pgTable('team_events', {
   arrivalMinutes: integer().notNull().default(0),
   /** The iCalendar SEQUENCE, incremented by every change. */
   sequence: integer().notNull().default(0),
+  /** Triggers on `team_event_responses` maintain these three counts. */
+  goingCount: integer().notNull().default(0),
+  maybeCount: integer().notNull().default(0),
+  outCount: integer().notNull().default(0),
   remindedAt: timestamptz(),
   cancelledAt: timestamptz(),
 });
@@ -94,6 +98,8 @@ export const teamAnnouncements = pgTable('team_announcements', {
   serial: bigint({mode: 'number'}).notNull().generatedAlwaysAsIdentity(),
   text: text().notNull(),
   isPinned: boolean().notNull(),
+  /** Maintained by triggers on `team_announcement_reads`. */
+  seenCount: integer().notNull().default(0),
   createdAt: timestamptz().notNull(),
 });
 export type TeamAnnouncementRow = typeof teamAnnouncements.$inferSelect;

@@ -45,10 +45,6 @@ export const IS_UP_NEXT = sql`${buildEndsAfterCondition(NOW)} and team_events.ca
 const VIEW_COLUMNS = {
   ...getTableColumns(teamEvents),
   gameCount: sql<number>`(select count(*)::int from team_events game where game.tournament_id = team_events.id and game.cancelled_at is null)`,
-  counts: sql<Record<RsvpAnswer, number>>`(
-    select json_build_object(
-      'going', count(*) filter (where answer = 'going'), 'maybe', count(*) filter (where answer = 'maybe'), 'out', count(*) filter (where answer = 'out'))
-    from team_event_responses where event_id = team_events.id)`,
   answers: sql<Record<string, RsvpAnswer | null> | null>`(
     select json_object_agg(member_id, answer) from team_event_responses
     where event_id = team_events.id and member_id = any((select ${sql.placeholder('memberIds')}::uuid[])::uuid[]))`,
@@ -70,7 +66,7 @@ function createEventLoader(statementName: string, condition: SQL, {limit, isDesc
       ...row,
       isCancelled: row.cancelledAt !== null,
       isOpen: !row.cancelledAt && !team.archivedAt && row.endAt > now,
-      counts: {...row.counts, noReply: team.playerCount - row.counts.going - row.counts.maybe - row.counts.out},
+      counts: {going: row.goingCount, maybe: row.maybeCount, out: row.outCount, noReply: team.playerCount - row.goingCount - row.maybeCount - row.outCount},
       householdAnswers: listAcceptedPlayers(team).map((player) => ({...player, age: getAge(player, now), answer: row.answers?.[player.memberId] ?? null})),
     })));
   };

@@ -18,13 +18,17 @@ const PAGE_SIZE = 20;
 const POST_LIMIT: RateLimit = {name: 'team-announcement', maxCount: 30, windowMinutes: 60};
 
 /** `seenCount` is null for viewers who are not staff. */
-type AnnouncementView = TeamAnnouncementRow & {authorName: string; authorAvatarUrl: string | null; seenCount: number | null; isUnread: boolean};
+type AnnouncementView = Omit<TeamAnnouncementRow, 'seenCount'> & {
+  authorName: string;
+  authorAvatarUrl: string | null;
+  seenCount: number | null;
+  isUnread: boolean;
+};
 
 const getPageStatement = cacheStatement((db) => db.select({
   ...getTableColumns(teamAnnouncements),
   authorName: users.name,
   authorImageId: users.avatarImageId,
-  seenCount: sql<number>`(select count(*)::int from team_announcement_reads where announcement_id = team_announcements.id)`,
   householdSeenCount: sql<number>`(
     select count(*)::int from team_announcement_reads where announcement_id = team_announcements.id and member_id = any(${sql.placeholder('memberIds')}))`,
 }).from(teamAnnouncements)

@@ -1,4 +1,4 @@
-import {and, eq, inArray, isNull, ne, sql} from 'drizzle-orm';
+import {and, eq, inArray, isNull, ne, type SQL, sql} from 'drizzle-orm';
 import {activities, identities, users} from '#server/db/schema/accounts';
 import {
   calendarFeeds, teamAnnouncements, teamEventResponses, teamEvents, teamMembers, type TeamRow, teams, teamStaff, teamStaffInvitations, teamTrainers,
@@ -8,6 +8,9 @@ import {type AccountDataHandler} from '#server/services/AccountService/AccountDa
 import {writeArchivedState} from './teamLifecycle';
 import {publishTeamChange} from './teamNotices';
 import {transferTeam} from './teamStaff';
+
+const buildUserTeamCondition = (userId: string): SQL =>
+  sql`teams.id in (select team_id from team_staff where user_id = ${userId} union select team_id from team_members where user_id = ${userId})`;
 
 /** The assistant who has been on the team longest. */
 async function findSuccessor({db}: ServerContext, team: TeamRow): Promise<{id: string; name: string} | undefined> {
@@ -40,8 +43,7 @@ async function exportData({db}: ServerContext, userId: string): Promise<Record<s
 }
 
 async function describeDeletion(context: ServerContext, userId: string): Promise<string[]> {
-  const activeTeams = await context.db.select().from(teams).orderBy(teams.name).where(sql`archived_at is null and id in (
-    select team_id from team_staff where user_id = ${userId} union select team_id from team_members where user_id = ${userId})`);
+  const activeTeams = await context.db.select().from(teams).where(and(buildUserTeamCondition(userId), isNull(teams.archivedAt))).orderBy(teams.name);
   return Promise.all(activeTeams.map(async (team) => {
     if (team.coachId !== userId) return `The account leaves ${team.name}.`;
     const successor = await findSuccessor(context, team);
@@ -52,14 +54,15 @@ async function describeDeletion(context: ServerContext, userId: string): Promise
 
 async function removeUserFromTeams(transaction: ServerContext, userId: string): Promise<void> {
   const {db} = transaction;
-  for (const team of await db.select().from(teams).where(eq(teams.coachId, userId)).orderBy(teams.id).for('no key update')) {
+  const lockedTeams = await db.select().from(teams).where(buildUserTeamCondition(userId)).orderBy(teams.id).for('no key update');
+  for (const team of lockedTeams.filter(({coachId}) => coachId === userId)) {
     const successor = await findSuccessor(transaction, team);
     if (successor) await transferTeam(transaction, team, successor.id);
     else await writeArchivedState(transaction, team, true);
   }
   const announcements = await db.delete(teamAnnouncements).where(eq(teamAnnouncements.authorId, userId)).returning();
-  const staffRows = await db.delete(teamStaff).where(eq(teamStaff.userId, userId)).returning();
-  const memberRows = await db.delete(teamMembers).where(eq(teamMembers.userId, userId)).returning();
+  await db.delete(teamStaff).where(eq(teamStaff.userId, userId));
+  await db.delete(teamMembers).where(eq(teamMembers.userId, userId));
   await db.delete(teamTrainers).where(eq(teamTrainers.trainerId, userId));
   await db.delete(calendarFeeds).where(eq(calendarFeeds.userId, userId));
   // A team notice that names a person has their id as its `refId`.
@@ -68,7 +71,7 @@ async function removeUserFromTeams(transaction: ServerContext, userId: string): 
   const emails = db.select({email: identities.email}).from(identities).innerJoin(users, eq(users.authId, identities.id)).where(eq(users.id, userId));
   await db.delete(teamStaffInvitations).where(inArray(teamStaffInvitations.email, emails));
   await db.update(teamMembers).set({invitedEmail: null, contactPhone: ''}).where(inArray(teamMembers.invitedEmail, emails));
-  for (const {teamId} of [...staffRows, ...memberRows]) await publishTeamChange(transaction, teamId);
+  for (const team of lockedTeams) await publishTeamChange(transaction, team.id);
 }
 
 export const teamAccountData: AccountDataHandler = {

@@ -48,7 +48,7 @@ const SUMMARY_COLUMNS = {
   rosterPreview: sql<PreviewPlayer[]>`(select coalesce(json_agg(preview), '[]') from (
     select member.id, users.name, users.avatar_image_id as "avatarImageId", member.status = 'waiting' as "isNew"
     from team_members member join users on users.id = member.user_id
-    where member.team_id = teams.id and ${buildVisibleUserCondition(sql.placeholder('now'))}
+    where member.team_id = teams.id and (member.status = 'accepted' or ${TEAM_ACCESS_COLUMNS.isStaff}) and ${buildVisibleUserCondition(sql.placeholder('now'))}
     order by member.status desc, member.joined_at desc, member.id limit ${sql.raw(String(ROSTER_PREVIEW_SIZE))}) preview)`,
 };
 
@@ -67,7 +67,7 @@ const getDashboardStatement = cacheStatement((db) => db.select({
 /** Removes what the viewer's role may not see. */
 function buildTeamSummary(row: SummaryRow): TeamSummary {
   const isWaiting = row.role === 'waiting';
-  const visiblePlayers = isWaiting ? [] : row.rosterPreview.filter((player) => row.isStaff || !player.isNew);
+  const visiblePlayers = isWaiting ? [] : row.rosterPreview;
   return {
     ...row,
     logoUrl: buildImageUrl(row.logoImageId),

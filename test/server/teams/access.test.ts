@@ -54,6 +54,7 @@ beforeAll(async () => {
     ['POST', `${teamUrl}/announcements`, {text: 'Hello', isPinned: false}],
     ['POST', `${teamUrl}/imports/roster`, buildFileForm('Name\nNew Player')],
     ['POST', `${teamUrl}/imports/roster/preview`, buildFileForm('Name\nSecret Player')],
+    ['GET', `${teamUrl}/venues`],
     ['GET', `${teamUrl}/exports/roster`],
     ['GET', `${teamUrl}/exports/schedule`],
     ['PUT', trainerUrl],

@@ -38,3 +38,11 @@ test('the coach sees which families have seen an announcement', async () => {
   const readers = await stack.callApi(team.coach, 'GET', `/announcements/${id}/readers`);
   expect(readers).toMatchObject([{name: 'Ada Reader', readAt: stack.clock.now().toISOString()}, {name: 'Bo Absent', readAt: null}]);
 });
+
+test('a family that reads an announcement twice is counted once', async () => {
+  const {guardian} = await addFamily(team);
+  const body = {announcementIds: [(await postAnnouncement('Bring both jerseys')).id]};
+  await stack.callApi(guardian, 'POST', `${url}/seen`, body);
+  await stack.callApi(guardian, 'POST', `${url}/seen`, body);
+  expect((await stack.callApi(team.coach, 'GET', url)).items).toMatchObject([{seenCount: 1}]);
+});

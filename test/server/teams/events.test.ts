@@ -36,6 +36,12 @@ test('a move reaches a guardian by push and by e-mail', async () => {
   expect(stack.mail.listMessagesTo(family.guardian.email).map(({text}) => text).join()).toContain('was Tue, Mar 2, 6:00 PM');
 });
 
+test('venues are listed once each, most used first', async () => {
+  await createEvent(team, {locationName: 'Away Gym', date: '2027-04-01'});
+  await createEvent(team, {locationName: 'Home Gym', repeatUntil: '2027-03-09'});
+  expect(await stack.callApi(team.coach, 'GET', `/teams/${team.id}/venues`)).toMatchObject([{locationName: 'Home Gym'}, {locationName: 'Away Gym'}]);
+});
+
 test('saving an event unchanged sends no notice', async () => {
   await updateEvent(team, await createEvent(team));
   expect(await listNoticeTitles(family.guardian)).toEqual(['New: Practice']);
@@ -126,6 +132,13 @@ describe('a tournament', () => {
     expect(await listCancelledFlags()).toEqual([false, false]);
   });
 
+  test('is deleted with its answered games', async () => {
+    await answerEvent(tournament, 'going');
+    await postAction(tournament, 'cancel', {scope: 'one'});
+    await stack.callApi(team.coach, 'DELETE', `/team-events/${tournament.id}`);
+    expect(await listEvents(team)).toEqual([]);
+  });
+
   test('passes an answer to present and future games', async () => {
     await answerEvent(tournament, 'going');
     await createEvent(team, {...GAME, date: '2027-03-07', tournamentId: tournament.id});
@@ -152,6 +165,12 @@ describe('answers', () => {
     await answerEvent(event, 'out');
     await answerEvent(event, 'maybe');
     expect((await getEventDetail(event, team.coach)).event.counts).toEqual({going: 1, maybe: 1, out: 0, noReply: 1});
+  });
+
+  test('of a removed player leave the counts', async () => {
+    await answerEvent(event, 'going');
+    await stack.callApi(team.coach, 'DELETE', `/team-members/${family.member.id}`);
+    expect((await getEventDetail(event, team.coach)).event.counts).toEqual({going: 0, maybe: 0, out: 0, noReply: 0});
   });
 
   test('close when the event ends', async () => {

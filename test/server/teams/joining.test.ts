@@ -19,7 +19,7 @@ beforeEach(async () => {
 });
 
 test('an invite code has 8 characters and none that look alike', () => {
-  expect(team.inviteCode).toMatch(/^[^0O1IL2Z5S8BUVa-z]{8}$/);
+  expect(team.inviteCode).toMatch(/^[^0O1IL2Z5S68BUVa-z]{8}$/);
 });
 
 test('a code is accepted in lower case and with spaces', async () => {

@@ -12,6 +12,8 @@ interface CountdownCardProps {
   title: string;
   subtitle: string;
   startAt: string;
+  /** Replaces the countdown when `startAt` is not a real clock time. */
+  figure?: string;
   onPress(): void;
 }
 
@@ -20,7 +22,7 @@ function formatCountdown(remainingMs: number): string {
   return remainingMs < DAY_MS ? new Date(remainingMs).toISOString().slice(11, 19) : formatDuration(remainingMs);
 }
 
-export const CountdownCard: FC<CountdownCardProps> = ({label, title, subtitle, startAt, onPress}) => {
+export const CountdownCard: FC<CountdownCardProps> = ({label, title, subtitle, startAt, figure, onPress}) => {
   const now = useNow(1000);
   return (
     <Card onPress={onPress} className="flex-row items-center">
@@ -30,7 +32,7 @@ export const CountdownCard: FC<CountdownCardProps> = ({label, title, subtitle, s
         <Typography variant="caption">{subtitle}</Typography>
       </View>
       <Typography variant="display" tone="link" className="text-[36px]" style={{fontVariant: ['tabular-nums']}} maxFontSizeMultiplier={1.2}>
-        {formatCountdown(Date.parse(startAt) - now)}
+        {figure ?? formatCountdown(Date.parse(startAt) - now)}
       </Typography>
     </Card>
   );

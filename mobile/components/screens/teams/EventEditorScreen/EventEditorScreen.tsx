@@ -3,8 +3,8 @@ import {getFirstDate} from '@repside/contract/teamEvents';
 import {useQuery} from '@tanstack/react-query';
 import {pick} from 'es-toolkit';
 import {type FC} from 'react';
-import {hasFreshData} from '@/components/screens/teams/shared/hasFreshData';
 import {LoadingPage} from '@/components/screens/teams/shared/LoadingPage';
+import {useSettledData} from '@/components/screens/teams/shared/useSettledData';
 import {getTeamDashboardOptions, getTeamEventOptions} from '@/generated/@tanstack/react-query.gen';
 import {type TeamEvent} from '@/generated/types.gen';
 import {type ScreenProps} from '@/routes/defineScreen';
@@ -23,6 +23,7 @@ export const EventEditorScreen: FC<ScreenProps<'EventEditor'>> = ({navigation, r
   const sourceEventId = eventId ?? tournamentId;
   const teamQuery = useQuery({...getTeamDashboardOptions({path: {id: teamId}}), enabled: !sourceEventId});
   const eventQuery = useQuery({...getTeamEventOptions({path: {id: sourceEventId ?? ''}}), enabled: sourceEventId !== undefined});
+  const event = useSettledData(eventQuery)?.event;
 
   if (!sourceEventId) {
     if (!teamQuery.data) return <LoadingPage title="New event" query={teamQuery} />;
@@ -31,8 +32,7 @@ export const EventEditorScreen: FC<ScreenProps<'EventEditor'>> = ({navigation, r
   }
 
   const title = eventId ? 'Edit event' : 'New game';
-  if (!hasFreshData(eventQuery)) return <LoadingPage title={title} query={eventQuery} />;
-  const {event} = eventQuery.data;
+  if (!event) return <LoadingPage title={title} query={eventQuery} />;
   return (
     <EventForm
       title={title}

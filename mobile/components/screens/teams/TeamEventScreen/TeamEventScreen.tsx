@@ -1,8 +1,6 @@
 import {EVENT_KIND_LABELS, formatEventTitle} from '@repside/contract/teamEvents';
 import {useQuery} from '@tanstack/react-query';
 import {type FC} from 'react';
-import {View} from 'react-native';
-import {Badge} from '@/components/blocks/Badge/Badge';
 import {Button} from '@/components/blocks/Button/Button';
 import {Callout} from '@/components/blocks/Callout/Callout';
 import {Card} from '@/components/blocks/Card/Card';
@@ -13,6 +11,7 @@ import {ScrollArea} from '@/components/blocks/ScrollArea/ScrollArea';
 import {TextLink} from '@/components/blocks/TextLink/TextLink';
 import {Typography} from '@/components/blocks/Typography/Typography';
 import {EventRow} from '@/components/screens/teams/shared/EventRow';
+import {HeroTitle} from '@/components/screens/teams/shared/HeroTitle';
 import {LoadingPage} from '@/components/screens/teams/shared/LoadingPage';
 import {getTeamEventOptions} from '@/generated/@tanstack/react-query.gen';
 import {type ScreenProps} from '@/routes/defineScreen';
@@ -29,22 +28,13 @@ export const TeamEventScreen: FC<ScreenProps<'TeamEvent'>> = ({navigation, route
   const {event, teamName, canManage, canTakeAttendance, tournament, games, players} = query.data;
   const {teamId} = event;
   const canEdit = canManage && !event.isCancelled;
-  const title = (
-    <>
-      <Typography role="heading" variant="title" tone="white" numberOfLines={3}>{formatEventTitle(event)}</Typography>
-      <View className="flex-row flex-wrap items-center gap-x-6">
-        <Typography tone="hero-muted" className="shrink">{teamName}</Typography>
-        <Badge variant="role" label={EVENT_KIND_LABELS[event.kind]} />
-      </View>
-    </>
-  );
   const editButton = <IconButton icon="pencil-outline" label="Edit event" tone="white" onPress={() => navigation.navigate('EventEditor', {teamId, eventId})} />;
   const addGameLink = <TextLink label="Add a game" onPress={() => navigation.navigate('EventEditor', {teamId, tournamentId: eventId})} />;
 
   return (
     <Page
       isHero
-      title={title}
+      title={<HeroTitle title={formatEventTitle(event)} subtitle={teamName} badge={EVENT_KIND_LABELS[event.kind]} />}
       actions={canEdit && editButton}
       footer={canTakeAttendance && players.length > 0 && <Button label="Take attendance" onPress={() => navigation.navigate('Attendance', {eventId})} />}
     >

@@ -1,14 +1,14 @@
 import {useQuery} from '@tanstack/react-query';
 import {type FC} from 'react';
-import {hasFreshData} from '@/components/screens/teams/shared/hasFreshData';
 import {LoadingPage} from '@/components/screens/teams/shared/LoadingPage';
+import {useSettledData} from '@/components/screens/teams/shared/useSettledData';
 import {getTeamPlayerRecordOptions} from '@/generated/@tanstack/react-query.gen';
 import {type ScreenProps} from '@/routes/defineScreen';
 import {PlayerForm} from './components/PlayerForm';
 
 export const TeamPlayerScreen: FC<ScreenProps<'TeamPlayer'>> = ({navigation, route}) => {
   const query = useQuery(getTeamPlayerRecordOptions({path: {id: route.params.memberId}}));
-  if (!hasFreshData(query)) return <LoadingPage title="Player" query={query} />;
-  const player = query.data;
+  const player = useSettledData(query);
+  if (!player) return <LoadingPage title="Player" query={query} />;
   return <PlayerForm player={player} onDone={() => navigation.popTo('Team', {teamId: player.teamId, section: 'roster'})} />;
 };

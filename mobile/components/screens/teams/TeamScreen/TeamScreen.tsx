@@ -1,12 +1,15 @@
-import {isStaffRole} from '@repside/contract/teams';
+import {isStaffRole, TEAM_TYPE_LABELS} from '@repside/contract/teams';
 import {useQuery} from '@tanstack/react-query';
 import {type FC, type ReactElement} from 'react';
+import {View} from 'react-native';
 import {Button} from '@/components/blocks/Button/Button';
 import {IconButton} from '@/components/blocks/IconButton/IconButton';
 import {Page} from '@/components/blocks/Page/Page';
 import {QueryView} from '@/components/blocks/QueryView/QueryView';
 import {ScrollArea} from '@/components/blocks/ScrollArea/ScrollArea';
 import {SegmentedTabs} from '@/components/blocks/SegmentedTabs/SegmentedTabs';
+import {HeroTitle} from '@/components/screens/teams/shared/HeroTitle';
+import {formatTeamCategory} from '@/components/screens/teams/shared/teamText';
 import {getTeamDashboardOptions} from '@/generated/@tanstack/react-query.gen';
 import {type ScreenProps} from '@/routes/defineScreen';
 import {isAccessDenied} from '@/utils/requestErrors';
@@ -14,7 +17,6 @@ import {EventsSection} from './components/EventsSection';
 import {NewsSection} from './components/NewsSection';
 import {OverviewSection} from './components/OverviewSection';
 import {RosterSection} from './components/RosterSection';
-import {TeamTitle} from './components/TeamTitle';
 import {WaitingNotice} from './components/WaitingNotice';
 
 const SECTIONS = [
@@ -45,7 +47,7 @@ export const TeamScreen: FC<ScreenProps<'Team'>> = ({navigation, route}) => {
     if (team.role === 'waiting') return <WaitingNotice team={team} />;
     return (
       <>
-        <SegmentedTabs options={SECTIONS} value={section} onChange={openSection} className="z-10 mx-15 -mb-5 mt-15" />
+        <View className="z-10 -mb-15 bg-page px-15 pb-10 pt-15"><SegmentedTabs options={SECTIONS} value={section} onChange={openSection} /></View>
         {section === 'overview' && <OverviewSection dashboard={query.data} canManage={canManage} onOpenSection={openSection} />}
         {section === 'roster' && <RosterSection team={team} canManage={canManage} />}
         {section === 'events' && <EventsSection teamId={teamId} canManage={canManage} />}
@@ -57,7 +59,7 @@ export const TeamScreen: FC<ScreenProps<'Team'>> = ({navigation, route}) => {
   return (
     <Page
       isHero
-      title={team ? <TeamTitle team={team} /> : 'Team'}
+      title={team ? <HeroTitle title={team.name} subtitle={formatTeamCategory(team)} badge={TEAM_TYPE_LABELS[team.type]} logoUrl={team.logoUrl} /> : 'Team'}
       actions={team && <IconButton icon="cog-outline" label="Team settings" tone="white" onPress={() => navigation.navigate('TeamSettings', {teamId})} />}
       footer={action && <Button label={action.label} onPress={() => navigation.navigate(action.screenName, {teamId})} />}
     >

@@ -22,20 +22,19 @@ export const TeamTrainersScreen: FC<ScreenProps<'TeamTrainers'>> = ({navigation,
 
   const renderTrainers = ({trainers, canManage, canBook}: TeamTrainers): ReactNode => {
     if (trainers.length === 0) {
-      const text = canManage ? 'Recommend verified trainers, and families can book them from here.' : 'Trainers that the coaches recommend will appear here.';
-      const action = {label: 'Find a trainer', onPress: () => navigation.navigate('FindTrainer')};
-      return <EmptyState icon="whistle-outline" title="No recommendations yet" text={text} action={canManage ? undefined : action} />;
+      const text = canManage ? 'Recommend verified trainers, and families can book them from here.' : 'Ask your coach which trainers they trust.';
+      return <EmptyState icon="whistle-outline" title="No recommendations yet" text={text} />;
     }
     return trainers.map((trainer) => (
-      <View key={trainer.id} className="rounded-md bg-fill">
+      <View key={trainer.id} className="rounded-md bg-card shadow-card">
         <TrainerCard trainer={trainer} onPress={() => navigation.navigate('TrainerProfile', {trainerId: trainer.id})} />
-        <View className="flex-row flex-wrap justify-around">
+        <View className="flex-row flex-wrap justify-around rounded-b-md border-t border-fill bg-card">
           {canBook && (
             <Button variant="quiet" label={`Book ${getFirstName(trainer.name)}`} onPress={() => navigation.navigate('BookSession', {trainerId: trainer.id})} />
           )}
           {canManage && (
             <SubmitButton
-              variant="secondary"
+              variant="quiet"
               label="Stop recommending"
               isPending={withdrawal.isPending && withdrawal.variables.path.trainerId === trainer.id}
               onPress={() => withdrawal.mutate({path: {id: teamId, trainerId: trainer.id}})}

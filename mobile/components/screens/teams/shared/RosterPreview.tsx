@@ -29,7 +29,12 @@ export const RosterPreview: FC<{team: Team; onPress(): void}> = ({team, onPress}
       </View>
       <View className="flex-row" style={{gap: AVATAR_GAP}} onLayout={({nativeEvent}) => fitSlots(nativeEvent.layout.width)}>
         {totalCount === 0 && <Typography tone="muted" className="flex-1">No players yet. They appear here as soon as they enter the code.</Typography>}
-        {players.map(({id, name, avatarUrl}) => <Avatar key={id} name={name} url={avatarUrl} size={AVATAR_SIZE} shape="circle" />)}
+        {players.map(({id, name, avatarUrl, isNew}) => (
+          <View key={id}>
+            <Avatar name={name} url={avatarUrl} size={AVATAR_SIZE} shape="circle" />
+            {isNew && <View className="absolute -right-1 -top-1 h-15 w-15 rounded-full border-2 border-card bg-star" />}
+          </View>
+        ))}
         {totalCount > players.length && (
           <View className="items-center justify-center rounded-full bg-fill" style={{width: AVATAR_SIZE, height: AVATAR_SIZE}}>
             <Typography variant="figure" allowFontScaling={false} className="text-[17px]">+{totalCount - players.length}</Typography>

@@ -23,3 +23,5 @@ export function formatTimeOfDay(event: EventTiming): string {
   if (event.isTimeTbd) return 'Time TBD';
   return getLastDate(event) === getFirstDate(event) ? 'All day' : `Until ${formatLocalDate(getLastDate(event), 'weekday')}`;
 }
+
+export const isInOtherTimeZone = ({startAt, timeZone}: TeamEvent): boolean => formatVenueTime(startAt, 'time') !== formatInstant(startAt, 'time', timeZone);

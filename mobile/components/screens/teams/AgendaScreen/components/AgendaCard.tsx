@@ -1,13 +1,14 @@
 import {formatInstant} from '@repside/contract/formatTime';
 import {getFirstName} from '@repside/contract/people';
 import {hasClockTime} from '@repside/contract/teamEvents';
+import {compact} from 'es-toolkit';
 import {type FC} from 'react';
 import {View} from 'react-native';
 import {Badge} from '@/components/blocks/Badge/Badge';
 import {Card} from '@/components/blocks/Card/Card';
 import {Icon} from '@/components/blocks/Icon/Icon';
 import {Typography} from '@/components/blocks/Typography/Typography';
-import {formatTimeOfDay, joinDetails} from '@/components/screens/teams/shared/teamText';
+import {formatTimeOfDay} from '@/components/screens/teams/shared/teamText';
 import {type AgendaItem} from '@/generated/types.gen';
 import {useMember} from '@/hooks/useAccount';
 import {useOpenPath} from '@/hooks/useOpenPath';
@@ -30,7 +31,7 @@ export const AgendaCard: FC<{item: AgendaItem}> = ({item}) => {
         <View className="flex-1">
           <Typography variant="label" tone={item.isCancelled ? 'muted' : 'link'}>{time}</Typography>
           <Typography variant="heading" className={item.isCancelled ? 'line-through' : 'no-underline'}>{item.title}</Typography>
-          <Typography variant="caption">{joinDetails(item.teamName, item.locationName)}</Typography>
+          <Typography variant="caption">{compact([item.teamName, item.locationName]).join('\n')}</Typography>
         </View>
         <View className="max-w-[30%] items-end gap-5">
           {item.people.filter(({id}) => id !== member.id).map(({id, name}) => <Badge key={id} label={getFirstName(name)} />)}

@@ -29,7 +29,7 @@ export const CoachQuickActions: FC<{teams: Team[]}> = ({teams}) => {
           {icon: 'calendar-plus', label: 'Add event', onPress: startEvent},
           {icon: 'calendar-month-outline', label: 'Agenda', onPress: () => navigation.navigate('Agenda')},
           {icon: 'calendar-check-outline', label: 'Bookings', onPress: () => navigation.navigate('Tabs', {screen: 'Bookings'})},
-          {icon: 'magnify', label: 'Trainers', onPress: () => navigation.navigate('FindTrainer')},
+          {icon: 'video-outline', label: 'Videos', onPress: () => navigation.navigate('MyVideos')},
           {icon: 'account-group-outline', label: 'Teams', onPress: () => navigation.navigate('Tabs', {screen: 'Teams'})},
           {icon: 'email-fast-outline', label: 'Invites', onPress: () => navigation.navigate('Invites')},
         ]}

@@ -9,6 +9,7 @@ import {TextField} from '@/components/blocks/TextField/TextField';
 import {SeriesScopeField} from '@/components/screens/teams/shared/SeriesScopeField';
 import {bindField} from '@/hooks/useRequestForm';
 import {type EventFormOptions, useEventForm} from '../useEventForm';
+import {RecentVenues} from './RecentVenues';
 import {TimeFields} from './TimeFields';
 
 const KIND_OPTIONS = EVENT_KINDS.map((value) => ({value, label: EVENT_KIND_LABELS[value]}));
@@ -19,16 +20,19 @@ export const EventForm: FC<EventFormOptions & {title: string}> = ({title, ...opt
   const form = useEventForm(options);
   const kind = useStore(form.store, (state) => state.values.kind);
   const isNewStandaloneEvent = !editedEvent && !defaultValues.tournamentId;
+  const canChangeKind = editedEvent ? editedEvent.kind !== 'tournament' && !editedEvent.tournamentId : isNewStandaloneEvent;
+  const kindOptions = KIND_OPTIONS.filter(({value}) => !editedEvent || value !== 'tournament');
   const titleLabel = kind === 'tournament' ? 'Tournament name' : 'Title (optional)';
 
   return (
     <FormPage leading="close" title={title} form={form} submitLabel={editedEvent ? 'Save and tell the team' : 'Add and tell the team'}>
-      {isNewStandaloneEvent && <form.Field name="kind">{(field) => <SegmentedTabs options={KIND_OPTIONS} {...bindField(field)} />}</form.Field>}
+      {canChangeKind && <form.Field name="kind">{(field) => <SegmentedTabs options={kindOptions} {...bindField(field)} />}</form.Field>}
       {editedEvent?.seriesId && <form.Field name="scope">{(field) => <SeriesScopeField {...bindField(field)} />}</form.Field>}
       {kind === 'game' && <form.Field name="opponent">{(field) => <TextField label="Opponent" autoCapitalize="words" {...bindField(field)} />}</form.Field>}
       <form.Field name="title">{(field) => <TextField label={titleLabel} {...bindField(field)} />}</form.Field>
       <TimeFields form={form} canRepeat={isNewStandaloneEvent} />
       <Card title="Where" className="gap-15">
+        <RecentVenues teamId={options.teamId} form={form} />
         <form.Field name="locationName">{(field) => <TextField label="Place" autoCapitalize="words" {...bindField(field)} />}</form.Field>
         <form.Field name="locationAddress">{(field) => <TextField label="Address" hint="Used for directions" {...bindField(field)} />}</form.Field>
         {kind !== 'practice' && (

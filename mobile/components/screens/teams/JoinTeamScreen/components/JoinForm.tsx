@@ -52,7 +52,7 @@ export const JoinForm: FC<JoinFormProps> = ({athletes, initialCode, onJoined}) =
         {athletes.some(({id}) => id !== member.id) && (
           <form.Field name="athleteId">
             {(field) => (
-              <FieldFrame label="Who is joining?" error={bindField(field).error}><AthletePicker athletes={athletes} {...bindField(field)} /></FieldFrame>
+              <FieldFrame label="Player" error={bindField(field).error}><AthletePicker athletes={athletes} {...bindField(field)} /></FieldFrame>
             )}
           </form.Field>
         )}

@@ -10,17 +10,16 @@ import {ListRow} from '@/components/blocks/ListRow/ListRow';
 import {RowGroup} from '@/components/blocks/RowGroup/RowGroup';
 import {TextLink} from '@/components/blocks/TextLink/TextLink';
 import {Typography} from '@/components/blocks/Typography/Typography';
-import {formatArrivalTime, joinDetails} from '@/components/screens/teams/shared/teamText';
+import {formatArrivalTime, isInOtherTimeZone, joinDetails} from '@/components/screens/teams/shared/teamText';
 import {type TeamEvent} from '@/generated/types.gen';
 import {openDirections} from '@/utils/device/openDirections';
 import {formatVenueTime, getDeviceTimeZone} from '@/utils/displayTime';
 
 function describeTime(event: TeamEvent): string {
   const {startAt, endAt, timeZone} = event;
-  const deviceStart = formatVenueTime(startAt, 'time');
-  const isOtherTimeZone = deviceStart !== formatInstant(startAt, 'time', timeZone);
+  const isOtherTimeZone = isInOtherTimeZone(event);
   if (!hasClockTime(event)) return isOtherTimeZone ? `The venue is on ${VENUE_TIME_ZONE_LABELS[timeZone]} time` : '';
-  return joinDetails(`Ends ${formatInstant(endAt, 'time', timeZone)}`, isOtherTimeZone && `starts ${deviceStart} your time`);
+  return joinDetails(`Ends ${formatInstant(endAt, 'time', timeZone)}`, isOtherTimeZone && `starts ${formatVenueTime(startAt, 'time')} your time`);
 }
 
 export const EventFactsCard: FC<{event: TeamEvent; tournament: TeamEvent | null}> = ({event, tournament}) => {

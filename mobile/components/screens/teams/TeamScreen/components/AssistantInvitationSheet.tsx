@@ -1,8 +1,7 @@
 import {staffInvitationSchema} from '@repside/contract/inputs/teams';
 import {type FC} from 'react';
 import {EmailField} from '@/components/blocks/EmailField/EmailField';
-import {FormButton} from '@/components/blocks/FormButton/FormButton';
-import {Sheet} from '@/components/blocks/Sheet/Sheet';
+import {FormSheet} from '@/components/blocks/FormSheet/FormSheet';
 import {Typography} from '@/components/blocks/Typography/Typography';
 import {inviteTeamAssistant} from '@/generated/sdk.gen';
 import {bindField, useRequestForm} from '@/hooks/useRequestForm';
@@ -19,10 +18,9 @@ export const AssistantInvitationSheet: FC<{teamId: string; onClose(): void}> = (
     },
   });
   return (
-    <Sheet title="Invite an assistant coach" onClose={onClose}>
+    <FormSheet form={form} submitLabel="Send invitation" title="Invite an assistant coach" onClose={onClose}>
       <Typography tone="muted">Assistants accept players, see guardians’ contacts, run events and post news. They must be adults.</Typography>
       <form.Field name="email">{(field) => <EmailField label="Their e-mail" {...bindField(field)} />}</form.Field>
-      <FormButton form={form} label="Send invitation" />
-    </Sheet>
+    </FormSheet>
   );
 };

@@ -32,7 +32,7 @@ export const EventsSection: FC<{teamId: string; canManage: boolean}> = ({teamId,
   const query = useInfiniteQuery({...listTeamEventsInfiniteOptions({path: {id: teamId}, query: {period}}), ...CURSOR_PAGING});
 
   const header = (
-    <View className="-my-4 flex-row items-center gap-6">
+    <View className="-mb-4 flex-row items-center gap-6">
       <Chip label="Upcoming" isSelected={period === 'upcoming'} onPress={() => setPeriod('upcoming')} />
       <Chip label="Past" isSelected={period === 'past'} onPress={() => setPeriod('past')} />
       <View className="flex-1" />

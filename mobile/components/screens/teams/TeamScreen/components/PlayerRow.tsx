@@ -16,9 +16,9 @@ export const PlayerRow: FC<{team: Team; player: TeamPlayer; canManage: boolean}>
   const acceptance = useMutation(acceptTeamMemberMutation());
   const canAccept = canManage && player.status === 'waiting';
   const trailing = (
-    <View className="flex-row items-center gap-8">
-      {player.isOverAge && !canAccept && <Badge variant="danger" label={`Over ${team.ageGroup}`} />}
+    <View className="items-end">
       {player.jerseyNumber !== '' && <Typography variant="figure">#{player.jerseyNumber}</Typography>}
+      {player.isOverAge && !canAccept && <Badge variant="danger" label={`Over ${team.ageGroup}`} />}
     </View>
   );
 

@@ -29,7 +29,7 @@ export const SpreadsheetCard: FC<{team: Team}> = ({team}) => {
             key={kind}
             icon="tray-arrow-down"
             title={`Import a ${kind}`}
-            subtitle="From TeamSnap, SportsEngine or a spreadsheet"
+            subtitle="From TeamSnap, SportsEngine or any CSV"
             onPress={() => navigation.navigate('TeamImport', {teamId: team.id, kind})}
           />
         ))}

@@ -1,5 +1,5 @@
 import {formatPrice} from '@repside/contract/money';
-import {type Sport, SPORT_LABELS} from '@repside/contract/sports';
+import {formatSports, type Sport, SPORT_LABELS} from '@repside/contract/sports';
 import {useInfiniteQuery, useMutation} from '@tanstack/react-query';
 import {type FC, type ReactElement, useState} from 'react';
 import {View} from 'react-native';
@@ -29,12 +29,12 @@ export const TrainerPickerSheet: FC<{teamId: string; current: TeamTrainers; onCl
     if (candidates.length === 0) return <Callout text="There are no other verified trainers near you for this choice of sport." />;
     return (
       <RowGroup>
-        {candidates.map(({id, name, avatarUrl, hourlyRateCents, distanceMi}) => (
+        {candidates.map(({id, name, avatarUrl, sports, hourlyRateCents, distanceMi}) => (
           <ListRow
             key={id}
             leading={<Avatar name={name} url={avatarUrl} size={40} />}
             title={name}
-            subtitle={joinDetails(`${formatPrice(hourlyRateCents)} an hour`, formatDistance(distanceMi))}
+            subtitle={joinDetails(formatSports(sports), `${formatPrice(hourlyRateCents)} an hour`, formatDistance(distanceMi))}
             trailing={(
               <SubmitButton
                 variant="secondary"
