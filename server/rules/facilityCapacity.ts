@@ -42,9 +42,16 @@ export function listOpenRanges({hoursVersions, timeZone}: FacilityCalendar, date
 }
 
 /** Cuts `openRange` at each full hour of the wall clock. */
-export function splitIntoHours({date, weekday, startMinute, endMinute}: OpenRange, timeZone: string): OpenRange[] {
-  return range(Math.floor(startMinute / 60), Math.ceil(endMinute / 60)).map((hour) =>
-    resolveOpenRange(date, {weekday, startMinute: Math.max(startMinute, hour * 60), endMinute: Math.min(endMinute, hour * 60 + 60)}, timeZone));
+export function splitIntoHours(openRange: OpenRange, timeZone: string): OpenRange[] {
+  const {date, weekday} = openRange;
+  const getElapsedInstant = (minuteOfDay: number): number => openRange.start + (minuteOfDay - openRange.startMinute) * MINUTE_MS;
+  const hasClockChange = getElapsedInstant(openRange.endMinute) !== openRange.end;
+  return range(Math.floor(openRange.startMinute / 60), Math.ceil(openRange.endMinute / 60)).map((hour) => {
+    const startMinute = Math.max(openRange.startMinute, hour * 60);
+    const endMinute = Math.min(openRange.endMinute, hour * 60 + 60);
+    if (hasClockChange) return resolveOpenRange(date, {weekday, startMinute, endMinute}, timeZone);
+    return {date, weekday, startMinute, endMinute, start: getElapsedInstant(startMinute), end: getElapsedInstant(endMinute)};
+  });
 }
 
 const measureOverlapMs = (left: Interval, right: Interval): number => Math.max(0, Math.min(left.end, right.end) - Math.max(left.start, right.start));

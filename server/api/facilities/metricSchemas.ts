@@ -32,6 +32,7 @@ export const facilityOverviewSchema = z.object({
   nextSession: rosterBookingSchema.nullable(),
   trend: facilityTrendSchema,
   today: rosterDaySchema,
+  future: totalsSchema,
 }).meta({id: 'FacilityOverview'});
 
 export const facilityMetricsSchema = z.object({

@@ -1,7 +1,8 @@
+import {addLocalDays} from '@repside/contract/time';
 import {and, between, eq, type SQL, sql} from 'drizzle-orm';
 import {cacheStatement} from '#server/db/queries';
 import {facilityTotals} from '#server/db/schema/facilities';
-import {type DailyTotals, type MetricPeriod, type Totals} from '#server/rules/facilityMetrics';
+import {type DailyTotals, type MetricPeriod, sumTotals, type Totals} from '#server/rules/facilityMetrics';
 import {type ServerContext} from '#server/ServerContext';
 
 /** `key` is a space's or a trainer's id. `isCurrent` is false for the period before. */
@@ -23,9 +24,10 @@ const rangeCondition: SQL | undefined = and(
   eq(facilityTotals.dimension, placeholder('dimension')),
   between(facilityTotals.date, placeholder('fromDate'), placeholder('toDate')),
 );
+const keyRangeCondition = and(rangeCondition, sql`key = any(${placeholder('keys')})`);
 
 const getDailyStatement = cacheStatement((db) => db.select({date: facilityTotals.date, ...totalColumns}).from(facilityTotals)
-  .where(and(rangeCondition, sql`key = any(${placeholder('keys')})`))
+  .where(keyRangeCondition)
   .groupBy(facilityTotals.date)
   .prepare('list_facility_daily_totals'));
 
@@ -35,6 +37,11 @@ const getKeyStatement = cacheStatement((db) => db
   .where(rangeCondition)
   .groupBy(({key, isCurrent}) => [key, isCurrent])
   .prepare('list_facility_key_totals'));
+
+const getSumStatement = cacheStatement((db) => db.select(totalColumns).from(facilityTotals)
+  .where(keyRangeCondition)
+  .groupBy(facilityTotals.facilityId)
+  .prepare('sum_facility_totals'));
 
 const getHourlyStatement = cacheStatement((db) => db
   .select({hourOfWeek: sql<number>`date_part('dow', date)::integer * 24 + key::integer`.as('hour_of_week'), bookedMinutes: totalColumns.bookedMinutes})
@@ -50,6 +57,10 @@ export const listDailyTotals = (
 
 export const listKeyTotals = ({db}: ServerContext, facilityId: string, period: MetricPeriod, dimension: IdDimension): Promise<KeyTotals[]> =>
   getKeyStatement(db).execute({facilityId, dimension, startDate: period.startDate, fromDate: period.previousStartDate, toDate: period.endDate});
+
+/** The totals of `spaceIds` over the dates after `period`. */
+export const sumFutureTotals = async ({db}: ServerContext, facilityId: string, period: MetricPeriod, spaceIds: string[]): Promise<Totals> =>
+  sumTotals(await getSumStatement(db).execute({facilityId, dimension: 'space', keys: spaceIds, fromDate: addLocalDays(period.endDate, 1), toDate: 'infinity'}));
 
 /** Booked minutes during `period`, keyed by `weekday * 24 + hour`. */
 export async function loadHourlyMinutes({db}: ServerContext, facilityId: string, period: MetricPeriod): Promise<Record<number, number>> {

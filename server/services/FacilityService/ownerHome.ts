@@ -5,9 +5,10 @@ import {eq, sql} from 'drizzle-orm';
 import {cacheStatement, getOnlyRow} from '#server/db/queries';
 import {facilityLinks} from '#server/db/schema/facilities';
 import {requireRecord} from '#server/RequestError';
-import {buildMetricPeriod, type FacilityFigures, type Trend} from '#server/rules/facilityMetrics';
+import {buildMetricPeriod, type FacilityFigures, type Totals, type Trend} from '#server/rules/facilityMetrics';
 import {type ServerContext} from '#server/ServerContext';
 import {buildMetricBlockRange, loadFacilityTrend} from './facilityMetrics';
+import {sumFutureTotals} from './facilityTotals';
 import {buildFacilitySummary, type FacilitySummary, type FacilityWithCalendar, findOwnedFacility} from './ownedFacilities';
 import {listRosterBookings, type RosterBooking} from './rosterBookings';
 import {loadRosterDay, type RosterDay} from './rosterDay';
@@ -29,6 +30,8 @@ export interface FacilityOverview {
   nextSession: RosterBooking | null;
   trend: Trend<FacilityFigures>;
   today: RosterDay;
+  /** Sessions after today, which no period includes yet. */
+  future: Totals;
 }
 
 const getProgressStatement = cacheStatement((db) => db.select({
@@ -58,11 +61,14 @@ export async function getFacilityOverview(context: ServerContext, ownerId: strin
   const facility = requireRecord(match, 'facility');
   const date = getLocalDate(now, facility.timeZone);
   const spaces = facility.spaces.filter(({sports}) => !sport || sports.includes(sport));
-  const [setup, [nextSession = null], trend, today] = await Promise.all([
+  const spaceIds = spaces.map(({id}) => id);
+  const period = buildMetricPeriod(date, DEFAULT_METRIC_DAY_COUNT);
+  const [setup, [nextSession = null], trend, today, future] = await Promise.all([
     loadSetupProgress(context, facility),
-    listRosterBookings(context, {facilityId: facility.id, from: now, statuses: ['confirmed'], spaceIds: spaces.map(({id}) => id), limit: 1}),
-    loadFacilityTrend(context, facility, buildMetricPeriod(date, DEFAULT_METRIC_DAY_COUNT), spaces),
+    listRosterBookings(context, {facilityId: facility.id, from: now, statuses: ['confirmed'], spaceIds, limit: 1}),
+    loadFacilityTrend(context, facility, period, spaces),
     loadRosterDay(context, facility, date, spaces),
+    sumFutureTotals(context, facility.id, period, spaceIds),
   ]);
-  return {facility: buildFacilitySummary(facility), setup, nextSession, trend, today};
+  return {facility: buildFacilitySummary(facility), setup, nextSession, trend, today, future};
 }

@@ -106,6 +106,11 @@ test('the home shows the same figures', async () => {
   expect(overview.trend).toEqual(metrics.trend);
 });
 
+test('tomorrow’s session counts as booked ahead', async () => {
+  const {overview} = await stack.callApi(venue.owner, 'GET', '/facilities/home');
+  expect(overview.future).toMatchObject({bookingCount: 1, revenueCents: 6000});
+});
+
 test('a sport narrows the home to the spaces that host it', async () => {
   const {overview} = await stack.callApi(venue.owner, 'GET', '/facilities/home?sport=basketball');
   expect(overview).toMatchObject({

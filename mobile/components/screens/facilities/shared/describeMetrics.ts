@@ -19,6 +19,9 @@ interface Comparison<Figures> {
   previous: Figures;
 }
 
+export const hasSessions = ({current, previous}: Comparison<SessionTotals>): boolean =>
+  [current, previous].some(({bookingCount, cancelledCount}) => bookingCount + cancelledCount > 0);
+
 export const describeBookings = ({current, previous}: Comparison<SessionTotals>): Metric => ({
   label: 'Bookings',
   value: current.bookingCount.toLocaleString('en-US'),

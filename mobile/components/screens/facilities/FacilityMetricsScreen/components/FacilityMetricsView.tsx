@@ -3,20 +3,18 @@ import {keepPreviousData, useQuery} from '@tanstack/react-query';
 import {type FC, type ReactNode} from 'react';
 import {EmptyState} from '@/components/blocks/EmptyState/EmptyState';
 import {getFacilityMetricsOptions} from '@/generated/@tanstack/react-query.gen';
-import {type FacilityMetrics, type SessionTotals} from '@/generated/types.gen';
-import {describeBookings, describeCancellations, describeRevenue, describeUtilisation} from '../../shared/describeMetrics';
+import {type FacilityMetrics} from '@/generated/types.gen';
+import {describeBookings, describeCancellations, describeRevenue, describeUtilisation, hasSessions} from '../../shared/describeMetrics';
 import {MetricTiles} from '../../shared/MetricTiles';
 import {SettledQueryView} from '../../shared/SettledQueryView';
 import {TrendChart} from '../../shared/TrendChart';
 import {HeatMapCard} from './HeatMapCard';
 import {SpaceUsageCard} from './SpaceUsageCard';
 
-const hasSessions = ({bookingCount, cancelledCount}: SessionTotals): boolean => bookingCount + cancelledCount > 0;
-
 export const FacilityMetricsView: FC<{facilityId: string; dayCount: MetricDayCount; onOpenSetup(): void}> = ({facilityId, dayCount, onOpenSetup}) => {
   const query = useQuery({...getFacilityMetricsOptions({path: {id: facilityId}, query: {dayCount}}), placeholderData: keepPreviousData});
   const renderMetrics = ({trend, spaces, heatMap}: FacilityMetrics): ReactNode => {
-    if (!hasSessions(trend.current) && !hasSessions(trend.previous)) {
+    if (!hasSessions(trend)) {
       return (
         <EmptyState
           icon="chart-bar"

@@ -12,7 +12,7 @@ export const OwnerActions: FC<{facilityId: string}> = ({facilityId}) => {
         {icon: 'calendar-lock-outline', label: 'Block time', onPress: () => navigate('BlockTime', {facilityId})},
         {icon: 'view-grid-outline', label: 'Spaces', onPress: () => navigate('FacilitySpaces', {facilityId})},
         {icon: 'whistle-outline', label: 'Trainers', onPress: () => navigate('FacilityTrainers', {facilityId})},
-        {icon: 'cog-outline', label: 'Set-up', onPress: () => navigate('FacilitySetup', {facilityId})},
+        {icon: 'email-fast-outline', label: 'Invites', onPress: () => navigate('Invites')},
       ]}
     />
   );
