@@ -2,7 +2,7 @@ import {BLOCK_WEEK_COUNTS, type BlockInput, blockInputSchema} from '@repside/con
 import {localDateSchema} from '@repside/contract/inputs/fields';
 import {getLocalDate, type LocalDate} from '@repside/contract/time';
 import {useStore} from '@tanstack/react-form';
-import {type FC, useState} from 'react';
+import {type FC, type ReactNode, useState} from 'react';
 import {ChipField} from '@/components/blocks/ChipField/ChipField';
 import {DateTimeField} from '@/components/blocks/DateTimeField/DateTimeField';
 import {FieldFrame} from '@/components/blocks/FieldFrame/FieldFrame';
@@ -54,6 +54,10 @@ const BlockForm: FC<{settings: FacilitySettings; date: LocalDate}> = ({settings,
     form.setFieldValue('startDate', startDate);
     if (values.endDate === values.startDate || values.endDate < startDate) form.setFieldValue('endDate', startDate);
   };
+  // The input shows its own error for an empty range, so the frame shows only the server's.
+  const renderMinuteRange = (serverError: string | undefined): ReactNode => (
+    <FieldFrame label="Time" error={serverError}><MinuteRangeInput label="Blocked" value={values} onChange={setMinuteRange} /></FieldFrame>
+  );
   return (
     <FormPage form={form} title={<FacilityPageTitle title="Block time" facility={settings} />} submitLabel="Block this time">
       <form.Field name="spaceId">{(field) => <ChipField label="Where" options={spaceOptions} {...bindField(field)} />}</form.Field>
@@ -61,7 +65,7 @@ const BlockForm: FC<{settings: FacilitySettings; date: LocalDate}> = ({settings,
       <form.Field name="startDate">{(field) => <DateTimeField mode="date" label={isAllDay ? 'First day' : 'Day'} {...bindField(field)} onChange={setStartDate} />}</form.Field>
       {isAllDay
         ? <form.Field name="endDate">{(field) => <DateTimeField mode="date" label="Last day" {...bindField(field)} />}</form.Field>
-        : <FieldFrame label="Time"><MinuteRangeInput label="Blocked" value={values} onChange={setMinuteRange} /></FieldFrame>}
+        : <form.Field name="endMinute">{(field) => renderMinuteRange(field.state.meta.errorMap.onServer && bindField(field).error)}</form.Field>}
       <form.Field name="weekCount">{(field) => <ChipField label="Repeat weekly" options={REPEAT_OPTIONS} {...bindField(field)} />}</form.Field>
       <form.Field name="reason">{(field) => <TextField label="Reason (optional)" placeholder="League night" hint="Only you see it" {...bindField(field)} />}</form.Field>
       {clashOutcome && (

@@ -31,7 +31,7 @@ export const OwnerHomeScreen: FC = () => {
       <SettledQueryView query={query}>
         {({overview}) => (
           <>
-            {overview && overview.setup.requestCount > 0 && <RequestsCard overview={overview} />}
+            {overview && !overview.setup.hasBookings && overview.setup.requestCount > 0 && <RequestsCard overview={overview} />}
             {overview?.setup.hasBookings
               ? <BusinessOverview key={overview.facility.id} overview={overview} sport={sport} />
               : <SetupSteps overview={overview} />}

@@ -30,7 +30,7 @@ export const TrainerFacilitiesScreen: FC<ScreenProps<'TrainerFacilities'>> = ({n
       return <EmptyState icon="stadium-outline" title="No facilities yet" text="Link to a gym, cage or field, and families can book you there with a space reserved." />;
     }
     return sortBy(links, [({status}) => LINK_STATUSES.indexOf(status)]).map((link) => (
-      <Card key={link.id} className="gap-5 pt-5">{renderFacility(link.facility)}<TrainerLinkControls link={link} /></Card>
+      <Card key={link.id} className="gap-8 pt-5">{renderFacility(link.facility)}<TrainerLinkControls link={link} /></Card>
     ));
   };
   const renderResults = (facilities: FacilitySummary[]): ReactNode => {

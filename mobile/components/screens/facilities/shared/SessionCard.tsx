@@ -21,10 +21,12 @@ export const SessionCard: FC<SessionCardProps> = ({booking, timeZone, onPress}) 
       <Typography variant="caption">{(Date.parse(booking.endAt) - Date.parse(booking.startAt)) / MINUTE_MS} min</Typography>
     </View>
     <View className="w-4 self-stretch rounded-full" style={{backgroundColor: getIdentityGradient(booking.trainerName)[0]}} />
-    <View className="flex-1">
-      <Typography variant="strong">{booking.trainerName}</Typography>
-      <Typography variant="caption">{booking.athleteName} · {booking.spaceName}</Typography>
+    <View className="flex-1 flex-row flex-wrap items-center justify-between gap-4">
+      <View className="max-w-full">
+        <Typography variant="strong">{booking.trainerName}</Typography>
+        <Typography variant="caption">{booking.athleteName} · {booking.spaceName}</Typography>
+      </View>
+      <RosterStatusBadge status={booking.status} />
     </View>
-    <RosterStatusBadge status={booking.status} />
   </Card>
 );

@@ -20,13 +20,13 @@ export const formatHours = (minutes: number): string => `${formatNumber(minutes 
 export const formatPercent = (ratio: number | null): string => (ratio === null ? '–' : `${formatNumber(ratio * 100, ratio < 0.1 ? 1 : 0)}%`);
 
 function buildChange(difference: number, unit: string, isImprovement: boolean): MetricChange {
-  if (difference === 0) return {text: 'Level', tone: 'muted'};
+  if (difference === 0) return {text: `0${unit}`, tone: 'muted'};
   return {text: `${difference > 0 ? '+' : '−'}${formatNumber(Math.abs(difference), 0)}${unit}`, tone: isImprovement ? 'good' : 'link'};
 }
 
-/** The relative change of an amount, such as `+12%`. */
-export function describeAmountChange(current: number, previous: number): MetricChange {
-  if (previous === 0) return current === 0 ? buildChange(0, '%', false) : {text: 'New', tone: 'good'};
+/** The relative change of an amount, such as `+12%`. Undefined when `previous` is 0. */
+export function describeAmountChange(current: number, previous: number): MetricChange | undefined {
+  if (previous === 0) return undefined;
   return buildChange(Math.round(((current - previous) / previous) * 100), '%', current > previous);
 }
 

@@ -45,13 +45,13 @@ export const BusinessOverview: FC<{overview: FacilityOverview; sport: Sport | un
       {nextSession && (
         <CountdownCard
           label="Next session"
-          title={`${getFirstName(nextSession.trainerName)} · ${formatUpcomingTime(nextSession.startAt, facility.timeZone)}`}
-          subtitle={`${nextSession.spaceName}, with ${nextSession.athleteName}`}
+          title={`${getFirstName(nextSession.trainerName)} · ${nextSession.spaceName}`}
+          subtitle={`${formatUpcomingTime(nextSession.startAt, facility.timeZone)} · ${nextSession.athleteName}`}
           startAt={nextSession.startAt}
           onPress={() => setSelectedBooking(nextSession)}
         />
       )}
-      <ViewTabs value={view} onChange={setView} />
+      <ViewTabs requestCount={overview.setup.requestCount} value={view} onChange={setView} />
       {view === 'trainers' ? <TrainersView facility={facility} dayCount={DEFAULT_METRIC_DAY_COUNT} sport={sport} /> : (
         <>
           <RecentFigures trend={trend} />

@@ -34,10 +34,10 @@ export const SessionBar: FC<SessionBarProps> = ({session: {booking, label}, time
       style={position}
     >
       <View
-        className={mergeClasses('flex-1 justify-center overflow-hidden rounded-sm pl-5', look?.classes)}
+        className={mergeClasses('flex-1 justify-center overflow-hidden rounded-sm pl-4', look?.classes)}
         style={look ? undefined : {backgroundColor: getIdentityGradient(trainerName)[0]}}
       >
-        <Typography variant="label" className="text-[12px]" {...textProps}>{label}</Typography>
+        <Typography variant="label" className={showsAthlete ? 'text-[12px]' : 'text-[11px]'} {...textProps}>{label}</Typography>
         {showsAthlete && <Typography variant="label" className="font-regular text-[11px]" {...textProps}>{athleteName}</Typography>}
       </View>
     </Touchable>
