@@ -1,6 +1,7 @@
 import {seedAvailability} from './steps/seedAvailability';
 import {seedBookingActivity} from './steps/seedBookingActivity';
 import {seedBookingHistory} from './steps/seedBookingHistory';
+import {seedBookingsAtFacilities} from './steps/seedBookingsAtFacilities';
 import {seedFamilies} from './steps/seedFamilies';
 import {seedFavourites} from './steps/seedFavourites';
 import {seedPayouts} from './steps/seedPayouts';
@@ -17,6 +18,7 @@ export const sampleSteps: ((world: SampleWorld) => Promise<void>)[] = [
   seedAvailability,
   seedBookingHistory,
   seedBookingActivity,
+  seedBookingsAtFacilities,
   seedPayouts,
   seedReviews,
   seedFavourites,

@@ -29,7 +29,7 @@ test('a screen reader steps through the heat map', async () => {
 
 test('a session in the grid is positioned by native styles, with a 44-point target', async () => {
   await renderApp('facility', '/bookings');
-  const [session] = await screen.findAllByLabelText(/, Court 1, /);
+  const [session] = await screen.findAllByLabelText(/, (Court|Cage) \d, /);
   expect(session).toHaveStyle({position: 'absolute', height: 44});
 });
 

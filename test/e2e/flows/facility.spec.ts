@@ -147,9 +147,9 @@ test('facility: an athlete reaches the facility’s page from a trainer’s prof
   await venue.addTrainer({name: 'Noor Haddad'});
   const athlete = await createAccount(stack);
   const booking = await venue.insertSession(getStartAt(2, 10), {athlete});
-  for (const path of [`/trainers/${venue.trainer.id}`, `/bookings/${booking.id}`]) {
+  for (const [path, buttonName] of [[`/trainers/${venue.trainer.id}`, /^Lakeline Courts/], [`/bookings/${booking.id}`, 'About this facility']]) {
     const page = await openApp(athlete, path);
-    await tapButton(page, /^Lakeline Courts/);
+    await tapButton(page, buttonName);
     await expect(findButton(page, 'Noor Haddad')).toBeVisible();
   }
 });

@@ -55,8 +55,10 @@ const BlockForm: FC<{settings: FacilitySettings; date: LocalDate}> = ({settings,
     if (values.endDate === values.startDate || values.endDate < startDate) form.setFieldValue('endDate', startDate);
   };
   // The input shows its own error for an empty range, so the frame shows only the server's.
-  const renderMinuteRange = (serverError: string | undefined): ReactNode => (
-    <FieldFrame label="Time" error={serverError}><MinuteRangeInput label="Blocked" value={values} onChange={setMinuteRange} /></FieldFrame>
+  const renderMinuteRange = (error: string | undefined): ReactNode => (
+    <FieldFrame label="Time" error={values.startMinute < values.endMinute ? error : undefined}>
+      <MinuteRangeInput label="Blocked" value={values} onChange={setMinuteRange} />
+    </FieldFrame>
   );
   return (
     <FormPage form={form} title={<FacilityPageTitle title="Block time" facility={settings} />} submitLabel="Block this time">
@@ -65,7 +67,7 @@ const BlockForm: FC<{settings: FacilitySettings; date: LocalDate}> = ({settings,
       <form.Field name="startDate">{(field) => <DateTimeField mode="date" label={isAllDay ? 'First day' : 'Day'} {...bindField(field)} onChange={setStartDate} />}</form.Field>
       {isAllDay
         ? <form.Field name="endDate">{(field) => <DateTimeField mode="date" label="Last day" {...bindField(field)} />}</form.Field>
-        : <form.Field name="endMinute">{(field) => renderMinuteRange(field.state.meta.errorMap.onServer && bindField(field).error)}</form.Field>}
+        : <form.Field name="endMinute">{(field) => renderMinuteRange(bindField(field).error)}</form.Field>}
       <form.Field name="weekCount">{(field) => <ChipField label="Repeat weekly" options={REPEAT_OPTIONS} {...bindField(field)} />}</form.Field>
       <form.Field name="reason">{(field) => <TextField label="Reason (optional)" placeholder="League night" hint="Only you see it" {...bindField(field)} />}</form.Field>
       {clashOutcome && (
