@@ -1,4 +1,4 @@
 export const MAP_PALETTES = {
-  light: {water: '#c3dbea', land: '#f1efe9', foreignLand: '#e7e5df', builtUp: '#e6e2d8', countyLine: '#cfcabd', stateLine: '#8f8b80'},
-  dark: {water: '#14293a', land: '#202020', foreignLand: '#1b1b1b', builtUp: '#2b2b2a', countyLine: '#454545', stateLine: '#808080'},
+  light: {water: '#c3dbea', land: '#e6ecdf', foreignLand: '#e7e5df', builtUp: '#f8f6f1', countyLine: '#bfc6b5', stateLine: '#8f8b80'},
+  dark: {water: '#14293a', land: '#1d221e', foreignLand: '#1b1b1b', builtUp: '#353432', countyLine: '#4a504a', stateLine: '#808080'},
 };

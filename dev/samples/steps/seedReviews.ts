@@ -13,10 +13,15 @@ const REVIEW_PROBABILITY = 0.5;
 const REPLY_PROBABILITY = 0.25;
 /** Sessions newer than this have no review, so that the app prompts for one. */
 const UNREVIEWED_DAY_COUNT = 4;
+const THREE_STAR_REVIEW_NUMBER = 14;
 
-function generateReview(faker: Faker, trainer: SampleTrainer, booking: BookingRow, fiveStarWeight: number): typeof reviews.$inferInsert {
-  const {arrayElement, arrayElements, weightedArrayElement} = faker.helpers;
-  const stars = weightedArrayElement([{value: 5, weight: fiveStarWeight}, {value: 4, weight: 4}, {value: 3, weight: 1}]);
+function getStars(reviewNumber: number, fourStarInterval: number): number {
+  if (reviewNumber === THREE_STAR_REVIEW_NUMBER) return 3;
+  return reviewNumber % fourStarInterval === 0 ? 4 : 5;
+}
+
+function generateReview(faker: Faker, trainer: SampleTrainer, booking: BookingRow, stars: number): typeof reviews.$inferInsert {
+  const {arrayElement, arrayElements} = faker.helpers;
   const specialties = arrayElements(trainer.specialties, {min: 1, max: 2});
   const openings = booking.bookedById === booking.athleteId ? REVIEW_OPENINGS.athlete : REVIEW_OPENINGS.parent;
   const template = arrayElement(CRITICAL_REVIEW_TEXTS[stars] ?? [`${arrayElement(openings)} ${arrayElement(REVIEW_CLOSINGS)}`]);
@@ -42,12 +47,12 @@ export async function seedReviews({stack, faker, trainers, accounts}: SampleWorl
     .orderBy(bookings.startAt);
   const savedReviews = await db.insert(reviews).values(trainers.flatMap((trainer) => {
     const isSampleAccount = trainer.id === accounts.trainer.id;
-    const fiveStarWeight = isSampleAccount ? 55 : faker.number.int({min: 8, max: 30});
+    const fourStarInterval = isSampleAccount ? 12 : faker.number.int({min: 3, max: 9});
     const maxReviewCount = isSampleAccount ? 62 : faker.number.int({min: 15, max: 50});
     return completedBookings
       .filter(({trainerId}) => trainerId === trainer.id && faker.datatype.boolean(REVIEW_PROBABILITY))
       .slice(-maxReviewCount)
-      .map((booking) => generateReview(faker, trainer, booking, fiveStarWeight));
+      .map((booking, index) => generateReview(faker, trainer, booking, getStars(index + 1, fourStarInterval)));
   })).returning();
 
   const criticalReview = savedReviews.findLast(({stars}) => stars === 3);

@@ -26,7 +26,7 @@ export const trainerScreens = [
     name: 'FindTrainer',
     component: DiscoverScreen,
     path: 'trainers',
-    audience: ['coach', 'facility'],
+    audience: ['trainer', 'coach', 'facility'],
     menu: {label: 'Find a trainer', icon: 'magnify'},
   }),
   defineScreen({name: 'TrainerProfile', component: TrainerProfileScreen, path: 'trainers/:trainerId', audience: ROLES}),

@@ -100,25 +100,38 @@ test('an ambiguous city offers its states', async ({openApp}) => {
   await expect(findText(page, 'Elias Wondimu')).toBeVisible();
 });
 
-test('map pins split when zoomed in, move when dragged and open a card that leads to the profile', async ({stack, openApp}) => {
-  for (const zip of [LUBBOCK_ZIP, '79410', '79072']) await createTrainer(stack, {zip, profile: {travelRadiusMi: 50}});
-  const page = await openApp(await createAccount(stack, {zip: LUBBOCK_ZIP}));
-  await tapButton(page, 'Show map');
-  await expect(findMapPins(page)).toHaveText(['2$60+', '$60']);
-  await page.getByRole('button', {name: 'Zoom in'}).click({clickCount: 3});
-  await expect(findMapPins(page)).toHaveText(['$60', '$60']);
+test.describe('the map', () => {
+  let page;
 
-  const pin = findMapPins(page).first();
-  const {y: initialY} = await pin.boundingBox();
-  await page.mouse.move(150, 300);
-  await page.mouse.down();
-  await page.mouse.move(150, 380, {steps: 8});
-  await page.mouse.up();
-  await expect.poll(async () => (await pin.boundingBox()).y).toBeGreaterThan(initialY + 40);
+  // Two trainers in Lubbock and one 43 miles north.
+  test.beforeEach(async ({stack, openApp}) => {
+    for (const zip of [LUBBOCK_ZIP, '79410', '79072']) await createTrainer(stack, {zip, profile: {travelRadiusMi: 50}});
+    page = await openApp(await createAccount(stack, {zip: LUBBOCK_ZIP}));
+    await tapButton(page, 'Show map');
+    await expect(findMapPins(page)).toHaveText(['2$60+', '$60']);
+  });
 
-  await pin.click();
-  await findTrainerCards(page).click();
-  await expect(page.getByRole('heading', {name: 'Taylor Brookhaven'})).toBeVisible();
+  test('splits a cluster when zoomed in', async () => {
+    await findMapPins(page).first().click();
+    await page.getByRole('button', {name: 'Zoom in'}).click({clickCount: 3});
+    await expect(findMapPins(page)).toHaveText(['$60', '$60']);
+  });
+
+  test('pans when dragged', async () => {
+    const getPinY = async () => (await findMapPins(page).first().boundingBox()).y;
+    const initialY = await getPinY();
+    await page.mouse.move(60, 480);
+    await page.mouse.down();
+    await page.mouse.move(60, 380, {steps: 8});
+    await page.mouse.up();
+    await expect.poll(getPinY).toBeLessThan(initialY - 50);
+  });
+
+  test('opens a profile through a pin’s card', async () => {
+    await findMapPins(page).last().click();
+    await findTrainerCards(page).click();
+    await expect(page.getByRole('heading', {name: 'Taylor Brookhaven'})).toBeVisible();
+  });
 });
 
 test('a day of the profile’s week opens Booking on that date', async ({stack, openApp}) => {
@@ -169,6 +182,7 @@ test('an athlete reviews a completed session and sees the trainer’s reply', as
   await tapButton(trainerPage, 'Reply');
   await trainerPage.getByLabel('Your reply').fill('Great work today.');
   await tapButton(trainerPage, 'Close');
+  await trainerPage.getByLabel('Your reply').waitFor({state: 'detached'});
   await tapButton(trainerPage, 'Keep editing');
   await tapButton(trainerPage, 'Post reply');
   await expect(findText(page, 'Taylor replied')).toBeVisible();

@@ -96,10 +96,15 @@ test('editor', async ({stack, openApp}) => {
 test('writing and answering a review', async ({stack, openApp}) => {
   const [trainer, athlete] = [await createTrainer(stack), await createAccount(stack)];
   const booking = await insertPaidBooking(stack, {trainer, athlete, startAt: subDays(stack.clock.now(), 1)});
-  await stack.callApi(athlete, 'PUT', `/bookings/${booking.id}/review`, {stars: 4, text: 'Patient and precise.', specialties: ['Shooting']});
-  const page = await openApp(athlete, `/trainers/${trainer.id}/reviews`);
-  await tapButton(page, 'Edit review');
+  const page = await openApp(athlete, `/bookings/${booking.id}`);
+  await findText(page, 'How was the session').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'trainers-review-prompt');
+  await page.getByRole('radio', {name: '4 stars'}).click();
+  await tapChip(page, 'Shooting');
+  await page.getByLabel('What should other families know?').fill('Patient and precise.');
   await captureScreen(page, 'trainers-review-form');
+  await tapButton(page, 'Post review');
+  await findText(page, 'Review posted').waitFor();
   const trainerPage = await openApp(trainer, `/trainers/${trainer.id}/reviews`);
   await tapButton(trainerPage, 'Reply');
   await captureScreen(trainerPage, 'trainers-review-reply');

@@ -41,10 +41,6 @@ async function insertTrainer({zip, isFacilityOnly, gapMinutes, verifiedDayCount,
     profile: {gapMinutes, verifiedUntil: addDays(stack.clock.now(), verifiedDayCount)},
     windows: windows.map(({weekday, range}) => ({weekday, ...range})),
   });
-  if (isFacilityOnly) {
-    await stack.context.pool.query('delete from training_locations where trainer_id = $1', [trainer.id]);
-    await linkTrainer(stack, await createOpenFacility(stack, {windows: buildDailyWindows(6, 18)}), trainer);
-  }
   const today = getLocalDate(stack.clock.now(), trainer.timeZone);
   for (const {dayOffset, extraDayCount, range, isBlocked} of exceptions) {
     const startDate = addLocalDays(today, dayOffset);
@@ -58,7 +54,14 @@ async function insertTrainer({zip, isFacilityOnly, gapMinutes, verifiedDayCount,
       await insertPaidBooking(stack, {trainer, athlete, minutes: 90, startAt: resolveInstant(date, range.startMinute, trainer.timeZone)});
     }
   }
-  return trainer;
+  if (!isFacilityOnly) return trainer;
+  await stack.context.pool.query('delete from training_locations where trainer_id = $1', [trainer.id]);
+  return linkTrainer(stack, await createOpenFacility(stack, {windows: buildDailyWindows(6, 18)}), trainer);
+}
+
+function listSlotDays(viewer, {id, location: {facilityId}}) {
+  const query = new URLSearchParams({minutes: 60, dayCount: 14, ...(facilityId && {facilityId})});
+  return stack.callApi(viewer, 'GET', `/trainers/${id}/slots?${query}`);
 }
 
 /** The first start that the Booking screen offers for a 60-minute session wholly inside `window`. */
@@ -75,7 +78,7 @@ test('the availability filter returns exactly the trainers whose slots fall in t
 
   for (const offsetMinutes of fc.sample(fc.nat(7 * MINUTES_PER_DAY), {numRuns: INSTANT_COUNT, unbiased: true})) {
     stack.clock.offsetMs = offsetMinutes * MINUTE_MS;
-    const slotDays = await Promise.all(trainers.map(({id}) => stack.callApi(viewer, 'GET', `/trainers/${id}/slots?minutes=60&dayCount=14`)));
+    const slotDays = await Promise.all(trainers.map((trainer) => listSlotDays(viewer, trainer)));
     await fc.assert(fc.asyncProperty(windowArbitrary, async (window) => {
       const expectedStarts = trainers.map(({id, timeZone}, index) => [id, findOfferedStart(slotDays[index], window, timeZone)]);
       const results = await listAllItems(stack, viewer, '/trainers', {place: 'Texas', pageSize: 4, ...window});

@@ -1,7 +1,7 @@
 import {formatPrice} from '@repside/contract/money';
 import {formatSports} from '@repside/contract/sports';
 import {type FC} from 'react';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {Avatar} from '../Avatar/Avatar';
 import {Badge} from '../Badge/Badge';
 import {Card} from '../Card/Card';
@@ -24,32 +24,32 @@ interface TrainerCardProps {
 }
 
 const TAG_COUNT = 2;
+const NARROW_WINDOW_WIDTH = 360;
 
-export const TrainerCard: FC<TrainerCardProps> = ({trainer, distanceMi, hasCornerControl, onPress}) => (
-  <Card onPress={onPress}>
-    <View className="flex-row items-center gap-10">
-      <Avatar name={trainer.name} url={trainer.avatarUrl} size={64} />
-      <View className="flex-1 gap-2">
-        <View className="flex-row items-center gap-4">
-          <Typography variant="heading" className="shrink">{trainer.name}</Typography>
-          <View role="img" aria-label="Verified"><Icon name="check-decagram" size={17} tone="good" /></View>
+export const TrainerCard: FC<TrainerCardProps> = ({trainer, distanceMi, hasCornerControl, onPress}) => {
+  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const location = distanceMi === undefined ? `${trainer.city}, ${trainer.state}` : formatDistance(distanceMi);
+  return (
+    <Card onPress={onPress}>
+      <View className="flex-row items-start gap-10">
+        <Avatar name={trainer.name} url={trainer.avatarUrl} size={isNarrow ? 48 : 64} />
+        <View className="flex-1 gap-2">
+          <Typography variant="heading">{trainer.name}&nbsp;<Icon name="check-decagram" size={16} tone="good" /></Typography>
+          <Typography variant="caption">{formatSports(trainer.sports)} · {location}</Typography>
+          <RatingLabel ratingAvg={trainer.ratingAvg} ratingCount={trainer.ratingCount} />
         </View>
-        <Typography variant="caption">
-          {formatSports(trainer.sports)} · {distanceMi === undefined ? `${trainer.city}, ${trainer.state}` : formatDistance(distanceMi)}
-        </Typography>
-        <RatingLabel ratingAvg={trainer.ratingAvg} ratingCount={trainer.ratingCount} />
+        <View className="items-end">
+          <Typography variant="figure">{formatPrice(trainer.hourlyRateCents)}</Typography>
+          <Typography variant="caption">per hour</Typography>
+        </View>
       </View>
-      <View className="items-end">
-        <Typography variant="figure">{formatPrice(trainer.hourlyRateCents)}</Typography>
-        <Typography variant="caption">per hour</Typography>
+      <View className={mergeClasses('flex-row flex-wrap items-center justify-between gap-x-10 gap-y-5', hasCornerControl && 'pr-36')}>
+        <View className="shrink flex-row flex-wrap gap-5">
+          {trainer.specialties.slice(0, TAG_COUNT).map((name) => <Badge key={name} variant="tag" label={name} />)}
+        </View>
+        {trainer.nextFreeAt ? <Typography variant="label" tone="good">{formatUpcomingTime(trainer.nextFreeAt, trainer.timeZone)}</Typography> : null}
+        {trainer.nextFreeAt === null && <Typography variant="caption">No times for 2 weeks</Typography>}
       </View>
-    </View>
-    <View className={mergeClasses('flex-row flex-wrap items-center justify-between gap-x-10 gap-y-5', hasCornerControl && 'pr-36')}>
-      <View className="shrink flex-row flex-wrap gap-5">
-        {trainer.specialties.slice(0, TAG_COUNT).map((name) => <Badge key={name} variant="tag" label={name} />)}
-      </View>
-      {trainer.nextFreeAt ? <Typography variant="label" tone="good">{formatUpcomingTime(trainer.nextFreeAt, trainer.timeZone)}</Typography> : null}
-      {trainer.nextFreeAt === null && <Typography variant="caption">No times for 2 weeks</Typography>}
-    </View>
-  </Card>
-);
+    </Card>
+  );
+};

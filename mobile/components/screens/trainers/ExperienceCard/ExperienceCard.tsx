@@ -22,7 +22,7 @@ export const ExperienceCard: FC<{trainer: TrainerProfile}> = ({trainer}) => {
         <ListRow
           icon="account-group-outline"
           title={`Trains ${formatAgeRange(minAge, maxAge)}`}
-          subtitle={levels.map((level) => LEVEL_LABELS[level]).join(' · ')}
+          subtitle={levels.map((level) => LEVEL_LABELS[level]).join(', ')}
         />
         {credentials.map((credential) => <ListRow key={credential} icon="certificate-outline" title={credential} />)}
       </RowGroup>

@@ -11,6 +11,8 @@ import {PALETTES} from '@/theme/palettes';
 import {formatDuration} from '@/utils/displayTime';
 import {formatAgeRange, formatRating} from '@/utils/displayTrainer';
 
+const LONG_NAME_LENGTH = 22;
+
 const Figure: FC<{value: string; label: string}> = ({value, label}) => (
   <View accessible className="grow items-center">
     <Typography variant="figure" tone="white">{value}</Typography>
@@ -25,14 +27,12 @@ export const ProfileSummary: FC<{trainer: TrainerProfile}> = ({trainer}) => {
   const {sessionCount, repeatClientCount, replyMinutes} = trainer.figures;
   return (
     <View className="gap-15">
-      <View className="flex-row items-center gap-12">
+      <View className="flex-row items-start gap-12">
         <Avatar name={trainer.name} url={trainer.avatarUrl} size={88} />
         <View className="flex-1 gap-1">
-          <Typography role="heading" variant="title" tone="white">{trainer.name}</Typography>
-          <View className="flex-row flex-wrap gap-x-4">
-            {trainer.sports.length > 0 && <Typography tone="white">{formatSports(trainer.sports)}</Typography>}
-            <Typography tone="hero-muted">{trainer.city}, {trainer.state} · {formatAgeRange(trainer.minAge, trainer.maxAge)}</Typography>
-          </View>
+          <Typography role="heading" variant={trainer.name.length > LONG_NAME_LENGTH ? 'figure' : 'title'} tone="white">{trainer.name}</Typography>
+          {trainer.sports.length > 0 && <Typography tone="white">{formatSports(trainer.sports)}</Typography>}
+          <Typography tone="hero-muted">{trainer.city}, {trainer.state} · {formatAgeRange(trainer.minAge, trainer.maxAge)}</Typography>
           {trainer.isListed && (
             <View className="flex-row items-center gap-4 pt-2">
               <MaterialCommunityIcons aria-hidden name="check-decagram" size={17} color={PALETTES.dark.good} />

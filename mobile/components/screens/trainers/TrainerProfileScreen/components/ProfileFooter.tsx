@@ -20,7 +20,7 @@ export const ProfileFooter: FC<{trainer: TrainerProfile}> = ({trainer: {id, hour
           <Typography variant="figure">{hourlyRateCents > 0 ? formatPrice(hourlyRateCents) : 'No rate'}</Typography>
           <Typography variant="caption">per hour</Typography>
         </View>
-        <Typography variant="caption">{nextFreeAt ? `Next: ${formatUpcomingTime(nextFreeAt, timeZone)}` : 'No times for 2 weeks'}</Typography>
+        <Typography variant="caption">{nextFreeAt ? `Next: ${formatUpcomingTime(nextFreeAt, timeZone).replace('Today', 'today')}` : 'No times for 2 weeks'}</Typography>
       </View>
       {canBook && <Button label="Book" className="w-[44%]" onPress={() => navigation.navigate('BookSession', {trainerId: id})} />}
       {member.id === id && <Button label="Edit profile" className="w-[44%]" onPress={() => navigation.navigate('TrainerEditor', undefined, {pop: true})} />}

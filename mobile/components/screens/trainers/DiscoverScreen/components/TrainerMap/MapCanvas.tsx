@@ -1,12 +1,13 @@
 import {type Point} from '@repside/contract/geo';
 import {type FC, useMemo} from 'react';
 import {useColorScheme} from 'react-native';
-import Svg, {Circle, ClipPath, Defs, G, Path, Rect, Text} from 'react-native-svg';
+import Svg, {Circle, G, Path, Rect, Text} from 'react-native-svg';
 import {type BaseMap} from '@/generated/types.gen';
 import {usePalette} from '@/hooks/usePalette';
 import {MAP_PALETTES} from '@/theme/mapPalettes';
 import {type Camera, isOnScreen, projectToScreen, type Size} from './camera';
-import {type Box, selectLabels} from './layout';
+import {type Box, placeLabels} from './layout';
+import {TownShading} from './TownShading';
 
 interface MapCanvasProps {
   baseMap: BaseMap;
@@ -22,50 +23,40 @@ type MapLabel = Box & {text: string; fontSize: number; color: string};
 const RING_RADII_MI = [2, 5, 10, 25, 50];
 const MIN_RING_RADIUS_POINTS = 45;
 const LARGE_TOWN_POPULATION = 100_000;
-const RESIDENTS_PER_SQUARE_MILE = 4000;
+const CENTRE_BOX: Box = {x: 0, y: 0, width: 16, height: 16};
 const CHARACTER_WIDTH_RATIO = 0.52;
 const LABEL_MARGIN = 8;
 
 const buildLabel = ({x, y}: Point, text: string, fontSize: number, color: string): MapLabel =>
   ({x, y, text, fontSize, color, width: text.length * fontSize * CHARACTER_WIDTH_RATIO + LABEL_MARGIN, height: fontSize + LABEL_MARGIN});
 
-/** One disc for each town, with an area in proportion to its population. */
-function buildBuiltUpPath(towns: BaseMap['towns']): string {
-  return towns.map(({x, y, population}) => {
-    const radius = Math.sqrt(population / RESIDENTS_PER_SQUARE_MILE / Math.PI);
-    return `M${x - radius} ${y}a${radius} ${radius} 0 1 0 ${2 * radius} 0a${radius} ${radius} 0 1 0 ${-2 * radius} 0`;
-  }).join('');
-}
-
 export const MapCanvas: FC<MapCanvasProps> = ({baseMap: {paths, towns}, camera, size, hasCentre, pinBoxes}) => {
   const palette = usePalette();
   const colors = MAP_PALETTES[useColorScheme() === 'dark' ? 'dark' : 'light'];
   const {pointsPerMile} = camera;
   const origin = projectToScreen({x: 0, y: 0}, camera, size);
-  const builtUpPath = useMemo(() => buildBuiltUpPath(towns), [towns]);
   const ringRadii = useMemo(() => RING_RADII_MI.filter((radius) => hasCentre && radius * pointsPerMile >= MIN_RING_RADIUS_POINTS), [hasCentre, pointsPerMile]);
   const labels = useMemo(() => {
     const ringLabels = ringRadii.map((radius) => buildLabel({x: -radius * Math.SQRT1_2, y: radius * Math.SQRT1_2}, `${radius} mi`, 11, palette.link));
     const townLabels = towns.map((town) => (
       town.population >= LARGE_TOWN_POPULATION ? buildLabel(town, town.name, 14, palette.ink) : buildLabel(town, town.name, 11, palette.muted)
     ));
-    return selectLabels([...ringLabels, ...townLabels], pinBoxes, pointsPerMile);
-  }, [ringRadii, towns, pinBoxes, pointsPerMile, palette]);
+    return placeLabels([...ringLabels, ...townLabels], hasCentre ? [CENTRE_BOX, ...pinBoxes] : pinBoxes, pointsPerMile);
+  }, [ringRadii, towns, hasCentre, pinBoxes, pointsPerMile, palette]);
 
   return (
     <Svg width={size.width} height={size.height}>
-      <Defs><ClipPath id="land"><Path d={paths.counties} /></ClipPath></Defs>
       <Rect width={size.width} height={size.height} fill={colors.water} />
       <G transform={`translate(${origin.x} ${origin.y}) scale(${pointsPerMile})`} strokeLinejoin="round">
         <Path d={paths.foreignLand} fill={colors.foreignLand} />
         <Path d={paths.counties} fill={colors.land} />
-        <Path d={builtUpPath} fill={colors.builtUp} clipPath="url(#land)" />
+        <TownShading towns={towns} landPath={paths.counties} color={colors.builtUp} />
         <Path d={paths.counties} fill="none" stroke={colors.countyLine} strokeWidth={1 / pointsPerMile} />
         <Path d={paths.rivers} fill="none" stroke={colors.water} strokeWidth={2.5 / pointsPerMile} />
         <Path d={paths.lakes} fill={colors.water} />
         <Path d={paths.stateBorders} fill="none" stroke={colors.stateLine} strokeWidth={1.5 / pointsPerMile} />
       </G>
-      <G fill={palette.accent} fillOpacity={0.02} stroke={palette.link} strokeOpacity={0.45} strokeDasharray="4 5">
+      <G fill="none" stroke={palette.link} strokeOpacity={0.55} strokeDasharray="4 5">
         {ringRadii.map((radius) => <Circle key={radius} cx={origin.x} cy={origin.y} r={radius * pointsPerMile} />)}
       </G>
       {hasCentre && <Circle cx={origin.x} cy={origin.y} r={7} fill={palette.accent} stroke={palette.white} strokeWidth={2.5} />}

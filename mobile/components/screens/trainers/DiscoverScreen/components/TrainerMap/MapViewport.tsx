@@ -1,6 +1,6 @@
 import {type Point, projectToMiles} from '@repside/contract/geo';
 import {type FC, type ReactElement, useMemo, useState} from 'react';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 import {IconButton} from '@/components/blocks/IconButton/IconButton';
 import {Typography} from '@/components/blocks/Typography/Typography';
@@ -21,6 +21,8 @@ interface MapViewportProps {
 }
 
 const ZOOM_STEP = 1.8;
+/** The height at the bottom of the viewport in which a pin would be covered by its cards. */
+const CARD_AREA_HEIGHT = 215;
 
 export const MapViewport: FC<MapViewportProps> = ({size, baseMap, hasCentre, trainers, renderTrainer}) => {
   const {origin, extentMi} = baseMap;
@@ -30,11 +32,17 @@ export const MapViewport: FC<MapViewportProps> = ({size, baseMap, hasCentre, tra
   const camera = movedCamera ?? fittedCamera;
   const clusters = useMemo(() => clusterPins(pins, camera.pointsPerMile), [pins, camera.pointsPerMile]);
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
+  const selectedPin = pins.find((pin) => selectedIds.includes(pin.id) && isOnScreen(projectToScreen(pin, camera, size), size));
+  const zoomFocus = projectToScreen(selectedPin ?? camera, camera, size);
 
   const updateCamera = (update: (current: Camera) => Camera): void =>
     setMovedCamera((current) => constrainCamera(update(current ?? fittedCamera), size, extentMi));
-  const zoomBy = (factor: number, focus: Point = {x: size.width / 2, y: size.height / 2}): void =>
-    updateCamera((current) => zoomCamera(current, factor, focus, size, extentMi));
+  const zoomBy = (factor: number, focus: Point = zoomFocus): void => updateCamera((current) => zoomCamera(current, factor, focus, size, extentMi));
+  const selectPin = (ids: string[], position: Point): void => {
+    const coveredHeight = position.y - (size.height - CARD_AREA_HEIGHT);
+    if (coveredHeight > 0) updateCamera((current) => panCamera(current, {x: 0, y: -coveredHeight}));
+    setSelectedIds(ids);
+  };
 
   // Pins and labels are laid out again at each scale, so the gestures run on the JavaScript thread.
   const moveGesture = Gesture.Simultaneous(
@@ -49,7 +57,7 @@ export const MapViewport: FC<MapViewportProps> = ({size, baseMap, hasCentre, tra
   return (
     <>
       <GestureDetector gesture={moveGesture}>
-        <View collapsable={false} style={size}>
+        <View collapsable={false} style={StyleSheet.absoluteFill}>
           <GestureDetector gesture={tapGesture}>
             <View collapsable={false} accessible role="img" aria-label="Map of the search area">
               <MapCanvas baseMap={baseMap} camera={camera} size={size} hasCentre={hasCentre} pinBoxes={clusters} />
@@ -60,7 +68,7 @@ export const MapViewport: FC<MapViewportProps> = ({size, baseMap, hasCentre, tra
             const ids = cluster.members.map(({id}) => id);
             const isSelected = ids.some((id) => selectedIds.includes(id));
             return isOnScreen(position, size) && (
-              <PricePin key={ids[0]} trainers={cluster.members} position={position} isSelected={isSelected} onPress={() => setSelectedIds(ids)} />
+              <PricePin key={ids[0]} trainers={cluster.members} position={position} isSelected={isSelected} onPress={() => selectPin(ids, position)} />
             );
           })}
         </View>
@@ -78,7 +86,7 @@ export const MapViewport: FC<MapViewportProps> = ({size, baseMap, hasCentre, tra
           renderTrainer={renderTrainer}
         />
         <View className="bg-page px-15 py-3">
-          <Typography variant="caption" className="text-[11px]">Pins are ZIP centres. Data: GeoNames, U.S. Census, Natural Earth</Typography>
+          <Typography variant="caption" className="text-[11px]">Pins mark ZIP areas · GeoNames, Census, Natural Earth</Typography>
         </View>
       </View>
     </>

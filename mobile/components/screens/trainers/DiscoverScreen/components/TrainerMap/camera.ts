@@ -12,8 +12,8 @@ export interface Camera extends Point {
 }
 
 const MAX_POINTS_PER_MILE = 140;
-const MAX_FITTED_POINTS_PER_MILE = 70;
-const FIT_PADDING = 55;
+const MAX_FITTED_POINTS_PER_MILE = 40;
+const FIT_PADDING = {x: 95, y: 70};
 
 export const projectToScreen = (point: Point, camera: Camera, size: Size): Point => ({
   x: size.width / 2 + (point.x - camera.x) * camera.pointsPerMile,
@@ -27,7 +27,7 @@ export function fitCamera(points: Point[], size: Size): Camera {
   const xs = points.map(({x}) => x);
   const ys = points.map(({y}) => y);
   const [left, right, top, bottom] = [Math.min(...xs), Math.max(...xs), Math.min(...ys), Math.max(...ys)];
-  const pointsPerMile = Math.min((size.width - 2 * FIT_PADDING) / (right - left), (size.height - 2 * FIT_PADDING) / (bottom - top));
+  const pointsPerMile = Math.min((size.width - 2 * FIT_PADDING.x) / (right - left), (size.height - 2 * FIT_PADDING.y) / (bottom - top));
   return {x: (left + right) / 2, y: (top + bottom) / 2, pointsPerMile: Math.min(pointsPerMile, MAX_FITTED_POINTS_PER_MILE)};
 }
 

@@ -5,11 +5,13 @@ import {type Size} from './camera';
 export type Box = Point & Size;
 
 /** Sits on its first member, so that a pin is always a ZIP centre. */
-export type Cluster<Member> = Box & {members: Member[]};
+type Cluster<Member> = Box & {members: Member[]};
 
 export const PIN_SIZE: Size = {width: 72, height: 44};
+/** The vertical offsets, in points, that a label tries in turn. */
+const LABEL_OFFSETS = [0, 20, -20, 35, -35];
 
-export const hasOverlap = (first: Box, second: Box, pointsPerMile: number): boolean =>
+const hasOverlap = (first: Box, second: Box, pointsPerMile: number): boolean =>
   Math.abs(first.x - second.x) * pointsPerMile < (first.width + second.width) / 2
   && Math.abs(first.y - second.y) * pointsPerMile < (first.height + second.height) / 2;
 
@@ -25,12 +27,14 @@ export function clusterPins<Member extends Point>(members: Member[], pointsPerMi
   return clusters;
 }
 
-/** Keeps each label, in order, that overlaps no obstacle and no label kept before it. */
-export function selectLabels<Label extends Box>(labels: Label[], obstacles: Box[], pointsPerMile: number): Label[] {
-  const selected: Label[] = [];
+/** Moves each label clear of `obstacles`, and omits it if that fails or if it then overlaps an earlier label. */
+export function placeLabels<Label extends Box>(labels: Label[], obstacles: Box[], pointsPerMile: number): Label[] {
+  const placedLabels: Label[] = [];
+  const isClearOf = (boxes: Box[], label: Label): boolean => !boxes.some((box) => hasOverlap(box, label, pointsPerMile));
   for (const label of labels) {
-    const isCovered = (box: Box): boolean => hasOverlap(box, label, pointsPerMile);
-    if (!obstacles.some(isCovered) && !selected.some(isCovered)) selected.push(label);
+    const candidates = LABEL_OFFSETS.map((offset) => ({...label, y: label.y + offset / pointsPerMile}));
+    const placedLabel = candidates.find((candidate) => isClearOf(obstacles, candidate));
+    if (placedLabel && isClearOf(placedLabels, placedLabel)) placedLabels.push(placedLabel);
   }
-  return selected;
+  return placedLabels;
 }
