@@ -10,12 +10,12 @@ export type DateRole = 'birth' | 'expiry' | 'completion' | 'issue' | 'incidental
 export type DateFact = Fact<LocalDate> & {role: DateRole};
 
 const EXPIRY_LABEL = joinAlternatives(
-  String.raw`exp\.?|expir\w+|caducidad|laps(?:es|ed)|end date|(?:coverage|clearance|eligibility|validity) ends|not valid after|void after`,
-  String.raw`(?:valid|good|current|effect(?:ive)?|active|cleared|eligible|approved|force)(?: up)? (?:until|till?|through|thru|to)|until`,
+  String.raw`exp\.?|expir\w+|caducidad|laps(?:es|ed)|end date|ends|not valid after|void after`,
+  String.raw`(?:valid|good|current|effect(?:ive)?|active|cleared|eligible|approved|force)(?: up)? (?:until|till?|through|thru|to)|until|^(?:through|thru)`,
   String.raw`(?:renew(?:al|s)?|re-?check|re-?screen(?:ing)?|recertif\w+|next (?:background )?(?:check|screening|renewal))(?: is)?(?: due| required)?(?: by| before)?`,
 );
 const COMPLETION_LABEL = joinAlternatives(
-  'complet(?:ed|ion)|conducted|performed|cleared|screened|checked|searched|processed|finali[sz]ed|finished|run|reported|adjudicated|carried out',
+  'complet(?:ed|ion)|conducted|performed|cleared|screened|checked|searched|processed|finali[sz]ed|finished|run|reported|adjudicated|verified|carried out',
   '(?:report|check|screening|search|clearance|result|determination) date|date of (?:background )?(?:report|check|screening|search|clearance|result)',
 );
 const LABEL_ENDING = String.raw`(?: (?:date|on|is|was|of|as|at|the|this))*(?: ?\([^)]*\))?(?: ?/[^:]*)?[ :.,(-]*$`;

@@ -17,9 +17,9 @@ const NO_FINDINGS = joinAlternatives(
   `(?:no|did not (?:reveal|find|identify|return|disclose) any) ${QUALIFIERS}${FINDINGS}(?: or ${QUALIFIERS}${FINDINGS})?(?: (?:was|were))?(?: ${FOUND})?`,
   `${QUALIFIERS}${FINDINGS}(?: ${FOUND})?:? (?:none|no|0)(?: ${FOUND})?$`,
 );
-const PASS_WORD = joinAlternatives('(?:all )?clear(?:ed)?|green light|eligible|pass(?:ed)?|approved|meets (?:all )?(?:\\w+ )?(?:criteria|requirements|standards)');
+const PASS_WORD = joinAlternatives('(?:all )?clear(?:ed)?|green light|satisfactory|eligible|pass(?:ed)?|approved|meets (?:all )?(?:\\w+ )?(?:criteria|requirements|standards)');
 const PASS_SCOPE = '(?: (?:to|for) (?:work|volunteer|coach|serve|participate|hire|employment|service|participation|youth|sports|with|children|minors|and|or|ing| )+)?';
-const NEUTRAL_WORD = joinAlternatives('completed?|final|active|valid|current|closed|verified|issued');
+const NEUTRAL_WORD = joinAlternatives('completed?|final|active|valid|current|closed|verified|issued|not (?:listed|found)|none(?: found)?');
 
 const PASSING_PHRASE = new RegExp(`\\b${joinAlternatives(NO_FINDINGS, PASS_WORD + PASS_SCOPE)}\\b`, 'gi');
 const NEUTRAL_PHRASE = new RegExp(`\\b${joinAlternatives(NEUTRAL_WORD, 'background|check|screening|on|as of')}\\b`, 'gi');
@@ -42,14 +42,17 @@ const FAILING_VERDICT = new RegExp(`\\b${joinAlternatives(
 
 /** Also occurs in the general terms that reports print. */
 const FAILING_WORD = new RegExp(`\\b${joinAlternatives(
-  'consider|pending|suspended|cancell?ed|fail(?:ed)?|denied|declined|rejected|revoked|withdrawn|void|flagged|alerts?|adverse|disputed|incomplete|inconclusive',
+  'consider|pending|suspended|cancell?ed|fail(?:ed)?|denied|declined|rejected|revoked|withdrawn|void|flagged|alert|adverse(?! media)|disputed|incomplete|inconclusive',
   'in progress|processing|on hold|awaiting|provisional(?:ly)?|conditional(?:ly)?|preliminary|interim|with (?:conditions|restrictions|exceptions?)|except|barred',
   `unsatisfactory|unsuitable|felony|misdemeanou?r|convicted|guilty|${FINDINGS} (?:(?:was|were|has been|have been) )?${FOUND}|(?:possible|potential) (?:match|record)`,
   `(?:has|have|with|found|revealed|returned|identified|shows) (?:an?|one|two|three|\\d+) ${QUALIFIERS}${FINDINGS}`,
 )}\\b|^(?:record|review|hit|match)$`, 'i');
 
-const HYPOTHETICAL = /\b(if|unless|means|indicates|in the event)\b/i;
-const GENERAL_TERMS = /\b(may|might|can be|should|where|when|before|any|includ\w+|cover(s|ed|ing)|rights?|search(es)? (of|for))\b/i;
+const HYPOTHETICAL = /\b(if|unless|means?|indicates|in the event)\b/i;
+const GENERAL_TERMS = /\b(may|must|might|can be|should|where|when|before|any|includ\w+|cover(s|ed|ing)|rights?|search(es)? (of|for))\b/i;
+const RESERVATION = /\b(but|however|although|so far|remaining|outstanding|delayed|unavailable)\b/i;
+const NON_ASSERTION = /\b(not|cannot|unable|never|whether|once|until|when|before|must|will)\b/i;
+const RESULT_CLAUSE = /\b(result|status|outcome|determination) (is|was)\b.*/i;
 const SEARCH_TITLE = /\b(felony|misdemeanou?r)\b.*\b(search(es)?|records|check|misdemeanou?r)\b/i;
 const MAX_VALUE_WORD_COUNT = 5;
 
@@ -106,19 +109,23 @@ function isAnsweredWithNone(cells: Cell[], cell: Cell): boolean {
 function findStatements(passages: Cell[], passage: Cell): Fact<Result>[] {
   const isProse = passage.words.length > MAX_VALUE_WORD_COUNT;
   if (!isProse && isAnsweredWithNone(passages, passage)) return [];
-  return [...passage.text.matchAll(/\S.*?(?:(?<=\p{L}{3}|\d)[.!?](?= |$)|$)/gu)].flatMap(({0: sentence, index: sentenceIndex}) => {
+  return [...passage.text.matchAll(/\S.*?(?:(?<=\p{L}{3}|\d)[.!?](?= |$)|$)/gu)].flatMap(({0: sentence, index: sentenceIndex}): Fact<Result>[] => {
     const createStatement = (match: RegExpExecArray, outcome: Result['outcome']): Fact<Result>[] => {
       const words = sliceWords(passage, sentenceIndex + match.index, sentenceIndex + match.index + match[0].length);
       return [{value: {text: match[0], outcome}, confidence: getLowestConfidence(words)}];
     };
-    if (isProse && HYPOTHETICAL.test(sentence)) return [];
+    if (HYPOTHETICAL.test(sentence)) return [];
     const isGeneral = (isProse && GENERAL_TERMS.test(sentence.replace(/May \d|\d May/g, ''))) || SEARCH_TITLE.test(sentence);
     const withoutDenials = sentence.replace(new RegExp(`\\b${NO_FINDINGS}\\b`, 'gi'), (denial) => ' '.repeat(denial.length));
     const failure = FAILING_VERDICT.exec(sentence) ?? (isGeneral ? null : FAILING_WORD.exec(withoutDenials));
     if (failure) return createStatement(failure, 'failing');
+    const resultClause = RESULT_CLAUSE.exec(sentence);
+    if (resultClause && !isGeneral && !PASSING_STATEMENT.test(sentence) && !/\b(valid|good|current|based|complete)\b/.test(sentence)) {
+      return [{value: {text: resultClause[0], outcome: 'unknown'}, confidence: 0}];
+    }
     const isSearchResult = SEARCH_NAME.test(/^[^:]*(?=:| - )/.exec(sentence)?.[0] ?? findNeighbour(passages, passage, 'left')?.text ?? '');
     const pass = isProse && (!isSearchResult || /\bresult\b/.test(sentence)) ? PASSING_STATEMENT.exec(sentence) : null;
-    return pass && !/\b(not|cannot|unable|never|whether|once|until|when|before|must|will)\b/i.test(sentence.slice(0, pass.index)) ? createStatement(pass, 'passing') : [];
+    return pass && !NON_ASSERTION.test(sentence.slice(0, pass.index)) && !RESERVATION.test(passage.text) ? createStatement(pass, 'passing') : [];
   });
 }
 

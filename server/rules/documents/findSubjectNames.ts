@@ -5,13 +5,13 @@ import {readFullName, readName} from './readName';
 import {type Cell, findNeighbour, sliceWords} from './textLayout';
 import {joinAlternatives, THIRD_PARTY} from './vocabulary';
 
-const SUBJECT_ROLE = joinAlternatives('candidate|applicant|subject|volunteer|employee|individual|person|party|consumer|(?:card ?|certificate )?holder|coach|trainer|member|participant|registrant');
+const SUBJECT_ROLE = joinAlternatives('candidate|applicant|subject|volunteer|employee|individual|person|party|consumer|(?:card ?|certificate )?holder|coach|trainer|staff member|worker|bearer|licensee|participant|registrant');
 
 const FULL_NAME_LABEL = createLabelPattern(joinAlternatives(
   `name of (?:the )?${SUBJECT_ROLE}(?: screened| checked)?`,
-  `(?:screened )?${SUBJECT_ROLE}(?:'s)?(?: full| legal)*(?: name| screened| checked| searched| of (?:this |the )?(?:report|check|search|record))?`,
+  `(?:(?:screened|report|record|search) )?${SUBJECT_ROLE}(?:'s)?(?: full| legal)*(?: name| screened| checked| searched| of (?:this |the )?(?:report|check|search|record))?`,
   '(?:full |legal )*name(?: searched| checked| on (?:file|record|report))?',
-  '(?:issued|awarded|presented|granted) to|re(?=:)',
+  '(?:issued|awarded|presented|granted) to|(?:re|regarding|screened)(?=:)',
 ));
 const FAMILY_NAME_LABEL = createLabelPattern(`(?:${SUBJECT_ROLE} )?${joinAlternatives('(?:last|family) ?name|surname|last(?=:|$)|ln')}`);
 const GIVEN_NAME_LABEL = createLabelPattern(`(?:${SUBJECT_ROLE} )?${joinAlternatives('(?:first|given|fore)(?: (?:and|&) middle)? ?names?|first(?=:|$)|fn')}`);
@@ -23,8 +23,9 @@ const SECTION_ROW_COUNT = 4;
 const SUBJECT_INTRODUCTION = new RegExp(joinAlternatives(
   '(?:certif(?:y|ies|ied)|confirms?|verif(?:y|ies)|attests?|acknowledges?|inform you|advised?) that:? ',
   '(?:awarded|presented|issued|granted) to:? ',
+  '(?<!requested |ordered )in the name of |^(?:re|subject): .*(?:check|screening|results?) - ',
   '(?:we|has|have) (?:screened|checked|vetted|cleared) ',
-  String.raw`(?:checks?|screening|search|investigation|report|clearance|certificate|results?|review)(?: (?:was|were|has|have|been|conducted|completed|performed|run|carried|out))* (?:on|for|of|regarding|concerning|about):? `,
+  String.raw`(?:checks?|screening|search|investigation|report|clearance|certificate|results?|review)(?: (?:was|were|has|have|been|conducted|completed|performed|run|carried|out))* (?:on|for|(?<!certificate )of|regarding|concerning|about):? (?:(?:the |your )?${SUBJECT_ROLE},? )?`,
 ), 'gi');
 const SUBJECT_PREDICATE = /^(?:has |was |is )?(?:been |successfully |hereby )*(?:completed|passed|undergone|underwent|cleared|screened|eligible)\b/;
 const THIRD_PARTY_PREDICATE = /^(?:has |had |who |is |as |the )*(?:request|order|sign|authori[sz]|submit|review|witness|sponsor|on behalf)/;
@@ -35,16 +36,15 @@ const OTHER_SUBJECT = /(^|\b(check|screening|search) )(on|regarding) (the (perso
 function describesThirdParty(cells: Cell[], {label, labelText}: LabelledField): boolean {
   if (THIRD_PARTY.test(labelText)) return true;
   if (new RegExp(`${SUBJECT_ROLE}| to`, 'i').test(labelText)) return false;
-  if (/^(title|signature)\b/i.test(findNeighbour(cells, label, 'below')?.text ?? '')) return true;
   let cell = findNeighbour(cells, label, 'above');
   for (let rowIndex = 0; cell && rowIndex < SECTION_ROW_COUNT; rowIndex++) {
     const isHeading = SECTION_HEADING.test(cell.text) || (rowIndex === 0 && cell.words.length <= 3 && !/: ./.test(cell.text));
     const hasValue = readName(findNeighbour(cells, cell, 'right')?.words ?? [], 'field') !== undefined;
     if (isHeading && !hasValue && THIRD_PARTY.test(cell.text)) return true;
-    if (new RegExp(`^${SUBJECT_ROLE}`, 'i').test(cell.text)) return false;
+    if (isHeading && !hasValue && new RegExp(`^${SUBJECT_ROLE}`, 'i').test(cell.text)) return false;
     cell = findNeighbour(cells, cell, 'above');
   }
-  return false;
+  return /^(title|signature)\b/i.test(findNeighbour(cells, label, 'below')?.text ?? '');
 }
 
 const findSubjectFields = (cells: Cell[], labelPattern: RegExp): LabelledField[] =>
@@ -92,7 +92,7 @@ function findNamesBelowIntroduction(passages: Cell[]): Fact<string>[] {
 
 /** The addressee is the subject only of a letter about "your" check. */
 function findAddressee(passages: Cell[]): Fact<string>[] {
-  if (!passages.some(({text}) => /\byour (criminal |volunteer |recent )*(background|screening|clearance)\b(?! (check |screening )?(request|order))/i.test(text))) return [];
+  if (!passages.some(({text}) => /\byour (criminal |volunteer |recent )*(background|screening|clearance)\b(?! (check |screening )?(request|order|(on|for|of) (?!this )))/i.test(text))) return [];
   return passages.filter(({text}) => /^(dear|hello|hi) /i.test(text)).flatMap(({words}) => readFullName(words.slice(1), 'prose') ?? []);
 }
 

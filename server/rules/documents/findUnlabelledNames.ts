@@ -2,7 +2,7 @@ import {compact, maxBy, median} from 'es-toolkit';
 import {type Word} from '#server/ports/FileReader';
 import {type Fact} from './facts';
 import {type NameFact, readFullName, readName} from './readName';
-import {type Cell, findNeighbour} from './textLayout';
+import {type Cell, findNeighbour, measureGap} from './textLayout';
 import {THIRD_PARTY} from './vocabulary';
 
 /** A heading is at least this much taller than the page's median text. */
@@ -28,6 +28,12 @@ function hasThirdPartyLabel(cells: Cell[], cell: Cell): boolean {
   return compact([cell, left, above, caption]).some(({text}) => THIRD_PARTY.test(text));
 }
 
+/** Under "SMITH", the line "JOHN LEE" is not the name John Lee. */
+const isHalfOfStackedName = (cells: Cell[], cell: Cell): boolean => (['above', 'below'] as const).some((direction) => {
+  const other = findNeighbour(cells, cell, direction);
+  return other !== undefined && readWholeCell(other) !== undefined && measureGap(cell, other, direction) < 2 * cell.textHeight;
+});
+
 /** Fields 1 and 2 of a US licence are the family name and the given names. */
 export function findNumberedName(cells: Cell[]): Fact<string>[] {
   const [family, given] = [/^1\b/, /^2\b/].map((fieldNumber) => {
@@ -43,10 +49,11 @@ export function findIdNameCandidates(cells: Cell[]): Fact<string>[] {
     const name = readWholeCell(cell);
     if (!name) return [];
     const nextName = readWholeCell(findNeighbour(cells, cell, 'below'));
-    if (!nextName) return [name];
+    const wholeNames = isHalfOfStackedName(cells, cell) ? [] : [name];
+    if (!nextName) return wholeNames;
     const confidence = Math.min(name.confidence, nextName.confidence);
     const values = [`${name.value}, ${nextName.value}`, `${nextName.value}, ${name.value}`];
-    return [name, ...values.map((value) => ({value, confidence}))];
+    return [...wholeNames, ...values.map((value) => ({value, confidence}))];
   });
 }
 

@@ -12,6 +12,7 @@ export const THIRD_PARTY = new RegExp(`\\b${joinAlternatives(
 export const ORGANISATION_WORD = new RegExp(`^${joinAlternatives(
   'llc|inc|co|corp|ltd|company|league|club|association|academy|school|district|department|dept|bureau|agency|office|council|services?|solutions',
   'youth|sports?|athletics?|soccer|baseball|basketball|football|recreation|county|state|states|republic|national|federal|program|vetting|portal',
+  'fc|united|ymca|cent(?:er|re)|foundation|partners|group|team|police|university',
 )}$`, 'i');
 
 /** Words of labels and headings, which are not part of a person's name. */
@@ -20,6 +21,7 @@ export const FORM_WORD = new RegExp(`^${joinAlternatives(
   'reports?|reference|ref|order(?:ed)?|case|file|package|type|level|position|role|results?|status|overall|details?|information|summary|profile|copy',
   'background|checks?|screening|criminal|history|records?|search(?:es)?|registry|certificate|clearance|verification|licen[cs]e|card|passport',
   'issued?|iss|exp|expires?|expiry|expiration|valid|completed?|completion|requested|requester|signature|signed|clear|cleared|eligible|pending',
+  'rights|notice|disclosure|consent|(?:mon|tues|wednes|thurs|fri|satur)day',
   'candidate|applicant|subject|volunteers?|employee|coach(?:es|ing)|employer|organi[sz]ation|the|of|for|and|has|is|was|by|on|to|this|your|specimen',
 )}$`, 'i');
 

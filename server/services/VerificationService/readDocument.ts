@@ -3,7 +3,6 @@ import {DOCUMENT_KIND_NOUNS, EXPIRED_REASON, REVIEW_FLAG_LABELS, type ReviewFlag
 import {range} from 'es-toolkit';
 import {type UserRow} from '#server/db/schema/accounts';
 import {type DocumentRow} from '#server/db/schema/verification';
-import {FileError} from '#server/ports/FileReader';
 import {judgeDocument, type Verdict} from '#server/rules/documents/judgeDocument';
 import {runTransaction, type ServerContext} from '#server/ServerContext';
 import {listAdminIds} from '#server/services/DeskService/admins';
@@ -24,7 +23,8 @@ async function judgeStoredPages(context: ServerContext, document: DocumentRow, t
   try {
     return await judgePages(context.files, pages, claim, today);
   } catch (error) {
-    if (!(error instanceof FileError)) throw error;
+    // Retrying would keep the document pending, where no admin sees it.
+    context.logger.warn({err: error}, 'document reading failed');
     return judgeDocument([], claim, today);
   }
 }

@@ -10,6 +10,8 @@ test.each([
   {subject: 'MOSS\nERIC J'},
   {subject: 'ERIC JAMES MOSS'},
   {subject: 'MOSS, ERIC'},
+  {subject: 'NAME\nMOSS,\nERIC J'},
+  {subject: '1,2 MOSS, ERIC'},
   {subject: 'Surname / Nom\nMOSS\nGiven names / Prénoms\nERIC'},
   {title: 'State of Example     IDENTIFICATION CARD'},
   {title: 'TEXAS     IDENTIFICATION CARD'},
@@ -28,6 +30,7 @@ test.each([
 test.each([
   [{subject: 'LN MOSS\nFN ERICA'}, 'name_mismatch'],
   [{subject: '1 ERIC\n2 MOSS'}, 'name_mismatch'],
+  [{subject: 'SMITH\nERIC MOSS'}, 'name_not_found'],
   [{subject: 'MOSS\nJOHN ERIC'}, 'name_not_found'],
   [{subject: 'LEE\nANN\n\n\nEmergency contact\nERIC MOSS'}, 'name_not_found'],
   [{birth: 'DOB 09/06/1990'}, 'birth_date_mismatch'],

@@ -1,6 +1,8 @@
 import {existsSync} from 'node:fs';
 import {DAY_MS} from '@repside/contract/time';
 import {describe, expect, test, vi} from 'vitest';
+import {buildBookingRequest} from '#dev/factories/buildBookingRequest';
+import {addCard, createAccount} from '#dev/factories/createAccount';
 import {insertDocument} from '#dev/factories/insertDocument';
 import {setUpStack} from '#test/server/support/setUpStack';
 import {bookSession, createApplicant, createDocumentedTrainer, getBookingOutcome, isListed, submitDocument} from './support/documentActions';
@@ -97,6 +99,14 @@ describe('profile changes', () => {
     expect(await isListed(stack, trainer)).toBe(false);
     await stack.runDueJobs();
     expect(await isListed(stack, trainer)).toBe(true);
+  });
+
+  test('a trainer cannot confirm a request during the recheck', async () => {
+    const [trainer, athlete] = [await createDocumentedTrainer(stack), await createAccount(stack)];
+    const request = buildBookingRequest({trainer, athlete, startAt: '2027-03-04T16:00Z', cardId: await addCard(stack, athlete)});
+    const {id} = await stack.callApi(athlete, 'POST', '/bookings', request);
+    await editProfile(trainer, {name: 'Someone Else'});
+    expect((await stack.sendRequest(trainer, 'POST', `/bookings/${id}/confirm`, {})).body.message).toMatch(/verif/i);
   });
 
   test('a birth date that the ID does not show needs review', async () => {

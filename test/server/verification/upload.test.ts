@@ -2,8 +2,9 @@ import {readdir, readFile} from 'node:fs/promises';
 import path from 'node:path';
 import {MAX_FILE_BYTES} from '@repside/contract/limits';
 import sharp from 'sharp';
-import {describe, expect, test} from 'vitest';
+import {describe, expect, test, vi} from 'vitest';
 import {createAccount} from '#dev/factories/createAccount';
+import {FileError} from '#server/ports/FileReader';
 import {setUpStack} from '#test/server/support/setUpStack';
 import {buildTextPdf, readSpecimen} from '#test/specimens/specimenFiles';
 import {createApplicant, createDocumentedTrainer, getLatestDocument, isListed, submitDocument, submitFile, uploadFile} from './support/documentActions';
@@ -54,6 +55,11 @@ describe('status', () => {
     await submitDocument(stack, trainer, {kind: 'background'});
     expect(await isListed(stack, trainer)).toBe(true);
     expect(stack.mail.listMessagesTo(trainer.email).map(({subject}) => subject)).toEqual(['Your ID is approved', 'You’re verified']);
+  });
+
+  test('a document on which the reader fails goes to review', async () => {
+    vi.spyOn(stack.context.files, 'recognizeWords').mockRejectedValueOnce(new FileError('too_demanding'));
+    expect((await submitDocument(stack, await createApplicant(stack, {name: 'Lars Ottervik'}), {kind: 'id'})).status).toBe('needs_review');
   });
 
   test('an expired document can be replaced', async () => {
