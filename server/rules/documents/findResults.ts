@@ -88,8 +88,10 @@ function readLabelledResult(cells: Cell[], {label, labelText, isInline, candidat
   if (outcome === 'neutral' || (outcome === 'passing' && isColumnOfSearches)) return [];
   if (outcome !== 'unknown') return [createResult(cell, outcome)];
   const isHeading = HEADING_LABEL.test(labelText) || (isInline && !labelText.endsWith(':') && /^\p{Ll}|^(summary|report|notice|letter|of)\b/iu.test(cell.text));
-  // An unknown value is never trusted, so that it blocks only the pass that read it.
-  return isHeading ? [] : [{...createResult(cell, outcome), confidence: 0}];
+  if (isHeading) return [];
+  // A value that this pass missed blocks only this pass. One that it read blocks them all.
+  const isValueMissing = cell === label || cell.top - label.bottom > 2 * label.textHeight;
+  return [isValueMissing ? {...createResult(cell, outcome), confidence: 0} : createResult(cell, outcome)];
 }
 
 /** A badge or stamp: a passing phrase alone on its line, which is not the result of one search. */
@@ -121,7 +123,7 @@ function findStatements(passages: Cell[], passage: Cell): Fact<Result>[] {
     if (failure) return createStatement(failure, 'failing');
     const resultClause = RESULT_CLAUSE.exec(sentence);
     if (resultClause && !isGeneral && !PASSING_STATEMENT.test(sentence) && !/\b(valid|good|current|based|complete)\b/.test(sentence)) {
-      return [{value: {text: resultClause[0], outcome: 'unknown'}, confidence: 0}];
+      return createStatement(resultClause, 'unknown');
     }
     const isSearchResult = SEARCH_NAME.test(/^[^:]*(?=:| - )/.exec(sentence)?.[0] ?? findNeighbour(passages, passage, 'left')?.text ?? '');
     const pass = isProse && (!isSearchResult || /\bresult\b/.test(sentence)) ? PASSING_STATEMENT.exec(sentence) : null;

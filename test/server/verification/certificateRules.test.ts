@@ -191,7 +191,7 @@ describe('reading passes', () => {
     expect(judgePasses('background', [[buildCertificate(), 72], [buildCertificate(), 72]]).status).toBe('approved');
   });
 
-  test.each([{subject: 'Candidate: Erica Moss'}, {result: 'Result: Not clear'}, {dates: 'Expires: 06/30/2026'}])('a later pass cannot overrule %j', (overrides) => {
+  test.each([{subject: 'Candidate: Erica Moss'}, {result: 'Result: Not clear'}, {footer: 'Adjudication: Escalated'}, {dates: 'Expires: 06/30/2026'}])('a later pass cannot overrule %j', (overrides) => {
     expect(judgePasses('background', [[buildCertificate(overrides)], [buildCertificate()]]).status).toBe('needs_review');
   });
 });
