@@ -43,7 +43,6 @@ export const auditEntrySchema = z.object({
 export const directoryEntrySchema = z.object({
   id: z.string(),
   name: z.string(),
-  username: z.string().nullable(),
   city: z.string(),
   state: z.string(),
   verification: z.enum(VERIFICATION_STATUSES),
@@ -51,7 +50,7 @@ export const directoryEntrySchema = z.object({
 }).meta({id: 'TrainerDirectoryEntry'});
 
 export const trainerRecordSchema = z.object({
-  trainer: z.object({...directoryEntrySchema.shape, email: z.string().nullable()}),
+  trainer: z.object({...directoryEntrySchema.shape, username: z.string().nullable(), email: z.string().nullable(), avatarUrl: z.string().nullable()}),
   documents: z.array(documentSchema),
   history: z.array(auditEntrySchema),
 }).meta({id: 'TrainerRecord'});

@@ -7,6 +7,7 @@ import {trainerProfiles} from '#server/db/schema/trainers';
 import {requireRecord} from '#server/RequestError';
 import {type ServerContext} from '#server/ServerContext';
 import {type AuditEntry, listAuditEntries} from '#server/services/AuditService/auditLog';
+import {buildImageUrl} from '#server/services/PhotoService/images';
 import {getVerificationOverview, type VerificationOverview} from '#server/services/VerificationService/verificationViews';
 
 type DirectoryEntry = Pick<UserRow, 'id' | 'name' | 'username' | 'city' | 'state'> & {verification: VerificationStatus; isSuspended: boolean};
@@ -20,7 +21,7 @@ interface DirectoryFilter {
 }
 
 interface TrainerRecord {
-  trainer: DirectoryEntry & {email: string | null};
+  trainer: DirectoryEntry & {email: string | null; avatarUrl: string | null};
   documents: VerificationOverview['documents'];
   history: AuditEntry[];
 }
@@ -32,7 +33,7 @@ const IS_SUSPENDED = sql<boolean>`${trainerProfiles.suspendedAt} is not null`;
 const IS_TRAINER = sql`${users.role} = 'trainer' and ${users.deletedAt} is null`;
 const ENTRY_COLUMNS = {id, name, username, city, state, verification: trainerProfiles.verification, isSuspended: IS_SUSPENDED};
 
-const getTrainerStatement = cacheStatement((db) => db.select({...ENTRY_COLUMNS, email: identities.email}).from(users)
+const getTrainerStatement = cacheStatement((db) => db.select({...ENTRY_COLUMNS, email: identities.email, avatarImageId: users.avatarImageId}).from(users)
   .innerJoin(trainerProfiles, eq(trainerProfiles.userId, id))
   .leftJoin(identities, eq(identities.id, users.authId))
   .where(and(eq(id, sql.placeholder('trainerId')), IS_TRAINER))
@@ -55,10 +56,11 @@ export function searchTrainerDirectory({db}: ServerContext, {text, onlySuspended
 }
 
 export async function getTrainerRecord(context: ServerContext, trainerId: string): Promise<TrainerRecord> {
-  const [[trainer], {documents}, history] = await Promise.all([
+  const [[row], {documents}, history] = await Promise.all([
     getTrainerStatement(context.db).execute({trainerId}),
     getVerificationOverview(context, trainerId),
     listAuditEntries(context, {subjectUserId: trainerId, limit: HISTORY_COUNT}),
   ]);
-  return {trainer: requireRecord(trainer, 'trainer'), documents, history};
+  const trainer = requireRecord(row, 'trainer');
+  return {trainer: {...trainer, avatarUrl: buildImageUrl(trainer.avatarImageId)}, documents, history};
 }

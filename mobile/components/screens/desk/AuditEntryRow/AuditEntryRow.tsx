@@ -26,15 +26,16 @@ const ACTIONS: Record<AuditAction, {title: string; icon: IconName; tone: keyof t
   admin_granted: {title: 'Admin added', icon: 'shield-account-outline', tone: 'ink'},
 };
 
-export const AuditEntryRow: FC<{entry: AuditEntry}> = ({entry}) => {
+export const AuditEntryRow: FC<{entry: AuditEntry; hidesSubject?: boolean}> = ({entry, hidesSubject}) => {
   const {title, icon, tone} = ACTIONS[entry.action];
   const actorName = entry.actorName ?? (entry.action === 'admin_granted' ? 'an operator' : 'the automatic check');
+  const summary = compact([!hidesSubject && entry.subjectName, entry.detail]).join(' · ');
   return (
     <View className="flex-row gap-12 py-10">
       <View className={mergeClasses('h-36 w-36 items-center justify-center rounded-full', TINT_CLASSES[tone])}><Icon name={icon} size={20} tone={tone} /></View>
       <View className="flex-1">
         <Typography variant="strong">{title}</Typography>
-        <Typography>{compact([entry.subjectName, entry.detail]).join(' · ')}</Typography>
+        {summary ? <Typography>{summary}</Typography> : null}
         <Typography variant="caption">By {actorName} · {formatVenueTime(entry.createdAt, 'date')}, {formatVenueTime(entry.createdAt, 'time')}</Typography>
       </View>
     </View>

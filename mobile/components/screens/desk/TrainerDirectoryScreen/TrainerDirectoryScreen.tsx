@@ -39,7 +39,7 @@ export const TrainerDirectoryScreen: FC<ScreenProps<'TrainerDirectory'>> = ({nav
             <ListRow
               leading={<Avatar name={trainer.name} />}
               title={trainer.name}
-              subtitle={`@${trainer.username}\n${trainer.city}, ${trainer.state}`}
+              subtitle={`${trainer.city}, ${trainer.state}`}
               trailing={<VerificationBadge status={trainer.verification} isSuspended={trainer.isSuspended} />}
             />
           </Card>

@@ -3,10 +3,10 @@ import {DOCUMENT_KIND_LABELS} from '@repside/contract/verification';
 import {useQuery} from '@tanstack/react-query';
 import {type FC} from 'react';
 import {View} from 'react-native';
-import {Avatar} from '@/components/blocks/Avatar/Avatar';
 import {Card} from '@/components/blocks/Card/Card';
 import {ListRow} from '@/components/blocks/ListRow/ListRow';
 import {Page} from '@/components/blocks/Page/Page';
+import {PersonHero} from '@/components/blocks/PersonHero/PersonHero';
 import {QueryView} from '@/components/blocks/QueryView/QueryView';
 import {RowGroup} from '@/components/blocks/RowGroup/RowGroup';
 import {ScrollArea} from '@/components/blocks/ScrollArea/ScrollArea';
@@ -28,26 +28,16 @@ export const TrainerRecordScreen: FC<ScreenProps<'TrainerRecord'>> = ({route, na
   const {trainerId} = route.params;
   const query = useQuery(getTrainerRecordOptions({path: {id: trainerId}}));
   const trainer = query.data?.trainer;
-  const summary = trainer && (
-    <View className="flex-row items-center gap-12 pb-5">
-      <Avatar name={trainer.name} size={76} />
-      <View className="flex-1">
-        <Typography role="heading" variant="title" tone="white">{trainer.name}</Typography>
-        <Typography tone="hero-muted">@{trainer.username} · {trainer.city}, {trainer.state}</Typography>
-        <Typography selectable tone="hero-muted">{trainer.email}</Typography>
-      </View>
-    </View>
-  );
   return (
     <Page
       isHero
       actions={trainer && <View className="mr-10"><VerificationBadge status={trainer.verification} isSuspended={trainer.isSuspended} /></View>}
-      subheader={summary}
+      subheader={trainer && <PersonHero name={trainer.name} avatarUrl={trainer.avatarUrl} caption={`${trainer.city}, ${trainer.state}`} badge="Trainer" />}
       footer={trainer && <SuspensionButton trainer={trainer} />}
     >
       <ScrollArea isRefreshable>
         <QueryView query={query}>
-          {({documents, history}) => (
+          {({trainer: {email, username}, documents, history}) => (
             <>
               <Card title="Documents">
                 {documents.length === 0 ? <Typography tone="muted">None sent yet.</Typography> : (
@@ -65,9 +55,13 @@ export const TrainerRecordScreen: FC<ScreenProps<'TrainerRecord'>> = ({route, na
                   </RowGroup>
                 )}
               </Card>
+              <Card title="Account" className="gap-5">
+                <Typography selectable>{email}</Typography>
+                <Typography variant="caption">@{username}</Typography>
+              </Card>
               {history.length > 0 && (
                 <Card title="History" trailing={<TextLink label="See all" onPress={() => navigation.navigate('AuditLog', {userId: trainerId})} />}>
-                  <RowGroup>{history.map((entry) => <AuditEntryRow key={entry.id} entry={entry} />)}</RowGroup>
+                  <RowGroup>{history.map((entry) => <AuditEntryRow key={entry.id} entry={entry} hidesSubject />)}</RowGroup>
                 </Card>
               )}
             </>

@@ -31,7 +31,7 @@ const ReadingRow: FC<ReadingRowProps> = ({label, value, hasProblem, profileValue
       <Typography tone="muted" className="w-[27%]">{label}</Typography>
       <View className="flex-1">
         <Typography variant="strong" tone={value ? 'ink' : 'muted'}>{value ?? 'Not read'}</Typography>
-        {profileValue ? <Typography variant="caption">Profile: {profileValue}</Typography> : null}
+        {profileValue && profileValue !== value ? <Typography variant="caption">Profile: {profileValue}</Typography> : null}
       </View>
       <View accessible role="img" aria-label={mark.label}><Icon name={mark.name} tone={mark.tone} size={20} /></View>
     </View>

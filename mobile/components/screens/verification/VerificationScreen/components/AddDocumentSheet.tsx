@@ -11,6 +11,7 @@ import {Typography} from '@/components/blocks/Typography/Typography';
 import {type Member} from '@/generated/types.gen';
 import {useMember} from '@/hooks/useAccount';
 import {type DocumentSource} from '@/hooks/useDocumentUpload';
+import {FramingGuide} from './FramingGuide';
 
 const SOURCES: {source: DocumentSource; icon: IconName; title: string; subtitle: string}[] = [
   {source: 'camera', icon: 'camera-outline', title: 'Take a photo', subtitle: 'Hold the phone straight above it'},
@@ -33,6 +34,7 @@ export const AddDocumentSheet: FC<{kind: DocumentKind; onPick(source: DocumentSo
   return (
     <Sheet title={`Add your ${DOCUMENT_KIND_NOUNS[kind]}`} onClose={onClose}>
       <View className="gap-10 rounded-md bg-page p-15">
+        <FramingGuide kind={kind} />
         {listTips(kind, member).map((tip) => (
           <View key={tip} className="flex-row gap-10">
             <Icon name="check-circle-outline" size={20} tone="good" />

@@ -40,8 +40,8 @@ export const RequirementCard: FC<RequirementCardProps> = ({requirement, upload: 
       <Card className="gap-12">
         <View className="flex-row items-center gap-12">
           <View className="h-48 w-48 items-center justify-center rounded-md bg-fill"><Icon name={DOCUMENT_ICONS[kind]} size={26} /></View>
-          <View className="flex-1">
-            <View className="flex-row flex-wrap items-center justify-between gap-x-5">
+          <View className="flex-1 gap-2">
+            <View className="flex-row flex-wrap items-center justify-between gap-3">
               <Typography role="heading" aria-level={2} variant="heading">{DOCUMENT_KIND_LABELS[kind]}</Typography>
               {latestDocument && <VerificationBadge status={latestDocument.status} />}
             </View>
