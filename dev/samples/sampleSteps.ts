@@ -5,7 +5,6 @@ import {seedBookingsAtFacilities} from './steps/seedBookingsAtFacilities';
 import {seedFamilies} from './steps/seedFamilies';
 import {seedFavourites} from './steps/seedFavourites';
 import {seedPayouts} from './steps/seedPayouts';
-import {seedProblemReports} from './steps/seedProblemReports';
 import {seedReviews} from './steps/seedReviews';
 import {seedTeams} from './steps/seedTeams';
 import {seedVerification} from './steps/seedVerification';
@@ -22,7 +21,6 @@ export const sampleSteps: ((world: SampleWorld) => Promise<void>)[] = [
   seedPayouts,
   seedReviews,
   seedFavourites,
-  seedProblemReports,
   seedTeams,
   seedVerification,
   seedVideos,

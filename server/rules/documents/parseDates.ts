@@ -2,7 +2,7 @@ import {type LocalDate} from '@repside/contract/time';
 import {isExists} from 'date-fns/isExists';
 import {sortBy} from 'es-toolkit';
 
-export interface DateMatch {
+interface DateMatch {
   /** Undefined when the text is an impossible date, or its order of day and month is ambiguous. */
   date: LocalDate | undefined;
   startIndex: number;

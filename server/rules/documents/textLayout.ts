@@ -9,7 +9,7 @@ export interface Cell extends Box {
   textHeight: number;
 }
 
-export type Direction = 'left' | 'right' | 'above' | 'below';
+type Direction = 'left' | 'right' | 'above' | 'below';
 
 /** The longest space between two words of a cell, in text heights. */
 const MAX_WORD_GAP = 1.4;

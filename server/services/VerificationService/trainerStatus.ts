@@ -1,5 +1,6 @@
-import {and, eq, isNull, ne} from 'drizzle-orm';
+import {and, eq, isNull, ne, sql} from 'drizzle-orm';
 import {z} from 'zod';
+import {cacheStatement} from '#server/db/queries';
 import {type UserRow, users} from '#server/db/schema/accounts';
 import {trainerProfiles} from '#server/db/schema/trainers';
 import {type DocumentRow, verificationDocuments} from '#server/db/schema/verification';
@@ -20,8 +21,11 @@ export async function lockTrainer({db}: ServerContext, trainerId: string): Promi
   return requireRecord(trainer, 'trainer');
 }
 
+const getDocumentStatement = cacheStatement((db) =>
+  db.select().from(verificationDocuments).where(eq(verificationDocuments.id, sql.placeholder('documentId'))).prepare('find_document'));
+
 export async function findDocument({db}: ServerContext, documentId: string): Promise<DocumentRow | undefined> {
-  const [document] = await db.select().from(verificationDocuments).where(eq(verificationDocuments.id, documentId));
+  const [document] = await getDocumentStatement(db).execute({documentId});
   return document;
 }
 

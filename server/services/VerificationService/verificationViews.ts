@@ -63,8 +63,7 @@ export async function viewDocumentPage(context: ServerContext, viewer: Viewer, d
   const row = await findDocument(context, documentId);
   const isVisible = row && (viewer.role === 'admin' || row.trainerId === viewer.id) && pageNumber <= row.pageCount;
   const document = requireRecord(isVisible ? row : undefined, 'document');
-  await recordDocumentView(context, viewer.id, document);
-  const page = await readPage(context, documentId, pageNumber);
+  const [page] = await Promise.all([readPage(context, documentId, pageNumber), recordDocumentView(context, viewer.id, document)]);
   const {width, height} = await sharp(page).metadata();
   return {dataUri: `data:image/jpeg;base64,${page.toString('base64')}`, aspectRatio: width / height, pageCount: document.pageCount};
 }

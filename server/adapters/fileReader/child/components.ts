@@ -10,7 +10,7 @@ export interface Component extends Box {
   parentIndex: number;
 }
 
-export interface ComponentMap {
+interface ComponentMap {
   components: Component[];
   /** For each pixel, its index in `components`. */
   labels: Int32Array;
