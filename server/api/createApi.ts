@@ -1,9 +1,8 @@
 import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
-import multipart from '@fastify/multipart';
 import swagger from '@fastify/swagger';
 import websocket from '@fastify/websocket';
-import {MAX_FILE_BYTES, MAX_JSON_BYTES} from '@repside/contract/limits';
+import {MAX_JSON_BYTES} from '@repside/contract/limits';
 import fastify, {type FastifyBaseLogger, type FastifyInstance, LogController} from 'fastify';
 import {jsonSchemaTransform, jsonSchemaTransformObject, serializerCompiler, validatorCompiler} from 'fastify-type-provider-zod';
 import {type ServerContext} from '#server/ServerContext';
@@ -41,7 +40,6 @@ export async function createApi(context: ServerContext): Promise<FastifyInstance
     crossOriginOpenerPolicy: false,
   });
   await app.register(cors, {origin: settings.APP_URL, methods: ['GET', 'HEAD', 'POST', 'PUT', 'PATCH', 'DELETE'], exposedHeaders: '*', maxAge: 7200});
-  await app.register(multipart, {attachFieldsToBody: 'keyValues', limits: {fileSize: MAX_FILE_BYTES, files: 1, fields: 10, fieldSize: 1024}});
   await app.register(websocket, {options: {maxPayload: MAX_SOCKET_MESSAGE_BYTES}});
   await app.register(swagger, {
     openapi: {openapi: '3.1.0', info: {title: 'Repside API', version: '1.0.0'}, components: {securitySchemes: {bearer: {type: 'http', scheme: 'bearer'}}}},

@@ -5,6 +5,7 @@ import {z} from 'zod';
 import {type ServerContext} from '#server/ServerContext';
 import {type Session, type Viewer} from '#server/services/AuthService/sessions';
 import {type Audience} from './authorization';
+import {registerMultipartParser} from './multipartParser';
 
 export type Route = (app: FastifyInstance, context: ServerContext) => void;
 
@@ -56,7 +57,7 @@ export function defineRoute<const A extends Audience, Params, Query, Body, Respo
     ...(isMultipart && {consumes: ['multipart/form-data']}),
   };
 
-  return (app, context) => {
+  const registerRoute: Route = (app, context) => {
     app.route({
       method,
       url,
@@ -73,4 +74,9 @@ export function defineRoute<const A extends Audience, Params, Query, Body, Respo
       },
     });
   };
+  if (!isMultipart) return registerRoute;
+  return (app, context) => void app.register(async (scope) => {
+    await registerMultipartParser(scope);
+    registerRoute(scope, context);
+  });
 }

@@ -1,5 +1,6 @@
 import {EventEmitter} from 'eventemitter3';
 import {randomUUID} from 'expo-crypto';
+import {clearCachedFiles} from '@/utils/device/clearCachedFiles';
 import {deleteItemAsync, getItem, setItemAsync} from './secureStorage';
 
 export interface Credentials {
@@ -28,5 +29,6 @@ export class SessionService {
     this.events.emit('signOut');
     this.events.emit('change');
     await deleteItemAsync(STORAGE_KEY);
+    clearCachedFiles();
   }
 }
