@@ -12,6 +12,7 @@ export default defineConfig({
   use: {...PHONE_OPTIONS, launchOptions: LAUNCH_OPTIONS, actionTimeout: 20_000, screenshot: 'only-on-failure'},
   projects: [
     {name: 'flows', testDir: 'flows'},
+    {name: 'production', testDir: 'production'},
     {name: 'screens', testDir: 'screens'},
   ],
 });

@@ -3,6 +3,7 @@ import {buildAppUrl} from '@repside/contract/links';
 import {signInSampleAccount} from '#dev/samples/signInSampleAccount';
 import {SAMPLE_TEMPLATE} from '#test/support/sampleTemplate';
 import {startTestStack} from '#test/support/startTestStack';
+import {buildStorageState} from './buildStorageState';
 import {WEB_DIRECTORY} from './exportWebApp';
 
 export {expect};
@@ -26,8 +27,7 @@ export const test = base.extend({
     const pageErrors = [];
     await provide(async (user, path = '', contextOptions = {}) => {
       const account = typeof user === 'string' ? await signInSampleAccount(stack, user) : user;
-      const localStorage = account ? [{name: 'repside.credentials', value: JSON.stringify({token: account.token, storageId: account.id})}] : [];
-      const device = await browser.newContext({storageState: {cookies: [], origins: [{origin, localStorage}]}, ...contextOptions});
+      const device = await browser.newContext({storageState: buildStorageState(origin, account), ...contextOptions});
       devices.push(device);
       const page = await device.newPage();
       page.on('pageerror', (error) => pageErrors.push(error.stack));
