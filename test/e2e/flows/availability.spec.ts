@@ -37,7 +37,8 @@ test('a trainer sets two ranges on a day, copies them and adds a gap', async ({s
 });
 
 test('B5: a range that ends before it starts is marked, and saves once it is corrected', async ({stack, openApp}) => {
-  const page = await openApp(await createTrainer(stack, {windows: [MONDAY_MORNING]}), '/availability/hours');
+  const page = await openApp(await createTrainer(stack, {windows: [MONDAY_MORNING]}), '/availability');
+  await tapButton(page, 'Edit hours');
   await selectTime(page, 'Monday until', '7:00 AM');
   await tapButton(page, 'Save hours');
   await expect(page.getByRole('alert')).toHaveText('The end must be after the start');
@@ -66,7 +67,8 @@ test('time off closes its days until it is removed', async ({stack, openApp}) =>
 test('extra hours open a day that has no weekly hours', async ({stack, openApp}) => {
   const trainer = await createTrainer(stack, {windows: []});
   const date = getFutureDate(trainer, 3);
-  const page = await openApp(trainer, '/availability/dates');
+  const page = await openApp(trainer, '/availability');
+  await tapButton(page, 'Add dates');
   await tapTab(page, 'Extra hours');
   await page.getByLabel('First day').fill(date);
   await selectTime(page, 'Hours until', '10:30 AM');

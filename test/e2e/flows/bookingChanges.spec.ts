@@ -1,3 +1,4 @@
+import {readFile} from 'node:fs/promises';
 import {formatLocalDate} from '@repside/contract/formatTime';
 import {addCard, createAccount} from '#dev/factories/createAccount';
 import {createTrainer} from '#dev/factories/createTrainer';
@@ -109,6 +110,13 @@ test('the sports carousel limits the trainer’s home to one sport', async ({sta
   await page.getByRole('checkbox', {name: 'Volleyball'}).click();
   await expect(page.getByRole('button', {name: /^Next volleyball session .* Noa W\./})).toBeVisible();
   await expect(findText(page, '1 session · $81')).toBeVisible();
+});
+
+test('"Add to calendar" downloads an event with the session’s start', async ({openApp, athlete, insertSession}) => {
+  const {id, startAt} = await insertSession(72);
+  const page = await openApp(athlete, `/bookings/${id}`);
+  const [download] = await Promise.all([page.waitForEvent('download'), tapButton(page, 'Add to calendar')]);
+  expect(await readFile(await download.path(), 'utf8')).toContain(`DTSTART:${startAt.toISOString().replace(/[-:]|\.000/g, '')}`);
 });
 
 test('a card can be added and removed', async ({stack, openApp}) => {

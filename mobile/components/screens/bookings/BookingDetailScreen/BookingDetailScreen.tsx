@@ -32,8 +32,8 @@ export const BookingDetailScreen: FC<ScreenProps<'BookingDetail'>> = ({route}) =
               <CounterpartCard booking={booking} />
               <SessionCard booking={booking} />
               <ReceiptCard booking={booking} />
-              <TimelineCard booking={booking} />
               <ChangeActions booking={booking} onRefreshQuote={query.refetch} />
+              <TimelineCard booking={booking} />
             </>
           )}
         </QueryView>

@@ -52,7 +52,7 @@ export const MoveBookingScreen: FC<ScreenProps<'MoveBooking'>> = ({navigation, r
                 <Card className="py-5">
                   <ListRow
                     leading={<DateTile date={date} />}
-                    title={`Now ${formatVenueTime(booking.startAt, 'dayTime', booking.timeZone)}`}
+                    title={`Booked for ${formatVenueTime(booking.startAt, 'dayTime', booking.timeZone)}`}
                     subtitle={`${booking.minutes} min · ${booking.locationName}`}
                   />
                 </Card>

@@ -26,7 +26,7 @@ export const ChangeActions: FC<{booking: BookingDetail; onRefreshQuote(): void}>
   };
   return (
     <>
-      {changes.map(({action, label}) => <Button key={action} variant="quiet" label={label} onPress={() => openSheet(action)} />)}
+      {changes.map(({action, label}) => <Button key={action} variant="quiet" label={label} className="min-h-48 bg-card shadow-card" onPress={() => openSheet(action)} />)}
       {openChange && <openChange.SheetComponent booking={booking} onClose={() => setOpenAction(undefined)} />}
     </>
   );

@@ -7,7 +7,6 @@ import {View} from 'react-native';
 import {Avatar} from '@/components/blocks/Avatar/Avatar';
 import {Badge} from '@/components/blocks/Badge/Badge';
 import {Card} from '@/components/blocks/Card/Card';
-import {Icon} from '@/components/blocks/Icon/Icon';
 import {Touchable} from '@/components/blocks/Touchable/Touchable';
 import {Typography} from '@/components/blocks/Typography/Typography';
 import {type Booking} from '@/generated/types.gen';
@@ -25,7 +24,7 @@ export const BookingCard: FC<{booking: Booking; timeStyle: TimeStyle}> = ({booki
   const isForChild = booking.side !== 'trainer' && booking.athleteId !== member.id;
   return (
     <Card>
-      <Touchable onPress={() => navigation.navigate('BookingDetail', {bookingId: booking.id})} className="-m-15 gap-6 p-15 pb-12">
+      <Touchable onPress={() => navigation.navigate('BookingDetail', {bookingId: booking.id})} className="-m-15 gap-10 p-15 pb-12">
         <View className="flex-row items-center gap-10">
           <Avatar name={name} url={booking.avatarUrl} size={56} />
           <View className="flex-1">
@@ -33,7 +32,6 @@ export const BookingCard: FC<{booking: Booking; timeStyle: TimeStyle}> = ({booki
             <Typography className="text-[14px]">{formatVenueTime(booking.startAt, timeStyle, booking.timeZone)} · {booking.minutes}&nbsp;min</Typography>
             <Typography variant="caption">{booking.locationName}</Typography>
           </View>
-          <Icon name="chevron-right" tone="muted" />
         </View>
         <View className="flex-row items-end gap-10">
           <View className="flex-1 flex-row flex-wrap items-center gap-6 pb-2">

@@ -20,10 +20,11 @@ export const NextSessionCard: FC<{session: TrainerHomeSession | null; sport: Spo
       </Card>
     );
   }
+  const nonBreakingTime = formatVenueTime(session.startAt, 'time', timeZone).replace(/ /g, '\u00a0');
   return (
     <CountdownCard
       label={`${label} · ${formatDayName(session.startAt, timeZone)}`}
-      title={`${session.athleteName} · ${formatVenueTime(session.startAt, 'time', timeZone)}`}
+      title={`${session.athleteName} · ${nonBreakingTime}`}
       subtitle={formatLocation(session)}
       startAt={session.startAt}
       onPress={() => navigation.navigate('BookingDetail', {bookingId: session.id})}

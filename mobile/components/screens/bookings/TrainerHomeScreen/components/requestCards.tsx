@@ -37,7 +37,7 @@ export const MoveRequestCard: FC<{session: TrainerHomeSession; timeZone: string}
       <ListRow
         leading={<Icon name="calendar-sync-outline" tone="waiting" />}
         title={`${session.athleteName} asked for another time`}
-        subtitle={`Now ${formatUpcomingTime(session.startAt, timeZone)}`}
+        subtitle={`Booked for ${formatUpcomingTime(session.startAt, timeZone)}`}
         onPress={() => navigation.navigate('BookingDetail', {bookingId: session.id})}
       />
     </Card>
