@@ -14,7 +14,7 @@ const addChildWithoutConsent = (firstName) => callApi('facility', 'POST', '/chil
 test('a parent opens a child from Family, where posting videos is off', async () => {
   await renderApp('parent', '/family');
   await pressButton(/Riley Kessler/);
-  expect(await screen.findByLabelText('Allow posting videos')).not.toBeChecked();
+  expect(await screen.findByLabelText('Allow posting videos')).toHaveProp(Platform.select({ios: 'value', android: 'on'}), false);
 });
 
 test('a guardian link opens through a deep link while signed out', async () => {
