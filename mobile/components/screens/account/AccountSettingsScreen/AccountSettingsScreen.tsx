@@ -35,7 +35,7 @@ export const AccountSettingsScreen: FC<ScreenProps<'Settings'>> = ({navigation})
               subtitle="Photo, name, username and ZIP code"
               onPress={() => navigation.navigate('EditProfile')}
             />
-            <ListRow icon="bell-outline" title="Notifications" subtitle="What comes by push and by e-mail" onPress={() => navigation.navigate('NoticePreferences')} />
+            <ListRow icon="bell-outline" title="Notifications" subtitle="Push and e-mail, by topic" onPress={() => navigation.navigate('NoticePreferences')} />
           </RowGroup>
         </Card>
         <Card title="Privacy">

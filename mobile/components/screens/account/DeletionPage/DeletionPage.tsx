@@ -34,14 +34,14 @@ const convertToFacts = (effects: string[]): Fact[] => effects.map((text) => ({ic
 /** Shows what deleting an account will do, and asks for confirmation. */
 export const DeletionPage: FC<DeletionPageProps> = ({possessive, query, deletion, fetchData}) => {
   const [isConfirming, setIsConfirming] = useState(false);
-  const deletedChildNames = query.data?.children.filter(({isDeleted}) => isDeleted).map(({name}) => `${getFirstName(name)}’s`).join(' and ');
+  const childAccounts = query.data?.children.filter(({isDeleted}) => isDeleted).map(({name}) => `${getFirstName(name)}’s account`).join(' and ');
   return (
     <Page title="Delete account" footer={query.data && <Button variant="quiet" label={`Delete ${possessive} account`} onPress={() => setIsConfirming(true)} />}>
       <ScrollArea isRefreshable>
         <QueryView query={query}>
           {({name, effects, children}) => (
             <>
-              <PersonEffectsCard name={name} subtitle="Takes effect right away" isDeleted facts={[CLOSING_FACT, ...convertToFacts(effects)]} />
+              <PersonEffectsCard name={name} subtitle="As soon as you confirm" isDeleted facts={[CLOSING_FACT, ...convertToFacts(effects)]} />
               {children.map((child) => (child.isDeleted
                 ? <PersonEffectsCard key={child.id} {...child} subtitle="You’re the only guardian" facts={[SOLE_GUARDIAN_FACT, ...convertToFacts(child.effects)]} />
                 : <PersonEffectsCard key={child.id} {...child} subtitle="You stop being their guardian" facts={[]} />
@@ -55,7 +55,7 @@ export const DeletionPage: FC<DeletionPageProps> = ({possessive, query, deletion
       {isConfirming && (
         <ConfirmSheet
           title={`Delete ${possessive} account?`}
-          text={deletedChildNames ? `This also deletes ${deletedChildNames} account. It can’t be undone.` : 'This can’t be undone.'}
+          text={childAccounts ? `This also deletes ${childAccounts}. It can’t be undone.` : 'This can’t be undone.'}
           confirmLabel="Delete for good"
           cancelLabel="Keep the account"
           isPending={deletion.isPending}

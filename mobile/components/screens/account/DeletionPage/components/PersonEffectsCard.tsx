@@ -11,7 +11,7 @@ export const PersonEffectsCard: FC<{name: string; subtitle: string; isDeleted: b
       leading={<Avatar name={name} size={48} />}
       title={name}
       subtitle={subtitle}
-      trailing={isDeleted ? <Badge variant="danger" label="Deleted" /> : <Badge variant="good" label="Stays" />}
+      trailing={isDeleted ? <Badge variant="danger" label="To delete" /> : <Badge variant="good" label="Stays" />}
       className="py-0"
     />
     {facts.length > 0 && <FactList facts={facts} />}
