@@ -1,6 +1,6 @@
 import {formatMoney} from '@repside/contract/money';
 import {formatCount} from '@repside/contract/text';
-import {and, eq, getTableColumns, inArray, or} from 'drizzle-orm';
+import {and, eq, getTableColumns, inArray, isNull, not, or} from 'drizzle-orm';
 import {partition, pick, sumBy} from 'es-toolkit';
 import {bookingEvents, bookings} from '#server/db/schema/bookings';
 import {FAMILY_ONLY_STATES, getVisibleStatus} from '#server/rules/bookingFacts';
@@ -53,8 +53,10 @@ async function describeDeletion(context: ServerContext, userId: string): Promise
 /** Bookings and the ledger stay, without addresses, cards or anything that the user wrote or that was written to them. */
 async function eraseData({db}: ServerContext, userId: string): Promise<void> {
   const isFamily = or(eq(bookings.athleteId, userId), eq(bookings.bookedById, userId));
+  // A trainer's own place may be their home.
+  const isTrainerPlace = and(eq(bookings.trainerId, userId), not(bookings.isOwnAddress), isNull(bookings.facilityId));
   await db.update(bookings).set({note: ''}).where(isFamily);
-  await db.update(bookings).set({locationName: HIDDEN_ADDRESS, locationAddress: ''}).where(and(isFamily, bookings.isOwnAddress));
+  await db.update(bookings).set({locationName: HIDDEN_ADDRESS, locationAddress: ''}).where(or(and(isFamily, bookings.isOwnAddress), isTrainerPlace));
   await db.update(bookings).set({cardId: null, cardLabel: null}).where(eq(bookings.bookedById, userId));
   await db.update(bookingEvents).set({reason: null})
     .where(inArray(bookingEvents.bookingId, db.select({id: bookings.id}).from(bookings).where(buildParticipantCondition(userId))));

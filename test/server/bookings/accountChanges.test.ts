@@ -144,6 +144,12 @@ test('erasure removes the address, note, reasons and cards, and keeps the ledger
   expect(await listLedger(booking)).toEqual(['hold 9000', 'capture 9000', 'refund 9000']);
 });
 
+test('erasing a trainer removes their own places from bookings', async () => {
+  const booking = await createConfirmedBooking();
+  await bookingAccountData.eraseData(stack.context, scenario.trainer.id);
+  expect(await getBooking(booking)).toMatchObject({locationName: 'Private address', locationAddress: ''});
+});
+
 test('the family’s address is in the athlete’s download and not in the trainer’s', async () => {
   await createConfirmedBooking(PRIVATE_DETAILS);
   const exportText = async (user) => JSON.stringify(await bookingAccountData.exportData(stack.context, user.id));
