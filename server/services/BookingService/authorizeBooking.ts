@@ -13,6 +13,7 @@ import {advanceBooking} from './advanceBooking';
 import {applyTransition} from './applyTransition';
 import {getBookingRow, requireBookingAccess} from './bookingAccess';
 import {lockBooking} from './bookingLocks';
+import {claimSpace} from './claimSlot';
 import {performAction} from './performAction';
 
 export type PayerColumns = Pick<BookingRow, 'bookedById' | 'cardId' | 'cardLabel'>;
@@ -47,14 +48,15 @@ export async function assertHoldAccepted(context: ServerContext, bookingId: stri
 export async function approveBooking(context: ServerContext, viewer: Viewer, bookingId: string, cardId: string): Promise<void> {
   await requireBookingAccess(context, viewer, bookingId);
   await consumeRateLimit(context, BOOKING_ATTEMPT_LIMIT, viewer.id);
-  const changes = await buildPayerColumns(context, viewer, cardId);
+  const payer = await buildPayerColumns(context, viewer, cardId);
   const result = await performAction(context, viewer, {
     bookingId,
     action: 'approve',
     isAlreadyApplied: (booking) => booking.isLive && booking.cardId === cardId,
     async prepareInput(transaction, booking) {
       await getListedTrainer(transaction, booking.trainerId);
-      return {changes};
+      // The facility's owner cannot see this request, and may have closed its time since.
+      return {changes: {...payer, ...await claimSpace(transaction, booking, booking.id)}};
     },
   });
   if (result === 'applied') await abandonUnknownHold(context, bookingId);

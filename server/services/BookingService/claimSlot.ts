@@ -16,19 +16,25 @@ export const listAthleteOverlaps = ({db}: ServerContext, slot: Pick<Slot, 'athle
   db.select().from(bookings)
     .where(and(eq(bookings.athleteId, slot.athleteId), bookings.isLive, lt(bookings.startAt, getEndAt(slot)), gt(bookings.endAt, slot.startAt)));
 
+/** Throws unless the slot's facility, if it has one, is open and has a free space. */
+export async function claimSpace(transaction: ServerContext, slot: Slot, ignoreBookingId?: string): Promise<{spaceId: string | null}> {
+  const {trainerId, facilityId, sport, startAt} = slot;
+  if (!facilityId) return {spaceId: null};
+  const [spaceId] = await listFreeSpaceIds(transaction, {facilityId, trainerId, sport, startAt, endAt: getEndAt(slot), ignoreBookingId});
+  if (!spaceId) throw createSlotTakenError();
+  return {spaceId};
+}
+
 /**
  * Throws unless the trainer, the facility and the athlete are all free for `slot`. Returns the facility space to use, if any.
  * The answer holds until the commit only if `transaction` has locked both calendars.
  */
 export async function claimSlot(transaction: ServerContext, slot: Slot, ignoreBookingId?: string): Promise<{spaceId: string | null}> {
-  const {trainerId, athleteId, facilityId, sport, startAt, minutes} = slot;
+  const {trainerId, athleteId, facilityId, startAt, minutes} = slot;
   if (!await isSlotOpen(transaction, {id: trainerId}, startAt, minutes, {facilityId, ignoreBookingId})) throw createSlotTakenError();
   if ((await listAthleteOverlaps(transaction, slot)).some(({id}) => id !== ignoreBookingId)) {
     const message = `${getFirstName((await getUser(transaction, athleteId)).name)} already has a session at that time`;
     throw new RequestError('conflict', message, {startAt: message});
   }
-  if (!facilityId) return {spaceId: null};
-  const [spaceId] = await listFreeSpaceIds(transaction, {facilityId, trainerId, sport, startAt, endAt: getEndAt(slot), ignoreBookingId});
-  if (!spaceId) throw createSlotTakenError();
-  return {spaceId};
+  return claimSpace(transaction, slot, ignoreBookingId);
 }

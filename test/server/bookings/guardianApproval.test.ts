@@ -2,6 +2,7 @@ import {DAY_MS, MINUTE_MS} from '@repside/contract/time';
 import {beforeEach, expect, test} from 'vitest';
 import {addCard, createAccount, linkGuardian} from '#dev/factories/createAccount';
 import {TEST_CARDS} from '#dev/standIns/processor/testCards';
+import {createVenue, WEDNESDAY_4_PM, WEDNESDAY_CLOSURE} from '#test/server/facilities/support';
 import {NO_EXPLANATION, setUpScenario} from './setUpScenario';
 
 const scenario = setUpScenario();
@@ -62,6 +63,13 @@ test('an approval abandoned at the bank’s page waits for approval again', asyn
   await performAction(guardian, booking, 'approve', {cardId: await addCard(stack, guardian, TEST_CARDS.needsAuthentication)});
   await scenario.runJobsAfter(15 * MINUTE_MS);
   expect(await getBooking(booking, guardian)).toMatchObject({status: 'awaiting_approval', authenticationUrl: null});
+});
+
+test('a request cannot be approved once its facility has closed that time', async () => {
+  const venue = await createVenue(stack);
+  const booking = await askGuardian({trainer: venue.trainer, startAt: WEDNESDAY_4_PM});
+  await venue.callApi('POST', '/blocks', WEDNESDAY_CLOSURE);
+  expect((await sendAction(guardian, booking, 'approve', {cardId})).body.code).toBe('slot_taken');
 });
 
 test('two guardians who approve at once place one hold', async () => {
