@@ -1,7 +1,7 @@
 import {type Pool} from 'pg';
 import {type Logger} from 'pino';
 import {type ZipTable} from './data/zipTable';
-import {type Database} from './db/connection';
+import {createDatabaseHandle, type Database, isTransaction} from './db/connection';
 import {type CardProcessor} from './ports/CardProcessor';
 import {type Clock} from './ports/Clock';
 import {type FileReader} from './ports/FileReader';
@@ -27,6 +27,14 @@ export interface ServerContext extends Ports {
 }
 
 /** Calls `work` with a context whose `db` is a transaction. Never call a port or the outer context inside `work`. */
-export function runTransaction<T>(context: ServerContext, work: (transaction: ServerContext) => Promise<T>): Promise<T> {
-  return context.db.transaction((db) => work({...context, db}));
+export async function runTransaction<T>(context: ServerContext, work: (transaction: ServerContext) => Promise<T>): Promise<T> {
+  const runWork = (db: Database): Promise<T> => work({...context, db});
+  if (isTransaction(context.db)) return context.db.transaction(runWork);
+  // Given the pool, drizzle would never release a client whose `begin` fails.
+  const client = await context.pool.connect();
+  try {
+    return await createDatabaseHandle(client).transaction(runWork);
+  } finally {
+    client.release();
+  }
 }

@@ -1,10 +1,9 @@
 import {type FastifyInstance} from 'fastify';
-import {type Runner} from 'graphile-worker';
 import {createApi} from './api/createApi';
 import {loadZipTable} from './data/zipTable';
 import {connectDatabase} from './db/connection';
 import {migrateDatabase} from './db/migrate';
-import {startWorkers} from './jobs/worker';
+import {startWorkers, type Worker} from './jobs/worker';
 import {createLogger} from './logger';
 import {type Ports, type ServerContext} from './ServerContext';
 import {logMissingFfmpeg} from './services/VideoService/ffmpeg';
@@ -27,7 +26,7 @@ export function createContext(settings: Settings, ports: Ports): ServerContext {
 export async function assembleServer(settings: Settings, ports: Ports): Promise<Server> {
   const context = createContext(settings, ports);
   const api = await createApi(context);
-  let workers: Runner[] = [];
+  let workers: Worker[] = [];
   return {
     context,
     api,

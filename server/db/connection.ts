@@ -1,5 +1,5 @@
 import {drizzle, type NodePgQueryResultHKT} from 'drizzle-orm/node-postgres';
-import {type PgDatabase} from 'drizzle-orm/pg-core';
+import {type PgDatabase, PgTransaction} from 'drizzle-orm/pg-core';
 import pg from 'pg';
 import {type Logger} from 'pino';
 
@@ -7,10 +7,14 @@ export type Database = PgDatabase<NodePgQueryResultHKT>;
 
 const CONNECTION_TIMEOUT_MS = 15_000;
 
+export const createDatabaseHandle = (client: pg.Pool | pg.PoolClient): Database => drizzle(client, {casing: 'snake_case'});
+
+export const isTransaction = (db: Database): boolean => db instanceof PgTransaction;
+
 export function connectDatabase(url: string, poolSize: number, logger: Logger): {pool: pg.Pool; db: Database} {
   const pool = new pg.Pool({connectionString: url, max: poolSize, connectionTimeoutMillis: CONNECTION_TIMEOUT_MS, options: '-c jit=off -c TimeZone=UTC'});
   const logError = (error: Error): void => logger.warn({err: error}, 'database connection lost');
   pool.on('error', logError);
   pool.on('connect', (client) => client.on('error', logError));
-  return {pool, db: drizzle(pool, {casing: 'snake_case'})};
+  return {pool, db: createDatabaseHandle(pool)};
 }
