@@ -10,7 +10,7 @@ export interface Point {
 
 export const EARTH_RADIUS_MI = 3958.8;
 const RADIANS_PER_DEGREE = Math.PI / 180;
-const MILES_PER_DEGREE = EARTH_RADIUS_MI * RADIANS_PER_DEGREE;
+export const MILES_PER_DEGREE = EARTH_RADIUS_MI * RADIANS_PER_DEGREE;
 
 /** An equirectangular projection centred on `origin`: `x` is miles east and `y` is miles south. */
 export const projectToMiles = (origin: Coordinates, {lat, lng}: Coordinates): Point => ({

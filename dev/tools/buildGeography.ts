@@ -28,7 +28,8 @@ function buildShape(line: Position[]): Shape {
   const positions = line.map(([lng = 0, lat = 0]): [number, number] => [round(lng, 3), round(lat, 3)]);
   const lngs = positions.map(([lng]) => lng);
   const lats = positions.map(([, lat]) => lat);
-  return {bounds: {west: Math.min(...lngs), south: Math.min(...lats), east: Math.max(...lngs), north: Math.max(...lats)}, positions};
+  const bounds = {west: Math.min(...lngs), south: Math.min(...lats), east: Math.max(...lngs), north: Math.max(...lats)};
+  return {bounds, path: `M${positions.map((position) => position.join(' ')).join('L')}`};
 }
 
 const featuresByLayer: Record<MapLayer, {geometry: Geometry}[]> = {

@@ -9,10 +9,11 @@ export interface Bounds {
   north: number;
 }
 
-/** A ring or a line of `[lng, lat]` positions. */
+/** A ring or a line. */
 export interface Shape {
   bounds: Bounds;
-  positions: [number, number][];
+  /** SVG path data in which x is the longitude and y is the latitude. */
+  path: string;
 }
 
 export type MapLayer = 'foreignLand' | 'counties' | 'stateBorders' | 'lakes' | 'rivers';

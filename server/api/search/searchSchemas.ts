@@ -26,5 +26,5 @@ export const baseMapSchema = z.object({
   origin: coordinatesSchema,
   extentMi: z.number(),
   paths: z.object({foreignLand: z.string(), counties: z.string(), stateBorders: z.string(), lakes: z.string(), rivers: z.string()}),
-  towns: z.array(z.object({name: z.string(), population: z.number(), x: z.number(), y: z.number()})),
+  towns: z.array(coordinatesSchema.extend({name: z.string(), population: z.number()})),
 }).meta({id: 'BaseMap'});

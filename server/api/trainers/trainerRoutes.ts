@@ -1,5 +1,6 @@
 import {trainerProfileInputSchema} from '@repside/contract/inputs/trainers';
 import {ROLES} from '@repside/contract/roles';
+import {VERIFICATION_STATUSES} from '@repside/contract/verification';
 import {z} from 'zod';
 import {idParamsSchema} from '#server/api/commonSchemas';
 import {defineRoute, type Route} from '#server/api/defineRoute';
@@ -10,7 +11,7 @@ import {trainerProfileSchema} from './trainerSchemas';
 const ownProfileSchema = z.object({
   profile: trainerProfileSchema,
   avatarImageId: z.string().nullable(),
-  verification: z.enum(['none', 'pending', 'needs_review', 'approved', 'rejected']),
+  verification: z.enum(VERIFICATION_STATUSES),
   isSuspended: z.boolean(),
   hasHours: z.boolean(),
 }).meta({id: 'OwnTrainerProfile'});

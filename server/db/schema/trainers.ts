@@ -1,5 +1,6 @@
 import {type Sport} from '@repside/contract/sports';
 import {type Gender, type Level} from '@repside/contract/trainers';
+import {VERIFICATION_STATUSES} from '@repside/contract/verification';
 import {doublePrecision, integer, jsonb, pgTable, text, uuid} from 'drizzle-orm/pg-core';
 import {timestamptz} from './columns';
 
@@ -26,7 +27,7 @@ export const trainerProfiles = pgTable('trainer_profiles', {
   /** Index 0 counts one-star reviews. */
   starCounts: integer().array().notNull().default([0, 0, 0, 0, 0]),
   specialtyCounts: jsonb().$type<Record<string, number>>().notNull().default({}),
-  verification: text({enum: ['none', 'pending', 'needs_review', 'approved', 'rejected']}).notNull().default('none'),
+  verification: text({enum: VERIFICATION_STATUSES}).notNull().default('none'),
   rejectReason: text(),
   /** The instant at which the first of the trainer's approved documents lapses. */
   verifiedUntil: timestamptz(),

@@ -1,23 +1,22 @@
-import {type Coordinates, type Point, projectToMiles} from '@repside/contract/geo';
-import {mapValues, round} from 'es-toolkit';
-import {loadCityTable} from '#server/data/cityTable';
+import {type Coordinates, projectToMiles} from '@repside/contract/geo';
+import {mapValues} from 'es-toolkit';
+import {type CityRecord, loadCityTable} from '#server/data/cityTable';
 import {type Bounds, loadGeography, type MapLayer, type Shape} from '#server/data/geography';
 import {type Place} from './Place';
 
-/** All positions are in miles from `origin`, as `projectToMiles` gives them. */
 export interface BaseMap {
   origin: Coordinates;
   /** The map is complete within this distance east, west, north and south of `origin`. */
   extentMi: number;
-  /** SVG path data. */
+  /** SVG path data in degrees. */
   paths: Record<MapLayer, string>;
   /** Most populous first. */
-  towns: (Point & {name: string; population: number})[];
+  towns: CityRecord[];
 }
 
 const LOCAL_EXTENT_MI = 100;
 const STATE_MARGIN_RATIO = 1.8;
-const MAX_TOWN_COUNT = 300;
+const MAX_TOWN_COUNT = 200;
 
 function getViewport({centre, state}: Place): Pick<BaseMap, 'origin' | 'extentMi'> {
   if (centre) return {origin: centre, extentMi: LOCAL_EXTENT_MI};
@@ -40,20 +39,11 @@ function getBounds(origin: Coordinates, extentMi: number): Bounds {
 export function buildBaseMap(place: Place): BaseMap {
   const {origin, extentMi} = getViewport(place);
   const {west, south, east, north} = getBounds(origin, extentMi);
-  const projectPoint = (coordinates: Coordinates): Point => {
-    const {x, y} = projectToMiles(origin, coordinates);
-    return {x: round(x, 1), y: round(y, 1)};
-  };
   const buildPath = (shapes: Shape[]): string => shapes
     .filter(({bounds}) => bounds.west <= east && west <= bounds.east && bounds.south <= north && south <= bounds.north)
-    .map(({positions}) => `M${positions.map(([lng, lat]) => projectPoint({lat, lng})).map(({x, y}) => `${x} ${y}`).join('L')}`)
+    .map(({path}) => path)
     .join('');
 
   const towns = loadCityTable().filter(({lat, lng}) => west <= lng && lng <= east && south <= lat && lat <= north).slice(0, MAX_TOWN_COUNT);
-  return {
-    origin,
-    extentMi,
-    paths: mapValues(loadGeography(), buildPath),
-    towns: towns.map((town) => ({name: town.name, population: town.population, ...projectPoint(town)})),
-  };
+  return {origin, extentMi, paths: mapValues(loadGeography(), buildPath), towns};
 }

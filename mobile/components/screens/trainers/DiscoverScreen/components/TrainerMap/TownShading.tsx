@@ -1,3 +1,4 @@
+import {MILES_PER_DEGREE} from '@repside/contract/geo';
 import {type FC, memo} from 'react';
 import {Circle, ClipPath, Defs, G, Path, RadialGradient, Stop} from 'react-native-svg';
 import {type BaseMap} from '@/generated/types.gen';
@@ -11,9 +12,9 @@ interface TownShadingProps {
 const SHADED_TOWN_COUNT = 80;
 const RESIDENTS_PER_SQUARE_MILE = 1600;
 
-const getRadiusMi = (population: number): number => Math.sqrt(population / RESIDENTS_PER_SQUARE_MILE / Math.PI);
+const getRadiusDegrees = (population: number): number => Math.sqrt(population / RESIDENTS_PER_SQUARE_MILE / Math.PI) / MILES_PER_DEGREE;
 
-/** Shades an area around each large town in proportion to its population. Memoised, because the camera does not affect it. */
+/** Shades, in degrees, an area around each large town in proportion to its population. Memoised, because the camera does not affect it. */
 export const TownShading: FC<TownShadingProps> = memo(({towns, landPath, color}) => (
   <>
     <Defs>
@@ -24,7 +25,9 @@ export const TownShading: FC<TownShadingProps> = memo(({towns, landPath, color})
       </RadialGradient>
     </Defs>
     <G clipPath="url(#land)">
-      {towns.slice(0, SHADED_TOWN_COUNT).map(({x, y, population}, index) => <Circle key={index} cx={x} cy={y} r={getRadiusMi(population)} fill="url(#town)" />)}
+      {towns.slice(0, SHADED_TOWN_COUNT).map(({lat, lng, population}, index) => (
+        <Circle key={index} cx={lng} cy={lat} r={getRadiusDegrees(population)} fill="url(#town)" />
+      ))}
     </G>
   </>
 ));
