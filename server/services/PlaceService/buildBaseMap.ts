@@ -3,6 +3,7 @@ import {mapValues} from 'es-toolkit';
 import {type CityRecord, loadCityTable} from '#server/data/cityTable';
 import {type Bounds, loadGeography, type MapLayer, type Shape} from '#server/data/geography';
 import {type Place} from './Place';
+import {listCitiesWithin} from './placeIndex';
 
 export interface BaseMap {
   origin: Coordinates;
@@ -44,6 +45,6 @@ export function buildBaseMap(place: Place): BaseMap {
     .map(({path}) => path)
     .join('');
 
-  const towns = loadCityTable().filter(({lat, lng}) => west <= lng && lng <= east && south <= lat && lat <= north).slice(0, MAX_TOWN_COUNT);
+  const towns = listCitiesWithin({west, south, east, north}).slice(0, MAX_TOWN_COUNT);
   return {origin, extentMi, paths: mapValues(loadGeography(), buildPath), towns};
 }

@@ -3,7 +3,7 @@ import {createFieldError} from '#server/RequestError';
 import {buildPlaceKey, splitPlaceWords} from '#server/rules/placeNames';
 import {type ServerContext} from '#server/ServerContext';
 import {buildCityPlace, buildStatePlace, buildZipPlace, type Place} from './Place';
-import {listCitiesByPrefix, STATE_KEYS} from './placeIndex';
+import {listCitiesByKey, STATE_KEYS} from './placeIndex';
 
 const ZIP_PATTERN = /\b(\d{5})(?:-?\d{4})?\b/g;
 /** A state's name has one to three words. */
@@ -13,13 +13,12 @@ const DOMINANCE_RATIO = 10;
 const MAX_LISTED_CHOICES = 3;
 
 function findState(words: string[]): string | undefined {
-  return STATE_KEYS.find(({codeKey, nameKey}) => codeKey === words.join('') || nameKey === buildPlaceKey(words))?.state;
+  const code = words.join('');
+  const key = buildPlaceKey(words);
+  return STATE_KEYS.find(({codeKey, nameKey}) => codeKey === code || nameKey === key)?.state;
 }
 
-function listCitiesNamed(words: string[]): CityRecord[] {
-  const key = buildPlaceKey(words);
-  return listCitiesByPrefix(key).filter((city) => city.key === key);
-}
+const listCitiesNamed = (words: string[]): CityRecord[] => listCitiesByKey(buildPlaceKey(words));
 
 function listMatchingCities(words: string[]): CityRecord[] {
   for (const wordCount of STATE_WORD_COUNTS) {

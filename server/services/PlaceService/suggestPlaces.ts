@@ -3,7 +3,7 @@ import {type CityRecord} from '#server/data/cityTable';
 import {buildPlaceKey, splitPlaceWords} from '#server/rules/placeNames';
 import {type ServerContext} from '#server/ServerContext';
 import {buildCityPlace, buildStatePlace, buildZipPlace, type Place} from './Place';
-import {listCitiesByPrefix, listZipsByPrefix, STATE_KEYS} from './placeIndex';
+import {listCitiesByKey, listCitiesByPrefix, listZipsByPrefix, STATE_KEYS} from './placeIndex';
 import {listMatchingPlaces, STATE_WORD_COUNTS} from './resolvePlace';
 
 export interface PlaceSuggestions {
@@ -24,7 +24,7 @@ function listCitiesByStatePrefix(words: string[]): CityRecord[] {
   return STATE_WORD_COUNTS.flatMap((wordCount) => {
     const cityKey = buildPlaceKey(words.slice(0, -wordCount));
     const states = listStatesByPrefix(buildPlaceKey(words.slice(-wordCount)));
-    return listCitiesByPrefix(cityKey).filter(({key, state}) => key === cityKey && states.includes(state));
+    return listCitiesByKey(cityKey).filter(({state}) => states.includes(state));
   });
 }
 
