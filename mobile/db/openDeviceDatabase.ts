@@ -4,7 +4,7 @@ import {MIGRATIONS} from './migrations';
 
 export type DeviceDatabase = SqliteRemoteDatabase;
 
-async function applyMigrations(sqlite: SQLiteDatabase): Promise<void> {
+export async function applyMigrations(sqlite: SQLiteDatabase): Promise<void> {
   const row = await sqlite.getFirstAsync<{user_version: number}>('pragma user_version');
   const pendingMigrations = MIGRATIONS.slice(row?.user_version);
   if (pendingMigrations.length === 0) return;

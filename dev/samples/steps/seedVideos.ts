@@ -13,7 +13,7 @@ type SamplePost = [author: SampleUser | undefined, clipName: SampleClipName, cap
 function listSamplePosts({accounts, trainers, athletes, children}: SampleWorld): SamplePost[] {
   const findTrainer = (sport: Sport): SampleUser | undefined => trainers.find((trainer) => trainer.sports.includes(sport));
   return [
-    [accounts.trainer, 'basketballCones', 'Three cones, then a pull-up. Stay low through the last crossover and the shot takes care of itself.'],
+    [accounts.trainer, 'basketballCones', 'Three cones, then a pull-up. Stay low through the last crossover.'],
     [athletes[1], 'soccerNight', 'Winner in the 88th minute. Still can’t believe it went in.'],
     [findTrainer('baseball'), 'baseballHit', 'Hips first, hands last. Let the ball travel and drive it back up the middle.'],
     [accounts.athlete, 'basketballOutdoor', 'Two hundred of these a day since August. It’s starting to show.'],

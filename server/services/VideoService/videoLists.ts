@@ -1,3 +1,4 @@
+import {EARTH_RADIUS_MI} from '@repside/contract/geo';
 import {type Sport} from '@repside/contract/sports';
 import {FEED_RADIUS_MI} from '@repside/contract/videos';
 import {and, count, eq, lt, type SQL, sql, sum} from 'drizzle-orm';
@@ -22,7 +23,6 @@ interface AuthorPage extends Page<VideoView> {
 
 const FEED_PAGE_SIZE = 6;
 const AUTHOR_PAGE_SIZE = 12;
-const EARTH_RADIUS_MI = 3958.8;
 export const MAX_FEED_POSITION = Number.MAX_SAFE_INTEGER;
 
 const isBeforeCursor = lt(videos.feedPosition, sql.placeholder('beforePosition'));

@@ -4,12 +4,12 @@ import {consents, users} from '#server/db/schema/accounts';
 import {userBlocks, videoReports, videos} from '#server/db/schema/videos';
 import {type ServerContext} from '#server/ServerContext';
 import {buildListedTrainerCondition} from '#server/services/TrainerService/listedTrainers';
-import {buildVisibleUserCondition} from '#server/services/UserService/userVisibility';
+import {buildMinimumAgeCondition, buildVisibleUserCondition} from '#server/services/UserService/userVisibility';
 
 // These conditions need the author in `users` and a left join to `trainer_profiles`.
 
 export const buildPostingConsentCondition = (now: Date | Placeholder): SQL<boolean> => sql`(
-  ${users.birthDate} <= (${now}::timestamptz at time zone ${users.timeZone}) - make_interval(years => ${sql.raw(String(CONSENT_AGE))})
+  ${buildMinimumAgeCondition(CONSENT_AGE, now)}
   or (select ${consents.allowsPosting} from ${consents} where ${consents.childUserId} = ${users.id}) is true
 )`;
 

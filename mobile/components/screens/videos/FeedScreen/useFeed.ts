@@ -1,7 +1,7 @@
 import {type Sport} from '@repside/contract/sports';
 import {type InfiniteData, onlineManager, useInfiniteQuery, type UseInfiniteQueryResult, useQuery, useQueryClient} from '@tanstack/react-query';
 import {useCallback, useEffect, useMemo} from 'react';
-import {listFeedInfiniteOptions, listFeedInfiniteQueryKey, listFeedOptions} from '@/generated/@tanstack/react-query.gen';
+import {listFeedInfiniteOptions, listFeedInfiniteQueryKey, listFeedOptions, listFeedQueryKey} from '@/generated/@tanstack/react-query.gen';
 import {type Video} from '@/generated/types.gen';
 import {useIsScreenVisible} from '@/hooks/useIsScreenVisible';
 import {CURSOR_PAGING} from '@/utils/cursorPaging';
@@ -35,13 +35,14 @@ export function useFeed(sport: Sport | undefined): Feed {
     refetchInterval: POLL_INTERVAL_MS,
   });
 
-  const {data, refetch} = query;
+  const {data} = query;
   const videos = useMemo(() => data?.pages.flatMap((page) => page.items) ?? [], [data]);
   const reloadFeed = useCallback(() => {
     queryClient.setQueryData<InfiniteData<unknown>>(listFeedInfiniteQueryKey({query: {sport}}), (feed) =>
       feed && {pages: feed.pages.slice(0, 1), pageParams: feed.pageParams.slice(0, 1)});
-    return refetch();
-  }, [queryClient, sport, refetch]);
+    // This key also matches the poll, whose newest video may have been hidden since.
+    return queryClient.invalidateQueries({queryKey: listFeedQueryKey()});
+  }, [queryClient, sport]);
 
   // Offline, every saved page is kept.
   useEffect(() => {

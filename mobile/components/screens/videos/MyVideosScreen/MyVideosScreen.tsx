@@ -14,7 +14,9 @@ import {ManagedVideoCard} from './components/ManagedVideoCard';
 
 export const MyVideosScreen: FC<ScreenProps<'MyVideos'>> = ({navigation}) => {
   const query = useInfiniteQuery({...listManagedVideosInfiniteOptions(), ...CURSOR_PAGING});
-  const restrictedAuthors = useQuery(listPostingAuthorsOptions()).data?.filter(isRestricted) ?? [];
+  const {data: authors = []} = useQuery(listPostingAuthorsOptions());
+  const listedAuthorIds = query.data?.pages.flatMap((page) => page.items.map((video) => video.authorId)) ?? [];
+  const restrictedAuthors = authors.filter((author) => isRestricted(author) && listedAuthorIds.includes(author.id));
   const [sheet, setSheet] = useState<{kind: 'caption' | 'delete'; video: ManagedVideo}>();
   const closeSheet = (): void => setSheet(undefined);
   return (

@@ -6,14 +6,12 @@ import {QueryView} from '@/components/blocks/QueryView/QueryView';
 import {ScrollArea} from '@/components/blocks/ScrollArea/ScrollArea';
 import {listPostingAuthorsOptions} from '@/generated/@tanstack/react-query.gen';
 import {useMember} from '@/hooks/useAccount';
-import {useOpenPath} from '@/hooks/useOpenPath';
 import {type ScreenProps} from '@/routes/defineScreen';
 import {UploadForm} from './components/UploadForm';
 import {UploadStatusPage} from './components/UploadStatusPage';
 
 export const UploadVideoScreen: FC<ScreenProps<'UploadVideo'>> = ({navigation, route}) => {
   const member = useMember();
-  const openPath = useOpenPath();
   const query = useQuery(listPostingAuthorsOptions());
   const videoId = route.params?.videoId;
   if (videoId) return <UploadStatusPage videoId={videoId} onStartOver={() => navigation.setParams({videoId: undefined})} />;
@@ -27,7 +25,7 @@ export const UploadVideoScreen: FC<ScreenProps<'UploadVideo'>> = ({navigation, r
     : {
         title: 'Post for your athlete',
         text: 'Clips appear under your child’s first name and initial. Add your child under Family and, if they’re under 13, turn on video posting.',
-        action: {label: 'Open Family', onPress: () => openPath('/family')},
+        action: {label: 'Open Family', onPress: () => navigation.navigate('Family')},
       };
   return (
     <Page title="Post a clip" leading="close">

@@ -38,7 +38,7 @@ export const VideoSlide: FC<VideoSlideProps> = memo(({video, playback}) => {
   const isOwn = author.id === member.id;
   const isActive = playback === 'active';
   return (
-    <View className="flex-1 justify-end overflow-hidden bg-black">
+    <View role="article" className="flex-1 justify-end overflow-hidden bg-black">
       {playback === 'idle'
         ? <VideoFrame video={video} />
         : <SlidePlayer video={video} isActive={isActive} isSuspended={!isScreenVisible || isSafetySheetOpen} isMuted={isMuted} />}

@@ -1,8 +1,7 @@
 import {videoCaptionSchema} from '@repside/contract/inputs/videos';
 import {useQueryClient} from '@tanstack/react-query';
 import {type FC} from 'react';
-import {FormButton} from '@/components/blocks/FormButton/FormButton';
-import {Sheet} from '@/components/blocks/Sheet/Sheet';
+import {FormSheet} from '@/components/blocks/FormSheet/FormSheet';
 import {updateVideoCaption} from '@/generated/sdk.gen';
 import {type ManagedVideo} from '@/generated/types.gen';
 import {bindField, useRequestForm} from '@/hooks/useRequestForm';
@@ -21,9 +20,8 @@ export const CaptionSheet: FC<{video: ManagedVideo; onClose(): void}> = ({video,
     },
   });
   return (
-    <Sheet title="Edit caption" onClose={onClose}>
+    <FormSheet form={form} title="Edit caption" submitLabel="Save caption" onClose={onClose}>
       <form.Field name="caption">{(field) => <CaptionField {...bindField(field)} />}</form.Field>
-      <FormButton form={form} label="Save caption" />
-    </Sheet>
+    </FormSheet>
   );
 };
