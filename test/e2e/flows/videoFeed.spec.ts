@@ -2,7 +2,7 @@ import {HOUR_MS} from '@repside/contract/time';
 import {createAccount} from '#dev/factories/createAccount';
 import {createPublishedVideo} from '#dev/factories/createVideo';
 import {publishChange} from '#server/services/RealtimeService/publishEvents';
-import {findText, openMenuLink, tapButton, tapTab} from '../support/actions';
+import {findText, openMenuLink, tapButton} from '../support/actions';
 import {expect, test} from '../support/fixtures';
 import {listPlayingVideoIds, swipeToNextClip} from '../support/videoActions';
 
