@@ -4,6 +4,7 @@ import {z} from 'zod';
 import {defineRoute, type Route} from '#server/api/defineRoute';
 import {listPostingAuthors} from '#server/services/VideoService/postingAuthors';
 import {createVideoUpload} from '#server/services/VideoService/videoUploads';
+import {abortOnShutdown} from './abortOnShutdown';
 import {registerTusEndpoint, TUS_PATH} from './tusEndpoint';
 import {postingAuthorSchema} from './videoSchemas';
 
@@ -28,5 +29,5 @@ export const videoUploadRoutes: Route[] = [
       return {id, uploadUrl: `${TUS_PATH}/${id}`};
     },
   }),
-  registerTusEndpoint,
+  abortOnShutdown(registerTusEndpoint),
 ];

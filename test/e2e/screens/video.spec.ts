@@ -78,6 +78,13 @@ test('my videos and highlights', async ({stack, openApp}) => {
   await captureScreen(page, 'video-highlights');
 });
 
+test('videos on a trainer’s profile', async ({openApp}) => {
+  const page = await openApp('parent', '/feed');
+  await page.getByRole('button', {name: /^Maya Ellison/}).first().click();
+  await page.getByRole('button', {name: /^Play:/}).first().scrollIntoViewIfNeeded();
+  await captureScreen(page, 'video-strip');
+});
+
 test('a guardian’s videos', async ({openApp}) => {
   const page = await openApp('parent', '/my-videos');
   await tapButton(page, 'Edit caption');

@@ -1,17 +1,19 @@
 import {existsSync} from 'node:fs';
 import {readFile, writeFile} from 'node:fs/promises';
 import http from 'node:http';
+import {MEGABYTE} from '@repside/contract/limits';
 import {DAY_MS, MINUTE_MS} from '@repside/contract/time';
 import {MAX_VIDEO_BYTES} from '@repside/contract/videos';
 import {range} from 'es-toolkit';
 import {expect, onTestFinished, test} from 'vitest';
 import {createAccount, createManagedChild, linkGuardian} from '#dev/factories/createAccount';
+import {createPublishedVideo} from '#dev/factories/createVideo';
 import {createPorts} from '#server/adapters/createPorts';
 import {assembleServer} from '#server/assemble';
 import {buildSourceKey} from '#server/services/VideoService/videoFiles';
 import {openSocket} from '#test/server/support/openSocket';
 import {setUpStack} from '#test/server/support/setUpStack';
-import {SAMPLE_CLIP_PATH} from '#test/support/clipFiles';
+import {padClip, SAMPLE_CLIP_PATH} from '#test/support/clipFiles';
 import {buildTusHeaders, createUpload, readOffset, sendChunk, uploadClip} from '#test/support/tusRequests';
 
 const stack = setUpStack();
@@ -42,7 +44,7 @@ async function startReplica(url) {
   const {settings} = stack.context;
   const server = await assembleServer(settings, {...createPorts(settings), clock: stack.clock});
   await server.start();
-  return {server, replicaUrl: `http://localhost:${server.api.server.address().port}${new URL(url).pathname}`};
+  return {server, replicaUrl: url.replace(settings.PUBLIC_URL, `http://localhost:${server.api.server.address().port}`)};
 }
 
 test('an upload cut halfway resumes from its offset and arrives intact', async () => {
@@ -53,10 +55,10 @@ test('an upload cut halfway resumes from its offset and arrives intact', async (
   expect((await getVideo(user, id)).status).toBe('processing');
 });
 
-test('an upload resumes after the server that received its first half has stopped', async () => {
+test('an upload resumes after its server stopped in the middle of a request', async () => {
   const {user, id, url} = await startUpload();
   const {server, replicaUrl} = await startReplica(url);
-  await sendChunk(replicaUrl, user, 0, clip.subarray(0, halfLength));
+  await sendHalfAndStall(replicaUrl, user);
   await server.stop();
   await sendChunk(url, user, await readOffset(url, user), clip.subarray(halfLength));
   expect((await readFile(getSourcePath(id))).equals(clip)).toBe(true);
@@ -92,6 +94,25 @@ test('the socket reports Processing, then Published', async () => {
   await uploadClip(stack, user, clip);
   await stack.runDueJobs();
   await expect.poll(() => events.map((event) => event.push?.title), {timeout: 20_000}).toEqual([undefined, 'Clip published']);
+});
+
+test('the web app can read the offset from another origin', async () => {
+  const {user, url} = await startUpload();
+  const origin = stack.context.settings.APP_URL;
+  const {headers} = await fetch(url, {method: 'HEAD', headers: {...buildTusHeaders(user), origin}});
+  expect(headers.get('access-control-allow-origin')).toBe(origin);
+  expect(headers.get('access-control-expose-headers')).toContain('Upload-Offset');
+});
+
+test('shutdown does not wait for a paused player', async () => {
+  const user = await createAccount(stack);
+  const {id} = await createPublishedVideo(stack, user);
+  await stack.context.media.writeFile(`videos/${id}/video.mp4`, padClip(clip, 30 * MEGABYTE));
+  const {videoUrl} = await stack.callApi(user, 'GET', `/videos/${id}`);
+  const {server, replicaUrl} = await startReplica(stack.context.settings.PUBLIC_URL + videoUrl);
+  const response = await fetch(replicaUrl);
+  await server.stop();
+  await expect(response.arrayBuffer()).rejects.toThrow();
 });
 
 test('another user cannot write to an upload', async () => {

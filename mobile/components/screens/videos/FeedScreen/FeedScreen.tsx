@@ -26,9 +26,8 @@ export const FeedScreen: FC = () => {
     setReloadCount(reloadCount + 1);
     void reloadFeed();
   };
-  const fetchNextPage = (): void => {
-    if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
-  };
+  const {fetchNextPage} = query;
+  const canFetchNextPage = query.hasNextPage && query.fetchStatus === 'idle' && !query.isFetchNextPageError;
 
   const empty: Pick<EmptyStateProps, 'text' | 'action'> = sport
     ? {text: `No ${SPORT_LABELS[sport].toLowerCase()} clips yet.`, action: {label: 'Show all sports', onPress: () => setSport(undefined)}}
@@ -42,7 +41,7 @@ export const FeedScreen: FC = () => {
       {canPost && <IconButton icon="video-plus-outline" label="Post a clip" tone="white" className="-mr-10 ml-5" onPress={openUpload} />}
     </>
   );
-  const notice = isOnline && !query.isFetching && videos.length > 0 && (
+  const notice = isOnline && !query.isRefetching && videos.length > 0 && (
     <>
       {hasNewVideos && <Button variant="secondary" icon="arrow-up" label="New videos" className="mt-10 min-h-44 rounded-full" onPress={showNewVideos} />}
       {query.isFetchNextPageError && <Button variant="secondary" label="Couldn’t load more. Retry" className="mt-10 rounded-full" onPress={fetchNextPage} />}
@@ -51,7 +50,7 @@ export const FeedScreen: FC = () => {
   return (
     <VideoPage title="Feed" leading="menu" actions={actions} notice={notice}>
       {videos.length > 0
-        ? <FeedPager key={`${sport}-${reloadCount}`} videos={videos} onEndReached={fetchNextPage} />
+        ? <FeedPager key={`${sport}-${reloadCount}`} videos={videos} fetchNextPage={canFetchNextPage ? fetchNextPage : undefined} />
         : <VideoPlaceholder query={query}><EmptyState icon="play-box-outline" title="Feed is quiet near you" {...empty} /></VideoPlaceholder>}
     </VideoPage>
   );

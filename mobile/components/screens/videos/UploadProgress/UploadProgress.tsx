@@ -1,6 +1,7 @@
 import {MEGABYTE} from '@repside/contract/limits';
 import {type FC} from 'react';
 import {View} from 'react-native';
+import {ProgressBar} from '@/components/blocks/ProgressBar/ProgressBar';
 import {TextLink} from '@/components/blocks/TextLink/TextLink';
 import {Typography} from '@/components/blocks/Typography/Typography';
 import {useIsOnline} from '@/hooks/useIsOnline';
@@ -26,24 +27,10 @@ export const UploadProgress: FC<{videoId: string}> = ({videoId}) => {
   const upload = useQueuedUpload(videoId);
   if (!upload) return <Typography variant="caption">This upload was started on another device or sign-in. Finish it there, or cancel it.</Typography>;
 
-  const percent = Math.floor(100 * upload.sentBytes / upload.sizeBytes);
   const canRetry = isOnline && (upload.state === 'interrupted' || upload.state === 'refused');
   return (
     <View className="gap-3">
-      <View className="flex-row items-center gap-10">
-        <View
-          accessible
-          role="progressbar"
-          aria-label="Upload progress"
-          aria-valuemin={0}
-          aria-valuemax={100}
-          aria-valuenow={percent}
-          className="h-6 flex-1 overflow-hidden rounded-full bg-fill"
-        >
-          <View className="h-6 rounded-full bg-accent" style={{width: `${percent}%`}} />
-        </View>
-        <Typography variant="figure" className="min-w-36 text-right text-[18px]">{percent}%</Typography>
-      </View>
+      <ProgressBar label="Upload progress" fraction={upload.sentBytes / upload.sizeBytes} />
       <View className="flex-row items-center gap-15">
         <Typography variant="caption" className="flex-1">{describeUpload(upload, isOnline)}</Typography>
         {canRetry && <TextLink label="Retry" onPress={() => uploads.retryUpload(videoId)} />}

@@ -1,8 +1,14 @@
-import {type FC, type ReactElement, useEffect, useRef, useState} from 'react';
+import {type FC, type ReactElement, useEffect, useLayoutEffect, useRef, useState} from 'react';
 import {FlatList, type LayoutChangeEvent, type ListRenderItemInfo, type NativeScrollEvent, type NativeSyntheticEvent, View} from 'react-native';
 import {PullToRefresh} from '@/components/blocks/PullToRefresh/PullToRefresh';
 import {type Video} from '@/generated/types.gen';
 import {VideoSlide} from '../../VideoSlide/VideoSlide';
+
+interface FeedPagerProps {
+  videos: Video[];
+  /** Undefined while no further page can be requested. */
+  fetchNextPage?(): unknown;
+}
 
 const PREFETCH_SLIDE_COUNT = 3;
 const RENDERED_SLIDE_COUNT = 5;
@@ -10,7 +16,7 @@ const RENDERED_SLIDE_COUNT = 5;
 const TOP_ANCHOR = {index: 0, feedPosition: Infinity};
 
 /** Uses FlatList, because a slide holds playback state that FlashList would recycle into another video. */
-export const FeedPager: FC<{videos: Video[]; onEndReached(): void}> = ({videos, onEndReached}) => {
+export const FeedPager: FC<FeedPagerProps> = ({videos, fetchNextPage}) => {
   const list = useRef<FlatList<Video>>(null);
   const [slideHeight, setSlideHeight] = useState(0);
   const [anchor, setAnchor] = useState(TOP_ANCHOR);
@@ -20,6 +26,20 @@ export const FeedPager: FC<{videos: Video[]; onEndReached(): void}> = ({videos, 
   useEffect(() => {
     if (activeIndex !== anchor.index) list.current?.scrollToIndex({index: activeIndex, animated: false});
   }, [activeIndex, anchor.index]);
+
+  // Unlike `onEndReached`, this also fires if the user neared the end while another request was running.
+  const isNearEnd = videos.length - 1 - activeIndex <= PREFETCH_SLIDE_COUNT;
+  useEffect(() => {
+    if (isNearEnd) fetchNextPage?.();
+  }, [isNearEnd, fetchNextPage]);
+
+  // A reload that brings newer videos starts at the newest. A browser would keep the old slide snapped in view.
+  const topPosition = videos[0]?.feedPosition ?? 0;
+  const previousTopPosition = useRef(topPosition);
+  useLayoutEffect(() => {
+    if (topPosition > previousTopPosition.current) list.current?.scrollToOffset({offset: 0, animated: false});
+    previousTopPosition.current = topPosition;
+  }, [topPosition]);
 
   const handleScroll = ({nativeEvent}: NativeSyntheticEvent<NativeScrollEvent>): void => {
     const index = Math.round(nativeEvent.contentOffset.y / slideHeight);
@@ -50,8 +70,6 @@ export const FeedPager: FC<{videos: Video[]; onEndReached(): void}> = ({videos, 
           windowSize={RENDERED_SLIDE_COUNT}
           scrollEventThrottle={50}
           onScroll={handleScroll}
-          onEndReached={onEndReached}
-          onEndReachedThreshold={PREFETCH_SLIDE_COUNT}
           refreshControl={<PullToRefresh />}
         />
       )}
