@@ -40,6 +40,7 @@ import {verificationRoutes} from './verification/verificationRoutes';
 import {blockedAuthorRoutes} from './videos/blockedAuthorRoutes';
 import {feedRoutes} from './videos/feedRoutes';
 import {managedVideoRoutes} from './videos/managedVideoRoutes';
+import {videoMediaRoutes} from './videos/videoMediaRoutes';
 import {videoUploadRoutes} from './videos/videoUploadRoutes';
 import {webhookRoutes} from './webhooks/webhookRoutes';
 import {type Route} from './defineRoute';
@@ -87,6 +88,7 @@ export const routes: Route[] = [
   ...trainerHomeRoutes,
   ...trainerRoutes,
   ...verificationRoutes,
+  ...videoMediaRoutes,
   ...videoUploadRoutes,
   ...webhookRoutes,
 ];

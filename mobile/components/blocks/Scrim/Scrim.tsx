@@ -10,7 +10,7 @@ const DIRECTIONS = {top: {start: TOP, end: BOTTOM}, bottom: {start: BOTTOM, end:
 export const Scrim: FC<{edge: 'top' | 'bottom'}> = ({edge}) => (
   <LinearGradient
     colors={['#000000cc', '#0000008c', '#00000000']}
-    locations={[0, 0.6, 1]}
+    locations={[0, 0.7, 1]}
     style={[StyleSheet.absoluteFill, {pointerEvents: 'none'}]}
     {...DIRECTIONS[edge]}
   />

@@ -30,7 +30,7 @@ export const SlideDetails: FC<{video: Video}> = ({video}) => {
     else navigation.navigate('AuthorVideos', {authorId: author.id});
   };
   return (
-    <View className="mt-60 flex-1 gap-8">
+    <View className="mt-80 flex-1 gap-8">
       <Touchable onPress={openAuthor} className="max-w-full flex-row items-center gap-10 self-start">
         <Avatar name={author.name} url={author.avatarUrl} />
         <View className="shrink">
