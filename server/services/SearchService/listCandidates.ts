@@ -29,6 +29,8 @@ export interface CandidateQuery {
 const FIRST_PAGE_KEY: SearchKey = [-1, 0, '00000000-0000-0000-0000-000000000000'];
 const EARTH_DIAMETER = sql.raw(`${2 * EARTH_RADIUS_MI}::float8`);
 const MAX_RADIUS = sql.raw(String(MAX_TRAVEL_RADIUS_MI));
+/** A null limit removes no rows, but makes the planner scan the index nearest first instead of sorting every place in range. */
+const UNKNOWN_LIMIT = sql`(select null::integer)`;
 
 /** A subquery hides the value from the planner, which then reuses one generic plan instead of planning every request. */
 const bindValue = (name: string, type: string): SQL => sql`(select ${sql.placeholder(name)}::${sql.raw(type)})`;
@@ -45,12 +47,11 @@ function buildNearestQuery(isStatewide: boolean): SQL {
   return sql`
     select place.distance_mi, candidate.user_id
     from (
-      select id, ${EARTH_DIAMETER} * asin((position <-> ${origin}) / ${EARTH_DIAMETER}) as distance_mi
+      select id, state, weekly_minutes, ${EARTH_DIAMETER} * asin((position <-> ${origin}) / ${EARTH_DIAMETER}) as distance_mi
       from trainer_places
-      where state = any(${bindValue('states', 'text[]')}::text[])
-        and (weekly_minutes && ${windowMinutes}) is not false
-        ${isStatewide ? undefined : sql`and position <@ (select cube_enlarge(${origin}, ${MAX_RADIUS}, 3))`}
+      ${isStatewide ? undefined : sql`where position <@ (select cube_enlarge(${origin}, ${MAX_RADIUS}, 3))`}
       order by position <-> ${origin}
+      limit ${UNKNOWN_LIMIT}
     ) place
     cross join lateral (
       select user_id from trainer_profiles
@@ -69,6 +70,8 @@ function buildNearestQuery(isStatewide: boolean): SQL {
       limit ${limit}
     ) candidate
     where place.distance_mi >= ${afterDistance}
+      and place.state = any(${bindValue('states', 'text[]')}::text[])
+      and (place.weekly_minutes && ${windowMinutes}) is not false
     limit ${limit}`;
 }
 
