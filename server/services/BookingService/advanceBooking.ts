@@ -29,7 +29,7 @@ export async function advanceBooking(context: ServerContext, {bookingId}: {booki
   await settlePayments(context, bookingId);
 }
 
-/** Gives a new job to every overdue booking, because the queue keeps a killed worker's job locked for four hours. */
+/** Gives a new job to every overdue booking, so that none waits for a killed worker's job to be unlocked. */
 export async function sweepOverdueBookings(context: ServerContext): Promise<void> {
   const overdueBookings = await context.db.select({id: bookings.id}).from(bookings)
     .where(lt(bookings.dueAt, new Date(context.clock.now().getTime() - MINUTE_MS)))
