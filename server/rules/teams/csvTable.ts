@@ -13,7 +13,7 @@ const EMPTY_CELL = /^(-+|—|#?n\/a|null)$/i;
 // `formatCsv` and spreadsheets put an apostrophe before text that would be read as a formula or a number.
 const TEXT_MARKER = /^'(?=[=+\-@\d])/;
 
-export interface CsvRow<Column extends string> {
+interface CsvRow<Column extends string> {
   /** As a spreadsheet numbers it. */
   rowNumber: number;
   cells: Record<Column, string>;

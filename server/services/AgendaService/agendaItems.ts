@@ -58,7 +58,8 @@ const getSessionsStatement = cacheStatement((db) => {
   const trainers = alias(users, 'trainer');
   const {id, startAt, endAt, timeZone, locationName, locationAddress, status} = bookings;
   const people = {athlete: {id: users.id, name: users.name}, trainer: {id: trainers.id, name: trainers.name}};
-  return db.select({id, startAt, endAt, timeZone, locationName, locationAddress, status, ...people}).from(bookings)
+  const sequence = sql<number>`(select count(*)::int from booking_events where booking_id = bookings.id)`;
+  return db.select({id, startAt, endAt, timeZone, locationName, locationAddress, status, sequence, ...people}).from(bookings)
     .innerJoin(users, eq(users.id, bookings.athleteId))
     .innerJoin(trainers, eq(trainers.id, bookings.trainerId))
     .where(and(
@@ -108,7 +109,6 @@ async function listSessionItems({db, clock}: ServerContext, viewer: Person, rang
     isTimeTbd: false,
     isCancelled: false,
     isPending: PENDING_STATES.includes(status),
-    sequence: PENDING_STATES.includes(status) ? 0 : 1,
     path: `/bookings/${session.id}`,
   }));
 }

@@ -19,7 +19,7 @@ export type EventView = TeamEventRow & {
   isOpen: boolean;
 };
 
-export interface EventPageQuery {
+interface EventPageQuery {
   period: 'upcoming' | 'past';
   cursor?: [string, string];
 }

@@ -1,6 +1,6 @@
 import {type PlayerDetails} from '@repside/contract/inputs/teams';
 import {eq} from 'drizzle-orm';
-import {pick} from 'es-toolkit';
+import {pick, pickBy} from 'es-toolkit';
 import {type TeamMemberRow, teamMembers} from '#server/db/schema/teams';
 import {requireRecord} from '#server/RequestError';
 import {isSamePlayer} from '#server/rules/teams/playerMatching';
@@ -21,14 +21,15 @@ export async function acceptMember(context: ServerContext, viewer: Viewer, membe
   const {teamId} = await getMember(context, memberId);
   await runTeamTransaction(context, {viewer, teamId}, async (transaction, team) => {
     const {db} = transaction;
-    const {status, userId} = await getMember(transaction, memberId);
+    const {status, userId, jerseyNumber, position, contactPhone} = await getMember(transaction, memberId);
     if (status !== 'waiting' || !userId) return;
 
     const athlete = await getUser(transaction, userId);
     const duplicate = (await listUnclaimedMembers(transaction, teamId)).find((member) => isSamePlayer(member, athlete));
     if (duplicate) await db.delete(teamMembers).where(eq(teamMembers.id, duplicate.id));
-    const details = duplicate && pick(duplicate, ['jerseyNumber', 'position', 'contactPhone', 'invitedName']);
-    await db.update(teamMembers).set({...details, status: 'accepted'}).where(eq(teamMembers.id, memberId));
+    const importedDetails = duplicate && pick(duplicate, ['jerseyNumber', 'position', 'contactPhone', 'invitedName']);
+    const enteredDetails = pickBy({jerseyNumber, position, contactPhone}, Boolean);
+    await db.update(teamMembers).set({...importedDetails, ...enteredDetails, status: 'accepted'}).where(eq(teamMembers.id, memberId));
 
     const title = `${athlete.name} is on ${team.name}`;
     const text = 'The schedule, roster and news are ready.';

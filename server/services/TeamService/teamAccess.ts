@@ -7,7 +7,7 @@ import {runTransaction, type ServerContext} from '#server/ServerContext';
 import {buildVisibleUserCondition} from '#server/services/UserService/userVisibility';
 
 /** The viewer, or a child of theirs, on a team. */
-export interface HouseholdPlayer {
+interface HouseholdPlayer {
   memberId: string;
   athleteId: string;
   name: string;
