@@ -127,4 +127,7 @@ test('long names', async ({stack, openApp}) => {
   await captureScreen(page, 'teams-long-home');
   await captureChildScreen(page, /^Roster of/, 'teams-long-roster');
   await captureChildScreen(page, /^Next/, 'teams-long-game');
+  await tapButton(page, 'Add event');
+  await page.getByRole('checkbox', {name: 'Eastside Fieldhouse'}).click();
+  await captureScreen(page, 'teams-event-editor-venue');
 });
