@@ -1,3 +1,4 @@
+import './utils/intlPolyfills';
 import './theme/theme.css';
 import {Barlow_400Regular} from '@expo-google-fonts/barlow/400Regular';
 import {Barlow_600SemiBold} from '@expo-google-fonts/barlow/600SemiBold';

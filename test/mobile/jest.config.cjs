@@ -3,7 +3,7 @@ const path = require('node:path');
 
 const mockDirectory = path.join(__dirname, 'nativeMocks');
 const rootDir = path.join(__dirname, '../..');
-const UNTRANSPILED_PACKAGES = ['(jest-)?react-native', '@react-native', 'expo', '@expo', '@react-navigation', '@gorhom', '@shopify', 'nativewind', 'standard-navigation'];
+const UNTRANSPILED_PACKAGES = ['(jest-)?react-native', '@react-native', 'expo', '@expo', '@react-navigation', '@formatjs', '@gorhom', '@shopify', 'nativewind', 'standard-navigation'];
 
 const createProject = (platform) => ({
   displayName: platform,

@@ -1,0 +1,2 @@
+// Browsers implement all of Intl.
+export {};
