@@ -2,6 +2,8 @@ import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {shareAsync} from 'expo-sharing';
 import {callApi, renderApp} from './support/renderApp';
 
+jest.mock('expo-sharing', () => ({shareAsync: jest.fn()}));
+
 const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', {name}));
 
 async function getFacilityPath() {
