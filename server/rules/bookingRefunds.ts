@@ -1,5 +1,6 @@
 import {calculateFeeCents, calculateFullRefundDeadline, LATE_REFUND_PERCENT, scaleCents} from '@repside/contract/money';
 import {clamp} from 'date-fns/clamp';
+import {max as getLatest} from 'date-fns/max';
 import {findProposingSide} from './bookingDeadlines';
 import {type ActionFacts, type BookingFacts} from './bookingFacts';
 
@@ -19,7 +20,9 @@ export function calculateMovedRefundDeadline(booking: BookingFacts, newStartAt: 
   const usualDeadline = calculateFullRefundDeadline(newStartAt);
   // The trainer's move never brings the deadline forward, except to the new start itself.
   if (booking.proposedBy === 'trainer') return clamp(currentDeadline, {start: usualDeadline, end: newStartAt});
-  const wasLostWhenProposed = booking.status === 'confirmed' && booking.proposedAt !== null && booking.proposedAt >= currentDeadline;
+  // Until the trainer confirms, the family can withdraw at no cost, even after the deadline.
+  const lostAt = getLatest([currentDeadline, booking.answeredAt ?? currentDeadline]);
+  const wasLostWhenProposed = booking.status === 'confirmed' && booking.proposedAt !== null && booking.proposedAt >= lostAt;
   return wasLostWhenProposed ? currentDeadline : usualDeadline;
 }
 

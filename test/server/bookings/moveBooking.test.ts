@@ -51,6 +51,15 @@ test('the family’s late move does not win back the full refund, nor does a sec
   expect((await scenario.cancelBooking(scenario.athlete, booking)).refundCents).toBe(4500);
 });
 
+test('the family keeps the full refund for a move that it proposed before the trainer confirmed', async () => {
+  await setClock(SESSION_START, -10);
+  const booking = await proposeMove(scenario.athlete, await scenario.requestBooking());
+  await setClock(SESSION_START, -9);
+  await performAction(scenario.trainer, booking, 'confirm');
+  await performAction(scenario.trainer, booking, 'move/accept', {startAt: LATER_START});
+  expect((await scenario.cancelBooking(scenario.athlete, booking)).refundCents).toBe(9000);
+});
+
 test('the family may cancel in full while the trainer’s proposal is open', async () => {
   const booking = await createConfirmedBooking();
   await setClock(SESSION_START, -10);
