@@ -20,7 +20,7 @@ export const HIDDEN_ADDRESS = 'Private address';
 const HIDDEN_ATHLETE_NAME = 'Former member';
 
 const BOOKING_KEYS = [
-  'id', 'status', 'athleteId', 'bookedById', 'trainerId', 'sport', 'startAt', 'minutes', 'timeZone', 'locationName', 'isOwnAddress',
+  'id', 'status', 'isLive', 'athleteId', 'bookedById', 'trainerId', 'sport', 'startAt', 'minutes', 'timeZone', 'locationName', 'isOwnAddress',
   'priceCents', 'feeCents', 'refundCents', 'earningsCents', 'expiresAt', 'proposedStartAt', 'proposedBy', 'problemStatus',
 ] as const;
 
@@ -66,6 +66,10 @@ export interface BookingSummary extends Pick<BookingRow, CopiedKey> {
 export const formatAthleteForTrainer = ({athleteName, isAthleteVisible}: Pick<SummaryRow, 'athleteName' | 'isAthleteVisible'>): string =>
   (isAthleteVisible ? abbreviateName(athleteName) : HIDDEN_ATHLETE_NAME);
 
+/** A trainer sees a family's own address only while the booking is live and the athlete is visible. */
+export const isAddressHiddenFromTrainer = (row: Pick<SummaryRow, 'isOwnAddress' | 'isLive' | 'isAthleteVisible'>): boolean =>
+  row.isOwnAddress && !(row.isLive && row.isAthleteVisible);
+
 export function buildBookingSummary(row: SummaryRow, participant: Participant, now: Date): BookingSummary {
   const isTrainer = participant === 'trainer';
   const status = getVisibleStatus(row.status);
@@ -85,7 +89,7 @@ export function buildBookingSummary(row: SummaryRow, participant: Participant, n
     startAt: row.startAt,
     minutes: row.minutes,
     timeZone: row.timeZone,
-    locationName: isTrainer && row.isOwnAddress && !row.isAthleteVisible ? HIDDEN_ADDRESS : row.locationName,
+    locationName: isTrainer && isAddressHiddenFromTrainer(row) ? HIDDEN_ADDRESS : row.locationName,
     priceCents: row.priceCents,
     paidCents: row.earningsCents > 0 ? row.priceCents - row.refundCents : 0,
     refundCents: row.refundCents,

@@ -15,7 +15,7 @@ import {listLedgerEntries} from '#server/services/PaymentService/ledger';
 import {findParticipant} from './bookingAccess';
 import {isMinorWithoutGuardian} from './bookingAthletes';
 import {buildReceipt, type Receipt} from './bookingReceipt';
-import {athletes, type BookingSummary, buildBookingSummary, payers, summaryColumns, trainers} from './bookingSummaries';
+import {athletes, type BookingSummary, buildBookingSummary, isAddressHiddenFromTrainer, payers, summaryColumns, trainers} from './bookingSummaries';
 import {listTimeline, type TimelineEntry} from './bookingTimeline';
 
 interface RepeatRequest extends Pick<BookingRow, 'trainerId' | 'athleteId' | 'startAt' | 'minutes' | 'locationId'> {
@@ -80,7 +80,7 @@ export async function getBooking(context: ServerContext, viewer: Viewer, booking
     endAt: row.endAt,
     athleteAge: isFamilyHidden ? null : getAge(row.athlete, now),
     locationId: row.locationId,
-    locationAddress: isFamilyHidden && row.isOwnAddress ? '' : row.locationAddress,
+    locationAddress: isTrainer && isAddressHiddenFromTrainer(row) ? '' : row.locationAddress,
     facilityId: row.facilityId,
     spaceName: row.spaceName,
     note: isFamilyHidden ? '' : row.note,

@@ -133,6 +133,15 @@ test('the trainer sees nothing personal of a child whose consent is revoked', as
   }
 });
 
+test('a suspended trainer no longer sees the address of a completed or cancelled session', async () => {
+  const bookings = [await createConfirmedBooking(PRIVATE_DETAILS), await createConfirmedBooking({...PRIVATE_DETAILS, startAt: LATER_START})];
+  await scenario.runJobsAt(bookings[0].endAt, 1);
+  await cancelBookings();
+  for (const url of [...bookings.map(({id}) => `/bookings/${id}`), '/bookings?tab=past']) {
+    expect(JSON.stringify(await stack.callApi(scenario.trainer, 'GET', url))).not.toContain('Elm St');
+  }
+});
+
 test('erasure removes the address, note, reasons and cards, and keeps the ledger', async () => {
   const booking = await createConfirmedBooking(PRIVATE_DETAILS);
   await scenario.performAction(scenario.trainer, booking, 'cancel', {reason: null, message: 'Sorry, Casey', refundCents: 9000});
