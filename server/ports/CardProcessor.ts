@@ -26,6 +26,11 @@ export interface Movement {
   operationId?: string;
 }
 
+export interface Refund extends Movement {
+  /** The money did not reach the cardholder, and can be refunded again. */
+  hasFailed: boolean;
+}
+
 export interface OperationRequest {
   /** Stored with the resulting object, so that it can be found after the idempotency key has expired or failed. */
   operationId: string;
@@ -37,6 +42,7 @@ export const BANK_PAYOUT_STATUSES = ['pending', 'paid', 'failed'] as const;
 
 export interface BankPayout {
   id: string;
+  /** Negative when the processor debits the bank account to cover a negative balance. */
   amountCents: number;
   status: (typeof BANK_PAYOUT_STATUSES)[number];
   arrivalAt: Date;
@@ -99,7 +105,8 @@ export interface CardPayments {
   /** Resolves to the payment's resulting state, also when that state did not allow a release. */
   releaseHold(paymentId: string, idempotencyKey: string): Promise<Payment>;
   createRefund(request: OperationRequest & {paymentId: string}): Promise<Movement>;
-  listRefunds(paymentId: string): Promise<Movement[]>;
+  /** Newest first. */
+  listRefunds(paymentId: string): Promise<Refund[]>;
   /** A page on which anyone can pay `amountCents` once. The processor sends its receipt to `email`. */
   createHostedCharge(request: {amountCents: number; description: string; email: string; returnUrl: string}): Promise<{sessionId: string; url: string}>;
   getHostedCharge(sessionId: string): Promise<HostedCharge>;

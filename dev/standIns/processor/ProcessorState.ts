@@ -95,6 +95,8 @@ export interface ProcessorState {
   paymentMethods: Record<string, PaymentMethod>;
   paymentIntents: Record<string, PaymentIntent>;
   refunds: Record<string, Refund>;
+  /** Returned by the bank, so they no longer count against their payment. */
+  failedRefunds: Record<string, Refund & {status: 'failed'}>;
   accounts: Record<string, Account>;
   accountLinks: Record<string, {account: string; return_url: string; refresh_url: string; isVisited: boolean}>;
   transfers: Record<string, Transfer>;
@@ -109,6 +111,7 @@ export const createEmptyState = (): ProcessorState => ({
   paymentMethods: {},
   paymentIntents: {},
   refunds: {},
+  failedRefunds: {},
   accounts: {},
   accountLinks: {},
   transfers: {},

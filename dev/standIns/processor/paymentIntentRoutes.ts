@@ -63,7 +63,8 @@ export function registerPaymentIntentRoutes(app: FastifyInstance, state: Process
     return addRefund(state, intent.id, parseAmount(body.amount, 1, intent.amount_received - refundedAmount), body.metadata);
   });
 
-  app.get<{Querystring: {payment_intent: string}}>('/v1/refunds', ({query}) => buildList(state.refunds, (refund) => refund.payment_intent === query.payment_intent));
+  app.get<{Querystring: {payment_intent: string}}>('/v1/refunds', ({query}) =>
+    buildList({...state.failedRefunds, ...state.refunds}, (refund) => refund.payment_intent === query.payment_intent));
 
   app.get<{Params: {id: string}}>('/authenticate/:id', ({params}, reply) => {
     const intent = requireObject(state.paymentIntents, params.id);

@@ -39,13 +39,20 @@ export function addRefund(state: ProcessorState, paymentIntentId: string, amount
   return refund;
 }
 
+/** The cardholder's bank returns a refund. */
+export function failRefund(state: ProcessorState, refund: Refund): void {
+  delete state.refunds[refund.id];
+  state.failedRefunds[refund.id] = {...refund, status: 'failed'};
+  emitEvent(state, 'refund.failed', refund);
+}
+
 export function completeOnboarding(state: ProcessorState, accountId: string): void {
   const account = requireObject(state.accounts, accountId);
   account.capabilities.transfers = 'active';
   emitEvent(state, 'account.updated', account, accountId);
 }
 
-/** Sends the account's whole balance to the bank. */
+/** Sends the account's whole balance to the bank, or debits the bank for a negative balance. */
 export function payOutBalance(state: ProcessorState, accountId: string, arrivalAt: Date = new Date()): Payout {
   const account = requireObject(state.accounts, accountId);
   const payout = addObject(state.payouts, 'po', {account: accountId, amount: account.balance, status: 'paid', arrival_date: getUnixTime(arrivalAt)});

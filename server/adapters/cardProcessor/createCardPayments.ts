@@ -1,5 +1,5 @@
 import type Stripe from 'stripe';
-import {type CardPayments, CardProcessorError, type Payment} from '#server/ports/CardProcessor';
+import {type CardPayments, CardProcessorError, type Payment, type Refund} from '#server/ports/CardProcessor';
 import {convertMovement, getObjectId, getSessionUrl, isRejection, MAX_PAGE_SIZE, translateError} from './conversions';
 
 const PAYMENT_STATUSES: Partial<Record<Stripe.PaymentIntent.Status, Payment['status']>> = {
@@ -16,6 +16,8 @@ function convertIntent(intent: Stripe.PaymentIntent): Payment {
   if (!status) throw new CardProcessorError(`intent_${intent.status}`);
   return {id: intent.id, status, authenticationUrl: intent.next_action?.redirect_to_url?.url ?? undefined, refusalMessage: intent.last_payment_error?.message};
 }
+
+const convertRefund = (refund: Stripe.Refund): Refund => ({...convertMovement(refund), hasFailed: refund.status === 'failed' || refund.status === 'canceled'});
 
 export function createCardPayments(stripe: Stripe): CardPayments {
   /** Resolves to the intent's current state when the processor rejects `update`. */
@@ -63,7 +65,7 @@ export function createCardPayments(stripe: Stripe): CardPayments {
         .then(convertMovement, translateError),
 
     listRefunds: (paymentId) =>
-      stripe.refunds.list({payment_intent: paymentId, limit: MAX_PAGE_SIZE}).then(({data}) => data.map(convertMovement), translateError),
+      stripe.refunds.list({payment_intent: paymentId, limit: MAX_PAGE_SIZE}).then(({data}) => data.map(convertRefund), translateError),
 
     createHostedCharge: ({amountCents, description, email, returnUrl}) => stripe.checkout.sessions.create({
       mode: 'payment',

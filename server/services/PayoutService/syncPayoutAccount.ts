@@ -6,15 +6,30 @@ import {type BankPayout, type PayoutAccount} from '#server/ports/CardProcessor';
 import {runTransaction, type ServerContext} from '#server/ServerContext';
 import {applyTransition} from '#server/services/BookingService/applyTransition';
 import {enqueueAdvance} from '#server/services/BookingService/scheduleBooking';
-import {sendNotice} from '#server/services/NoticeService/sendNotice';
+import {type Notice, sendNotice} from '#server/services/NoticeService/sendNotice';
 import {consumeRateLimit} from '#server/services/RateLimitService/rateLimits';
 import {publishChange} from '#server/services/RealtimeService/publishEvents';
 import {enqueueAccountSync, findPayoutAccount, PAYOUT_REQUEST_LIMIT} from './payoutAccounts';
 
+type PayoutNotice = Pick<Notice, 'type' | 'title' | 'text'>;
+
 const hasWaitingEarnings = and(eq(bookings.payoutStatus, 'waiting'), gt(bookings.earningsCents, 0));
 
-const sendPayoutNotice = (transaction: ServerContext, trainerId: string, notice: {type: string; title: string; text: string}): Promise<void> =>
+const sendPayoutNotice = (transaction: ServerContext, trainerId: string, notice: PayoutNotice): Promise<void> =>
   sendNotice(transaction, {...notice, userIds: [trainerId], category: 'payouts', refId: trainerId, path: '/payouts'});
+
+/** The notice for a payout that is paid or has failed. */
+function buildPayoutNotice({status, amountCents}: BankPayout): PayoutNotice {
+  const amount = formatMoney(Math.abs(amountCents));
+  if (amountCents < 0) {
+    return status === 'paid'
+      ? {type: 'withdrawal_paid', title: `${amount} withdrawn`, text: 'A refund was more than your balance, so the rest was taken from your bank account.'}
+      : {type: 'withdrawal_failed', title: 'Withdrawal failed', text: `Your bank refused ${amount} to cover a refund. Check your bank details in Payouts.`};
+  }
+  return status === 'paid'
+    ? {type: 'payout_paid', title: `${amount} paid out`, text: 'The payout has been sent to your bank.'}
+    : {type: 'payout_failed', title: 'Payout failed', text: `Your bank returned ${amount}. It’s back in your balance; check your bank details in Payouts.`};
+}
 
 async function savePayouts(transaction: ServerContext, trainerId: string, bankPayouts: BankPayout[]): Promise<void> {
   if (bankPayouts.length === 0) return;
@@ -23,14 +38,8 @@ async function savePayouts(transaction: ServerContext, trainerId: string, bankPa
     set: {status: sql`excluded.status`, arrivalAt: sql`excluded.arrival_at`},
     setWhere: sql`${payouts.status} <> excluded.status`,
   }).returning();
-  for (const {status, amountCents} of changedPayouts) {
-    const amount = formatMoney(amountCents);
-    if (status === 'paid') {
-      await sendPayoutNotice(transaction, trainerId, {type: 'payout_paid', title: `${amount} paid out`, text: 'The payout has been sent to your bank.'});
-    } else if (status === 'failed') {
-      const text = `Your bank returned ${amount}. It’s back in your balance; check your bank details in Payouts.`;
-      await sendPayoutNotice(transaction, trainerId, {type: 'payout_failed', title: 'Payout failed', text});
-    }
+  for (const payout of changedPayouts) {
+    if (payout.status !== 'pending') await sendPayoutNotice(transaction, trainerId, buildPayoutNotice(payout));
   }
 }
 

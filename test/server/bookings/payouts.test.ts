@@ -103,3 +103,14 @@ test('a paid payout that later fails returns to the balance, with a notice', asy
   expect((await getBalances()).availableCents).toBe(8100);
   expect((await scenario.listNoticeTitles(scenario.trainer)).slice(0, 2)).toEqual(['Payout failed', '$81.00 paid out']);
 });
+
+test('the bank debit that covers a refund after a payout is announced as a withdrawal', async () => {
+  const accountId = await onboardTrainer(stack, scenario.trainer);
+  const booking = await createDueEarnings();
+  payOutBalance(stack.processor.state, accountId);
+  await scenario.deliverWebhooks();
+  await scenario.performAction(scenario.trainer, booking, 'refund');
+  payOutBalance(stack.processor.state, accountId);
+  await scenario.deliverWebhooks();
+  expect((await scenario.listNoticeTitles(scenario.trainer))[0]).toBe('$81.00 withdrawn');
+});

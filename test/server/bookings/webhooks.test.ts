@@ -1,7 +1,7 @@
 import {MINUTE_MS} from '@repside/contract/time';
 import {expect, test} from 'vitest';
 import {onboardTrainer} from '#dev/factories/onboardTrainer';
-import {addPaymentIntent, addRefund, failPayout, payOutBalance, placeHold} from '#dev/standIns/processor/processorActions';
+import {addPaymentIntent, addRefund, failPayout, failRefund, payOutBalance, placeHold} from '#dev/standIns/processor/processorActions';
 import {emitEvent} from '#dev/standIns/processor/ProcessorState';
 import {SESSION_START, setUpScenario} from './setUpScenario';
 
@@ -13,6 +13,15 @@ const ACCOUNT_EVENT = {...PLATFORM_EVENT, type: 'account.updated', account: 'acc
 
 const sendEvent = (event, overrides) => stack.processor.webhooks.sendEvent(event, overrides);
 const refundOnDashboard = (amountCents) => addRefund(stack.processor.state, scenario.listIntents()[0].id, amountCents);
+
+/** A $90 session that the family cancelled late, and whose $45 refund the bank returned. */
+async function createBookingWithFailedRefund() {
+  const booking = await scenario.createConfirmedBooking();
+  await scenario.setClock(SESSION_START, -10);
+  await scenario.cancelBooking(scenario.athlete, booking);
+  failRefund(stack.processor.state, Object.values(stack.processor.state.refunds).at(-1));
+  return booking;
+}
 
 test.each([['platform', PLATFORM_EVENT], ['account', ACCOUNT_EVENT]])('a signed %s event about nothing of ours is acknowledged', async (name, event) => {
   expect(await sendEvent(event)).toBe(204);
@@ -71,6 +80,22 @@ test('a refund on the dashboard shrinks an open refund that no longer fits', asy
   await deliverWebhooks();
   await scenario.recoverProcessor();
   expect((await listLedger(booking)).slice(2)).toEqual(['refund 6000', 'refund 3000']);
+});
+
+test('replacing a failed refund on the dashboard leaves the trainer’s earnings unchanged', async () => {
+  const booking = await createBookingWithFailedRefund();
+  refundOnDashboard(4500);
+  await deliverWebhooks();
+  expect(await scenario.getBooking(booking, scenario.trainer)).toMatchObject({refundCents: 4500, earningsCents: 4050});
+});
+
+test('dashboard refunds are recorded only as far as they exceed a failed refund', async () => {
+  const booking = await createBookingWithFailedRefund();
+  for (const amountCents of [3000, 3000, 1000]) {
+    refundOnDashboard(amountCents);
+    await deliverWebhooks();
+  }
+  expect((await listLedger(booking)).slice(2)).toEqual(['refund 4500', 'refund 1500', 'refund 1000']);
 });
 
 test('a hold that reaches the processor after it was given up is released', async () => {
