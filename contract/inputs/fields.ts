@@ -1,8 +1,12 @@
 import {z} from 'zod';
 import {SPORTS} from '../sports';
 
+// PostgreSQL cannot store NUL or an unpaired surrogate, such as half of a truncated emoji.
+const UNSTORABLE_CHARACTERS = /[\0\uD800-\uDFFF]/gu;
+
 /** Multi-line text, trimmed; may be empty. */
-export const createTextSchema = (maxLength: number): z.ZodString => z.string().trim().max(maxLength, `Use at most ${maxLength} characters`);
+export const createTextSchema = (maxLength: number): z.ZodString =>
+  z.string().overwrite((text) => text.replace(UNSTORABLE_CHARACTERS, '')).trim().max(maxLength, `Use at most ${maxLength} characters`);
 
 /** Single-line text with whitespace collapsed. Required when `emptyMessage` is given. */
 export function createLineSchema(maxLength: number, emptyMessage?: string): z.ZodString {

@@ -99,7 +99,7 @@ describe('refusals', () => {
     ['a corrupt PDF', () => '%PDF-1.7\nnothing else', /damaged/],
     ['a PDF of 11 pages', () => buildTextPdf(Array(11).fill(['Page'])), /more than 10 pages/],
     ['a picture of 64 megapixels', createHugePng, /too large/],
-    ['a file over the size limit', () => Buffer.alloc(MAX_FILE_BYTES + 1), /too large/],
+    ['a file over the size limit', () => Buffer.alloc(MAX_FILE_BYTES + 1), /over 15 MB/],
   ])('%s is refused and leaves no document', async (description, createContent, message) => {
     const trainer = await createApplicant(stack);
     expect((await uploadFile(stack, trainer, 'id', await createContent())).body.message).toMatch(message);
