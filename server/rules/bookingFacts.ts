@@ -7,6 +7,9 @@ export type BookingState = BookingStatus | 'capturing' | 'abandoned';
 
 export const FAMILY_ONLY_STATES: readonly BookingState[] = ['awaiting_approval', 'authorizing', 'abandoned'];
 
+/** The live states that the trainer and the facility's owner see. */
+export const SHARED_LIVE_STATES: readonly BookingState[] = ['pending', 'capturing', 'confirmed'];
+
 export const BOOKING_SIDES = ['family', 'trainer'] as const;
 export type BookingSide = (typeof BOOKING_SIDES)[number];
 

@@ -1,5 +1,5 @@
 import {addLocalDays, getLocalDate, getWeekday, MINUTE_MS, resolveInstant} from '@repside/contract/time';
-import {type Interval, mergeIntervals, type MinuteRange} from './slots';
+import {hasOverlap, type Interval, mergeIntervals, type MinuteRange} from './slots';
 
 export type OpeningWindow = MinuteRange & {weekday: number};
 
@@ -25,7 +25,7 @@ export function listOpenIntervals(windows: OpeningWindow[], timeZone: string, fr
 
 const isOpen = ({openIntervals}: FacilitySchedule, {start, end}: Interval): boolean => openIntervals.some((open) => open.start <= start && end <= open.end);
 
-const isFree = (busyIntervals: Interval[], {start, end}: Interval): boolean => !busyIntervals.some((busy) => busy.start < end && start < busy.end);
+const isFree = (busyIntervals: Interval[], {start, end}: Interval): boolean => !busyIntervals.some((busy) => hasOverlap(busy, start, end));
 
 /** The spaces that are open and free for the whole of `interval`, in the order of `schedule.spaces`. */
 export function findFreeSpaceIds(schedule: FacilitySchedule, interval: Interval): string[] {

@@ -28,7 +28,7 @@ const START_STEP_MS = START_STEP_MINUTES * MINUTE_MS;
 const MIN_LEAD_MS = MIN_LEAD_HOURS * HOUR_MS;
 const MAX_LEAD_MS = MAX_LEAD_DAYS * DAY_MS;
 
-const hasOverlap = (interval: Interval, start: number, end: number): boolean => interval.start < end && start < interval.end;
+export const hasOverlap = (interval: Interval, start: number, end: number): boolean => interval.start < end && start < interval.end;
 
 export function mergeIntervals(intervals: Interval[]): Interval[] {
   const merged: Interval[] = [];

@@ -9,6 +9,7 @@ import {trainingLocations} from '#server/db/schema/availability';
 import {bookings} from '#server/db/schema/bookings';
 import {facilities, facilityHours, facilityLinks, type FacilityRow} from '#server/db/schema/facilities';
 import {createFieldError, RequestError} from '#server/RequestError';
+import {SHARED_LIVE_STATES} from '#server/rules/bookingFacts';
 import {type OpeningWindow} from '#server/rules/facilitySchedule';
 import {mergeWindows} from '#server/rules/slots';
 import {type ServerContext} from '#server/ServerContext';
@@ -67,8 +68,10 @@ export async function updateFacility(transaction: ServerContext, ownerId: string
   await db.update(trainingLocations).set({name: updated.name, address}).where(eq(trainingLocations.facilityId, facilityId));
 
   if (address !== formatAddress(facility)) {
+    const familyIds = upcomingBookings.flatMap(({athleteId, bookedById}) => [athleteId, bookedById]);
+    const trainerIds = upcomingBookings.filter(({status}) => SHARED_LIVE_STATES.includes(status)).map(({trainerId}) => trainerId);
     await sendNotice(transaction, {
-      userIds: uniq(upcomingBookings.flatMap(({trainerId, athleteId, bookedById}) => [trainerId, athleteId, bookedById])),
+      userIds: uniq([...familyIds, ...trainerIds]),
       category: 'bookings',
       type: 'facility_address_changed',
       refId: facilityId,

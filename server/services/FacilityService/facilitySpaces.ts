@@ -2,7 +2,7 @@ import {type SpaceInput} from '@repside/contract/inputs/facilities';
 import {formatSports} from '@repside/contract/sports';
 import {formatCount} from '@repside/contract/text';
 import {addLocalDays, getLocalDate, resolveInstant} from '@repside/contract/time';
-import {and, eq, gt, gte, isNull} from 'drizzle-orm';
+import {and, eq, gt, gte, inArray, isNull, ne} from 'drizzle-orm';
 import {difference} from 'es-toolkit';
 import {getOnlyRow} from '#server/db/queries';
 import {bookings} from '#server/db/schema/bookings';
@@ -48,11 +48,13 @@ export async function updateSpace(transaction: ServerContext, facility: Facility
 export async function removeSpace(transaction: ServerContext, facility: FacilityRow, spaceId: string): Promise<void> {
   const {db, clock} = transaction;
   const space = await getSpace(transaction, facility.id, spaceId);
-  const upcomingCount = await db.$count(bookings, and(eq(bookings.spaceId, spaceId), bookings.isLive, gt(bookings.endAt, clock.now())));
+  // The owner can neither see nor move a request that awaits a guardian. Approving it claims a space again.
+  const needsSpace = and(bookings.isLive, ne(bookings.status, 'awaiting_approval'), gt(bookings.endAt, clock.now()));
+  const upcomingCount = await db.$count(bookings, and(eq(bookings.spaceId, spaceId), needsSpace));
   if (upcomingCount > 0) throw new RequestError('conflict', `${space.name} has ${formatCount(upcomingCount, 'upcoming session')} to move to another space first`);
 
   const today = getLocalDate(clock.now(), facility.timeZone);
-  const startsToday = gte(bookings.startAt, resolveInstant(today, 0, facility.timeZone));
-  const todayCount = await db.$count(bookings, and(eq(bookings.facilityId, facility.id), eq(bookings.spaceId, spaceId), startsToday));
+  const wasHeldToday = and(inArray(bookings.status, ['confirmed', 'completed']), gte(bookings.startAt, resolveInstant(today, 0, facility.timeZone)));
+  const todayCount = await db.$count(bookings, and(eq(bookings.facilityId, facility.id), eq(bookings.spaceId, spaceId), wasHeldToday));
   await db.update(facilitySpaces).set({removedDate: todayCount > 0 ? today : addLocalDays(today, -1)}).where(eq(facilitySpaces.id, spaceId));
 }

@@ -3,6 +3,7 @@ import {and, eq, gt, inArray} from 'drizzle-orm';
 import {trainingLocations} from '#server/db/schema/availability';
 import {bookings} from '#server/db/schema/bookings';
 import {type FacilityLinkRow, facilityLinks, type FacilityRow} from '#server/db/schema/facilities';
+import {SHARED_LIVE_STATES} from '#server/rules/bookingFacts';
 import {type ServerContext} from '#server/ServerContext';
 import {sendNotice} from '#server/services/NoticeService/sendNotice';
 import {publishChange} from '#server/services/RealtimeService/publishEvents';
@@ -73,7 +74,7 @@ export async function sendLinkNotice(transaction: ServerContext, facility: Facil
   const upcomingCount = await transaction.db.$count(bookings, and(
     eq(bookings.facilityId, facility.id),
     eq(bookings.trainerId, trainerId),
-    inArray(bookings.status, ['pending', 'capturing', 'confirmed']),
+    inArray(bookings.status, SHARED_LIVE_STATES),
     gt(bookings.startAt, transaction.clock.now()),
   ));
   const sessions = upcomingCount > 0 ? `Still booked: ${formatCount(upcomingCount, 'upcoming session')}.` : 'No upcoming session is affected.';

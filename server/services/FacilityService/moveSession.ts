@@ -3,6 +3,7 @@ import {and, arrayContains, eq, inArray, isNull, or, sql} from 'drizzle-orm';
 import {type BookingRow, bookings} from '#server/db/schema/bookings';
 import {facilitySpaces} from '#server/db/schema/facilities';
 import {RequestError, requireRecord} from '#server/RequestError';
+import {SHARED_LIVE_STATES} from '#server/rules/bookingFacts';
 import {type ServerContext} from '#server/ServerContext';
 import {sendNotice} from '#server/services/NoticeService/sendNotice';
 import {publishChange} from '#server/services/RealtimeService/publishEvents';
@@ -26,7 +27,7 @@ export interface SessionReference {
 async function lockMovableBooking(context: ServerContext, {ownerId, facilityId, bookingId}: SessionReference): Promise<BookingRow> {
   await getOwnedFacility(context, ownerId, facilityId);
   const [row] = await context.db.select().from(bookings)
-    .where(and(eq(bookings.id, bookingId), eq(bookings.facilityId, facilityId), inArray(bookings.status, ['pending', 'capturing', 'confirmed'])))
+    .where(and(eq(bookings.id, bookingId), eq(bookings.facilityId, facilityId), inArray(bookings.status, SHARED_LIVE_STATES)))
     .for('no key update');
   const booking = requireRecord(row, 'upcoming session');
   if (booking.endAt <= context.clock.now()) throw new RequestError('conflict', 'That session is over');

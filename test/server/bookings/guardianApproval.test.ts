@@ -1,4 +1,5 @@
 import {DAY_MS, MINUTE_MS} from '@repside/contract/time';
+import {pick} from 'es-toolkit';
 import {beforeEach, expect, test} from 'vitest';
 import {addCard, createAccount, linkGuardian} from '#dev/factories/createAccount';
 import {TEST_CARDS} from '#dev/standIns/processor/testCards';
@@ -70,6 +71,22 @@ test('a request cannot be approved once its facility has closed that time', asyn
   const booking = await askGuardian({trainer: venue.trainer, startAt: WEDNESDAY_4_PM});
   await venue.callApi('POST', '/blocks', WEDNESDAY_CLOSURE);
   expect((await sendAction(guardian, booking, 'approve', {cardId})).body.code).toBe('slot_taken');
+});
+
+test('a request that the facility’s owner cannot see does not keep its space from being removed', async () => {
+  const venue = await createVenue(stack);
+  const booking = await askGuardian({trainer: venue.trainer, startAt: WEDNESDAY_4_PM});
+  await venue.callApi('DELETE', `/spaces/${venue.spaces[0].id}`);
+  expect(await performAction(guardian, booking, 'approve', {cardId})).toMatchObject({status: 'pending', spaceName: 'Court 2'});
+});
+
+test('a facility’s new address does not reveal an unapproved request to the trainer', async () => {
+  const venue = await createVenue(stack);
+  await askGuardian({trainer: venue.trainer, startAt: WEDNESDAY_4_PM});
+  await venue.callApi('PUT', '', {...pick(venue, ['name', 'description', 'zip', 'sports', 'logoImageId']), street: '9 Oak Ave'});
+  const expectedTitle = `${venue.name} changed its address`;
+  expect(await listNoticeTitles(guardian)).toContain(expectedTitle);
+  expect(await listNoticeTitles(venue.trainer)).not.toContain(expectedTitle);
 });
 
 test('two guardians who approve at once place one hold', async () => {

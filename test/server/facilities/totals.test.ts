@@ -54,6 +54,13 @@ test('a removed space keeps its past sessions and open hours', async () => {
   expect(await getFigures(venue)).toMatchObject({bookingCount: 1, openMinutes: (30 + 29) * 12 * 60});
 });
 
+test('a space removed after its only session was cancelled is not open today', async () => {
+  const venue = await createVenue(stack);
+  await venue.insertSession('2027-03-10T10:00:00-06:00', {status: 'cancelled', refundCents: 6000});
+  await venue.callApi('DELETE', `/spaces/${venue.spaces[0].id}`);
+  expect((await getFigures(venue)).openMinutes).toBe((30 + 29) * 12 * 60);
+});
+
 test('after any concurrent changes to bookings, the totals equal a recount of the bookings and the ledger', async () => {
   const {pool} = stack.context;
   const venue = await createVenue(stack);
