@@ -1,11 +1,12 @@
-import {and, eq, isNull, or} from 'drizzle-orm';
-import {guardianships, identities, type UserRow, users} from '#server/db/schema/accounts';
+import {eq, or} from 'drizzle-orm';
+import {guardianships, type UserRow, users} from '#server/db/schema/accounts';
 import {bookings} from '#server/db/schema/bookings';
 import {RequestError} from '#server/RequestError';
 import {isMinor} from '#server/rules/accountStatus';
 import {runTransaction, type ServerContext} from '#server/ServerContext';
 import {recordAuditEntry} from '#server/services/AuditService/auditLog';
 import {publishChange} from '#server/services/RealtimeService/publishEvents';
+import {findUserByEmail} from '#server/services/UserService/findUserByEmail';
 
 /** An admin has none of the other roles' screens, so the account must have nothing that needs them. */
 async function isEligible({db, clock}: ServerContext, user: UserRow): Promise<boolean> {
@@ -17,10 +18,8 @@ async function isEligible({db, clock}: ServerContext, user: UserRow): Promise<bo
 /** Idempotent. Returns the user's name. */
 export function grantAdminRole(context: ServerContext, email: string): Promise<string> {
   return runTransaction(context, async (transaction) => {
-    const [{user} = {}] = await transaction.db.select({user: users}).from(users)
-      .innerJoin(identities, eq(identities.id, users.authId))
-      .where(and(eq(identities.email, email), isNull(users.deletedAt)));
-    if (!user) throw new RequestError('not_found', `No account uses ${email}. Sign up in the app as a parent first.`);
+    const user = await findUserByEmail(transaction, email);
+    if (!user || user.deletedAt) throw new RequestError('not_found', `No account uses ${email}. Sign up in the app as a parent first.`);
     if (user.role === 'admin') return user.name;
     if (!await isEligible(transaction, user)) {
       throw new RequestError('conflict', `${email} must be an adult parent or athlete account without children or bookings. Sign up with a separate address.`);

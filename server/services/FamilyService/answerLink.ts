@@ -14,7 +14,7 @@ import {getUser} from '#server/services/UserService/getAccount';
 import {completeLink, completeLinkJob, findLinkRefusal} from './completeLink';
 import {createExpiredLinkError, publishLinkChange, requireLinkByToken} from './linkRecords';
 
-export interface LinkView {
+interface LinkView {
   kind: GuardianLinkRow['kind'];
   status: GuardianLinkRow['status'];
   email: string;

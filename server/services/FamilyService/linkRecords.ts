@@ -1,4 +1,3 @@
-import {timingSafeEqual} from 'node:crypto';
 import {GUARDIAN_LINK_TTL_DAYS} from '@repside/contract/privacy';
 import {DAY_MS} from '@repside/contract/time';
 import {and, eq, gt, inArray, or} from 'drizzle-orm';
@@ -8,7 +7,7 @@ import {type GuardianLinkRow, guardianLinks} from '#server/db/schema/families';
 import {RequestError} from '#server/RequestError';
 import {type ServerContext} from '#server/ServerContext';
 import {publishChange} from '#server/services/RealtimeService/publishEvents';
-import {hashToken, signValue} from '#server/services/SecretService/secrets';
+import {isSameSecret, signValue} from '#server/services/SecretService/secrets';
 import {findUserByEmail} from '#server/services/UserService/findUserByEmail';
 
 type NewLink = Omit<typeof guardianLinks.$inferInsert, 'createdAt' | 'expiresAt'>;
@@ -35,9 +34,7 @@ export async function findLink({db, clock}: ServerContext, linkId: string): Prom
 
 export async function requireLinkByToken(context: ServerContext, token: string): Promise<GuardianLinkRow> {
   const linkId = token.slice(0, UUID_LENGTH);
-  // Hashing gives both sides the equal length that `timingSafeEqual` requires.
-  const isAuthentic = timingSafeEqual(Buffer.from(hashToken(token)), Buffer.from(hashToken(buildLinkToken(context, linkId))));
-  const link = isAuthentic && await findLink(context, linkId);
+  const link = isSameSecret(token, buildLinkToken(context, linkId)) && await findLink(context, linkId);
   if (!link) throw createExpiredLinkError();
   return link;
 }

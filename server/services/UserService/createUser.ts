@@ -7,7 +7,7 @@ import {getAge, isMinor, type Person} from '#server/rules/accountStatus';
 import {runTransaction, type ServerContext} from '#server/ServerContext';
 import {requireZip} from '#server/services/PlaceService/requireZip';
 
-export interface NewUser {
+interface NewUser {
   authId: string | null;
   role: Role;
   name: string;

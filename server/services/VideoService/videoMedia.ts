@@ -1,4 +1,3 @@
-import {timingSafeEqual} from 'node:crypto';
 import {HOUR_MS} from '@repside/contract/time';
 import {and, eq, isNull, sql} from 'drizzle-orm';
 import {cacheStatement} from '#server/db/queries';
@@ -7,7 +6,7 @@ import {trainerProfiles} from '#server/db/schema/trainers';
 import {videos} from '#server/db/schema/videos';
 import {RequestError} from '#server/RequestError';
 import {type ServerContext} from '#server/ServerContext';
-import {signValue} from '#server/services/SecretService/secrets';
+import {isSameSecret, signValue} from '#server/services/SecretService/secrets';
 import {POSTER_FILE_NAME, VIDEO_FILE_NAME} from './videoFiles';
 import {buildPublicVideoCondition} from './videoVisibility';
 
@@ -53,9 +52,7 @@ const getScopesStatement = cacheStatement((context: ServerContext) => context.db
 /** Checks the video's current state as well as the signature, so that hiding or deleting it also revokes URLs already issued. */
 export async function assertMediaAccess(context: ServerContext, videoId: string, {scope, expires, signature}: MediaGrant): Promise<void> {
   const now = context.clock.now();
-  const actual = Buffer.from(signature);
-  const expected = Buffer.from(signGrant(context, videoId, scope, expires));
-  const isSigned = actual.length === expected.length && timingSafeEqual(actual, expected);
+  const isSigned = isSameSecret(signature, signGrant(context, videoId, scope, expires));
   if (isSigned && expires <= now.getTime()) throw new RequestError('expired', 'That link has expired');
   const [scopes] = isSigned ? await getScopesStatement(context).execute({videoId, now}) : [];
   if (!scopes?.[scope]) throw new RequestError('not_found', 'We couldn’t find that clip');
