@@ -10,6 +10,7 @@ import {teamEvents} from '#server/db/schema/teams';
 import {type BookingState} from '#server/rules/bookingFacts';
 import {type ScheduledItem} from '#server/rules/teams/agendaClashes';
 import {type ServerContext} from '#server/ServerContext';
+import {HIDDEN_ADDRESS, isAddressHiddenFromTrainer} from '#server/services/BookingService/bookingSummaries';
 import {buildEventPath} from '#server/services/TeamEventService/eventTransaction';
 import {buildEndsAfterCondition} from '#server/services/TeamEventService/eventViews';
 import {HOUSEHOLD_IDS, listAcceptedPlayers, listActiveTeams} from '#server/services/TeamService/teamAccess';
@@ -43,6 +44,7 @@ interface AgendaRange {
 }
 
 const PENDING_STATES: BookingState[] = ['pending', 'capturing'];
+const HIDDEN_LOCATION = {locationName: HIDDEN_ADDRESS, locationAddress: ''};
 
 const getEventsStatement = cacheStatement((db) => db.select().from(teamEvents)
   .where(and(
@@ -56,10 +58,10 @@ const getEventsStatement = cacheStatement((db) => db.select().from(teamEvents)
 
 const getSessionsStatement = cacheStatement((db) => {
   const trainers = alias(users, 'trainer');
-  const {id, startAt, endAt, timeZone, locationName, locationAddress, status} = bookings;
+  const {id, startAt, endAt, timeZone, locationName, locationAddress, isOwnAddress, isLive, status} = bookings;
   const people = {athlete: {id: users.id, name: users.name}, trainer: {id: trainers.id, name: trainers.name}};
   const sequence = sql<number>`(select count(*)::int from booking_events where booking_id = bookings.id)`;
-  return db.select({id, startAt, endAt, timeZone, locationName, locationAddress, status, sequence, ...people}).from(bookings)
+  return db.select({id, startAt, endAt, timeZone, locationName, locationAddress, isOwnAddress, isLive, status, sequence, ...people}).from(bookings)
     .innerJoin(users, eq(users.id, bookings.athleteId))
     .innerJoin(trainers, eq(trainers.id, bookings.trainerId))
     .where(and(
@@ -98,6 +100,7 @@ async function listSessionItems({db, clock}: ServerContext, viewer: Person, rang
   const sessions = await getSessionsStatement(db).execute({...range, viewerId: viewer.id, now: clock.now()});
   return sessions.map(({athlete, trainer, status, ...session}) => ({
     ...session,
+    ...(trainer.id === viewer.id && isAddressHiddenFromTrainer({...session, isAthleteVisible: true}) ? HIDDEN_LOCATION : {}),
     kind: 'session',
     title: `Session with ${trainer.id === viewer.id ? abbreviateName(athlete.name) : trainer.name}`,
     people: [trainer.id === viewer.id ? trainer : athlete],

@@ -11,8 +11,10 @@ import {canEditReview} from '#server/rules/reviews';
 import {runTransaction, type ServerContext} from '#server/ServerContext';
 import {type Viewer} from '#server/services/AuthService/sessions';
 import {requireBookingAccess} from '#server/services/BookingService/bookingAccess';
+import {athletes} from '#server/services/BookingService/bookingSummaries';
 import {sendNotice} from '#server/services/NoticeService/sendNotice';
 import {getUser} from '#server/services/UserService/getAccount';
+import {buildVisibleUserCondition} from '#server/services/UserService/userVisibility';
 import {buildReviewView, type ReviewView} from './listReviews';
 import {redactMinorName} from './redactMinorName';
 import {clearDecidedReports} from './reviewReports';
@@ -29,15 +31,21 @@ export interface BookingReview {
 interface ReviewedBooking {
   booking: BookingRow;
   review: ReviewRow | null;
+  isAthleteVisible: boolean;
   trainerName: string;
   specialtyOptions: string[];
 }
 
 const ALREADY_REVIEWED_MESSAGE = 'This session already has a review';
 
-const getReviewStatement = cacheStatement((db) => db.select({review: reviews, trainerName: users.name, specialties: trainerProfiles.specialties})
-  .from(trainerProfiles)
+const getReviewStatement = cacheStatement((db) => db.select({
+  review: reviews,
+  trainerName: users.name,
+  specialties: trainerProfiles.specialties,
+  isAthleteVisible: buildVisibleUserCondition(sql.placeholder('now'), athletes),
+}).from(trainerProfiles)
   .innerJoin(users, eq(users.id, trainerProfiles.userId))
+  .innerJoin(athletes, eq(athletes.id, sql.placeholder('athleteId')))
   .leftJoin(reviews, eq(reviews.bookingId, sql.placeholder('bookingId')))
   .where(eq(users.id, sql.placeholder('trainerId')))
   .prepare('get_booking_review'));
@@ -46,18 +54,19 @@ const isReviewer = (booking: BookingRow, viewer: Viewer): boolean => viewer.id =
 
 async function getReviewedBooking(context: ServerContext, viewer: Viewer, bookingId: string): Promise<ReviewedBooking> {
   const {booking} = await requireBookingAccess(context, viewer, bookingId);
-  const {review, trainerName, specialties} = getOnlyRow(await getReviewStatement(context.db).execute({bookingId, trainerId: booking.trainerId}));
-  return {booking, review, trainerName, specialtyOptions: union(specialties, review?.specialties ?? [])};
+  const {trainerId, athleteId} = booking;
+  const {specialties, ...row} = getOnlyRow(await getReviewStatement(context.db).execute({bookingId, trainerId, athleteId, now: context.clock.now()}));
+  return {...row, booking, specialtyOptions: union(specialties, row.review?.specialties ?? [])};
 }
 
 export async function getBookingReview(context: ServerContext, viewer: Viewer, bookingId: string): Promise<BookingReview> {
-  const {booking, review, trainerName, specialtyOptions} = await getReviewedBooking(context, viewer, bookingId);
+  const {booking, review, isAthleteVisible, trainerName, specialtyOptions} = await getReviewedBooking(context, viewer, bookingId);
   const isRemoved = Boolean(review?.hiddenAt);
   return {
     trainerName,
     specialtyOptions,
     isRemoved,
-    canCreate: !review && booking.status === 'completed' && isReviewer(booking, viewer),
+    canCreate: !review && isAthleteVisible && booking.status === 'completed' && isReviewer(booking, viewer),
     review: review && !isRemoved ? buildReviewView(review, await getUser(context, review.authorId), viewer, context.clock.now()) : null,
   };
 }
@@ -91,9 +100,10 @@ async function updateReview(transaction: ServerContext, viewer: Viewer, review: 
 
 /** Creates the booking's review, or edits it. */
 export async function saveBookingReview(context: ServerContext, viewer: Viewer, bookingId: string, input: ReviewInput): Promise<void> {
-  const {booking, review, specialtyOptions} = await getReviewedBooking(context, viewer, bookingId);
+  const {booking, review, isAthleteVisible, specialtyOptions} = await getReviewedBooking(context, viewer, bookingId);
   if (!isReviewer(booking, viewer)) throw new RequestError('forbidden', 'Only the athlete or whoever booked can review this session');
   if (booking.status !== 'completed') throw new RequestError('conflict', 'You can review a session once it’s completed');
+  if (!isAthleteVisible) throw new RequestError('conflict', 'This session can’t be reviewed, because the athlete’s account is locked or deleted');
   if (difference(input.specialties, specialtyOptions).length > 0) throw createFieldError('specialties', 'Choose from this trainer’s specialties');
 
   const redactedInput = {...input, text: await redactMinorName(context, booking.athleteId, input.text, booking.startAt)};

@@ -1,14 +1,15 @@
 import {type JoinTeamInput} from '@repside/contract/inputs/teams';
-import {and, eq, isNull, sql} from 'drizzle-orm';
+import {and, eq, isNull} from 'drizzle-orm';
 import {users} from '#server/db/schema/accounts';
 import {teamMembers, type TeamRow, teams} from '#server/db/schema/teams';
 import {createFieldError} from '#server/RequestError';
-import {findMatchingInvitation} from '#server/rules/teams/playerMatching';
+import {findMatchingInvitation, type PlayerIdentity} from '#server/rules/teams/playerMatching';
 import {runTransaction, type ServerContext} from '#server/ServerContext';
 import {type Viewer} from '#server/services/AuthService/sessions';
+import {listChildren, listGuardians} from '#server/services/FamilyService/familyMembers';
 import {buildImageUrl} from '#server/services/PhotoService/images';
 import {consumeRateLimit, type RateLimit} from '#server/services/RateLimitService/rateLimits';
-import {listHouseholdAthletes, requireHouseholdAthlete} from '#server/services/UserService/household';
+import {requireHouseholdAthlete} from '#server/services/UserService/household';
 import {assertRosterCapacity, listUnclaimedMembers} from './playerInvitations';
 import {lockTeam} from './teamAccess';
 import {buildTeamPath, notifyStaff, notifyUsers, publishTeamChange} from './teamNotices';
@@ -29,18 +30,18 @@ export async function getTeamByCode(context: ServerContext, viewer: Viewer, code
   return {...row.team, coachName: row.coachName, logoUrl: buildImageUrl(row.team.logoImageId)};
 }
 
-async function listFamilyEmails({db}: ServerContext, athleteId: string): Promise<string[]> {
-  const {rows} = await db.execute<{email: string}>(sql`
-    select identities.email from users join identities on identities.id = users.auth_id
-    where users.id in (select guardian_id from guardianships where child_id = ${athleteId} union all select ${athleteId}::uuid)`);
-  return rows.map(({email}) => email);
+/** The addresses at which `athleteId` can be invited, and the other athletes who share those addresses. */
+async function getInvitedFamily(context: ServerContext, viewer: Viewer, athleteId: string): Promise<{emails: string[]; siblings: PlayerIdentity[]}> {
+  const addressHolders = [viewer, ...await listGuardians(context, athleteId)];
+  const children = (await Promise.all(addressHolders.map(({id}) => listChildren(context, id)))).flat();
+  const athletes = viewer.role === 'athlete' ? [viewer, ...children] : children;
+  return {emails: addressHolders.map(({email}) => email), siblings: athletes.filter(({id}) => id !== athleteId)};
 }
 
 /** Adds the athlete as a waiting joiner, or as an accepted player when the coach invited them. Joining twice changes nothing. */
 export async function joinTeam(context: ServerContext, viewer: Viewer, input: JoinTeamInput, ipAddress: string): Promise<{teamId: string}> {
   const athlete = await requireHouseholdAthlete(context, viewer, input.athleteId);
-  const siblings = (await listHouseholdAthletes(context, viewer)).filter(({id}) => id !== athlete.id);
-  const familyEmails = await listFamilyEmails(context, athlete.id);
+  const {emails, siblings} = await getInvitedFamily(context, viewer, athlete.id);
   const team = await getTeamByCode(context, viewer, input.code, ipAddress);
 
   await runTransaction(context, async (transaction) => {
@@ -48,7 +49,7 @@ export async function joinTeam(context: ServerContext, viewer: Viewer, input: Jo
     await lockTeam(transaction, team.id);
     if (await db.$count(teamMembers, and(eq(teamMembers.teamId, team.id), eq(teamMembers.userId, athlete.id))) > 0) return;
 
-    const invitations = (await listUnclaimedMembers(transaction, team.id)).filter(({invitedEmail}) => invitedEmail && familyEmails.includes(invitedEmail));
+    const invitations = (await listUnclaimedMembers(transaction, team.id)).filter(({invitedEmail}) => invitedEmail && emails.includes(invitedEmail));
     const invitation = findMatchingInvitation(invitations, athlete, siblings);
     const values = {userId: athlete.id, joinedAt: clock.now()};
     if (invitation) {

@@ -5,7 +5,7 @@ import {buildJoinPath, formatInviteCode, INVITATION_TTL_DAYS} from '@repside/con
 import {DAY_MS} from '@repside/contract/time';
 import {and, eq} from 'drizzle-orm';
 import {compact, uniq} from 'es-toolkit';
-import {identities, users} from '#server/db/schema/accounts';
+import {users} from '#server/db/schema/accounts';
 import {type TeamMemberRow, teamMembers, type TeamRow} from '#server/db/schema/teams';
 import {createFieldError, RequestError} from '#server/RequestError';
 import {isSamePlayer, type PlayerIdentity} from '#server/rules/teams/playerMatching';
@@ -14,7 +14,7 @@ import {type ServerContext} from '#server/ServerContext';
 import {type Viewer} from '#server/services/AuthService/sessions';
 import {enqueueMail} from '#server/services/MailService/mailDelivery';
 import {consumeRateLimit, type RateLimit} from '#server/services/RateLimitService/rateLimits';
-import {buildVisibleUserCondition} from '#server/services/UserService/userVisibility';
+import {findUserByEmail} from '#server/services/UserService/findUserByEmail';
 import {runTeamTransaction} from './teamAccess';
 import {notifyUsers, publishTeamChange} from './teamNotices';
 
@@ -52,18 +52,15 @@ interface InvitationMessage {
   path: string;
 }
 
-/** Sends a notice when `email` has an account, and a plain e-mail otherwise. The sender cannot tell which. */
+/** Sends a notice when `email` has an account, and a plain e-mail otherwise. Locked and deleted users get neither. The sender cannot tell which. */
 export async function deliverInvitation(transaction: ServerContext, email: string, message: InvitationMessage): Promise<void> {
-  const {db, clock, settings} = transaction;
-  const [user] = await db.select({id: users.id}).from(users)
-    .innerJoin(identities, eq(identities.id, users.authId))
-    .where(and(eq(identities.email, email), buildVisibleUserCondition(clock.now())));
+  const user = await findUserByEmail(transaction, email);
   if (user) return notifyUsers(transaction, [user.id], {...message, type: 'team_invitation'});
   await enqueueMail(transaction, {
     to: email,
     subject: message.title,
     paragraphs: [message.text, `Sign up with this e-mail address. If you don’t, we erase the invitation after ${INVITATION_TTL_DAYS} days.`],
-    action: {label: 'Open in Repside', url: buildAppUrl(settings.APP_URL, message.path)},
+    action: {label: 'Open in Repside', url: buildAppUrl(transaction.settings.APP_URL, message.path)},
   });
 }
 

@@ -1,7 +1,8 @@
 import {and, eq, inArray, isNull, ne, type SQL, sql} from 'drizzle-orm';
 import {activities, identities, users} from '#server/db/schema/accounts';
 import {
-  calendarFeeds, teamAnnouncements, teamEventResponses, teamEvents, teamMembers, type TeamRow, teams, teamStaff, teamStaffInvitations, teamTrainers,
+  calendarFeeds, teamAnnouncementReads, teamAnnouncements, teamEventResponses, teamEvents, teamMembers, type TeamRow, teams, teamStaff,
+  teamStaffInvitations, teamTrainers,
 } from '#server/db/schema/teams';
 import {runTransaction, type ServerContext} from '#server/ServerContext';
 import {type AccountDataHandler} from '#server/services/AccountService/AccountDataHandler';
@@ -39,6 +40,10 @@ async function exportData({db}: ServerContext, userId: string): Promise<Record<s
       .where(eq(teamMembers.userId, userId)),
     teamAnnouncements: await db.select({text: teamAnnouncements.text, createdAt: teamAnnouncements.createdAt}).from(teamAnnouncements)
       .where(eq(teamAnnouncements.authorId, userId)),
+    teamAnnouncementsSeen: await db.select({text: teamAnnouncements.text, readAt: teamAnnouncementReads.readAt}).from(teamAnnouncementReads)
+      .innerJoin(teamMembers, eq(teamMembers.id, teamAnnouncementReads.memberId))
+      .innerJoin(teamAnnouncements, eq(teamAnnouncements.id, teamAnnouncementReads.announcementId))
+      .where(eq(teamMembers.userId, userId)),
   };
 }
 

@@ -1,7 +1,7 @@
 import {type NewVideo} from '@repside/contract/inputs/videos';
 import {FileStore} from '@tus/file-store';
 import {Upload} from '@tus/server';
-import {and, eq} from 'drizzle-orm';
+import {and, eq, inArray} from 'drizzle-orm';
 import {memoize} from 'es-toolkit';
 import {getOnlyRow} from '#server/db/queries';
 import {type VideoRow, videos} from '#server/db/schema/videos';
@@ -11,7 +11,7 @@ import {type Viewer} from '#server/services/AuthService/sessions';
 import {consumeRateLimit, type RateLimit} from '#server/services/RateLimitService/rateLimits';
 import {publishChange} from '#server/services/RealtimeService/publishEvents';
 import {isFfmpegInstalled} from './ffmpeg';
-import {listPostingAuthors} from './postingAuthors';
+import {listManagedAuthorIds, listPostingAuthors} from './postingAuthors';
 import {buildSourceKey} from './videoFiles';
 import {enqueueInspection} from './videoProcessing';
 
@@ -38,8 +38,11 @@ export async function createVideoUpload(context: ServerContext, viewer: Viewer, 
   return id;
 }
 
-export async function requireOwnUpload({db}: ServerContext, viewer: Viewer, videoId: string): Promise<VideoRow> {
-  const [video] = await db.select().from(videos).where(and(eq(videos.id, videoId), eq(videos.uploaderId, viewer.id)));
+/** An upload for a child is not found once the guardianship has ended or the child is locked. */
+export async function requireOwnUpload(context: ServerContext, viewer: Viewer, videoId: string): Promise<VideoRow> {
+  const authorIds = await listManagedAuthorIds(context, viewer);
+  const [video] = await context.db.select().from(videos)
+    .where(and(eq(videos.id, videoId), eq(videos.uploaderId, viewer.id), inArray(videos.authorId, authorIds)));
   return requireRecord(video, 'upload');
 }
 

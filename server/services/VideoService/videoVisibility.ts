@@ -1,5 +1,5 @@
 import {CONSENT_AGE} from '@repside/contract/people';
-import {type Placeholder, type SQL, sql} from 'drizzle-orm';
+import {type AnyColumn, type Placeholder, type SQL, sql} from 'drizzle-orm';
 import {consents, users} from '#server/db/schema/accounts';
 import {userBlocks, videoReports, videos} from '#server/db/schema/videos';
 import {type ServerContext} from '#server/ServerContext';
@@ -8,8 +8,9 @@ import {buildMinimumAgeCondition, buildVisibleUserCondition} from '#server/servi
 
 // These conditions need the author in `users` and a left join to `trainer_profiles`.
 
-export const buildPostingConsentCondition = (now: Date | Placeholder): SQL<boolean> => sql`(
-  ${buildMinimumAgeCondition(CONSENT_AGE, now)}
+/** A video posted before the 13th birthday still needs the guardian's consent after it. */
+export const buildPostingConsentCondition = (postedAt: Date | AnyColumn): SQL<boolean> => sql`(
+  ${buildMinimumAgeCondition(CONSENT_AGE, postedAt)}
   or (select ${consents.allowsPosting} from ${consents} where ${consents.childUserId} = ${users.id}) is true
 )`;
 
@@ -18,7 +19,8 @@ export const buildListedAuthorCondition = (context: ServerContext): SQL<boolean>
 
 /** True for videos that members other than the author may watch. */
 export const buildPublicVideoCondition = (context: ServerContext, now: Date | Placeholder): SQL<boolean> => sql`(
-  ${videos.status} = 'published' and ${buildVisibleUserCondition(now)} and ${buildPostingConsentCondition(now)} and ${buildListedAuthorCondition(context)}
+  ${videos.status} = 'published' and ${buildVisibleUserCondition(now)}
+  and ${buildPostingConsentCondition(videos.createdAt)} and ${buildListedAuthorCondition(context)}
 )`;
 
 /** Public videos, except those that the viewer reported and those with a block, in either direction, between viewer and author. */

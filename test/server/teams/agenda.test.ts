@@ -86,6 +86,17 @@ describe('the calendar feed', () => {
     expect(await readProperty('SUMMARY')).toBe('Lakeway Lynx: vs Storm (Kit)');
   });
 
+  test.each([
+    ['gives a trainer the family’s address for an upcoming session', '2027-03-03', true],
+    ['hides the family’s address from a trainer after the session', '2027-02-26', false],
+  ])('%s', async (title, date, expected) => {
+    const trainer = await createTrainer(stack);
+    const columns = {locationId: null, isOwnAddress: true, locationName: '12 Elm St', locationAddress: '12 Elm St'};
+    await insertPaidBooking(stack, {trainer, athlete: family.child, payer: family.guardian, startAt: new Date(`${date}T16:00Z`), columns});
+    feedPath = new URL((await stack.callApi(trainer, 'POST', '/me/calendar-feed')).url).pathname;
+    expect((await fetchFeed()).body.includes('12 Elm St')).toBe(expected);
+  });
+
   test('gives times in UTC', async () => {
     expect(await readProperty('DTSTART')).toBe('20270306T150000Z');
   });
