@@ -27,7 +27,7 @@ export const REVIEW_FLAG_LABELS = {
   result_not_found: 'No result could be read',
   expiry_unclear: 'It isn’t clear when it expires',
   duplicate_file: 'This file needs a second look',
-  earlier_concern: 'It replaces a document that raised a concern',
+  earlier_concern: 'An earlier document or account raised a concern',
 } as const;
 
 export type ReviewFlag = keyof typeof REVIEW_FLAG_LABELS;

@@ -1,7 +1,8 @@
 import {type ApprovalInput} from '@repside/contract/inputs/desk';
 import {getLocalDate} from '@repside/contract/time';
+import {and, eq, isNull, lt} from 'drizzle-orm';
 import {type UserRow} from '#server/db/schema/accounts';
-import {type DocumentRow} from '#server/db/schema/verification';
+import {type DocumentRow, verificationDocuments} from '#server/db/schema/verification';
 import {createFieldError, RequestError, requireRecord} from '#server/RequestError';
 import {type ExtractedFields} from '#server/rules/documents/judgeDocument';
 import {runTransaction, type ServerContext} from '#server/ServerContext';
@@ -65,9 +66,17 @@ export function approveDocument(context: ServerContext, adminId: string, documen
   });
 }
 
+async function replaceEarlierDocuments({db, clock}: ServerContext, document: DocumentRow): Promise<void> {
+  const {trainerId, kind, sequenceNumber, replacedAt} = verificationDocuments;
+  await db.update(verificationDocuments).set({replacedAt: clock.now()})
+    .where(and(eq(trainerId, document.trainerId), eq(kind, document.kind), lt(sequenceNumber, document.sequenceNumber), isNull(replacedAt)));
+}
+
+/** Rejecting a failing result also ends the approval of earlier certificates, which that result supersedes. */
 export function rejectDocument(context: ServerContext, adminId: string, documentId: string, reason: string): Promise<void> {
   return runTransaction(context, async (transaction) => {
     const [trainer, document] = await lockCase(transaction, documentId, canReject);
+    if (document.flags.includes('result_not_passing')) await replaceEarlierDocuments(transaction, document);
     const status = await recordDecision(transaction, trainer, document, {status: 'rejected', reason, expiry: null, decidedById: adminId});
     await cancelUncoveredBookings(transaction, trainer.id, status);
   });

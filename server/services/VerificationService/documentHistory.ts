@@ -1,8 +1,10 @@
-import {and, desc, eq, lt, ne, or, sql} from 'drizzle-orm';
+import {and, desc, eq, inArray, lt, ne, or, sql} from 'drizzle-orm';
 import {takeWhile} from 'es-toolkit';
 import {cacheStatement} from '#server/db/queries';
-import {users} from '#server/db/schema/accounts';
+import {type UserRow, users} from '#server/db/schema/accounts';
+import {trainerProfiles} from '#server/db/schema/trainers';
 import {type DocumentRow, verificationDocuments} from '#server/db/schema/verification';
+import {isSamePerson} from '#server/rules/documents/compareNames';
 import {type ServerContext} from '#server/ServerContext';
 
 const {fileHash, pictureHash, trainerId, kind, sequenceNumber} = verificationDocuments;
@@ -16,10 +18,25 @@ const getUploadersStatement = cacheStatement((db) => db.selectDistinct({id: user
 export const listOtherUploaders = ({db}: ServerContext, document: DocumentRow): Promise<{id: string; name: string}[]> =>
   getUploadersStatement(db).execute(document);
 
-/** True after an admin's rejection or a failing result, until an admin approves a document of that kind. */
-export async function hasEarlierConcern({db}: ServerContext, document: DocumentRow): Promise<boolean> {
-  const earlierDocuments = await db.select().from(verificationDocuments)
-    .where(and(eq(trainerId, document.trainerId), eq(kind, document.kind), lt(sequenceNumber, document.sequenceNumber)))
+/** The other trainer accounts with the same name and birth date, including deleted ones that have not been erased. */
+async function listOtherAccounts({db}: ServerContext, trainer: UserRow): Promise<{id: string; suspendedAt: Date | null}[]> {
+  const accounts = await db.select({id: users.id, name: users.name, formerName: users.formerName, suspendedAt: trainerProfiles.suspendedAt}).from(users)
+    .innerJoin(trainerProfiles, eq(trainerProfiles.userId, users.id))
+    .where(and(eq(users.birthDate, trainer.birthDate), ne(users.id, trainer.id)));
+  return accounts.filter(({name, formerName}) => isSamePerson(formerName ?? name, trainer.name));
+}
+
+/**
+ * True while another account of the same person is suspended. Also true after an admin's rejection or a failing result on any of
+ * their accounts, until an admin approves a document of that kind.
+ */
+export async function hasEarlierConcern(context: ServerContext, trainer: UserRow, document: DocumentRow): Promise<boolean> {
+  const otherAccounts = await listOtherAccounts(context, trainer);
+  if (otherAccounts.some(({suspendedAt}) => suspendedAt)) return true;
+
+  const accountIds = [trainer, ...otherAccounts].map(({id}) => id);
+  const earlierDocuments = await context.db.select().from(verificationDocuments)
+    .where(and(inArray(trainerId, accountIds), eq(kind, document.kind), lt(sequenceNumber, document.sequenceNumber)))
     .orderBy(desc(sequenceNumber));
   return takeWhile(earlierDocuments, ({status, decidedById}) => !(decidedById && status === 'approved'))
     .some(({status, decidedById, flags}) => (decidedById && status === 'rejected') || flags.includes('result_not_passing'));

@@ -29,10 +29,10 @@ async function judgeStoredPages(context: ServerContext, document: DocumentRow, t
   }
 }
 
-async function addHistoryFlags(transaction: ServerContext, document: DocumentRow, verdict: Verdict): Promise<Verdict> {
+async function addHistoryFlags(transaction: ServerContext, trainer: UserRow, document: DocumentRow, verdict: Verdict): Promise<Verdict> {
   const flags: ReviewFlag[] = [...verdict.flags];
   if ((await listOtherUploaders(transaction, document)).length > 0) flags.push('duplicate_file');
-  if (await hasEarlierConcern(transaction, document)) flags.push('earlier_concern');
+  if (await hasEarlierConcern(transaction, trainer, document)) flags.push('earlier_concern');
   return {...verdict, flags, status: verdict.status === 'approved' && flags.length > 0 ? 'needs_review' : verdict.status};
 }
 
@@ -40,7 +40,9 @@ async function recordVerdict(transaction: ServerContext, trainer: UserRow, docum
   const flagLabel = flags[0] ? REVIEW_FLAG_LABELS[flags[0]] : null;
   const reason = status === 'rejected' ? EXPIRED_REASON : flagLabel;
   const extracted = encryptFields(transaction, document.id, fields);
-  await recordDecision(transaction, trainer, document, {status, reason, flags, extracted, expiry: fields.expiry, decidedById: null});
+  // A second reading keeps the stored expiry, which an admin may have corrected.
+  const expiry = document.expiry ?? fields.expiry;
+  await recordDecision(transaction, trainer, document, {status, reason, flags, extracted, expiry, decidedById: null});
   if (status !== 'needs_review') return;
   await sendNotice(transaction, {
     userIds: await listAdminIds(transaction),
@@ -64,6 +66,6 @@ export async function readDocument(context: ServerContext, {documentId}: {docume
     if (!awaitsReading(await findDocument(transaction, documentId))) return;
     const hasProfileChanged = trainer.name !== claimant.name || trainer.birthDate !== claimant.birthDate;
     if (hasProfileChanged) await enqueueReading(transaction, documentId);
-    else await recordVerdict(transaction, trainer, document, await addHistoryFlags(transaction, document, verdict));
+    else await recordVerdict(transaction, trainer, document, await addHistoryFlags(transaction, trainer, document, verdict));
   });
 }

@@ -1,10 +1,10 @@
-import {and, eq, isNull, ne, sql} from 'drizzle-orm';
+import {and, eq, isNotNull, isNull, ne, sql} from 'drizzle-orm';
 import {z} from 'zod';
 import {cacheStatement} from '#server/db/queries';
 import {type UserRow, users} from '#server/db/schema/accounts';
 import {trainerProfiles} from '#server/db/schema/trainers';
 import {type DocumentRow, verificationDocuments} from '#server/db/schema/verification';
-import {requireRecord} from '#server/RequestError';
+import {RequestError, requireRecord} from '#server/RequestError';
 import {deriveVerification, type TrainerVerification} from '#server/rules/verificationStatus';
 import {type ServerContext} from '#server/ServerContext';
 import {defineJobType, enqueueJob} from '#server/services/JobService/jobQueue';
@@ -43,6 +43,10 @@ export async function updateTrainerStatus(transaction: ServerContext, trainerId:
 /** Hides the trainer and reads their documents again. Call it in the transaction that changes their name or birth date. */
 export async function restartVerification(transaction: ServerContext, trainerId: string): Promise<void> {
   await lockTrainer(transaction, trainerId);
+  // `hasEarlierConcern` recognises a suspended trainer's new account by the name and birth date of this one.
+  const isSuspended = await transaction.db.$count(trainerProfiles, and(eq(trainerProfiles.userId, trainerId), isNotNull(trainerProfiles.suspendedAt))) > 0;
+  if (isSuspended) throw new RequestError('forbidden', 'You can’t change your name or birth date while your account is suspended');
+
   const documents = await transaction.db.update(verificationDocuments)
     .set({status: 'pending', reason: null, decidedById: null, decidedAt: null})
     .where(and(eq(verificationDocuments.trainerId, trainerId), isNull(verificationDocuments.replacedAt), ne(verificationDocuments.status, 'rejected')))

@@ -16,7 +16,7 @@ export const DOCUMENT_FORMATS: AcceptedFormats = {
 const UPLOAD_LIMIT: RateLimit = {name: 'document-upload', maxCount: 12, windowMinutes: 60};
 
 /** An approved document covers the trainer during a renewal, and a failing result stays in the queue until an admin has seen it. */
-const isReplaceable = ({status, flags}: DocumentRow): boolean => status !== 'approved' && !(status === 'needs_review' && flags.includes('result_not_passing'));
+const isReplaceable = ({status, flags}: DocumentRow): boolean => status === 'rejected' || (status !== 'approved' && !flags.includes('result_not_passing'));
 
 /** Stores `file` and enqueues its reading. Sending a document again has no effect unless it was rejected. */
 export async function uploadDocument(context: ServerContext, trainerId: string, kind: DocumentKind, file: Buffer): Promise<void> {

@@ -84,7 +84,7 @@ describe('status', () => {
 
   test('a clear certificate after a failing one needs review', async () => {
     const trainer = await createDocumentedTrainer(stack, {result: 'Consider', flags: ['result_not_passing']}, {name: 'Rex Dunmore'});
-    expect((await submitDocument(stack, trainer, {kind: 'background'})).reason).toBe('It replaces a document that raised a concern');
+    expect((await submitDocument(stack, trainer, {kind: 'background'})).reason).toBe('An earlier document or account raised a concern');
   });
 });
 
