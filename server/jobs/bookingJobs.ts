@@ -1,7 +1,9 @@
 import {advanceBooking, sweepOverdueBookings} from '#server/services/BookingService/advanceBooking';
 import {advanceBookingJob} from '#server/services/BookingService/scheduleBooking';
 import {enqueueUnfinishedCardChecks, resolveCardCheck, resolveCardCheckJob} from '#server/services/CardCheckService/cardChecks';
+import {enqueueOpenDisputeSyncs, syncDisputesJob} from '#server/services/PaymentService/disputeQueue';
 import {handleProcessorEvent, processorEventJob} from '#server/services/PaymentService/processorEvents';
+import {syncDisputes} from '#server/services/PaymentService/syncDisputes';
 import {syncPayoutAccountJob} from '#server/services/PayoutService/payoutAccounts';
 import {enqueueActiveAccountSyncs, syncPayoutAccount} from '#server/services/PayoutService/syncPayoutAccount';
 import {handleJob, type JobHandler, scheduleJob} from './JobHandler';
@@ -9,6 +11,7 @@ import {handleJob, type JobHandler, scheduleJob} from './JobHandler';
 export const bookingJobs: JobHandler[] = [
   handleJob(advanceBookingJob, advanceBooking),
   handleJob(processorEventJob, handleProcessorEvent),
+  handleJob(syncDisputesJob, syncDisputes),
   handleJob(syncPayoutAccountJob, syncPayoutAccount),
   handleJob(resolveCardCheckJob, async (context, {cardCheckId}) => {
     await resolveCardCheck(context, cardCheckId);
@@ -16,4 +19,5 @@ export const bookingJobs: JobHandler[] = [
   scheduleJob('sweep_overdue_bookings', '* * * * *', sweepOverdueBookings),
   scheduleJob('sweep_card_checks', '*/10 * * * *', enqueueUnfinishedCardChecks),
   scheduleJob('sweep_payout_accounts', '20 * * * *', enqueueActiveAccountSyncs),
+  scheduleJob('sweep_open_disputes', '40 * * * *', enqueueOpenDisputeSyncs),
 ];

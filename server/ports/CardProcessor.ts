@@ -1,5 +1,6 @@
 import {UNAVAILABLE_MESSAGE} from '@repside/contract/errors';
 import {RequestError} from '#server/RequestError';
+import {type DisputeStatus} from '#server/rules/bookingFacts';
 
 export interface SavedCard {
   id: string;
@@ -29,6 +30,13 @@ export interface Movement {
 export interface Refund extends Movement {
   /** The money did not reach the cardholder, and can be refunded again. */
   hasFailed: boolean;
+}
+
+export interface Dispute {
+  id: string;
+  /** Can be less or more than the payment. */
+  amountCents: number;
+  status: DisputeStatus;
 }
 
 export interface OperationRequest {
@@ -65,7 +73,7 @@ export type WebhookEndpoint = 'platform' | 'accounts';
 export type ProcessorEvent = {id: string} & (
   | {subject: 'hold'; operationId: string; paymentId: string}
   | {subject: 'refunds'; paymentId: string}
-  | {subject: 'failed_refund' | 'dispute'; paymentId: string}
+  | {subject: 'failed_refund' | 'new_dispute' | 'closed_dispute'; paymentId: string}
   | {subject: 'cards'; customerId: string}
   | {subject: 'hosted_charge'; sessionId: string}
   | {subject: 'payout_account'; accountId: string}
@@ -107,6 +115,8 @@ export interface CardPayments {
   createRefund(request: OperationRequest & {paymentId: string}): Promise<Movement>;
   /** Newest first. */
   listRefunds(paymentId: string): Promise<Refund[]>;
+  /** Newest first. */
+  listDisputes(paymentId: string): Promise<Dispute[]>;
   /** A page on which anyone can pay `amountCents` once. The processor sends its receipt to `email`. */
   createHostedCharge(request: {amountCents: number; description: string; email: string; returnUrl: string}): Promise<{sessionId: string; url: string}>;
   getHostedCharge(sessionId: string): Promise<HostedCharge>;

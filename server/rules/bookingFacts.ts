@@ -22,6 +22,10 @@ export type PaymentKind = (typeof PAYMENT_KINDS)[number];
 export const PROBLEM_STATUSES = ['open', 'refunded', 'released'] as const;
 export type ProblemStatus = (typeof PROBLEM_STATUSES)[number];
 
+/** The cardholder's dispute with their bank. `lost` means that the bank returned the money to them. */
+export const DISPUTE_STATUSES = ['open', 'won', 'lost'] as const;
+export type DisputeStatus = (typeof DISPUTE_STATUSES)[number];
+
 /** `waiting` earnings are due, but the trainer's payout account cannot receive them yet. */
 export const PAYOUT_STATUSES = ['scheduled', 'waiting', 'transferring', 'transferred'] as const;
 export type PayoutStatus = (typeof PAYOUT_STATUSES)[number];
@@ -51,6 +55,7 @@ export interface BookingFacts extends ActionFacts {
   /** Overrides the usual deadline after a move. */
   fullRefundUntil: Date | null;
   proposedAt: Date | null;
+  disputeStatus: DisputeStatus | null;
   payoutStatus: PayoutStatus;
   /** When the hold was last requested. */
   requestedAt: Date | null;

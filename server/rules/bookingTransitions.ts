@@ -56,7 +56,8 @@ function canTrainerRefund(booking: ActionFacts, now: Date): boolean {
 }
 
 function getTransferDueAt(booking: BookingFacts): Date | null {
-  const isOwed = booking.earningsCents > 0 && booking.payoutStatus === 'scheduled' && booking.problemStatus !== 'open';
+  const isHeld = booking.problemStatus === 'open' || booking.disputeStatus === 'open';
+  const isOwed = booking.earningsCents > 0 && booking.payoutStatus === 'scheduled' && !isHeld;
   return isOwed ? getPayoutAt(booking) : null;
 }
 
@@ -94,6 +95,7 @@ const transitionTable = {
   approval_hold_failed: {
     from: ['authorizing'], to: 'awaiting_approval', getDueAt: (booking) => (booking.needsApproval ? getAuthorizationDeadline(booking) : null),
   },
+  space_unavailable: {from: ['authorizing'], to: 'abandoned'},
   drop_unsent: {from: UNSENT, to: 'abandoned'},
 
   // The trainer's answer
@@ -151,6 +153,11 @@ const transitionTable = {
   admin_release: {from: PAID, getChanges: () => ({problemStatus: 'released'})},
   // An operator refunded on the processor's own dashboard.
   external_refund: {from: [...PAID, 'cancelled']},
+
+  // The cardholder's dispute with their bank
+  dispute_open: {from: [...PAID, 'cancelled']},
+  dispute_won: {from: [...PAID, 'cancelled']},
+  dispute_lost: {from: [...PAID, 'cancelled']},
 
   // Earnings
   transfer: {from: PAYABLE, payment: 'transfer', getDueAt: getTransferDueAt, getChanges: () => ({payoutStatus: 'transferring'})},

@@ -22,13 +22,14 @@ function isStrayHold(intent, booking) {
 }
 
 /** Lists [actual, expected] pairs of cents: the ledger against the processor's books, then the ledger against the booking. */
-function listComparisons(booking, {intents, refunds, transfers}) {
+function listComparisons(booking, {intents, refunds, lostDisputes, transfers}) {
   const wasPaid = ['confirmed', 'completed'].includes(booking.status) || booking.refund_cents > 0;
   const sumAmounts = (objects) => sumBy(objects, ({amount}) => amount);
+  const chargebackCents = Math.min(sumAmounts(lostDisputes), Math.max(booking.price_cents - sumAmounts(refunds), 0));
   return [
     [booking.hold - booking.release - booking.capture, sumAmounts(intents.filter(({status}) => status === 'requires_capture'))],
     [booking.capture, sumBy(intents, (intent) => intent.amount_received)],
-    [booking.refund, sumAmounts(refunds)],
+    [booking.refund, sumAmounts(refunds) + chargebackCents],
     [booking.transfer, sumAmounts(transfers)],
     [booking.reversal, sumBy(transfers, (transfer) => transfer.amount_reversed)],
     [booking.capture, wasPaid ? booking.price_cents : 0],
@@ -46,13 +47,15 @@ export async function auditBooks({context: {pool}, processor: {state}}, {expects
   const bookingsById = new Map(bookings.map((booking) => [booking.id, booking]));
   const intentsByBooking = groupBy(Object.values(state.paymentIntents), (intent) => intent.transfer_group);
   const refundsByIntent = groupBy(Object.values(state.refunds), (refund) => refund.payment_intent);
+  const lostDisputesByIntent = groupBy(Object.values(state.disputes).filter(({status}) => status === 'lost'), (dispute) => dispute.payment_intent);
   const transfersByBooking = groupBy(Object.values(state.transfers), (transfer) => transfer.transfer_group);
 
   const differences = bookings.flatMap((booking) => {
     const intents = intentsByBooking[booking.id] ?? [];
     const refunds = intents.flatMap(({id}) => refundsByIntent[id] ?? []);
+    const lostDisputes = intents.flatMap(({id}) => lostDisputesByIntent[id] ?? []);
     const expectedBooking = expectsAllTransferred ? {...booking, payout_status: 'transferred'} : booking;
-    return listComparisons(expectedBooking, {intents, refunds, transfers: transfersByBooking[booking.id] ?? []})
+    return listComparisons(expectedBooking, {intents, refunds, lostDisputes, transfers: transfersByBooking[booking.id] ?? []})
       .map(([actual, expected]) => Math.abs(actual - expected));
   });
   return {

@@ -43,6 +43,13 @@ export interface Refund {
   metadata: Metadata;
 }
 
+export interface Dispute {
+  id: string;
+  payment_intent: string;
+  amount: number;
+  status: 'needs_response' | 'won' | 'lost';
+}
+
 export interface Account {
   id: string;
   capabilities: {transfers: 'active' | 'inactive'};
@@ -97,6 +104,7 @@ export interface ProcessorState {
   refunds: Record<string, Refund>;
   /** Returned by the bank, so they no longer count against their payment. */
   failedRefunds: Record<string, Refund & {status: 'failed'}>;
+  disputes: Record<string, Dispute>;
   accounts: Record<string, Account>;
   accountLinks: Record<string, {account: string; return_url: string; refresh_url: string; isVisited: boolean}>;
   transfers: Record<string, Transfer>;
@@ -112,6 +120,7 @@ export const createEmptyState = (): ProcessorState => ({
   paymentIntents: {},
   refunds: {},
   failedRefunds: {},
+  disputes: {},
   accounts: {},
   accountLinks: {},
   transfers: {},

@@ -59,12 +59,17 @@ export function registerPaymentIntentRoutes(app: FastifyInstance, state: Process
 
   app.post<{Body: {payment_intent: string; amount: string; metadata: Metadata}}>('/v1/refunds', ({body}) => {
     const intent = requireObject(state.paymentIntents, body.payment_intent);
+    const isDisputed = Object.values(state.disputes).some((dispute) => dispute.payment_intent === intent.id && dispute.status !== 'won');
+    if (isDisputed) throw createInvalidRequestError('charge_disputed', `PaymentIntent ${intent.id} has been charged back`);
     const refundedAmount = sumBy(buildList(state.refunds, (refund) => refund.payment_intent === intent.id).data, ({amount}) => amount);
     return addRefund(state, intent.id, parseAmount(body.amount, 1, intent.amount_received - refundedAmount), body.metadata);
   });
 
   app.get<{Querystring: {payment_intent: string}}>('/v1/refunds', ({query}) =>
     buildList({...state.failedRefunds, ...state.refunds}, (refund) => refund.payment_intent === query.payment_intent));
+
+  app.get<{Querystring: {payment_intent: string}}>('/v1/disputes', ({query}) =>
+    buildList(state.disputes, (dispute) => dispute.payment_intent === query.payment_intent));
 
   app.get<{Params: {id: string}}>('/authenticate/:id', ({params}, reply) => {
     const intent = requireObject(state.paymentIntents, params.id);

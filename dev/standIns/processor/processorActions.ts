@@ -1,6 +1,8 @@
 // What cardholders, trainers, banks and operators do at the processor. The hosted pages, the samples and the tests share these.
 import {getUnixTime} from 'date-fns/getUnixTime';
-import {addObject, emitEvent, generateId, type Metadata, type PaymentIntent, type Payout, type ProcessorState, type Refund, requireObject} from './ProcessorState';
+import {
+  addObject, type Dispute, emitEvent, generateId, type Metadata, type PaymentIntent, type Payout, type ProcessorState, type Refund, requireObject,
+} from './ProcessorState';
 
 export const addPaymentIntent = (state: ProcessorState, fields: Partial<PaymentIntent> & Pick<PaymentIntent, 'amount' | 'status'>): PaymentIntent =>
   addObject(state.paymentIntents, 'pi', {
@@ -44,6 +46,19 @@ export function failRefund(state: ProcessorState, refund: Refund): void {
   delete state.refunds[refund.id];
   state.failedRefunds[refund.id] = {...refund, status: 'failed'};
   emitEvent(state, 'refund.failed', refund);
+}
+
+/** The cardholder disputes `amount` of a payment with their bank. */
+export function openDispute(state: ProcessorState, paymentIntentId: string, amount: number): Dispute {
+  const dispute = addObject(state.disputes, 'du', {payment_intent: paymentIntentId, amount, status: 'needs_response'});
+  emitEvent(state, 'charge.dispute.created', dispute);
+  return dispute;
+}
+
+/** The bank decides a dispute. With `lost`, the cardholder keeps the money. */
+export function closeDispute(state: ProcessorState, dispute: Dispute, status: 'won' | 'lost'): void {
+  dispute.status = status;
+  emitEvent(state, 'charge.dispute.closed', dispute);
 }
 
 export function completeOnboarding(state: ProcessorState, accountId: string): void {

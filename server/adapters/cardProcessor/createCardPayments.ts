@@ -1,5 +1,5 @@
 import type Stripe from 'stripe';
-import {type CardPayments, CardProcessorError, type Payment, type Refund} from '#server/ports/CardProcessor';
+import {type CardPayments, CardProcessorError, type Dispute, type Payment, type Refund} from '#server/ports/CardProcessor';
 import {convertMovement, getObjectId, getSessionUrl, isRejection, MAX_PAGE_SIZE, translateError} from './conversions';
 
 const PAYMENT_STATUSES: Partial<Record<Stripe.PaymentIntent.Status, Payment['status']>> = {
@@ -10,6 +10,9 @@ const PAYMENT_STATUSES: Partial<Record<Stripe.PaymentIntent.Status, Payment['sta
   canceled: 'released',
 };
 
+// `warning_closed` and `prevented` end without a chargeback.
+const FINAL_DISPUTE_STATUSES: Record<string, Dispute['status']> = {won: 'won', warning_closed: 'won', prevented: 'won', lost: 'lost'};
+
 function convertIntent(intent: Stripe.PaymentIntent): Payment {
   const status = PAYMENT_STATUSES[intent.status];
   // Any other status, such as `processing`, is not an outcome yet.
@@ -18,6 +21,8 @@ function convertIntent(intent: Stripe.PaymentIntent): Payment {
 }
 
 const convertRefund = (refund: Stripe.Refund): Refund => ({...convertMovement(refund), hasFailed: refund.status === 'failed' || refund.status === 'canceled'});
+
+const convertDispute = ({id, amount, status}: Stripe.Dispute): Dispute => ({id, amountCents: amount, status: FINAL_DISPUTE_STATUSES[status] ?? 'open'});
 
 export function createCardPayments(stripe: Stripe): CardPayments {
   /** Resolves to the intent's current state when the processor rejects `update`. */
@@ -66,6 +71,9 @@ export function createCardPayments(stripe: Stripe): CardPayments {
 
     listRefunds: (paymentId) =>
       stripe.refunds.list({payment_intent: paymentId, limit: MAX_PAGE_SIZE}).then(({data}) => data.map(convertRefund), translateError),
+
+    listDisputes: (paymentId) =>
+      stripe.disputes.list({payment_intent: paymentId, limit: MAX_PAGE_SIZE}).then(({data}) => data.map(convertDispute), translateError),
 
     createHostedCharge: ({amountCents, description, email, returnUrl}) => stripe.checkout.sessions.create({
       mode: 'payment',

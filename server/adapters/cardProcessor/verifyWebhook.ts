@@ -3,7 +3,12 @@ import {type ProcessorEvent} from '#server/ports/CardProcessor';
 import {RequestError} from '#server/RequestError';
 import {getObjectId} from './conversions';
 
-const PAYMENT_SUBJECTS = {'refund.created': 'refunds', 'refund.failed': 'failed_refund', 'charge.dispute.created': 'dispute'} as const;
+const PAYMENT_SUBJECTS = {
+  'refund.created': 'refunds',
+  'refund.failed': 'failed_refund',
+  'charge.dispute.created': 'new_dispute',
+  'charge.dispute.closed': 'closed_dispute',
+} as const;
 
 function convertEvent(event: Stripe.Event): ProcessorEvent | undefined {
   const {id} = event;
@@ -16,7 +21,8 @@ function convertEvent(event: Stripe.Event): ProcessorEvent | undefined {
     }
     case 'refund.created':
     case 'refund.failed':
-    case 'charge.dispute.created': {
+    case 'charge.dispute.created':
+    case 'charge.dispute.closed': {
       const paymentId = getObjectId(event.data.object.payment_intent);
       return paymentId ? {id, subject: PAYMENT_SUBJECTS[event.type], paymentId} : undefined;
     }

@@ -1,7 +1,7 @@
 import {type Sport} from '@repside/contract/sports';
 import {sql} from 'drizzle-orm';
 import {bigint, boolean, integer, pgTable, text, uuid} from 'drizzle-orm/pg-core';
-import {BOOKING_SIDES, type BookingState, PAYOUT_STATUSES, PROBLEM_STATUSES} from '#server/rules/bookingFacts';
+import {BOOKING_SIDES, type BookingState, DISPUTE_STATUSES, PAYOUT_STATUSES, PROBLEM_STATUSES} from '#server/rules/bookingFacts';
 import {type TransitionName} from '#server/rules/bookingTransitions';
 import {timestamptz} from './columns';
 
@@ -48,6 +48,7 @@ export const bookings = pgTable('bookings', {
   proposedBy: text({enum: BOOKING_SIDES}),
   proposedAt: timestamptz(),
   problemStatus: text({enum: PROBLEM_STATUSES}),
+  disputeStatus: text({enum: DISPUTE_STATUSES}),
   payoutStatus: text({enum: PAYOUT_STATUSES}).notNull().default('scheduled'),
   requestedAt: timestamptz(),
   expiresAt: timestamptz().notNull(),

@@ -1,6 +1,7 @@
 import {UNAVAILABLE_MESSAGE} from '@repside/contract/errors';
 import {formatCard} from '@repside/contract/money';
-import {type BookingRow} from '#server/db/schema/bookings';
+import {and, eq} from 'drizzle-orm';
+import {bookingEvents, type BookingRow} from '#server/db/schema/bookings';
 import {createFieldError, RequestError} from '#server/RequestError';
 import {getHoldFailureTransition} from '#server/rules/bookingProcess';
 import {runTransaction, type ServerContext} from '#server/ServerContext';
@@ -13,7 +14,7 @@ import {advanceBooking} from './advanceBooking';
 import {applyTransition} from './applyTransition';
 import {getBookingRow, requireBookingAccess} from './bookingAccess';
 import {lockBooking} from './bookingLocks';
-import {claimSpace} from './claimSlot';
+import {claimSpace, createSlotTakenError} from './claimSlot';
 import {performAction} from './performAction';
 
 export type PayerColumns = Pick<BookingRow, 'bookedById' | 'cardId' | 'cardLabel'>;
@@ -40,6 +41,8 @@ export async function abandonUnknownHold(context: ServerContext, bookingId: stri
 export async function assertHoldAccepted(context: ServerContext, bookingId: string): Promise<void> {
   const booking = await getBookingRow(context, bookingId);
   if (booking.paymentIntentId || booking.authenticationUrl || !booking.holdOperationId) return;
+  const isSpaceRefusal = and(eq(bookingEvents.bookingId, bookingId), eq(bookingEvents.transition, 'space_unavailable'));
+  if (await context.db.$count(bookingEvents, isSpaceRefusal) > 0) throw createSlotTakenError();
   const operation = await findOperation(context, booking.holdOperationId);
   if (operation?.status !== 'failed') throw new RequestError('unavailable', UNAVAILABLE_MESSAGE);
   throw new RequestError('card_refused', operation.refusalMessage ?? 'Your bank didn’t approve the payment. You weren’t charged.');

@@ -51,6 +51,9 @@ export const NOTICE_BUILDERS: Partial<Record<TransitionName, NoticeBuilder>> = {
   reject: (labels) => ({family: ['Request not approved', `${formatSession(labels)} wasn’t approved.`]}),
   withdraw_ask: ({athlete, trainer, time}) => ({family: ['Request withdrawn', `${athlete} withdrew the request for ${time} with ${trainer}.`]}),
   expire_ask: (labels) => ({family: ['Request expired', `${formatSession(labels)} wasn’t approved in time.`]}),
+  space_unavailable: (labels) => ({
+    family: ['Time no longer available', `The facility can no longer host ${formatSession(labels)}. Nothing was charged. Choose another time.`],
+  }),
   drop_unsent: (labels) => ({family: buildDroppedNotices(labels).family}),
   hold_succeeded: (labels) => ({
     family: ['Request sent', `${formatSession(labels)} is requested. ${labels.price} is on hold, and is charged only if ${labels.trainer} confirms.`],
@@ -149,6 +152,14 @@ export const NOTICE_BUILDERS: Partial<Record<TransitionName, NoticeBuilder>> = {
   external_refund: (labels) => ({
     family: ['Refund issued', `Repside issued a refund for ${formatSession(labels)}. ${formatRefund(labels)}`],
     trainer: ['Refund issued', `Repside refunded ${labels.refund} for ${labels.time}. You earn ${labels.earnings}.`],
+  }),
+
+  dispute_open: ({time}) => ({
+    trainer: ['Payment disputed', `The charge for ${time} was disputed with the card’s bank. Earnings for it that you haven’t received are on hold until the bank decides.`],
+  }),
+  dispute_won: ({time, earnings}) => ({trainer: ['Dispute closed', `The bank closed the dispute about ${time}. You earn ${earnings}.`]}),
+  dispute_lost: ({time, earnings}) => ({
+    trainer: ['Disputed payment returned', `The bank returned the disputed money for ${time} to the family. You earn ${earnings}.`],
   }),
 
   await_payout_account: ({time, earnings}) => ({

@@ -35,6 +35,7 @@ const ENTRY_DEFINITIONS: Partial<Record<TransitionName, EntryDefinition>> = {
   hold_succeeded: {title: 'Requested', detail: 'held'},
   hold_failed: {title: 'The card wasn’t authorized'},
   approval_hold_failed: {title: 'The card wasn’t authorized', side: 'family'},
+  space_unavailable: {title: 'The facility is no longer free at that time', detail: 'released'},
   drop_unsent: {title: 'Cancelled by Repside'},
   decline: {title: 'Declined by the trainer', detail: 'released'},
   withdraw: {title: 'Request withdrawn', detail: 'released'},
@@ -65,6 +66,9 @@ const ENTRY_DEFINITIONS: Partial<Record<TransitionName, EntryDefinition>> = {
   admin_refund: {title: 'Refunded by Repside', detail: 'refunded'},
   admin_release: {title: 'Report closed with no refund'},
   external_refund: {title: 'Refunded by Repside', detail: 'refunded'},
+  dispute_open: {title: 'Charge disputed with the bank'},
+  dispute_won: {title: 'Dispute closed, and the charge stands'},
+  dispute_lost: {title: 'The bank returned the disputed money'},
   await_payout_account: {title: 'Earnings waiting for payout setup', side: 'trainer'},
   transfer_succeeded: {title: 'Earnings added to your balance', side: 'trainer'},
 };

@@ -16,13 +16,19 @@ export const listAthleteOverlaps = ({db}: ServerContext, slot: Pick<Slot, 'athle
   db.select().from(bookings)
     .where(and(eq(bookings.athleteId, slot.athleteId), bookings.isLive, lt(bookings.startAt, getEndAt(slot)), gt(bookings.endAt, slot.startAt)));
 
-/** Throws unless the slot's facility, if it has one, is open and has a free space. */
-export async function claimSpace(transaction: ServerContext, slot: Slot, ignoreBookingId?: string): Promise<{spaceId: string | null}> {
+/** Locks the slot's facility, if it has one. Returns undefined if that facility is closed or has no free space. */
+export async function findSpace(transaction: ServerContext, slot: Slot, ignoreBookingId?: string): Promise<{spaceId: string | null} | undefined> {
   const {trainerId, facilityId, sport, startAt} = slot;
   if (!facilityId) return {spaceId: null};
   const [spaceId] = await listFreeSpaceIds(transaction, {facilityId, trainerId, sport, startAt, endAt: getEndAt(slot), ignoreBookingId});
-  if (!spaceId) throw createSlotTakenError();
-  return {spaceId};
+  return spaceId ? {spaceId} : undefined;
+}
+
+/** Throws unless the slot's facility, if it has one, is open and has a free space. */
+export async function claimSpace(transaction: ServerContext, slot: Slot, ignoreBookingId?: string): Promise<{spaceId: string | null}> {
+  const space = await findSpace(transaction, slot, ignoreBookingId);
+  if (!space) throw createSlotTakenError();
+  return space;
 }
 
 /**

@@ -16,7 +16,7 @@ import {buildVisibleUserCondition} from '#server/services/UserService/userVisibi
 import {applyTransition} from './applyTransition';
 import {abandonUnknownHold, assertHoldAccepted, BOOKING_ATTEMPT_LIMIT, buildPayerColumns, type PayerColumns} from './authorizeBooking';
 import {type BookingAthlete, listBookingAthletes} from './bookingAthletes';
-import {lockBooking, lockCalendars} from './bookingLocks';
+import {lockBooking, lockCalendars, lockLocationAddress} from './bookingLocks';
 import {claimSlot, createSlotTakenError, listAthleteOverlaps} from './claimSlot';
 
 type ParsedRequest = Omit<BookingRequest, 'startAt'> & {startAt: Date};
@@ -107,6 +107,7 @@ export async function requestBooking(context: ServerContext, viewer: Viewer, inp
   const payer = request.cardId === null ? null : await buildPayerColumns(context, viewer, request.cardId);
 
   const {bookingId, isRepeat} = await runTransaction(context, async (transaction) => {
+    if (request.locationId) await lockLocationAddress(transaction, request.locationId);
     await lockCalendars(transaction, [request.trainerId, request.athleteId, viewer.id]);
     const overlaps = await listAthleteOverlaps(transaction, request);
     const original = overlaps.find((booking) => isSameRequest(booking, viewer, request));

@@ -18,7 +18,8 @@ export const enqueueAdvance = (context: ServerContext, bookingId: string, runAt?
 /** Sets `dueAt` and the booking's job to its next deadline or payment retry. `booking` must be locked and current. */
 export async function scheduleBooking(transaction: ServerContext, booking: BookingRow): Promise<void> {
   const now = transaction.clock.now();
-  const operations = await listOpenOperations(transaction, booking.id);
+  // A refund is not retried until the dispute is decided.
+  const operations = (await listOpenOperations(transaction, booking.id)).filter(({kind}) => kind !== 'refund' || booking.disputeStatus !== 'open');
   const candidates = compact([findDeadline(booking, now)?.dueAt, ...operations.map(({attemptCount}) => calculateRetryAt(attemptCount, now))]);
   const dueAt = candidates.length > 0 ? getEarliest(candidates) : null;
   await transaction.db.update(bookings).set({dueAt}).where(eq(bookings.id, booking.id));

@@ -1,7 +1,7 @@
 import {type FacilityInput} from '@repside/contract/inputs/facilities';
 import {formatSports} from '@repside/contract/sports';
 import {getLocalDate} from '@repside/contract/time';
-import {and, eq, gt} from 'drizzle-orm';
+import {and, eq, gt, inArray} from 'drizzle-orm';
 import {difference, pick, uniq} from 'es-toolkit';
 import {getOnlyRow} from '#server/db/queries';
 import {users} from '#server/db/schema/accounts';
@@ -13,6 +13,7 @@ import {SHARED_LIVE_STATES} from '#server/rules/bookingFacts';
 import {type OpeningWindow} from '#server/rules/facilitySchedule';
 import {mergeWindows} from '#server/rules/slots';
 import {type ServerContext} from '#server/ServerContext';
+import {lockFacilityAddress} from '#server/services/BookingService/bookingLocks';
 import {sendNotice} from '#server/services/NoticeService/sendNotice';
 import {assertImageOwner} from '#server/services/PhotoService/images';
 import {requireZip} from '#server/services/PlaceService/requireZip';
@@ -55,13 +56,19 @@ async function assertDetailsAllowed(context: ServerContext, facility: FacilityRo
 /** The new name and address also apply to linked trainers' places and to upcoming sessions, whose participants hear of a new address. */
 export async function updateFacility(transaction: ServerContext, ownerId: string, facilityId: string, input: FacilityInput): Promise<FacilityRow> {
   const {db, clock} = transaction;
+  await lockFacilityAddress(transaction, facilityId);
   const facility = await getOwnedFacility(transaction, ownerId, facilityId);
   const details = await resolveDetails(transaction, ownerId, input);
   const updated = {...facility, ...details};
   const address = formatAddress(updated);
 
-  const upcomingBookings = await db.update(bookings).set({locationName: updated.name, locationAddress: address})
+  // An UPDATE alone would lock the rows in scan order, and could deadlock with a bulk cancellation.
+  const lockedIds = db.select({id: bookings.id}).from(bookings)
     .where(and(eq(bookings.facilityId, facilityId), bookings.isLive, gt(bookings.startAt, clock.now())))
+    .orderBy(bookings.id)
+    .for('no key update');
+  const upcomingBookings = await db.update(bookings).set({locationName: updated.name, locationAddress: address})
+    .where(inArray(bookings.id, lockedIds))
     .returning();
   await assertDetailsAllowed(transaction, await lockOwnedFacility(transaction, ownerId, facilityId), details);
   await db.update(facilities).set(details).where(eq(facilities.id, facilityId));

@@ -72,16 +72,21 @@ const attemptRelease: Attempt = async ({cards}, operation) => {
   return convertPayment(payment, 'released', operation);
 };
 
-const attemptRefund: Attempt = async ({cards}, operation) => {
+const attemptRefund: Attempt = async ({cards}, operation, booking) => {
   const {targetId: paymentId} = operation;
   const existing = isRetry(operation) ? (await cards.listRefunds(paymentId)).find(({operationId}) => operationId === operation.id) : undefined;
-  return convertMovement(existing ?? await cards.createRefund({...buildRequest(operation), paymentId}));
+  if (existing) return convertMovement(existing);
+  if (booking.disputeStatus === 'open') return {status: 'unknown'};
+  const outcome = cards.createRefund({...buildRequest(operation), paymentId}).then(convertMovement);
+  // After a chargeback, a rejection is permanent.
+  return booking.disputeStatus === 'lost' ? outcome.catch(convertRejection) : outcome;
 };
 
 const attemptTransfer: Attempt = async (context, operation, booking) => {
   // A booking has at most one transfer, whichever operation made it.
   const existing = await context.cards.findTransfer(booking.id);
   if (existing) return convertMovement(existing);
+  if (booking.disputeStatus === 'open') return {status: 'unknown'};
   const account = await findPayoutAccount(context, booking.trainerId);
   if (!account) throw new Error(`Trainer ${booking.trainerId} has no payout account for transfer ${operation.id}`);
   return context.cards.createTransfer({...buildRequest(operation), accountId: account.accountId, paymentId: operation.targetId, bookingId: booking.id})

@@ -10,7 +10,7 @@ import {appendLedgerEntry, type LedgerEntry, listLedgerEntries, sumAmounts} from
 import {closeOperation, listOpenOperations, openOperation} from './paymentOperations';
 import {settlePayments} from './settlePayments';
 
-const sumRefundedCents = (refunds: Refund[]): number => sumBy(refunds, ({amountCents, hasFailed}) => (hasFailed ? 0 : amountCents));
+export const sumRefundedCents = (refunds: Refund[]): number => sumBy(refunds, ({amountCents, hasFailed}) => (hasFailed ? 0 : amountCents));
 
 /** Replaces each open refund that no longer fits into the payment, and so can never succeed, with one for what is left. */
 async function shrinkOpenRefunds(transaction: ServerContext, booking: BookingRow, refunds: Refund[]): Promise<void> {
@@ -23,7 +23,7 @@ async function shrinkOpenRefunds(transaction: ServerContext, booking: BookingRow
 }
 
 /** The dashboard refunds that `entries` lacks. A failed refund stays in the ledger, so the amount that replaces it is deducted from them. */
-function listUnrecordedRefunds(refunds: Refund[], entries: LedgerEntry[]): Refund[] {
+export function listUnrecordedRefunds(refunds: Refund[], entries: LedgerEntry[]): Refund[] {
   const isRecorded = (refund: Refund): boolean => entries.some(({processorObjectId}) => processorObjectId === refund.id);
   const listedEntries = entries.filter(({processorObjectId}) => refunds.some(({id}) => id === processorObjectId));
   let unreplacedCents = sumAmounts(listedEntries, 'refund') - sumRefundedCents(refunds.filter(isRecorded));

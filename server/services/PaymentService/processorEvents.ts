@@ -9,8 +9,9 @@ import {scheduleBooking} from '#server/services/BookingService/scheduleBooking';
 import {resolveCardCheckSession} from '#server/services/CardCheckService/cardChecks';
 import {invalidateCardCache} from '#server/services/CardService/savedCards';
 import {defineJobType, enqueueJob} from '#server/services/JobService/jobQueue';
-import {enqueueMail} from '#server/services/MailService/mailDelivery';
 import {syncPayoutAccount} from '#server/services/PayoutService/syncPayoutAccount';
+import {alertOperator} from './alertOperator';
+import {enqueueDisputeSync} from './disputeQueue';
 import {syncExternalRefunds} from './externalRefunds';
 import {findOperation} from './paymentOperations';
 
@@ -33,16 +34,19 @@ async function syncHold(context: ServerContext, operationId: string, paymentId: 
   await advanceBooking(context, operation);
 }
 
-/** For events that only a person can resolve. */
-const alertOperator = (context: ServerContext, subject: string, paymentId: string): Promise<void> =>
-  enqueueMail(context, {to: context.settings.SUPPORT_EMAIL, subject, paragraphs: [`Open payment ${paymentId} on the card processor’s dashboard.`]});
+/** Only an operator can submit evidence. */
+async function handleNewDispute(context: ServerContext, paymentId: string): Promise<void> {
+  await enqueueDisputeSync(context, paymentId);
+  await alertOperator(context, 'A payment is disputed', paymentId);
+}
 
 export function handleProcessorEvent(context: ServerContext, event: ProcessorEvent): Promise<void> {
   switch (event.subject) {
     case 'hold': return syncHold(context, event.operationId, event.paymentId);
     case 'refunds': return syncExternalRefunds(context, event.paymentId);
     case 'failed_refund': return alertOperator(context, 'A refund failed', event.paymentId);
-    case 'dispute': return alertOperator(context, 'A payment is disputed', event.paymentId);
+    case 'new_dispute': return handleNewDispute(context, event.paymentId);
+    case 'closed_dispute': return enqueueDisputeSync(context, event.paymentId);
     case 'cards': return invalidateCardCache(context, event.customerId);
     case 'hosted_charge': return resolveCardCheckSession(context, event.sessionId);
     case 'payout_account': return syncPayoutAccount(context, event);

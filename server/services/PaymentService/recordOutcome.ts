@@ -1,3 +1,4 @@
+import {formatMoney} from '@repside/contract/money';
 import {eq} from 'drizzle-orm';
 import {type BookingRow, bookings} from '#server/db/schema/bookings';
 import {type PaymentOperationRow} from '#server/db/schema/payments';
@@ -7,8 +8,10 @@ import {type ServerContext} from '#server/ServerContext';
 import {applyTransition} from '#server/services/BookingService/applyTransition';
 import {lockBooking} from '#server/services/BookingService/bookingLocks';
 import {publishBookingChange} from '#server/services/BookingService/bookingNotices';
+import {findSpace} from '#server/services/BookingService/claimSlot';
 import {scheduleBooking} from '#server/services/BookingService/scheduleBooking';
 import {adjustAvailableBalance} from '#server/services/PayoutService/payoutAccounts';
+import {alertOperator} from './alertOperator';
 import {isHoldNeeded, type Outcome} from './attemptOperation';
 import {appendLedgerEntry, listLedgerEntries} from './ledger';
 import {closeOperation, insertOperation} from './paymentOperations';
@@ -19,6 +22,17 @@ type FollowUp = (transaction: ServerContext, booking: BookingRow, operation: Pay
 const openRelease = (transaction: ServerContext, {bookingId, amountCents}: PaymentOperationRow, paymentId: string): Promise<string> =>
   insertOperation(transaction, {bookingId, kind: 'release', amountCents, targetId: paymentId});
 
+/** A facility's owner cannot see a request until its hold succeeds, and may have blocked its space since it was made. */
+async function submitRequest(transaction: ServerContext, booking: BookingRow, hold: PaymentOperationRow, paymentIntentId: string): Promise<void> {
+  const space = await findSpace(transaction, booking, booking.id);
+  if (space) {
+    await applyTransition(transaction, booking, 'hold_succeeded', {changes: {paymentIntentId, ...space}});
+  } else {
+    await openRelease(transaction, hold, paymentIntentId);
+    await applyTransition(transaction, booking, 'space_unavailable');
+  }
+}
+
 /** What happens to the booking when an operation of each kind closes. */
 const FOLLOW_UPS: Record<PaymentKind, FollowUp> = {
   async hold(transaction, booking, operation, outcome) {
@@ -26,7 +40,7 @@ const FOLLOW_UPS: Record<PaymentKind, FollowUp> = {
     if (outcome.status === 'failed') {
       if (isNeeded) await applyTransition(transaction, booking, getHoldFailureTransition(booking));
     } else if (isNeeded) {
-      await applyTransition(transaction, booking, 'hold_succeeded', {changes: {paymentIntentId: outcome.objectId}});
+      await submitRequest(transaction, booking, operation, outcome.objectId);
     } else {
       await openRelease(transaction, operation, outcome.objectId);
     }
@@ -37,7 +51,10 @@ const FOLLOW_UPS: Record<PaymentKind, FollowUp> = {
     if (outcome.status === 'failed') transaction.logger.error({operationId: operation.id}, 'hold was captured outside Repside and cannot be released');
     await publishBookingChange(transaction, booking);
   },
-  refund: (transaction, booking) => publishBookingChange(transaction, booking),
+  async refund(transaction, booking, {amountCents, targetId}, outcome) {
+    if (outcome.status === 'failed') await alertOperator(transaction, `A refund of ${formatMoney(amountCents)} was rejected after a lost dispute`, targetId);
+    await publishBookingChange(transaction, booking);
+  },
   async transfer(transaction, booking, operation, outcome) {
     if (outcome.status === 'succeeded') await adjustAvailableBalance(transaction, booking.trainerId, outcome.amountCents);
     else transaction.logger.error({operationId: operation.id}, 'transfer was rejected');

@@ -2,6 +2,7 @@ import {CardProcessorError} from '#server/ports/CardProcessor';
 import {runTransaction, type ServerContext} from '#server/ServerContext';
 import {getBookingRow} from '#server/services/BookingService/bookingAccess';
 import {attemptOperation} from './attemptOperation';
+import {enqueueDisputeSync} from './disputeQueue';
 import {beginAttempt, listOpenOperations, rotateIdempotencyKey} from './paymentOperations';
 import {recordOutcome} from './recordOutcome';
 
@@ -16,6 +17,8 @@ async function settleOperation(context: ServerContext, operationId: string): Pro
     const {kind, attemptCount} = operation;
     context.logger[error.isRejected ? 'error' : 'warn']({operationId, kind, attemptCount, reason: error.reason}, 'payment operation is still open');
     if (error.isReplayed) await rotateIdempotencyKey(context, operation);
+    // The cause may be a dispute whose webhook has not arrived.
+    if (error.isRejected && kind === 'refund') await enqueueDisputeSync(context, operation.targetId);
   }
 }
 

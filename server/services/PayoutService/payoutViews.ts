@@ -11,7 +11,7 @@ import {type ServerContext} from '#server/ServerContext';
 import {athletes, formatAthleteForTrainer} from '#server/services/BookingService/bookingSummaries';
 import {buildVisibleUserCondition} from '#server/services/UserService/userVisibility';
 
-/** `waiting` earnings are due but onboarding is unfinished; `held` earnings have an open problem report. */
+/** `waiting` earnings are due but onboarding is unfinished; `held` earnings have an open problem report or dispute. */
 export const EARNING_STATUSES = ['upcoming', 'waiting', 'held', 'transferred'] as const;
 type EarningStatus = (typeof EARNING_STATUSES)[number];
 
@@ -45,8 +45,9 @@ const PAGE_SIZE = 15;
 const trainerIdParameter = sql.placeholder('trainerId');
 const cursorParameters = sql`(${sql.placeholder('cursorInstant')}, ${sql.placeholder('cursorId')})`;
 const earningStatus = sql<EarningStatus>`case
-  when ${bookings.payoutStatus} in ('transferred', 'waiting') then ${bookings.payoutStatus}
-  when ${bookings.problemStatus} = 'open' then 'held'
+  when ${bookings.payoutStatus} = 'transferred' then 'transferred'
+  when ${bookings.problemStatus} = 'open' or ${bookings.disputeStatus} = 'open' then 'held'
+  when ${bookings.payoutStatus} = 'waiting' then 'waiting'
   else 'upcoming' end`;
 
 const sumEarnings = (status: EarningStatus): SQL<number> => sql`coalesce(sum(${bookings.earningsCents}) filter (where ${earningStatus} = ${status}), 0)::integer`;

@@ -13,7 +13,7 @@ import {enqueueAccountSync, findPayoutAccount, PAYOUT_REQUEST_LIMIT} from './pay
 
 type PayoutNotice = Pick<Notice, 'type' | 'title' | 'text'>;
 
-const hasWaitingEarnings = and(eq(bookings.payoutStatus, 'waiting'), gt(bookings.earningsCents, 0));
+const hasWaitingEarnings = and(eq(bookings.payoutStatus, 'waiting'), gt(bookings.earningsCents, 0), sql`${bookings.disputeStatus} is distinct from 'open'`);
 
 const sendPayoutNotice = (transaction: ServerContext, trainerId: string, notice: PayoutNotice): Promise<void> =>
   sendNotice(transaction, {...notice, userIds: [trainerId], category: 'payouts', refId: trainerId, path: '/payouts'});
