@@ -15,6 +15,7 @@ import {useRuntime} from '@/hooks/useRuntime';
 import {canOpenScreen, getAccess, type StackParams} from './defineScreen';
 import {createLinkingOptions} from './linking';
 import {SCREENS} from './screens';
+import {StackContainer} from './StackContainer';
 
 const Stack = createNativeStackNavigator<StackParams>();
 
@@ -42,10 +43,12 @@ export const RootNavigator: FC<PropsWithChildren> = ({children}) => {
     <AccountContext value={account}>
       <NavigationContainer linking={linking} theme={theme} documentTitle={DOCUMENT_TITLE}>
         <BottomSheetModalProvider>
-          {/* `lastUnhandled` opens a deep link once its screen becomes available, such as after signing in. */}
-          <Stack.Navigator UNSTABLE_routeNamesChangeBehavior="lastUnhandled" screenOptions={{headerShown: false}}>
-            {screens.map(({name, component}) => <Stack.Screen key={name} name={name} component={component} />)}
-          </Stack.Navigator>
+          <StackContainer>
+            {/* `lastUnhandled` opens a deep link once its screen becomes available, such as after signing in. */}
+            <Stack.Navigator UNSTABLE_routeNamesChangeBehavior="lastUnhandled" screenOptions={{headerShown: false}}>
+              {screens.map(({name, component}) => <Stack.Screen key={name} name={name} component={component} />)}
+            </Stack.Navigator>
+          </StackContainer>
           {account?.status === 'active' && <MemberOverlays />}
           <PermissionSheet />
           {children}

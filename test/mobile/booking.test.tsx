@@ -1,5 +1,6 @@
+import {DateTimePickerAndroid} from '@react-native-community/datetimepicker';
 import {addLocalDays, getLocalDate} from '@repside/contract/time';
-import {fireEvent, screen, waitFor, within} from '@testing-library/react-native';
+import {act, fireEvent, screen, waitFor, within} from '@testing-library/react-native';
 import {parseISO} from 'date-fns/parseISO';
 import {createEventInCalendarAsync} from 'expo-calendar/legacy';
 import {openURL} from 'expo-linking';
@@ -17,6 +18,15 @@ async function openUpcomingBooking() {
   const {items: [{id}]} = await callApi('trainer', 'GET', '/bookings?tab=upcoming');
   await renderApp('trainer', `/bookings/${id}`);
   return callApi('trainer', 'GET', `/bookings/${id}`);
+}
+
+async function pickDate(date) {
+  if (Platform.OS === 'android') {
+    act(() => DateTimePickerAndroid.open.mock.lastCall[0].onValueChange({}, date));
+  } else {
+    fireEvent(screen.UNSAFE_getByType('DateTimePicker'), 'valueChange', {}, date);
+    await pressButton('Done');
+  }
 }
 
 test('requesting a session leads to the Pending bookings', async () => {
@@ -61,8 +71,7 @@ test('a day off is saved from the system date picker', async () => {
   const date = getFutureDate(DAY_OFFSET + 10);
   await renderApp('trainer', '/availability/dates');
   await pressButton(/^First day/);
-  fireEvent(screen.UNSAFE_getByType('DateTimePicker'), 'valueChange', {}, parseISO(date));
-  if (Platform.OS === 'ios') await pressButton('Done');
+  await pickDate(parseISO(date));
   await pressButton('Save time off');
   await screen.findByRole('heading', {name: 'Next 7 days'});
   const {exceptions} = await callApi('trainer', 'GET', '/availability');

@@ -5,8 +5,7 @@ globalThis.WebSocket = require('ws');
 
 jest.mock('@react-native-community/netinfo', () => require('@react-native-community/netinfo/jest/netinfo-mock'));
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
-jest.mock('@gorhom/bottom-sheet', () => require('@gorhom/bottom-sheet/mock'));
-jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
+jest.mock('@react-native-community/datetimepicker', () => ({__esModule: true, default: 'DateTimePicker', DateTimePickerAndroid: {open: jest.fn()}}));
 jest.mock('expo-sqlite', () => require('../support/memorySqlite'));
 jest.mock('expo-crypto', () => require('node:crypto'));
 jest.mock('expo-font', () => ({useFonts: () => [true, null], isLoaded: () => true, loadAsync: async () => {}}));

@@ -1,4 +1,4 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, {DateTimePickerAndroid} from '@react-native-community/datetimepicker';
 import {format} from 'date-fns/format';
 import {parseISO} from 'date-fns/parseISO';
 import {type FC, useState} from 'react';
@@ -23,14 +23,17 @@ export const DateTimeField: FC<DateTimeFieldProps> = ({mode, value, onChange, ..
     closePicker();
     onChange(format(date, valuePattern));
   };
+  const openPicker = (): void => {
+    const initialDate = current ?? new Date();
+    // On Android, the component would reset the dialog's selection on every render.
+    if (Platform.OS === 'android') DateTimePickerAndroid.open({mode, value: initialDate, onValueChange: (event, date) => commitDate(date)});
+    else setDraft(initialDate);
+  };
   return (
     <>
-      <PickerButton {...frame} icon={icon} value={current && format(current, displayPattern)} onPress={() => setDraft(current ?? new Date())} />
-      {draft && Platform.OS === 'android' && (
-        <DateTimePicker mode={mode} value={draft} onValueChange={(event, date) => commitDate(date)} onDismiss={closePicker} />
-      )}
-      {draft && Platform.OS === 'ios' && (
-        <Sheet title={frame.label} onClose={closePicker}>
+      <PickerButton {...frame} icon={icon} value={current && format(current, displayPattern)} onPress={openPicker} />
+      {draft && (
+        <Sheet title={frame.label} isContentDraggable={false} onClose={closePicker}>
           <DateTimePicker mode={mode} display="spinner" value={draft} onValueChange={(event, date) => setDraft(date)} />
           <Button label="Done" onPress={() => commitDate(draft)} />
         </Sheet>

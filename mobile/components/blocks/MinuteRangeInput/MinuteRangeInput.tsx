@@ -6,6 +6,7 @@ import {range} from 'es-toolkit';
 import {type FC, type ReactNode} from 'react';
 import {View} from 'react-native';
 import {type MinuteRange} from '@/utils/weeklyHours';
+import {FieldError} from '../FieldError/FieldError';
 import {Typography} from '../Typography/Typography';
 import {MinuteSelect} from './components/MinuteSelect';
 
@@ -37,7 +38,7 @@ export const MinuteRangeInput: FC<MinuteRangeInputProps> = ({label, value: {star
         />
         {trailing}
       </View>
-      {error ? <Typography role="alert" variant="label" tone="link">{error}</Typography> : null}
+      <FieldError message={error} />
     </View>
   );
 };

@@ -11,7 +11,7 @@ export const RatingLabel: FC<{ratingAvg: number; ratingCount: number}> = ({ratin
   if (ratingCount === 0) return <Badge variant="good" label="New" className="self-start" />;
   const rating = formatRating(ratingAvg);
   return (
-    <View role="img" aria-label={`Rated ${rating} in ${formatCount(ratingCount, 'review')}`} className="flex-row items-center gap-3">
+    <View accessible role="img" aria-label={`Rated ${rating} in ${formatCount(ratingCount, 'review')}`} className="flex-row items-center gap-3">
       <Icon name="star" size={16} tone="star" />
       <Typography variant="strong">{rating}</Typography>
       <Typography variant="caption">({ratingCount})</Typography>

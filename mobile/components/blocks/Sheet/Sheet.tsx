@@ -4,10 +4,17 @@ import {
 import {type FC, type PropsWithChildren, useEffect, useRef} from 'react';
 import {Keyboard, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {useDismissKey} from '@/hooks/useDismissKey';
+import {useModalOverlay} from '@/hooks/useModalOverlay';
 import {IconButton} from '../IconButton/IconButton';
 import {Typography} from '../Typography/Typography';
 import {IsInSheetContext} from './IsInSheetContext';
+
+interface SheetProps {
+  title: string;
+  /** False for content that handles vertical drags itself. The handle always drags the sheet. */
+  isContentDraggable?: boolean;
+  onClose(): void;
+}
 
 const TOP_MARGIN = 40;
 
@@ -16,10 +23,10 @@ const Background: FC<BottomSheetBackgroundProps> = ({style}) => <View style={sty
 const Handle: FC = () => <View className="items-center py-8"><View className="h-4 w-40 rounded-full bg-fill" /></View>;
 
 /** Open while mounted: `{isOpen && <Sheet onClose={() => setIsOpen(false)} />}`. Its children render in a portal, outside the screen's contexts. */
-export const Sheet: FC<PropsWithChildren<{title: string; onClose(): void}>> = ({title, onClose, children}) => {
+export const Sheet: FC<PropsWithChildren<SheetProps>> = ({title, isContentDraggable = true, onClose, children}) => {
   const modal = useRef<BottomSheetModal>(null);
   const insets = useSafeAreaInsets();
-  useDismissKey(onClose);
+  useModalOverlay(onClose);
   useEffect(() => {
     Keyboard.dismiss();
     modal.current?.present();
@@ -33,6 +40,7 @@ export const Sheet: FC<PropsWithChildren<{title: string; onClose(): void}>> = ({
       ref={modal}
       onDismiss={handleDismiss}
       stackBehavior="push"
+      enableContentPanningGesture={isContentDraggable}
       keyboardBlurBehavior="restore"
       topInset={insets.top + TOP_MARGIN}
       accessible={false}
@@ -43,7 +51,7 @@ export const Sheet: FC<PropsWithChildren<{title: string; onClose(): void}>> = ({
       handleComponent={Handle}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <View role="dialog" aria-modal aria-label={title} className="gap-15 px-20" style={{paddingBottom: insets.bottom + 20}}>
+        <View role="dialog" aria-modal aria-label={title} onAccessibilityEscape={onClose} className="gap-15 px-20" style={{paddingBottom: insets.bottom + 20}}>
           <View className="flex-row items-center">
             <Typography role="heading" aria-level={2} variant="figure" className="flex-1">{title}</Typography>
             <IconButton icon="close" label="Close" tone="muted" className="-mr-10" onPress={onClose} />

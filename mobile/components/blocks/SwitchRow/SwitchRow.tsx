@@ -3,6 +3,7 @@ import {Switch, View} from 'react-native';
 import {usePalette} from '@/hooks/usePalette';
 import {type FieldProps} from '@/types/FieldProps';
 import {mergeClasses} from '@/utils/mergeClasses';
+import {FieldError} from '../FieldError/FieldError';
 import {Typography} from '../Typography/Typography';
 
 export const SwitchRow: FC<FieldProps<boolean> & {isDisabled?: boolean}> = ({label, hint, error, value, onChange, isDisabled, className}) => {
@@ -14,10 +15,11 @@ export const SwitchRow: FC<FieldProps<boolean> & {isDisabled?: boolean}> = ({lab
       <View className="flex-1">
         <Typography variant="strong">{label}</Typography>
         {hint ? <Typography variant="caption">{hint}</Typography> : null}
-        {error ? <Typography role="alert" variant="label" tone="link">{error}</Typography> : null}
+        <FieldError message={error} />
       </View>
       <Switch
-        aria-label={label}
+        // React Native's Switch ignores `aria-label`.
+        accessibilityLabel={label}
         value={value}
         disabled={isDisabled}
         onValueChange={onChange}

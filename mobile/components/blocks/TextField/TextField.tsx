@@ -18,6 +18,8 @@ export const TextField: FC<TextFieldProps> = ({label, error, hint, className, on
         aria-label={label}
         onChangeText={onChange}
         placeholderTextColor={palette.muted}
+        // iOS scrolls a focused multiline input clear of the keyboard only if the input does not scroll itself.
+        scrollEnabled={!inputProps.multiline}
         textAlignVertical={inputProps.multiline ? 'top' : 'center'}
         className={mergeClasses(getInputClasses(error), inputProps.multiline && 'min-h-110')}
         {...inputProps}

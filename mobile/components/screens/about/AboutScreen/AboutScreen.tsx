@@ -10,7 +10,7 @@ import {RowGroup} from '@/components/blocks/RowGroup/RowGroup';
 import {ScrollArea} from '@/components/blocks/ScrollArea/ScrollArea';
 import {Typography} from '@/components/blocks/Typography/Typography';
 import {type ScreenProps} from '@/routes/defineScreen';
-import {openExternalUrl} from '@/components/screens/teams/shared/openExternalUrl';
+import {openExternalUrl} from '@/utils/device/openExternalUrl';
 import {ContactRow} from '../ContactRow/ContactRow';
 import {LaunchStatesCard} from '../LaunchStatesCard/LaunchStatesCard';
 

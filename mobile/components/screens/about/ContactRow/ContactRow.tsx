@@ -2,7 +2,7 @@ import {useQuery} from '@tanstack/react-query';
 import {type FC} from 'react';
 import {ListRow} from '@/components/blocks/ListRow/ListRow';
 import {getServiceInfoOptions} from '@/generated/@tanstack/react-query.gen';
-import {openExternalUrl} from '@/components/screens/teams/shared/openExternalUrl';
+import {openExternalUrl} from '@/utils/device/openExternalUrl';
 
 export const ContactRow: FC<{title: string}> = ({title}) => {
   const {data, isLoading} = useQuery(getServiceInfoOptions());

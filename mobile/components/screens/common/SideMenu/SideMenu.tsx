@@ -3,7 +3,7 @@ import {type FC, type PropsWithChildren, useEffect} from 'react';
 import {Pressable, StyleSheet, View} from 'react-native';
 import Animated, {useAnimatedStyle, useSharedValue, withTiming} from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
-import {useDismissKey} from '@/hooks/useDismissKey';
+import {useModalOverlay} from '@/hooks/useModalOverlay';
 import {type ScreenDefinition} from '@/routes/defineScreen';
 import {isSideMenuOpenAtom} from '@/utils/sideMenuAtom';
 import {MenuContent} from './components/MenuContent';
@@ -17,9 +17,9 @@ const SlidingPanel: FC<PropsWithChildren<{onClose(): void}>> = ({onClose, childr
   const backdropStyle = useAnimatedStyle(() => ({opacity: progress.get() / 2}));
   const slideOut = (): void => progress.set(withTiming(0, TIMING, () => scheduleOnRN(onClose)));
   useEffect(() => progress.set(withTiming(1, TIMING)), [progress]);
-  useDismissKey(slideOut);
+  useModalOverlay(slideOut);
   return (
-    <View role="dialog" aria-modal aria-label="Menu" style={StyleSheet.absoluteFill}>
+    <View role="dialog" aria-modal aria-label="Menu" onAccessibilityEscape={slideOut} style={StyleSheet.absoluteFill}>
       <Animated.View style={[StyleSheet.absoluteFill, backdropStyle]}>
         <Pressable role="button" aria-label="Close menu" className="flex-1 bg-black" onPress={slideOut} />
       </Animated.View>

@@ -9,8 +9,8 @@ import {Sheet} from '@/components/blocks/Sheet/Sheet';
 import {SubmitButton} from '@/components/blocks/SubmitButton/SubmitButton';
 import {Typography} from '@/components/blocks/Typography/Typography';
 import {copyLink} from '@/components/screens/teams/shared/copyLink';
-import {openExternalUrl} from '@/components/screens/teams/shared/openExternalUrl';
 import {createCalendarFeedMutation, getCalendarFeedOptions, revokeCalendarFeedMutation} from '@/generated/@tanstack/react-query.gen';
+import {openExternalUrl} from '@/utils/device/openExternalUrl';
 
 // Android has no handler for `webcal:`, so Google Calendar's subscription page takes the address there.
 function buildSubscriptionUrl(feedUrl: string): string {

@@ -3,8 +3,8 @@ import {Card} from '@/components/blocks/Card/Card';
 import {ListRow} from '@/components/blocks/ListRow/ListRow';
 import {RowGroup} from '@/components/blocks/RowGroup/RowGroup';
 import {Typography} from '@/components/blocks/Typography/Typography';
-import {openExternalUrl} from '@/components/screens/teams/shared/openExternalUrl';
 import {type TeamPlayerRecord} from '@/generated/types.gen';
+import {openExternalUrl} from '@/utils/device/openExternalUrl';
 
 // In a `tel:` URL a comma is the pause before an extension.
 const buildPhoneUrl = (phone: string): string => `tel:${phone.replace(/e?xt?/i, ',').replace(/[^\d+,]/g, '')}`;

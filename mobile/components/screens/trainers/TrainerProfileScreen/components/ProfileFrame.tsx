@@ -40,7 +40,7 @@ export const ProfileFrame: FC<PropsWithChildren<ProfileFrameProps>> = ({title, a
         tabIndex={0}
         scrollEventThrottle={16}
         onScroll={({nativeEvent}) => setIsCollapsed(nativeEvent.contentOffset.y > COLLAPSE_OFFSET)}
-        refreshControl={<PullToRefresh />}
+        refreshControl={<PullToRefresh progressViewOffset={insets.top} />}
         contentContainerClassName="grow bg-page"
       >
         <View className="bg-black px-15 pb-15" style={{paddingTop: insets.top + BAR_HEIGHT}}>

@@ -1,5 +1,6 @@
 import {type FC, type ReactElement, useEffect, useLayoutEffect, useRef, useState} from 'react';
 import {FlatList, type LayoutChangeEvent, type ListRenderItemInfo, type NativeScrollEvent, type NativeSyntheticEvent, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {PullToRefresh} from '@/components/blocks/PullToRefresh/PullToRefresh';
 import {type Video} from '@/generated/types.gen';
 import {VideoSlide} from '../../VideoSlide/VideoSlide';
@@ -17,6 +18,7 @@ const TOP_ANCHOR = {index: 0, feedPosition: Infinity};
 
 /** Uses FlatList, because a slide holds playback state that FlashList would recycle into another video. */
 export const FeedPager: FC<FeedPagerProps> = ({videos, fetchNextPage}) => {
+  const insets = useSafeAreaInsets();
   const list = useRef<FlatList<Video>>(null);
   const [slideHeight, setSlideHeight] = useState(0);
   const [anchor, setAnchor] = useState(TOP_ANCHOR);
@@ -70,7 +72,7 @@ export const FeedPager: FC<FeedPagerProps> = ({videos, fetchNextPage}) => {
           windowSize={RENDERED_SLIDE_COUNT}
           scrollEventThrottle={50}
           onScroll={handleScroll}
-          refreshControl={<PullToRefresh />}
+          refreshControl={<PullToRefresh progressViewOffset={insets.top} />}
         />
       )}
     </View>

@@ -24,6 +24,8 @@ export const LoopingPlayer: FC<LoopingPlayerProps> = ({video, isActive, isSuspen
   const {apiUrl} = useRuntime();
   const player = useVideoPlayer(apiUrl + video.videoUrl, (newPlayer) => {
     newPlayer.loop = true;
+    // The default on iOS stops other apps' audio even while the video is muted.
+    newPlayer.audioMixingMode = 'auto';
   });
   const [isReady, setIsReady] = useState(false);
   const [isPausedByUser, setIsPausedByUser] = useState(false);
