@@ -1,9 +1,9 @@
 import {type ReactElement, useState} from 'react';
-import {Button} from '@/components/blocks/Button/Button';
 import {Icon, type IconName} from '@/components/blocks/Icon/Icon';
 import {ListRow} from '@/components/blocks/ListRow/ListRow';
 import {RowGroup} from '@/components/blocks/RowGroup/RowGroup';
 import {Sheet} from '@/components/blocks/Sheet/Sheet';
+import {SubmitButton} from '@/components/blocks/SubmitButton/SubmitButton';
 import {Touchable} from '@/components/blocks/Touchable/Touchable';
 
 export interface Choice<Value> {
@@ -20,7 +20,7 @@ interface ChoiceRowProps<Value> {
   onChange(value: Value): void;
   /** Shown while `value` is none of `choices`. */
   placeholder: Omit<Choice<Value>, 'value'>;
-  /** A button under the choices that adds another. */
+  /** A button under the choices that adds another on the server. */
   addAction?: {label: string; onPress(): void};
 }
 
@@ -48,7 +48,7 @@ export const ChoiceRow = <Value,>({label, choices, value, onChange, placeholder,
               <ListRow key={String(choice.value)} {...choice} isSelected={choice.value === value} onPress={() => selectChoice(choice)} />
             ))}
           </RowGroup>
-          {addAction && <Button variant="secondary" icon="plus" label={addAction.label} onPress={addChoice} />}
+          {addAction && <SubmitButton variant="secondary" icon="plus" label={addAction.label} isPending={false} onPress={addChoice} />}
         </Sheet>
       )}
     </>

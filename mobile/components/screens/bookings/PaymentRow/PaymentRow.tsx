@@ -1,6 +1,7 @@
 import {formatCard} from '@repside/contract/money';
 import {type FC} from 'react';
 import {ListRow} from '@/components/blocks/ListRow/ListRow';
+import {SubmitRow} from '@/components/blocks/SubmitRow/SubmitRow';
 import {type PaymentChoice} from '@/hooks/usePaymentChoice';
 import {parseRequestError} from '@/utils/requestErrors';
 import {type Choice, ChoiceRow} from '../ChoiceRow/ChoiceRow';
@@ -16,7 +17,7 @@ export const PaymentRow: FC<{payment: PaymentChoice}> = ({payment: {canPay, canA
 
   const cardChoices = cardsQuery.data.map((card): Choice<string | null> => ({value: card.id, icon: 'credit-card-outline', title: formatCard(card)}));
   const choices = canAskGuardian ? [...cardChoices, GUARDIAN_CHOICE] : cardChoices;
-  if (choices.length === 0) return <ListRow icon="credit-card-plus-outline" title="No saved card" subtitle="Add one to book" onPress={addCard} />;
+  if (choices.length === 0) return <SubmitRow icon="credit-card-plus-outline" title="No saved card" subtitle="Add one to book" onPress={addCard} />;
   return (
     <ChoiceRow
       label="Pay with"

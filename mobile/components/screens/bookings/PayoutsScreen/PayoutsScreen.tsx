@@ -1,12 +1,12 @@
 import {useInfiniteQuery, useMutation, useQuery} from '@tanstack/react-query';
 import {type FC, useState} from 'react';
 import {Card} from '@/components/blocks/Card/Card';
-import {ListRow} from '@/components/blocks/ListRow/ListRow';
 import {Page} from '@/components/blocks/Page/Page';
 import {PagedList} from '@/components/blocks/PagedList/PagedList';
 import {QueryView} from '@/components/blocks/QueryView/QueryView';
 import {SegmentedTabs} from '@/components/blocks/SegmentedTabs/SegmentedTabs';
 import {SubmitButton} from '@/components/blocks/SubmitButton/SubmitButton';
+import {SubmitRow} from '@/components/blocks/SubmitRow/SubmitRow';
 import {getPayoutsOptions, listEarningsInfiniteOptions, listPayoutHistoryInfiniteOptions} from '@/generated/@tanstack/react-query.gen';
 import {createPayoutLink, refreshPayouts} from '@/generated/sdk.gen';
 import {CURSOR_PAGING} from '@/utils/cursorPaging';
@@ -38,7 +38,7 @@ export const PayoutsScreen: FC = () => {
       <QueryView query={summaryQuery} skeletonRowCount={1}>{(summary) => <BalanceSummary summary={summary} />}</QueryView>
       {accountStatus === 'ready' && (
         <Card className="py-2">
-          <ListRow icon="bank-check" title="Payouts are on" subtitle="Manage your bank details" onPress={accountVisit.mutate} />
+          <SubmitRow icon="bank-check" title="Payouts are on" subtitle="Manage your bank details" onPress={accountVisit.mutate} />
         </Card>
       )}
       <SegmentedTabs options={SECTION_OPTIONS} value={section} onChange={setSection} />

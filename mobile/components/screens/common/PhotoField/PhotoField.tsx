@@ -6,12 +6,14 @@ import {FieldFrame} from '@/components/blocks/FieldFrame/FieldFrame';
 import {IconButton} from '@/components/blocks/IconButton/IconButton';
 import {SubmitButton} from '@/components/blocks/SubmitButton/SubmitButton';
 import {uploadImage} from '@/generated/sdk.gen';
+import {useIsOnline} from '@/hooks/useIsOnline';
 import {type FieldProps} from '@/types/FieldProps';
 import {buildUploadRequest} from '@/utils/device/buildUploadRequest';
 import {type MediaSource, pickMedia} from '@/utils/device/pickMedia';
 
 /** Uploads a profile photo or logo. The value is the image's id; `name` supplies the initials shown without one. */
 export const PhotoField: FC<FieldProps<string | null> & {name: string}> = ({name, value, onChange, ...frame}) => {
+  const isOnline = useIsOnline();
   const upload = useMutation({
     meta: {skipRefresh: true},
     async mutationFn(source: MediaSource) {
@@ -26,7 +28,7 @@ export const PhotoField: FC<FieldProps<string | null> & {name: string}> = ({name
         <SubmitButton variant="secondary" label="Choose photo" className="flex-1" isPending={upload.isPending} onPress={() => upload.mutate('library')} />
         {value
           ? <IconButton icon="trash-can-outline" label="Remove photo" onPress={() => onChange(null)} />
-          : <IconButton icon="camera-outline" label="Take a photo" isDisabled={upload.isPending} onPress={() => upload.mutate('camera')} />}
+          : <IconButton icon="camera-outline" label="Take a photo" isDisabled={!isOnline || upload.isPending} onPress={() => upload.mutate('camera')} />}
       </View>
     </FieldFrame>
   );

@@ -5,6 +5,7 @@ import {type FC} from 'react';
 import {Card} from '@/components/blocks/Card/Card';
 import {ListRow} from '@/components/blocks/ListRow/ListRow';
 import {RowGroup} from '@/components/blocks/RowGroup/RowGroup';
+import {SubmitRow} from '@/components/blocks/SubmitRow/SubmitRow';
 import {exportTeamFile} from '@/generated/sdk.gen';
 import {type Team} from '@/generated/types.gen';
 import {exportCsvFile} from '@/utils/device/exportCsvFile';
@@ -34,7 +35,7 @@ export const SpreadsheetCard: FC<{team: Team}> = ({team}) => {
           />
         ))}
         {CSV_KINDS.map((kind) => (
-          <ListRow key={kind} icon="tray-arrow-up" title={`Export the ${kind}`} subtitle={EXPORT_SUBTITLES[kind]} onPress={() => download.mutate(kind)} />
+          <SubmitRow key={kind} icon="tray-arrow-up" title={`Export the ${kind}`} subtitle={EXPORT_SUBTITLES[kind]} onPress={() => download.mutate(kind)} />
         ))}
       </RowGroup>
     </Card>
