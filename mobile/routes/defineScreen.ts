@@ -23,7 +23,7 @@ declare global {
 }
 
 /** The role of an active account, or the stage that comes before it. */
-export type Access = Role | Exclude<AccountStatus, 'active'> | 'signed_out';
+type Access = Role | Exclude<AccountStatus, 'active'> | 'signed_out';
 
 export interface ScreenDefinition<Name extends keyof StackParams = keyof StackParams, Props = object> {
   name: Name;

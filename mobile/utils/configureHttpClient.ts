@@ -7,7 +7,7 @@ import {type SessionService} from './SessionService/SessionService';
 
 const TIMEOUT_MS = 30_000;
 
-export const OFFLINE_MESSAGE = 'You’re offline. Reconnect to make changes.';
+const OFFLINE_MESSAGE = 'You’re offline. Reconnect to make changes.';
 
 export function configureHttpClient(apiUrl: string, session: SessionService, queryClient: QueryClient): void {
   client.setConfig({baseURL: apiUrl, timeout: TIMEOUT_MS, auth: () => session.credentials?.token});

@@ -21,7 +21,8 @@ export const WEEKDAY_OPTIONS = [
   {value: 0, label: 'Sunday', shortLabel: 'Sun'},
 ];
 
-const formatShortTime = (minuteOfDay: number): string => formatMinuteOfDay(minuteOfDay).replace(':00', '');
+/** `9 AM` or `12:30 PM` */
+export const formatShortTime = (minuteOfDay: number): string => formatMinuteOfDay(minuteOfDay).replace(':00', '');
 
 /** `9 AM – 12:30 PM` */
 export const formatMinuteRange = ({startMinute, endMinute}: MinuteRange): string => `${formatShortTime(startMinute)} – ${formatShortTime(endMinute)}`;

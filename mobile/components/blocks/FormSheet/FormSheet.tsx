@@ -1,6 +1,6 @@
 import {type AnyFormApi} from '@tanstack/react-form';
 import {type FC, type PropsWithChildren, useState} from 'react';
-import {ConfirmSheet} from '../ConfirmSheet/ConfirmSheet';
+import {DiscardSheet} from '../DiscardSheet/DiscardSheet';
 import {FormButton} from '../FormButton/FormButton';
 import {Sheet} from '../Sheet/Sheet';
 
@@ -14,18 +14,7 @@ interface FormSheetProps {
 /** A sheet that is one form from `useRequestForm`. It asks before discarding changes. */
 export const FormSheet: FC<PropsWithChildren<FormSheetProps>> = ({form, title, submitLabel, onClose, children}) => {
   const [isConfirming, setIsConfirming] = useState(false);
-  if (isConfirming) {
-    return (
-      <ConfirmSheet
-        title="Discard changes?"
-        text="What you entered hasn’t been saved."
-        confirmLabel="Discard"
-        cancelLabel="Keep editing"
-        onConfirm={onClose}
-        onClose={() => setIsConfirming(false)}
-      />
-    );
-  }
+  if (isConfirming) return <DiscardSheet onConfirm={onClose} onClose={() => setIsConfirming(false)} />;
   return (
     <Sheet title={title} onClose={() => (form.state.isDefaultValue ? onClose() : setIsConfirming(true))}>
       {children}

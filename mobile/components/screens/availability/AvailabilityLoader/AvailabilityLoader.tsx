@@ -1,8 +1,6 @@
 import {useQuery} from '@tanstack/react-query';
 import {type FC, type ReactElement} from 'react';
-import {Page} from '@/components/blocks/Page/Page';
-import {QueryView} from '@/components/blocks/QueryView/QueryView';
-import {ScrollArea} from '@/components/blocks/ScrollArea/ScrollArea';
+import {LoadingPage} from '@/components/blocks/LoadingPage/LoadingPage';
 import {getAvailabilityOptions} from '@/generated/@tanstack/react-query.gen';
 import {type Availability} from '@/generated/types.gen';
 
@@ -10,5 +8,5 @@ import {type Availability} from '@/generated/types.gen';
 export const AvailabilityLoader: FC<{title: string; children(availability: Availability): ReactElement}> = ({title, children}) => {
   const query = useQuery(getAvailabilityOptions());
   if (query.data) return children(query.data);
-  return <Page title={title}><ScrollArea><QueryView query={query}>{() => null}</QueryView></ScrollArea></Page>;
+  return <LoadingPage title={title} query={query} />;
 };

@@ -5,9 +5,8 @@ import {formatSports} from '@repside/contract/sports';
 import {addLocalDays, getLocalDate} from '@repside/contract/time';
 import {keepPreviousData, useQuery} from '@tanstack/react-query';
 import {type FC, useState} from 'react';
+import {LoadingPage} from '@/components/blocks/LoadingPage/LoadingPage';
 import {Page} from '@/components/blocks/Page/Page';
-import {QueryView} from '@/components/blocks/QueryView/QueryView';
-import {ScrollArea} from '@/components/blocks/ScrollArea/ScrollArea';
 import {SegmentedTabs} from '@/components/blocks/SegmentedTabs/SegmentedTabs';
 import {getFacilityTrainerMetricsOptions} from '@/generated/@tanstack/react-query.gen';
 import {type ScreenProps} from '@/routes/defineScreen';
@@ -28,7 +27,7 @@ export const FacilityTrainerScreen: FC<ScreenProps<'FacilityTrainer'>> = ({route
   const [dayCount, setDayCount] = useState(DEFAULT_METRIC_DAY_COUNT);
   const [section, setSection] = useState<'upcoming' | 'past'>('upcoming');
   const query = useQuery({...getFacilityTrainerMetricsOptions({path: {id: facilityId, trainerId}, query: {dayCount}}), placeholderData: keepPreviousData});
-  if (!query.data || isAccessDenied(query.error)) return <Page title="Trainer"><ScrollArea><QueryView query={query}>{() => null}</QueryView></ScrollArea></Page>;
+  if (!query.data || isAccessDenied(query.error)) return <LoadingPage title="Trainer" query={query} />;
 
   const {facility, trainer} = query.data;
   const today = getLocalDate(new Date(), facility.timeZone);

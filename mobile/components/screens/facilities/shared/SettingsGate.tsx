@@ -1,8 +1,6 @@
 import {useQuery} from '@tanstack/react-query';
 import {type FC, type ReactNode} from 'react';
-import {Page} from '@/components/blocks/Page/Page';
-import {QueryView} from '@/components/blocks/QueryView/QueryView';
-import {ScrollArea} from '@/components/blocks/ScrollArea/ScrollArea';
+import {LoadingPage} from '@/components/blocks/LoadingPage/LoadingPage';
 import {getFacilitySettingsOptions} from '@/generated/@tanstack/react-query.gen';
 import {type FacilitySettings} from '@/generated/types.gen';
 import {isAccessDenied} from '@/utils/requestErrors';
@@ -17,5 +15,5 @@ interface SettingsGateProps {
 export const SettingsGate: FC<SettingsGateProps> = ({title, facilityId, children}) => {
   const query = useQuery(getFacilitySettingsOptions({path: {id: facilityId}}));
   if (query.data && !isAccessDenied(query.error)) return children(query.data);
-  return <Page title={title}><ScrollArea><QueryView query={query}>{() => null}</QueryView></ScrollArea></Page>;
+  return <LoadingPage title={title} query={query} />;
 };

@@ -2,9 +2,7 @@ import {childProfileSchema} from '@repside/contract/inputs/family';
 import {getFirstName} from '@repside/contract/people';
 import {useQuery} from '@tanstack/react-query';
 import {type FC} from 'react';
-import {Page} from '@/components/blocks/Page/Page';
-import {QueryView} from '@/components/blocks/QueryView/QueryView';
-import {ScrollArea} from '@/components/blocks/ScrollArea/ScrollArea';
+import {LoadingPage} from '@/components/blocks/LoadingPage/LoadingPage';
 import {ProfileForm} from '@/components/screens/account/ProfileForm/ProfileForm';
 import {getChildOptions} from '@/generated/@tanstack/react-query.gen';
 import {updateChild} from '@/generated/sdk.gen';
@@ -13,7 +11,7 @@ import {type ScreenProps} from '@/routes/defineScreen';
 export const EditChildScreen: FC<ScreenProps<'EditChild'>> = ({route}) => {
   const path = {id: route.params.childId};
   const query = useQuery(getChildOptions({path}));
-  if (!query.data) return <Page leading="close" title="Edit profile"><ScrollArea><QueryView query={query}>{() => null}</QueryView></ScrollArea></Page>;
+  if (!query.data) return <LoadingPage leading="close" title="Edit profile" query={query} />;
   return (
     <ProfileForm
       title={`Edit ${getFirstName(query.data.name)}`}

@@ -3,7 +3,7 @@ import {getFirstDate} from '@repside/contract/teamEvents';
 import {useQuery} from '@tanstack/react-query';
 import {pick} from 'es-toolkit';
 import {type FC} from 'react';
-import {LoadingPage} from '@/components/screens/teams/shared/LoadingPage';
+import {LoadingPage} from '@/components/blocks/LoadingPage/LoadingPage';
 import {useSettledData} from '@/components/screens/teams/shared/useSettledData';
 import {getTeamDashboardOptions, getTeamEventOptions} from '@/generated/@tanstack/react-query.gen';
 import {type TeamEvent} from '@/generated/types.gen';

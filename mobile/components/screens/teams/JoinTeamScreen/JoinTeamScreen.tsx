@@ -1,9 +1,9 @@
 import {useQuery} from '@tanstack/react-query';
 import {type FC} from 'react';
 import {EmptyState} from '@/components/blocks/EmptyState/EmptyState';
+import {LoadingPage} from '@/components/blocks/LoadingPage/LoadingPage';
 import {Page} from '@/components/blocks/Page/Page';
 import {ScrollArea} from '@/components/blocks/ScrollArea/ScrollArea';
-import {LoadingPage} from '@/components/screens/teams/shared/LoadingPage';
 import {listHouseholdAthletesOptions} from '@/generated/@tanstack/react-query.gen';
 import {type ScreenProps} from '@/routes/defineScreen';
 import {JoinForm} from './components/JoinForm';

@@ -1,6 +1,6 @@
 import {useQuery} from '@tanstack/react-query';
 import {type FC} from 'react';
-import {LoadingPage} from '@/components/screens/teams/shared/LoadingPage';
+import {LoadingPage} from '@/components/blocks/LoadingPage/LoadingPage';
 import {useSettledData} from '@/components/screens/teams/shared/useSettledData';
 import {getTeamPlayerRecordOptions} from '@/generated/@tanstack/react-query.gen';
 import {type ScreenProps} from '@/routes/defineScreen';

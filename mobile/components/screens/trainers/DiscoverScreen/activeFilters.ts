@@ -1,12 +1,11 @@
-import {formatMinuteOfDay} from '@repside/contract/formatTime';
 import {type TrainerFilters} from '@repside/contract/inputs/trainerFilters';
 import {formatPrice} from '@repside/contract/money';
 import {listSpecialties} from '@repside/contract/specialties';
 import {type Sport, SPORT_LABELS} from '@repside/contract/sports';
 import {GENDER_LABELS} from '@repside/contract/trainers';
-import {WEEKDAY_OPTIONS} from '@/utils/weeklyHours';
+import {formatShortTime, WEEKDAY_OPTIONS} from '@/utils/weeklyHours';
 
-export interface ActiveFilter {
+interface ActiveFilter {
   label: string;
   /** The properties to remove to clear this filter. */
   keys: (keyof TrainerFilters)[];
@@ -19,8 +18,6 @@ function formatRange(low: number | undefined, high: number | undefined, formatBo
   return high === undefined ? `From ${formatBound(low)}` : `${formatBound(low)}–${formatBound(high)}`;
 }
 
-export const formatHour = (minuteOfDay: number): string => formatMinuteOfDay(minuteOfDay).replace(':00', '');
-
 const formatWeekdays = (digits: string): string =>
   WEEKDAY_GROUP_LABELS[digits] ?? WEEKDAY_OPTIONS.filter(({value}) => digits.includes(String(value))).map(({shortLabel}) => shortLabel).join(', ');
 
@@ -29,7 +26,7 @@ export function listActiveFilters(filters: TrainerFilters): ActiveFilter[] {
     {keys: ['sport'], label: filters.sport && SPORT_LABELS[filters.sport]},
     {keys: ['specialty'], label: filters.specialty},
     {keys: ['weekdays'], label: filters.weekdays && formatWeekdays(filters.weekdays)},
-    {keys: ['startMinute', 'endMinute'], label: formatRange(filters.startMinute, filters.endMinute, formatHour, 'Until')},
+    {keys: ['startMinute', 'endMinute'], label: formatRange(filters.startMinute, filters.endMinute, formatShortTime, 'Until')},
     {keys: ['minPriceCents', 'maxPriceCents'], label: formatRange(filters.minPriceCents, filters.maxPriceCents, formatPrice, 'Up to')},
     {keys: ['gender'], label: filters.gender && GENDER_LABELS[filters.gender]},
   ];

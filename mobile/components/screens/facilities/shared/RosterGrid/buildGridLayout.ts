@@ -8,7 +8,7 @@ export type GridGrouping = 'space' | 'trainer';
 
 export type GridSession = MinuteRange & {label: string; booking: RosterBooking};
 
-export interface GridRow {
+interface GridRow {
   id: string;
   label: string;
   sessions: GridSession[];

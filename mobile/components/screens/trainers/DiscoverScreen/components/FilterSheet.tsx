@@ -11,13 +11,14 @@ import {SelectField} from '@/components/blocks/SelectField/SelectField';
 import {Sheet} from '@/components/blocks/Sheet/Sheet';
 import {bindField} from '@/hooks/useRequestForm';
 import {SPORT_OPTIONS} from '@/utils/sportIcons';
+import {formatShortTime} from '@/utils/weeklyHours';
 import {buildSpecialtyOptions, GENDER_OPTIONS} from '../../trainerOptions';
-import {formatHour, listSportSpecialties, retainSpecialty} from '../activeFilters';
+import {listSportSpecialties, retainSpecialty} from '../activeFilters';
 import {OptionalChipRow} from './OptionalChipRow';
 import {WeekdayField} from './WeekdayField';
 
 const buildHourOptions = (hours: number[]): {value: number | undefined; label: string}[] =>
-  [{value: undefined, label: 'Any time'}, ...hours.map((hour) => ({value: hour * 60, label: formatHour(hour * 60)}))];
+  [{value: undefined, label: 'Any time'}, ...hours.map((hour) => ({value: hour * 60, label: formatShortTime(hour * 60)}))];
 
 const START_OPTIONS = buildHourOptions(range(5, 23));
 const END_OPTIONS = buildHourOptions(range(6, 24));
