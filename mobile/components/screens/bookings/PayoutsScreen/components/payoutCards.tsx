@@ -58,7 +58,19 @@ const PAYOUT_STATES = {
   failed: {text: 'Returned to your balance. Check your bank details.', badge: {label: 'Failed', variant: 'danger'}},
 } as const;
 
+/** A negative payout debits the trainer's bank, when a refund comes after the earnings were paid out. */
+const DEBIT_TEXTS = {
+  pending: 'To be taken from your bank to cover a refund',
+  paid: 'Taken from your bank to cover a refund',
+  failed: 'Your bank refused this withdrawal. Check your bank details.',
+};
+
 /** The processor gives the arrival date as midnight UTC. */
 export const PayoutCard: FC<{payout: BankPayout}> = ({payout: {status, amountCents, arrivalAt}}) => (
-  <AmountCard title={formatInstant(arrivalAt, 'date', 'UTC')} lines={[PAYOUT_STATES[status].text]} cents={amountCents} badge={PAYOUT_STATES[status].badge} />
+  <AmountCard
+    title={formatInstant(arrivalAt, 'date', 'UTC')}
+    lines={[amountCents < 0 ? DEBIT_TEXTS[status] : PAYOUT_STATES[status].text]}
+    cents={amountCents}
+    badge={PAYOUT_STATES[status].badge}
+  />
 );

@@ -15,7 +15,8 @@ const SUGGESTED_REASONS: Record<DocumentKind, string[]> = {
 };
 
 export const CaseActions: FC<{documentCase: DocumentCase; onDecided(): void}> = ({documentCase, onDecided}) => {
-  const {document, trainer, canApprove, canReject} = documentCase;
+  const {document, trainer, flags, canApprove, canReject} = documentCase;
+  const rejectionPrefix = flags.includes('result_not_passing') ? 'This result also ends any earlier background check.' : 'Without another approved one,';
   const [openSheet, setOpenSheet] = useState<'approve' | 'reject'>();
   const closeSheet = (): void => setOpenSheet(undefined);
   const finishDecision = (title: string): void => {
@@ -31,7 +32,7 @@ export const CaseActions: FC<{documentCase: DocumentCase; onDecided(): void}> = 
       {openSheet === 'reject' && (
         <ReasonSheet
           title="Reject this document?"
-          text={`Without another approved one, ${getFirstName(trainer.name)} is hidden and every upcoming session is refunded.`}
+          text={`${rejectionPrefix} ${getFirstName(trainer.name)} is hidden and every upcoming session is refunded.`}
           suggestions={SUGGESTED_REASONS[document.kind]}
           submitLabel="Reject document"
           sendRequest={(body) => rejectDocument({path: {id: document.id}, body})}
