@@ -1,4 +1,3 @@
-import {timingSafeEqual} from 'node:crypto';
 import {formatMoney} from '@repside/contract/money';
 import {eq} from 'drizzle-orm';
 import {identities, users} from '#server/db/schema/accounts';
@@ -7,7 +6,7 @@ import {type ServerContext} from '#server/ServerContext';
 import {getProcessorReturnUrl} from '#server/services/CardService/savedCards';
 import {enqueueMail} from '#server/services/MailService/mailDelivery';
 import {consumeRateLimit} from '#server/services/RateLimitService/rateLimits';
-import {hashToken, signValue} from '#server/services/SecretService/secrets';
+import {isSameSecret, signValue} from '#server/services/SecretService/secrets';
 import {ensurePayoutAccount, PAYOUT_REQUEST_LIMIT} from './payoutAccounts';
 
 const signClaim = (context: ServerContext, trainerId: string): string => signValue(context, 'payout-claim', trainerId);
@@ -28,9 +27,7 @@ export async function enqueueClaimMail(transaction: ServerContext, trainerId: st
 
 /** Returns the onboarding URL for a mailed link. The link stops working once onboarding is finished, so it cannot change bank details. */
 export async function createClaimOnboardingUrl(context: ServerContext, trainerId: string, signature: string): Promise<string> {
-  // Hashing gives both sides the equal length that `timingSafeEqual` requires.
-  const isValid = timingSafeEqual(Buffer.from(hashToken(signature)), Buffer.from(hashToken(signClaim(context, trainerId))));
-  if (!isValid) throw new RequestError('not_found', 'We couldn’t find that link');
+  if (!isSameSecret(signature, signClaim(context, trainerId))) throw new RequestError('not_found', 'We couldn’t find that link');
   await consumeRateLimit(context, PAYOUT_REQUEST_LIMIT, trainerId);
   const {accountId} = await ensurePayoutAccount(context, trainerId);
   if ((await context.cards.getPayoutAccount(accountId)).isReady) throw new RequestError('expired', 'Payouts are already set up');
