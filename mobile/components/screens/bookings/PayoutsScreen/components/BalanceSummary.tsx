@@ -30,7 +30,7 @@ export const BalanceSummary: FC<{summary: PayoutBalances}> = ({summary: {account
       />
     )}
     {heldCents > 0 && (
-      <Callout variant="waiting" title={`${formatMoney(heldCents)} is held`} text="A family reported a problem. Refund the session, or wait for Repside to decide." />
+      <Callout variant="waiting" title={`${formatMoney(heldCents)} is held`} text="A family reported a problem or disputed a charge. Open the session for details." />
     )}
   </>
 );
