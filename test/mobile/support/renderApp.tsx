@@ -14,6 +14,7 @@ beforeEach(() => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 });
 
+// Clearing the cache cancels its garbage collection timers, which would keep Jest running.
 afterEach(async () => {
   cleanup();
   await runtime?.queryClient.cancelQueries();
