@@ -12,6 +12,8 @@ export interface Word extends Box {
   text: string;
   /** From 0 to 100. */
   confidence: number;
+  /** Oversized lettering at any angle, read separately from the page. Its box is not in page coordinates. */
+  isStamp?: boolean;
 }
 
 /** Each pass prepares and segments the page differently, so that their errors differ. */

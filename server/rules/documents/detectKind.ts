@@ -1,11 +1,12 @@
 import {type DocumentKind} from '@repside/contract/verification';
 import {median} from 'es-toolkit';
 import {STATE_NAMES} from '#server/data/stateNames';
+import {type Word} from '#server/ports/FileReader';
 import {findMrzDates} from './findMrzDates';
 import {type Cell} from './textLayout';
 import {joinAlternatives} from './vocabulary';
 
-/** `other` is a document that is recognisably neither kind, such as a membership card or a receipt. */
+/** `other` is a document that is recognisably neither kind, such as a membership card or a receipt, or one that is marked as void. */
 export type DetectedKind = DocumentKind | 'other';
 
 const createPattern = (...sources: string[]): RegExp => new RegExp(`\\b${joinAlternatives(...sources)}\\b`, 'i');
@@ -34,7 +35,9 @@ const OTHER_TITLE = createPattern(
   '(?:check|screening|licen[cs]e|passport) (?:consent|authori[sz]ation|application|renewal notice|training|awareness|policy)|application for',
   'disclosure and authori[sz]ation|course|training certificate|vehicle registration|temporary (?:permit|licen[cs]e|driver)',
 );
-const INVALIDATION = createPattern('^(?:void|revoked|cancell?ed)$');
+const INVALIDATION = createPattern('^(?:status:? )?(?:void(?:ed)?|revoked|cancell?ed|suspended|invalid|not valid)$');
+/** Word stems with their OCR confusions, because the text under a stamp can hide some of its letters. */
+const INVALIDATING_STAMP = /v[o0][il1][dbp]|rev[o0]k|v[o0]ked|cancel|suspend|(in|not)valid|expired|denied|reject|fail|pending|withdraw|draft|ineligib|not(clear|approv|eligib)/i;
 
 const MAX_TITLE_WORD_COUNT = 8;
 const HEADER_CELL_COUNT = 3;
@@ -46,17 +49,18 @@ function reportsBackgroundCheck({text, words}: Cell): boolean {
 }
 
 /** The kinds for which a page has evidence. */
-export function detectKinds(passages: Cell[]): DetectedKind[] {
+export function detectKinds(passages: Cell[], stampWords: Word[]): DetectedKind[] {
   const shortCells = passages.filter(({words, text}) => words.length <= MAX_TITLE_WORD_COUNT && /\p{L}{3}/u.test(text));
   const headingHeight = HEADING_SCALE * median(passages.map(({textHeight}) => textHeight));
   const headings = shortCells.filter((cell, index) => index < HEADER_CELL_COUNT || cell.textHeight >= headingHeight).map(({text}) => text);
   // "Driver license number" is a field of some other form.
   const titleText = shortCells.map(({text}) => text).filter((text) => !/(licen[cs]e|passport) ?(number|no\b|#|:)/i.test(text)).join(' ');
   const hasGovernmentIssuer = passages.some(({text}) => GOVERNMENT.test(text)) && !headings.some((text) => !/^\d/.test(text) && PRIVATE_ISSUER.test(text));
+  const isInvalidated = shortCells.some(({text}) => INVALIDATION.test(text)) || INVALIDATING_STAMP.test(stampWords.map(({text}) => text).join(''));
   const evidence: Record<DetectedKind, boolean> = {
     background: passages.some(reportsBackgroundCheck),
     id: GOVERNMENT_ID.test(titleText) || (GENERIC_ID.test(titleText) && hasGovernmentIssuer) || findMrzDates(passages).length > 1,
-    other: headings.some((text) => OTHER_TITLE.test(text)) || shortCells.some(({text}) => INVALIDATION.test(text)),
+    other: headings.some((text) => OTHER_TITLE.test(text)) || isInvalidated,
   };
   return (['id', 'background', 'other'] as const).filter((kind) => evidence[kind]);
 }

@@ -2,7 +2,7 @@ import {type DocumentKind} from '@repside/contract/verification';
 import {type Word} from '#server/ports/FileReader';
 import {type DetectedKind, detectKinds} from './detectKind';
 import {type Fact} from './facts';
-import {type DateFact, EXPIRY_MENTION, findDates} from './findDates';
+import {type DateFact, EXPIRY_MENTION, findDates, removeIncidentalExpiries} from './findDates';
 import {findMrzDates} from './findMrzDates';
 import {findResults, type Result} from './findResults';
 import {findSubjectNames} from './findSubjectNames';
@@ -30,18 +30,19 @@ const EXPIRED_STATEMENT = /\b((has|is|now) (expired|lapsed)|no longer valid|(exp
 
 /** `pages` holds the words of each page. */
 export function extractFacts(pages: Word[][], kind: DocumentKind): DocumentFacts {
-  const layouts = pages.map(groupCells).map((cells) => ({cells, passages: groupPassages(cells)}));
+  const layouts = pages.map((words) => groupCells(words.filter(({isStamp}) => !isStamp))).map((cells) => ({cells, passages: groupPassages(cells)}));
   const allPassages = layouts.flatMap(({passages}) => passages);
   const text = allPassages.map((passage) => passage.text).join('\n');
   const dateOrder = detectDateOrder(text);
-  const hasExpiryLabel = allPassages.some((passage) => passage.words.length <= MAX_LABEL_WORD_COUNT && EXPIRY_MENTION.test(passage.text));
+  const hasExpiryLabel = allPassages.some((passage) =>
+    passage.words.length <= MAX_LABEL_WORD_COUNT && EXPIRY_MENTION.test(removeIncidentalExpiries(passage.text)));
   return {
     legibleWordCount: pages.flat().filter((word) => word.confidence >= LEGIBLE_CONFIDENCE && word.text.length > 2).length,
-    kinds: detectKinds(allPassages),
+    kinds: detectKinds(allPassages, pages.flat().filter(({isStamp}) => isStamp)),
     subjectNames: layouts.flatMap(({cells, passages}) => [...findSubjectNames(cells, passages), ...kind === 'id' ? findNumberedName(cells) : []]),
     unlabelledNames: layouts.flatMap(({cells}) => (kind === 'id' ? findIdNameCandidates(cells) : findHeadingName(cells))),
     dates: layouts.flatMap(({cells, passages}) => [...findDates(passages, dateOrder), ...findMrzDates(cells)]),
     results: kind === 'background' ? layouts.flatMap(({cells, passages}) => findResults(cells, passages)) : [],
-    statesOwnExpiry: hasExpiryLabel || SHORT_VALIDITY.test(text) || EXPIRED_STATEMENT.test(text),
+    statesOwnExpiry: hasExpiryLabel || SHORT_VALIDITY.test(text) || EXPIRED_STATEMENT.test(removeIncidentalExpiries(text)),
   };
 }

@@ -14,6 +14,7 @@ const EXPIRY_LABEL = joinAlternatives(
   String.raw`(?:valid|good|current|effect(?:ive)?|active|cleared|eligible|approved|force)(?: up)? (?:until|till?|through|thru|to)|until|^(?:through|thru)`,
   String.raw`(?:renew(?:al|s)?|re-?check|re-?screen(?:ing)?|recertif\w+|next (?:background )?(?:check|screening|renewal))(?: is)?(?: due| required)?(?: by| before)?`,
 );
+const INCIDENTAL_EXPIRY_LABEL = `(?:link|password|code|offer|invitation|commission|subscription|membership|insurance|cpr|training) ${EXPIRY_LABEL}`;
 const COMPLETION_LABEL = joinAlternatives(
   'complet(?:ed|ion)|conducted|performed|cleared|screened|checked|searched|processed|finali[sz]ed|finished|run|reported|adjudicated|verified|carried out',
   '(?:report|check|screening|search|clearance|result|determination) date|date of (?:background )?(?:report|check|screening|search|clearance|result)',
@@ -22,11 +23,11 @@ const LABEL_ENDING = String.raw`(?: (?:date|on|is|was|of|as|at|the|this))*(?: ?\
 
 /** Each pattern matches the end of the text before a date. The first that matches decides. */
 const ROLE_PATTERNS = ([
-  ['incidental', String.raw`(?:link|password|code|offer|invitation|commission|subscription|membership|insurance|cpr|training) ${EXPIRY_LABEL}`],
+  ['incidental', INCIDENTAL_EXPIRY_LABEL],
   ['birth', String.raw`d\.?[o0]\.?[b8]\.?|birth ?(?:date|day)?|born|naissance|nacimiento|^\d?po[bse]`],
   ['expiry', EXPIRY_LABEL],
   ['completion', COMPLETION_LABEL],
-  ['issue', '[i1l]ss|issued?|issuance|effective(?: from)?|valid from|certified|granted|awarded|given|dated|start date'],
+  ['issue', '[i1l]ss|issued?|issuance|effective(?: from)?|valid from|certified|granted|awarded|given|dated|disseminated|start date'],
   ['incidental', 'print(?:ed)?|generated|downloaded|viewed|retrieved|request(?:ed)?|order(?:ed)?|submitted|received|created|signed|sent|since|rev(?:ised)?'],
 ] as const).map(([role, source]) => ({role, pattern: new RegExp(String.raw`(?:^|[^a-z]|(?:\d|^[as])[a-d])${joinAlternatives(source)}${LABEL_ENDING}`, 'i')}));
 
@@ -37,6 +38,9 @@ const RANGE_SEPARATOR = /^,? ?(-|to|through|thru|until) ?$/i;
 const MAX_LABEL_WORD_COUNT = 12;
 
 export const EXPIRY_MENTION = /\b(expir\w+|exp\b|(valid|good) (until|through|thru|to)\b|renew(al)? (by|due))/i;
+
+/** Removes the expiry labels of other things, such as a notary's "commission expires". */
+export const removeIncidentalExpiries = (text: string): string => text.replace(new RegExp(INCIDENTAL_EXPIRY_LABEL, 'gi'), '');
 
 function matchRole(precedingText: string): DateRole | undefined {
   return ROLE_PATTERNS.find(({pattern}) => pattern.test(precedingText))?.role ?? (COMPLETION_SENTENCE.test(precedingText) ? 'completion' : undefined);

@@ -35,21 +35,23 @@ const PASSING_STATEMENT = new RegExp(`\\b${joinAlternatives(
 /** States a failing or undecided result outright. */
 const FAILING_VERDICT = new RegExp(`\\b${joinAlternatives(
   `(?:not|cannot|never|no longer|unable to|\\w+n't)(?: (?:yet|be|been|currently|fully|successfully|considered|deemed|found|to))* (?:clear(?:ed)?|eligible|pass(?:ed)?|approved|meet|met|recommended|qualified|suitable|completed?)`,
-  'ineligible|disqualified|(?:red|yellow|amber) light|(?:under|in|needs|further|manual|requires|pending) review|review (?:required|needed)|unclear',
+  'ineligible|disqualified|(?:red|yellow|amber) light|(?:under|in|needs|further|manual|requires|pending) review|(?:review|action) (?:required|needed)|needs attention|unclear',
+  '(?:has been|have been|was|is hereby|is now) (?:revoked|rescinded|suspended|withdrawn|denied|cancell?ed)',
   '(?:is|are|remains?) (?:still |currently |now )?(?:pending|in progress|incomplete|on hold|suspended)',
   `(?:an?|one|two|three|[1-9]) ${QUALIFIERS}${FINDINGS} (?:was|were|has been|have been) ${FOUND}`,
 )}\\b`, 'i');
 
 /** Also occurs in the general terms that reports print. */
 const FAILING_WORD = new RegExp(`\\b${joinAlternatives(
-  'consider|pending|suspended|cancell?ed|fail(?:ed)?|denied|declined|rejected|revoked|withdrawn|void|flagged|alert|adverse(?! media)|disputed|incomplete|inconclusive',
+  'consider|pending|suspended|cancell?ed|fail(?:ed)?|denied|declined|rejected|revoked|withdrawn|void|flagged|escalated|alert|adverse(?! media)|disputed|incomplete|inconclusive',
   'in progress|processing|on hold|awaiting|provisional(?:ly)?|conditional(?:ly)?|preliminary|interim|with (?:conditions|restrictions|exceptions?)|except|barred',
   `unsatisfactory|unsuitable|felony|misdemeanou?r|convicted|guilty|${FINDINGS} (?:(?:was|were|has been|have been) )?${FOUND}|(?:possible|potential) (?:match|record)`,
   `(?:has|have|with|found|revealed|returned|identified|shows) (?:an?|one|two|three|\\d+) ${QUALIFIERS}${FINDINGS}`,
-)}\\b|^(?:record|review|hit|match)$`, 'i');
+)}\\b|^(?:record|review|hit|match|[1-9] ${FINDINGS})$`, 'i');
 
 const HYPOTHETICAL = /\b(if|unless|means?|indicates|in the event)\b/i;
 const GENERAL_TERMS = /\b(may|must|might|can be|should|where|when|before|any|includ\w+|cover(s|ed|ing)|rights?|search(es)? (of|for))\b/i;
+const ACCURACY_DISCLAIMER = /\b(may|might) not be complete\b/i;
 const RESERVATION = /\b(but|however|although|so far|remaining|outstanding|delayed|unavailable)\b/i;
 const NON_ASSERTION = /\b(not|cannot|unable|never|whether|once|until|when|before|must|will)\b/i;
 const RESULT_CLAUSE = /\b(result|status|outcome|determination) (is|was)\b.*/i;
@@ -80,8 +82,14 @@ function createResult(cell: Cell, outcome: Result['outcome']): Fact<Result> {
   return {value: {text: cell.text, outcome}, confidence: words.length > 0 ? getLowestConfidence(words) : 0};
 }
 
+/** In a table's header row, "Completed" beside "Result" heads a column of dates and is not the result. */
+const isDateColumnHeading = (cells: Cell[], cell: Cell): boolean =>
+  /^(completed|issued|verified)( on)?$/i.test(cell.text) && parseDates(findNeighbour(cells, cell, 'below')?.text ?? '', 'unknown')[0]?.startIndex === 0
+  && findNeighbour(cells, cell, 'right') !== undefined;
+
 function readLabelledResult(cells: Cell[], {label, labelText, isInline, candidates}: LabelledField): Fact<Result>[] {
-  const values = candidates.map((cell) => ({cell, outcome: classifyValue(cell.text)}));
+  const valueCells = candidates.length > 1 ? candidates.filter((cell) => !isDateColumnHeading(cells, cell)) : candidates;
+  const values = valueCells.map((cell) => ({cell, outcome: classifyValue(cell.text)}));
   const {cell = label, outcome = 'unknown'} = values.find((value) => value.outcome !== 'unknown') ?? values[0] ?? {};
   const isColumnOfSearches = !isInline && cell.top > label.bottom && cells.some((other) =>
     other.right < cell.left && other.top < cell.bottom && other.bottom > label.top && SEARCH_NAME.test(other.text));
@@ -119,7 +127,8 @@ function findStatements(passages: Cell[], passage: Cell): Fact<Result>[] {
     if (HYPOTHETICAL.test(sentence)) return [];
     const isGeneral = (isProse && GENERAL_TERMS.test(sentence.replace(/May \d|\d May/g, ''))) || SEARCH_TITLE.test(sentence);
     const withoutDenials = sentence.replace(new RegExp(`\\b${NO_FINDINGS}\\b`, 'gi'), (denial) => ' '.repeat(denial.length));
-    const failure = FAILING_VERDICT.exec(sentence) ?? (isGeneral ? null : FAILING_WORD.exec(withoutDenials));
+    const withoutDisclaimer = sentence.replace(ACCURACY_DISCLAIMER, (disclaimer) => ' '.repeat(disclaimer.length));
+    const failure = FAILING_VERDICT.exec(withoutDisclaimer) ?? (isGeneral ? null : FAILING_WORD.exec(withoutDenials));
     if (failure) return createStatement(failure, 'failing');
     const resultClause = RESULT_CLAUSE.exec(sentence);
     if (resultClause && !isGeneral && !PASSING_STATEMENT.test(sentence) && !/\b(valid|good|current|based|complete)\b/.test(sentence)) {

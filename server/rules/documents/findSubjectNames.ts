@@ -92,8 +92,9 @@ function findNamesBelowIntroduction(passages: Cell[]): Fact<string>[] {
 
 /** The addressee is the subject only of a letter about "your" check. */
 function findAddressee(passages: Cell[]): Fact<string>[] {
-  if (!passages.some(({text}) => /\byour (criminal |volunteer |recent )*(background|screening|clearance)\b(?! (check |screening )?(request|order|(on|for|of) (?!this )))/i.test(text))) return [];
-  return passages.filter(({text}) => /^(dear|hello|hi) /i.test(text)).flatMap(({words}) => readFullName(words.slice(1), 'prose') ?? []);
+  if (!passages.some(({text}) => /\byour (criminal |history |fingerprint-based |national |annual |volunteer |recent )*(background|screening|clearance)\b(?! (check |screening )?(request|order|(on|for|of) (?!this )))/i.test(text))) return [];
+  return passages.filter(({text}) => /^(dear|hello|hi) /i.test(text))
+    .flatMap(({words}) => readFullName(words.slice(1).map((word) => ({...word, text: word.text.replace(/:$/, ',')})), 'prose') ?? []);
 }
 
 /** The names that a page gives as its subject, by a label or in a sentence. */

@@ -7,6 +7,10 @@ import {THIRD_PARTY} from './vocabulary';
 
 /** A heading is at least this much taller than the page's median text. */
 const HEADING_SCALE = 1.15;
+/** A leading 1 or 2 is the field number of a name, as in "2 MARY LANE". */
+const STREET_ADDRESS = /^(?![12] )\d+ .+ (st|street|ave|avenue|rd|road|dr|drive|ln|lane|ct|court|blvd|way|pl|cir|pkwy|hwy)\b/i;
+/** Result badges, role captions and buttons, which are capitalised like names. */
+const INTERFACE_TEXT = /^(green light$|coach, |(download|view|share|print|save) )/i;
 
 /** Licences put a small field number or code before each name, which OCR reads as anything. */
 function removeFieldCode({words, textHeight}: Cell): Word[] {
@@ -16,7 +20,7 @@ function removeFieldCode({words, textHeight}: Cell): Word[] {
 }
 
 function readWholeCell(cell: Cell | undefined): NameFact | undefined {
-  const words = cell ? removeFieldCode(cell) : [];
+  const words = cell && !STREET_ADDRESS.test(cell.text) ? removeFieldCode(cell) : [];
   const name = readName(words, 'field');
   return name?.wordCount === words.length ? name : undefined;
 }
@@ -59,7 +63,8 @@ export function findIdNameCandidates(cells: Cell[]): Fact<string>[] {
 
 /** On a certificate without a labelled subject: the name set as a heading in the upper half, as screening apps show it. */
 export function findHeadingName(cells: Cell[]): Fact<string>[] {
-  const nameCells = cells.filter((cell) => readFullName(cell.words, 'field')?.wordCount === cell.words.length && !hasThirdPartyLabel(cells, cell));
+  const nameCells = cells.filter(({text}) => !INTERFACE_TEXT.test(text))
+    .filter((cell) => readFullName(cell.words, 'field')?.wordCount === cell.words.length && !hasThirdPartyLabel(cells, cell));
   const middleY = (Math.min(...cells.map(({top}) => top)) + Math.max(...cells.map(({bottom}) => bottom))) / 2;
   // The first line is the issuer's own name, which can look like a person's.
   const [cell, ...otherCells] = nameCells.filter((nameCell) => nameCell !== maxBy(cells.filter(({text}) => /\p{L}{4}/u.test(text)), ({top}) => -top));

@@ -1,5 +1,7 @@
 import {describe, expect, test} from 'vitest';
+import {extractFacts} from '#server/rules/documents/extractFacts';
 import {buildCertificate, judgePasses, judgeText} from './support/judgeText';
+import {layOutWords} from './support/layOutWords';
 
 const judgeCertificate = (overrides) => judgeText('background', buildCertificate(overrides));
 
@@ -26,6 +28,7 @@ describe('subject', () => {
     'Eric Moss has completed our screening process for coaches.',
     'At the request of Ann Lee, we screened Eric Moss against national files.',
     'Dear Eric Moss,\n\nWe have finished your background check for this season.',
+    'Dear Eric Moss:\n\nYour criminal history background check is finished.',
     'Re: Eric Moss',
     'RE: Background screening of Eric Moss',
     'Subject: Background check results for Eric Moss',
@@ -73,6 +76,12 @@ describe('subject', () => {
   ])('sends %j to review', (subject) => {
     expect(judgeCertificate({subject}).status).toBe('needs_review');
   });
+
+  test.each([['Green Light', ['Eric Moss']], ['Download PDF', ['Eric Moss']], ['Ann Lee', []]])('a heading name above %j gives the names %j', (line, expected) => {
+    const words = layOutWords(`My Background Check\n\nEric Moss\n\n\n\n\n\n${line}`)
+      .map((word) => (/Eric|Moss/.test(word.text) ? {...word, bottom: word.bottom + 10} : word));
+    expect(extractFacts([words], 'background').unlabelledNames.map(({value}) => value)).toEqual(expected);
+  });
 });
 
 describe('result', () => {
@@ -89,6 +98,8 @@ describe('result', () => {
     'Result: Clear\n\nA result of Consider does not mean that the candidate is ineligible.',
     'Result: Clear\n\nThis result is valid for the league named above only.',
     'Result: Clear\n\nVoid if altered',
+    'Result: Clear\n\nRecords are reported as provided by the source and may not be complete.',
+    'Result       Completed     Package\nEligible     4/9/2026      Basic',
     'Overall result     Clear\n\n\nSearch                    Status\nIdentity trace            Verified\nNational criminal         Complete',
     'Overall result     Clear\n\n\nSearch                    Result\nSex offender registry     Not listed',
     'Result: Clear\n\nThis certificate is void if altered in any way.',
@@ -119,6 +130,11 @@ describe('result', () => {
     'Result: Clear\n\nREVOKED',
     'No records were found nationally. However, one county needs more time.',
     'No records were found in the registry. The overall result was Escalated.',
+    'Result: Clear\n\nThis clearance has been revoked and may not be used for coaching.',
+    'Result: Clear\n\nCounty criminal search     1 record',
+    'Result: Clear\n\nCounty criminal search     Needs attention',
+    'Result: Clear\n\nCounty criminal search     Escalated',
+    'CLEAR\n\n\n\nResult       Completed     Package\nReferred     4/9/2026      Basic',
     'Eligible     No',
     'Eligible: No',
     'NOT\nCLEARED',
@@ -157,6 +173,9 @@ describe('expiry', () => {
     ['Issued this 12th day of October, 2026', 'approved', '2027-10-12'],
     ['Completed: 03/01/2024\nIssued: 12/01/2026', 'rejected', '2025-03-01'],
     ['Completed: 03/01/2024\nPrinted: 01/05/2027', 'rejected', '2025-03-01'],
+    ['Completed: 03/01/2024\nMy commission expires 08/01/2029', 'rejected', '2025-03-01'],
+    ['Completed: 03/01/2026\nMy commission expires 08/01/2029', 'approved', '2027-03-01'],
+    ['Disseminated on: 07/21/2026', 'approved', '2027-07-21'],
     ['', 'needs_review', null],
     ['06/03/2028', 'needs_review', null],
     ['Printed: 01/05/2027', 'needs_review', null],

@@ -13,21 +13,25 @@ const LIGHT_GLYPH = {minSide: 8, maxSide: 160, minCountPerPanel: 3, margin: 2, m
 /** A panel leaves at least this much room around its letters. A blurred dark word, whose counters also form holes, does not. */
 const MIN_PANEL_FILL = 0.55;
 
-function filterAxis(grid: GrayImage, axis: 'x' | 'y', select: (a: number, b: number) => number): GrayImage {
+function filterAxis(grid: GrayImage, axis: 'x' | 'y', select: (a: number, b: number) => number, radius: number): GrayImage {
   const {pixels, width, height} = grid;
   const result = new Uint8Array(pixels.length);
   const [stride, length] = axis === 'x' ? [1, width] : [width, height];
   for (let index = 0; index < pixels.length; index++) {
     const position = axis === 'x' ? index % width : Math.floor(index / width);
-    const lastOffset = Math.min(WINDOW_RADIUS, length - 1 - position);
+    const lastOffset = Math.min(radius, length - 1 - position);
     let value = pixels[index]!;
-    for (let offset = -Math.min(WINDOW_RADIUS, position); offset <= lastOffset; offset++) value = select(value, pixels[index + offset * stride]!);
+    for (let offset = -Math.min(radius, position); offset <= lastOffset; offset++) value = select(value, pixels[index + offset * stride]!);
     result[index] = value;
   }
   return {pixels: result, width, height};
 }
 
-const filterWindow = (grid: GrayImage, select: (a: number, b: number) => number): GrayImage => filterAxis(filterAxis(grid, 'x', select), 'y', select);
+const filterWindow = (grid: GrayImage, select: (a: number, b: number) => number, radius: number = WINDOW_RADIUS): GrayImage =>
+  filterAxis(filterAxis(grid, 'x', select, radius), 'y', select, radius);
+
+/** A morphological closing that removes dark strokes under 3 pixels wide. */
+export const removeThinStrokes = (image: GrayImage): GrayImage => filterWindow(filterWindow(image, Math.max, 1), Math.min, 1);
 
 /** The mean of each cell, which suppresses sensor noise. */
 function averageCells({pixels, width, height}: GrayImage): GrayImage {

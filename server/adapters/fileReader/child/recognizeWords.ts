@@ -7,6 +7,7 @@ import {type ReadingPass, type Word} from '#server/ports/FileReader';
 import {getHeight, getLongerSide, getWidth} from './components';
 import {evenLighting} from './evenLighting';
 import {createPipeline, type GrayImage, renderGrayImage, WHITE} from './GrayImage';
+import {isolateStamps} from './isolateStamps';
 import {measureText, type TextGeometry} from './textGeometry';
 
 interface PassSettings {
@@ -91,17 +92,36 @@ async function rereadSmallLabels(image: GrayImage, words: Word[]): Promise<Word[
   return words.map((word) => replacements.get(word) ?? word);
 }
 
+const rotateHalfTurn = (image: GrayImage): GrayImage => ({...image, pixels: image.pixels.toReversed()});
+
+/** Reads `image` and, if that is doubtful, its 180-degree rotation. Returns the more confident reading. */
+async function readUpright(image: GrayImage, segmentation: PSM): Promise<{image: GrayImage; words: Word[]}> {
+  const words = await runOcr(image, segmentation);
+  if (calculateMeanConfidence(words) >= UPRIGHT_CONFIDENCE) return {image, words};
+  const flipped = rotateHalfTurn(image);
+  const flippedWords = await runOcr(flipped, segmentation);
+  return calculateMeanConfidence(flippedWords) > calculateMeanConfidence(words) ? {image: flipped, words: flippedWords} : {image, words};
+}
+
+/** Keeps the readings of both orientations, because the confidence of a single word does not identify the upright one. */
+async function readStamps(stamps: GrayImage[]): Promise<Word[]> {
+  const words: Word[] = [];
+  for (const stamp of [...stamps, ...stamps.map(rotateHalfTurn)]) words.push(...await runOcr(stamp, PSM.SINGLE_BLOCK));
+  return words.map((word) => ({...word, isStamp: true}));
+}
+
 export async function recognizeWords(page: Buffer, pass: ReadingPass): Promise<Word[]> {
   const settings = PASS_SETTINGS[pass];
-  const evened = evenLighting(await renderGrayImage(sharp(page)));
+  const original = await renderGrayImage(sharp(page));
+  const evened = evenLighting(original);
   const geometry = measureText(evened);
   if (!geometry) return [];
 
   const straightened = await straightenPage(evened, geometry, settings);
-  const words = await runOcr(straightened, settings.segmentation);
-  if (calculateMeanConfidence(words) >= UPRIGHT_CONFIDENCE) return rereadSmallLabels(straightened, words);
-  const flipped = {...straightened, pixels: straightened.pixels.toReversed()};
-  const flippedWords = await runOcr(flipped, settings.segmentation);
-  const isUpsideDown = calculateMeanConfidence(flippedWords) > calculateMeanConfidence(words);
-  return isUpsideDown ? rereadSmallLabels(flipped, flippedWords) : rereadSmallLabels(straightened, words);
+  const [{image, words}, stamps] = await Promise.all([
+    readUpright(straightened, settings.segmentation),
+    // Stamps do not depend on `settings`, so only one pass reads them.
+    pass === 'standard' ? isolateStamps(original, geometry.glyphSize) : [],
+  ]);
+  return [...await rereadSmallLabels(image, words), ...await readStamps(stamps)];
 }
