@@ -21,10 +21,13 @@ export interface DocumentFacts {
   results: Fact<Result>[];
   /** The document has an expiry label, or a validity period under a year, so its completion date does not give its expiry. */
   statesOwnExpiry: boolean;
+  /** A birth date is printed in full, whether or not it is in `dates`. */
+  statesBirthDate: boolean;
 }
 
 const LEGIBLE_CONFIDENCE = 70;
 const MAX_LABEL_WORD_COUNT = 6;
+const BIRTH_DATE_STATEMENT = /\b(dob|birth( ?date)?)\W{0,4}(\d\W{0,2}){5}/i;
 const SHORT_VALIDITY = /\b(valid|good|expires?)\b[^.]{0,30}\b(days|weeks|(\d|1[01]|one|two|three|four|six|nine)\)? months?)\b/i;
 const EXPIRED_STATEMENT = /\b((has|is|now) (expired|lapsed)|no longer valid|(expir\w+|until|through)( on| in)? \S*( \S+)? ?\d{4})\b/i;
 
@@ -43,6 +46,7 @@ export function extractFacts(pages: Word[][], kind: DocumentKind): DocumentFacts
     unlabelledNames: layouts.flatMap(({cells}) => (kind === 'id' ? findIdNameCandidates(cells) : findHeadingName(cells))),
     dates: layouts.flatMap(({cells, passages}) => [...findDates(passages, dateOrder), ...findMrzDates(cells)]),
     results: kind === 'background' ? layouts.flatMap(({cells, passages}) => findResults(cells, passages)) : [],
+    statesBirthDate: BIRTH_DATE_STATEMENT.test(text),
     statesOwnExpiry: hasExpiryLabel || SHORT_VALIDITY.test(text) || EXPIRED_STATEMENT.test(removeIncidentalExpiries(text)),
   };
 }

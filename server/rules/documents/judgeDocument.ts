@@ -51,14 +51,15 @@ function checkName(passes: DocumentFacts[], claim: Claim): FieldCheck {
   return {value: agreedValue, flag: agreedValue ? undefined : 'name_not_found'};
 }
 
-/** An ID must have the birth date. A certificate need not, but must not have another. */
+/** An ID must have the birth date. A certificate need not, but one that it prints must be read as the profile's. */
 function checkBirthDate(passes: DocumentFacts[], claim: Claim): FieldCheck {
   const {trustedValues, agreedValue} = resolveDate(passes, 'birth');
   const otherDate = trustedValues.find((date) => date !== claim.birthDate);
   if (otherDate) return {value: otherDate, flag: 'birth_date_mismatch'};
   // The tiny label is often illegible, and no other date on a valid ID is as old as an adult's birth date.
   const value = agreedValue ?? resolveDate(passes, 'unlabelled').trustedValues.find((date) => date === claim.birthDate);
-  return {value, flag: value || claim.kind === 'background' ? undefined : 'birth_date_not_found'};
+  const isRequired = claim.kind === 'id' || passes.some(({statesBirthDate, dates}) => statesBirthDate || dates.some(({role}) => role === 'birth'));
+  return {value, flag: value || !isRequired ? undefined : 'birth_date_not_found'};
 }
 
 function checkResult(passes: DocumentFacts[], claim: Claim): FieldCheck {

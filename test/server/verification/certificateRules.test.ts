@@ -12,6 +12,7 @@ describe('subject', () => {
     'Subject\nEric J. Moss Jr.',
     'Volunteer: Mr. Eric Moss',
     'Name: Eric Moss DOB: 06/09/1990',
+    'Name: Eric Moss\nDOB: 06/09/XXXX',
     'Name (Last, First): Moss, Eric',
     'Name of individual screened     Eric Moss',
     'Person checked     Eric Moss',
@@ -73,6 +74,7 @@ describe('subject', () => {
     'Dear Eric Moss,\n\nThe check that you ordered is finished.',
     'Sincerely,\nEric Moss\nDirector of Screening',
     'Candidate: Eric Moss\nDate of birth: 06/09/1962',
+    'Candidate: Eric Moss\nDate of birth: 62/03/1961',
   ])('sends %j to review', (subject) => {
     expect(judgeCertificate({subject}).status).toBe('needs_review');
   });
