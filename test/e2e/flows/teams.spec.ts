@@ -1,6 +1,6 @@
 import {readFile} from 'node:fs/promises';
 import {addLocalDays} from '@repside/contract/time';
-import {createAccount, createManagedChild} from '#dev/factories/createAccount';
+import {createAccount, createManagedChild, linkGuardian} from '#dev/factories/createAccount';
 import {addTeamPlayer, buildEventInput, createSampleTeam} from '#dev/factories/createTeam';
 import {findText, openMenuLink, tapButton, tapTab} from '../support/actions';
 import {expect, test} from '../support/fixtures';
@@ -110,6 +110,7 @@ test('attendance and a jersey number show on the roster', async ({stack, openApp
 
 test('an announcement reaches a player live and is then marked as seen', async ({stack, openApp}) => {
   const {team, athlete, teamPath} = await createTeamWithPlayer(stack);
+  await linkGuardian(stack, await createAccount(stack, {role: 'parent'}), athlete);
   const page = await openApp(athlete, `${teamPath}?section=news`);
   await expect(findText(page, 'No news yet')).toBeVisible();
   const coachPage = await openApp(team.coach, `${teamPath}?section=news`);

@@ -28,7 +28,7 @@ test('deletion', async ({stack, openApp}) => {
   const parent = await signInSampleAccount(stack, 'parent');
   await createManagedChild(stack, parent, 'Ivy Kessler', 7);
   const page = await openApp(parent, '/settings/delete');
-  await findText(page, 'Right away').waitFor();
+  await findText(page, 'As soon as you confirm').waitFor();
   await captureScreen(page, 'account-deletion');
   await tapButton(page, 'Delete my account');
   await captureScreen(page, 'account-deletion-confirm');

@@ -28,7 +28,7 @@ export const MenuContent: FC<{screens: ScreenDefinition[]; onSelect(): void}> = 
     return (
       <Touchable key={label} onPress={handlePress} className="flex-row items-center gap-15 px-20">
         <Icon name={icon} tone="link" />
-        <Typography variant="strong" className="flex-1 text-[16px]">{label}</Typography>
+        <Typography variant="strong" className="shrink text-[16px]">{label}</Typography>
       </Touchable>
     );
   };
@@ -38,20 +38,22 @@ export const MenuContent: FC<{screens: ScreenDefinition[]; onSelect(): void}> = 
 
   return (
     <View className="flex-1 bg-card" style={{paddingBottom: insets.bottom}}>
-      <View className="items-start gap-5 bg-black p-20" style={{paddingTop: insets.top + 20}}>
+      <View className="flex-row items-center gap-10 bg-black p-15" style={{paddingTop: insets.top + 15}}>
         <Gradient colors={HERO_GRADIENT} />
-        <Avatar name={member.name} url={member.avatarUrl} size={56} />
-        <Typography variant="figure" tone="white" numberOfLines={2}>{member.name}</Typography>
-        <View className="flex-row flex-wrap items-center gap-6">
-          <Typography tone="hero-muted">@{member.username}</Typography>
-          <Badge variant="role" label={ROLE_LABELS[member.role]} />
+        <Avatar name={member.name} url={member.avatarUrl} size={48} />
+        <View className="flex-1">
+          <Typography variant="figure" tone="white" numberOfLines={2}>{member.name}</Typography>
+          <View className="flex-row flex-wrap items-center gap-6">
+            <Typography tone="hero-muted">@{member.username}</Typography>
+            <Badge variant="role" label={ROLE_LABELS[member.role]} />
+          </View>
         </View>
       </View>
-      <ScrollView contentContainerClassName="grow">
+      <ScrollView>
         <View className="py-5">{renderSection()}</View>
-        <View className="grow border-t border-fill py-5">{renderSection('account')}{renderLink('Sign out', 'logout', signOut)}</View>
-        <View className="border-t border-fill py-5">{renderSection('about')}</View>
+        <View className="border-t border-fill py-5">{renderSection('account')}{renderLink('Sign out', 'logout', signOut)}</View>
       </ScrollView>
+      <View className="flex-row flex-wrap border-t border-fill py-5">{renderSection('about')}</View>
     </View>
   );
 };
