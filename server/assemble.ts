@@ -1,4 +1,5 @@
 import {type FastifyInstance} from 'fastify';
+import {closeApi} from './api/closeApi';
 import {createApi} from './api/createApi';
 import {loadZipTable} from './data/zipTable';
 import {connectDatabase} from './db/connection';
@@ -39,7 +40,7 @@ export async function assembleServer(settings: Settings, ports: Ports): Promise<
       if (settings.PROCESS_ROLE !== 'worker') await api.listen({host: settings.HOST, port: settings.PORT});
     },
     async stop() {
-      await Promise.all([api.close(), ...workers.map((worker) => worker.stop())]);
+      await Promise.all([closeApi(api), ...workers.map((worker) => worker.stop())]);
       await context.pool.end();
     },
   };
