@@ -36,5 +36,5 @@ const CARD_BRAND_LABELS: Record<string, string> = {
   visa: 'Visa',
 };
 
-/** `Visa ending 4242` */
+/** `Visa ending 1234` */
 export const formatCard = ({brand, last4}: {brand: string; last4: string}): string => `${CARD_BRAND_LABELS[brand] ?? 'Card'} ending ${last4}`;
