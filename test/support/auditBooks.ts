@@ -1,4 +1,4 @@
-import {groupBy, sum, sumBy} from 'es-toolkit';
+import {groupBy, sumBy} from 'es-toolkit';
 
 const sumLedger = (kind) => `coalesce(sum(amount_cents) filter (where kind = '${kind}'), 0)::integer`;
 
@@ -42,7 +42,7 @@ function listComparisons(booking, {intents, refunds, lostDisputes, transfers}) {
  * Compares every booking with the ledger and with the processor's own records. All three counts are 0 when the books are right
  * and no payment operation is open. With `expectsAllTransferred`, earnings that have not been transferred count as cents off.
  */
-export async function auditBooks({context: {pool}, processor: {state}}, {expectsAllTransferred = false} = {}) {
+export async function auditBooks({context: {pool}, processor: {state}}, {expectsAllTransferred = false, onMismatch} = {}) {
   const {rows: bookings} = await pool.query(BOOKINGS_QUERY);
   const bookingsById = new Map(bookings.map((booking) => [booking.id, booking]));
   const intentsByBooking = groupBy(Object.values(state.paymentIntents), (intent) => intent.transfer_group);
@@ -50,17 +50,19 @@ export async function auditBooks({context: {pool}, processor: {state}}, {expects
   const lostDisputesByIntent = groupBy(Object.values(state.disputes).filter(({status}) => status === 'lost'), (dispute) => dispute.payment_intent);
   const transfersByBooking = groupBy(Object.values(state.transfers), (transfer) => transfer.transfer_group);
 
-  const differences = bookings.flatMap((booking) => {
+  const mismatches = bookings.flatMap((booking) => {
     const intents = intentsByBooking[booking.id] ?? [];
     const refunds = intents.flatMap(({id}) => refundsByIntent[id] ?? []);
     const lostDisputes = intents.flatMap(({id}) => lostDisputesByIntent[id] ?? []);
     const expectedBooking = expectsAllTransferred ? {...booking, payout_status: 'transferred'} : booking;
     return listComparisons(expectedBooking, {intents, refunds, lostDisputes, transfers: transfersByBooking[booking.id] ?? []})
-      .map(([actual, expected]) => Math.abs(actual - expected));
+      .map(([actual, expected], comparisonIndex) => ({comparisonIndex, actual, expected, booking, refunds}))
+      .filter(({actual, expected}) => actual !== expected);
   });
+  for (const mismatch of mismatches) onMismatch?.(mismatch);
   return {
     overlapCount: (await pool.query(OVERLAPS_QUERY)).rowCount,
     strayHoldCount: Object.values(state.paymentIntents).filter((intent) => isStrayHold(intent, bookingsById.get(intent.transfer_group))).length,
-    centsOff: sum(differences),
+    centsOff: sumBy(mismatches, ({actual, expected}) => Math.abs(actual - expected)),
   };
 }

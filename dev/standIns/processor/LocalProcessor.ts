@@ -72,8 +72,8 @@ export class LocalProcessor {
   }
 
   /** The live processor may do this after 24 hours. */
-  forgetIdempotencyKeys(): void {
-    this.state.repliesByKey = {};
+  forgetIdempotencyKeys(keys: string[] = Object.keys(this.state.repliesByKey)): void {
+    for (const key of keys) delete this.state.repliesByKey[key];
   }
 
   /** Hooks of one kind run in the order in which they are added, which decides what the idempotency layer stores and replays. */
