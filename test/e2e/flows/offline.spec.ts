@@ -1,17 +1,16 @@
 import {signInSampleAccount} from '#dev/samples/signInSampleAccount';
 import {sendNotice} from '#server/services/NoticeService/sendNotice';
-import {findText, openMenuLink, signInWithCode, tapButton, tapTab} from '../support/actions';
+import {findText, openMenuLink, signInWithCode, tapButton, tapTab, waitForCacheWrite} from '../support/actions';
 import {expect, test} from '../support/fixtures';
 
 const APP_FILE_PATH = /^\/(app|_expo|assets)\b/;
-const SQLITE_WRITE_DELAY_MS = 3000;
 
 const isAppFile = (url) => APP_FILE_PATH.test(url.pathname);
 const findBanner = (page) => page.getByRole('alert').filter({hasText: 'Offline'});
 
 /** Cuts the network. The app's own files stay available, as they are on a phone. */
 async function goOffline(page) {
-  await page.waitForTimeout(SQLITE_WRITE_DELAY_MS);
+  await waitForCacheWrite(page);
   await page.context().route(isAppFile, async (route) => route.fulfill({response: await route.fetch()}));
   await page.context().setOffline(true);
 }
@@ -57,7 +56,7 @@ test('offline: a screen that was never loaded says so, and loads when the connec
 test('offline: a screen seen before paints from the cache without waiting for the server', async ({openApp}) => {
   const page = await openApp('coach');
   await findText(page, 'Recent activity').waitFor();
-  await page.waitForTimeout(SQLITE_WRITE_DELAY_MS);
+  await waitForCacheWrite(page);
   await page.route((url) => !isAppFile(url), () => {});
   await page.reload();
   await expect(findText(page, 'Recent activity')).toBeVisible();

@@ -2,7 +2,7 @@ import {HOUR_MS} from '@repside/contract/time';
 import {createAccount} from '#dev/factories/createAccount';
 import {createPublishedVideo} from '#dev/factories/createVideo';
 import {publishChange} from '#server/services/RealtimeService/publishEvents';
-import {findText, openMenuLink, tapButton} from '../support/actions';
+import {findText, openMenuLink, tapButton, waitForCacheWrite} from '../support/actions';
 import {expect, test} from '../support/fixtures';
 import {listPlayingVideoIds, swipeToNextClip} from '../support/videoActions';
 
@@ -150,6 +150,7 @@ test('a guardian takes their child’s clip down', async ({openApp}) => {
 
 test('offline: the feed’s list comes from the device after a restart, and plays on reconnecting', async ({stack, openApp}) => {
   const {page, videos} = await openFeed({stack, openApp});
+  await waitForCacheWrite(page);
   // The app's own files still load, as they would on a phone.
   await page.addInitScript(() => Object.defineProperty(navigator, 'onLine', {value: false}));
   await page.route(/:\d+\/(me|feed|videos)/, (route) => route.abort());

@@ -40,3 +40,6 @@ export async function saveCardInPopup(page, openPage, cardNumber = TEST_CARDS.ac
   await popup.getByLabel('CVC').fill('123');
   await Promise.all([popup.waitForEvent('close'), popup.getByRole('button').click({noWaitAfter: true})]);
 }
+
+/** SQLite opens and writes in a worker, with no effect that the page shows. */
+export const waitForCacheWrite = (page) => page.waitForTimeout(4000);
