@@ -19,4 +19,3 @@ export const onboardingSchema = z.object({
   birthDate: localDateSchema,
   zip: zipSchema,
 });
-export type OnboardingInput = z.infer<typeof onboardingSchema>;

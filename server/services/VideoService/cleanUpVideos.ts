@@ -17,7 +17,7 @@ export async function cleanUpVideos(context: ServerContext): Promise<void> {
   const abandoned = await db.select().from(videos).where(and(eq(videos.status, 'uploading'), lt(videos.createdAt, getCutoff(UPLOAD_TIMEOUT_MS))));
   for (const {id} of abandoned) await failVideo(context, id, 'uploading', 'The upload didn’t finish. Post the clip again.');
 
-  // A killed worker keeps its job locked for four hours; a new job does not wait for that lock.
+  // A new job does not wait for the lock that a killed worker still holds.
   const stalled = await db.select().from(videos).where(and(eq(videos.status, 'processing'), lt(videos.uploadedAt, getCutoff(PROCESSING_RETRY_DELAY_MS))));
   for (const {id, uploadedAt} of stalled) {
     const hasTimedOut = uploadedAt !== null && uploadedAt < getCutoff(PROCESSING_TIMEOUT_MS);
