@@ -19,7 +19,7 @@ function repairOcrConfusions(word: string): string {
 const tokenize = (text: string): string[] => text.split(/[\s.]+/).map((word) => deburr(word.normalize('NFD')).toLowerCase().replace(/\P{L}/gu, '')).filter(Boolean);
 
 /** Understands `Given Family` and `Family, Given`. */
-function parseName(text: string): ParsedName {
+export function parseName(text: string): ParsedName {
   const parts = text.split(',').map(tokenize);
   const nameParts = parts.map((tokens) => tokens.filter((token) => !NAME_SUFFIX.test(token))).filter((tokens) => tokens.length > 0);
   const [firstPart = [], ...otherParts] = nameParts;
