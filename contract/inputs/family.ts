@@ -1,5 +1,6 @@
 import {z} from 'zod';
-import {emailSchema, localDateSchema, nameSchema, zipSchema} from './fields';
+import {codeVerificationSchema} from './auth';
+import {emailSchema, localDateSchema, nameSchema, usernameSchema, zipSchema} from './fields';
 
 export const guardianInviteSchema = z.object({email: emailSchema});
 
@@ -8,6 +9,12 @@ export type NewChildInput = z.infer<typeof newChildSchema>;
 
 export const childProfileSchema = newChildSchema.extend({zip: zipSchema, avatarImageId: z.uuid().toLowerCase().nullable()});
 export type ChildProfileInput = z.infer<typeof childProfileSchema>;
+
+export const childSignInSchema = z.object({email: emailSchema, username: usernameSchema});
+export type ChildSignInInput = z.infer<typeof childSignInSchema>;
+
+export const childSignInVerificationSchema = codeVerificationSchema.extend(childSignInSchema.shape);
+export type ChildSignInVerificationInput = z.infer<typeof childSignInVerificationSchema>;
 
 export const consentChoicesSchema = z.object({
   isGuardian: z.literal(true, 'Switch this on to continue'),

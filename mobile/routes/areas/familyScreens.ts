@@ -1,6 +1,7 @@
 import {ROLES} from '@repside/contract/roles';
 import {AddChildScreen} from '@/components/screens/family/AddChildScreen/AddChildScreen';
 import {ChildScreen} from '@/components/screens/family/ChildScreen/ChildScreen';
+import {ChildSignInScreen} from '@/components/screens/family/ChildSignInScreen/ChildSignInScreen';
 import {DeleteChildScreen} from '@/components/screens/family/DeleteChildScreen/DeleteChildScreen';
 import {EditChildScreen} from '@/components/screens/family/EditChildScreen/EditChildScreen';
 import {FamilyScreen} from '@/components/screens/family/FamilyScreen/FamilyScreen';
@@ -14,6 +15,7 @@ declare module '../defineScreen' {
     AddChild: undefined;
     Child: {childId: string};
     EditChild: {childId: string};
+    ChildSignIn: {childId: string};
     GiveConsent: {childId: string};
     DeleteChild: {childId: string};
     GuardianLink: {token: string};
@@ -27,6 +29,7 @@ export const familyScreens = [
   defineScreen({name: 'AddChild', component: AddChildScreen, path: 'family/add', audience: ROLES}),
   defineScreen({name: 'Child', component: ChildScreen, path: 'children/:childId', audience: GUARDIAN_AUDIENCE}),
   defineScreen({name: 'EditChild', component: EditChildScreen, path: 'children/:childId/edit', audience: ROLES}),
+  defineScreen({name: 'ChildSignIn', component: ChildSignInScreen, path: 'children/:childId/sign-in', audience: ROLES}),
   defineScreen({name: 'GiveConsent', component: GiveConsentScreen, path: 'children/:childId/consent', audience: GUARDIAN_AUDIENCE}),
   defineScreen({name: 'DeleteChild', component: DeleteChildScreen, path: 'children/:childId/delete', audience: GUARDIAN_AUDIENCE}),
   defineScreen({name: 'GuardianLink', component: GuardianLinkScreen, path: 'guardian/:token', audience: 'everyone'}),

@@ -1,4 +1,6 @@
-import {childProfileSchema, consentChoicesSchema, guardianInviteSchema, newChildSchema} from '@repside/contract/inputs/family';
+import {
+  childProfileSchema, childSignInSchema, childSignInVerificationSchema, consentChoicesSchema, guardianInviteSchema, newChildSchema,
+} from '@repside/contract/inputs/family';
 import {ROLES} from '@repside/contract/roles';
 import {z} from 'zod';
 import {accountExportSchema, deletionPreviewSchema} from '#server/api/account/accountSchemas';
@@ -11,6 +13,7 @@ import {exportAccount} from '#server/services/AccountService/exportAccount';
 import {type Session} from '#server/services/AuthService/sessions';
 import {revokeConsent, setPostingConsent, startOwnConsent} from '#server/services/FamilyService/childConsent';
 import {addChild, updateChild} from '#server/services/FamilyService/childProfiles';
+import {createChildSignIn, sendChildSignInCode} from '#server/services/FamilyService/childSignIn';
 import {requireDependent} from '#server/services/FamilyService/familyMembers';
 import {getChildDetail} from '#server/services/FamilyService/familyViews';
 import {inviteSecondGuardian} from '#server/services/FamilyService/sendLinks';
@@ -49,6 +52,24 @@ export const childRoutes: Route[] = [
     params: idParamsSchema,
     body: childProfileSchema,
     handle: ({context, viewer, params, body}) => updateChild(context, viewer, params.id, body),
+  }),
+  defineRoute({
+    operationId: 'requestChildSignInCode',
+    method: 'POST',
+    url: '/children/:id/sign-in/code',
+    audience: ROLES,
+    params: idParamsSchema,
+    body: childSignInSchema,
+    handle: ({context, viewer, params, body, request}) => sendChildSignInCode(context, {guardian: viewer, childId: params.id, ipAddress: request.ip}, body),
+  }),
+  defineRoute({
+    operationId: 'createChildSignIn',
+    method: 'POST',
+    url: '/children/:id/sign-in',
+    audience: ROLES,
+    params: idParamsSchema,
+    body: childSignInVerificationSchema,
+    handle: ({context, viewer, params, body, request}) => createChildSignIn(context, {guardian: viewer, childId: params.id, ipAddress: request.ip}, body),
   }),
   defineRoute({
     operationId: 'startChildConsent',

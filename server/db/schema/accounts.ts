@@ -58,6 +58,8 @@ export const images = pgTable('images', {
 export const guardianships = pgTable('guardianships', {
   guardianId: uuid().notNull(),
   childId: uuid().notNull(),
+  /** The guardian has been told that the child, who has no sign-in, turned 18. */
+  isOutgrown: boolean().notNull().default(false),
   createdAt: timestamptz().notNull(),
 });
 

@@ -6,6 +6,7 @@ import {createFieldError} from '#server/RequestError';
 import {getAge, isMinor, type Person} from '#server/rules/accountStatus';
 import {runTransaction, type ServerContext} from '#server/ServerContext';
 import {requireZip} from '#server/services/PlaceService/requireZip';
+import {createUsernameTakenError} from './usernames';
 
 interface NewUser {
   authId: string | null;
@@ -34,7 +35,7 @@ export async function createUser(context: ServerContext, input: NewUser): Promis
 
   return runTransaction(context, async ({db}) => {
     const [user] = await db.insert(users).values(values).onConflictDoNothing().returning();
-    if (!user) throw createFieldError('username', 'That username is taken');
+    if (!user) throw createUsernameTakenError();
     if (user.role === 'trainer') await db.insert(trainerProfiles).values({userId: user.id});
     return user;
   });

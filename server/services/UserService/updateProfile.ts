@@ -1,7 +1,6 @@
 import {type ChildProfileInput} from '@repside/contract/inputs/family';
 import {ADULT_AGE, CONSENT_AGE} from '@repside/contract/people';
 import {eq} from 'drizzle-orm';
-import {findDatabaseError} from '#server/db/queries';
 import {images, type UserRow, users} from '#server/db/schema/accounts';
 import {createFieldError, requireRecord} from '#server/RequestError';
 import {isMinor} from '#server/rules/accountStatus';
@@ -13,6 +12,7 @@ import {publishChange} from '#server/services/RealtimeService/publishEvents';
 import {restartVerification} from '#server/services/VerificationService/trainerStatus';
 import {assertPlausibleAge} from './createUser';
 import {lockUser} from './lockUser';
+import {rethrowUsernameConflict} from './usernames';
 
 type ProfileChanges = Partial<ChildProfileInput & {username: string}>;
 
@@ -51,9 +51,7 @@ async function applyChanges(transaction: ServerContext, editorId: string, userId
 
 /** `editorId` is the user or one of their guardians. */
 export async function updateProfile(context: ServerContext, editorId: string, userId: string, changes: ProfileChanges): Promise<void> {
-  const previous = await runTransaction(context, (transaction) => applyChanges(transaction, editorId, userId, changes)).catch((error: unknown) => {
-    throw findDatabaseError(error)?.constraint === 'users_username_key' ? createFieldError('username', 'That username is taken') : error;
-  });
+  const previous = await runTransaction(context, (transaction) => applyChanges(transaction, editorId, userId, changes)).catch(rethrowUsernameConflict);
   const {avatarImageId} = {...previous, ...changes};
   if (previous.avatarImageId && previous.avatarImageId !== avatarImageId) await deleteImage(context, previous.avatarImageId);
 }

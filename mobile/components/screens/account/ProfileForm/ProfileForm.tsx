@@ -8,6 +8,7 @@ import {FormPage} from '@/components/blocks/FormPage/FormPage';
 import {TextField} from '@/components/blocks/TextField/TextField';
 import {Typography} from '@/components/blocks/Typography/Typography';
 import {PhotoField} from '@/components/screens/common/PhotoField/PhotoField';
+import {UsernameField} from '@/components/screens/common/UsernameField/UsernameField';
 import {ZipField} from '@/components/screens/common/ZipField/ZipField';
 import {type Member} from '@/generated/types.gen';
 import {useGoBack} from '@/hooks/useGoBack';
@@ -40,11 +41,7 @@ export const ProfileForm = <Input,>(props: PropsWithChildren<ProfileFormProps<In
     <FormPage leading="close" title={title} form={form} submitLabel="Save changes">
       <form.Field name="avatarImageId">{(field) => <PhotoField label="Photo" name={name} {...bindField(field)} />}</form.Field>
       <form.Field name="name">{(field) => <TextField label="Full name" autoCapitalize="words" {...bindField(field)} />}</form.Field>
-      {username !== null && (
-        <form.Field name="username">
-          {(field) => <TextField label="Username" hint="3 to 20 letters, numbers or _" autoCapitalize="none" autoCorrect={false} {...bindField(field)} />}
-        </form.Field>
-      )}
+      {username !== null && <form.Field name="username">{(field) => <UsernameField {...bindField(field)} />}</form.Field>}
       {canEditBirthDate
         ? <form.Field name="birthDate">{(field) => <DateTimeField mode="date" label="Birth date" {...bindField(field)} />}</form.Field>
         : (

@@ -12,6 +12,7 @@ import {ScrollArea} from '@/components/blocks/ScrollArea/ScrollArea';
 import {TextField} from '@/components/blocks/TextField/TextField';
 import {TextLink} from '@/components/blocks/TextLink/TextLink';
 import {Typography} from '@/components/blocks/Typography/Typography';
+import {UsernameField} from '@/components/screens/common/UsernameField/UsernameField';
 import {ZipField} from '@/components/screens/common/ZipField/ZipField';
 import {completeOnboarding} from '@/generated/sdk.gen';
 import {bindField, useRequestForm} from '@/hooks/useRequestForm';
@@ -40,9 +41,7 @@ export const OnboardingScreen: FC<ScreenProps<'Onboarding'>> = ({navigation}) =>
         <form.Field name="name">
           {(field) => <TextField label="Full name" autoComplete="name" hint={role === 'trainer' ? 'As printed on your ID' : undefined} {...bindField(field)} />}
         </form.Field>
-        <form.Field name="username">
-          {(field) => <TextField label="Username" hint="3 to 20 letters, numbers or _" autoCapitalize="none" autoCorrect={false} {...bindField(field)} />}
-        </form.Field>
+        <form.Field name="username">{(field) => <UsernameField {...bindField(field)} />}</form.Field>
         <form.Field name="birthDate">{(field) => <DateTimeField mode="date" label="Birth date" {...bindField(field)} />}</form.Field>
         <form.Field name="zip">{(field) => <ZipField hint="Sets your city and state" {...bindField(field)} />}</form.Field>
         {showsGuardianField && (

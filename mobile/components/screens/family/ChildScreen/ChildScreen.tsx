@@ -18,6 +18,7 @@ import {isAccessDenied} from '@/utils/requestErrors';
 import {GuardianInviteCard} from '../GuardianInviteCard/GuardianInviteCard';
 import {ConsentCard} from './components/ConsentCard';
 import {GuardiansCard} from './components/GuardiansCard';
+import {SignInCard} from './components/SignInCard';
 
 export const ChildScreen: FC<ScreenProps<'Child'>> = ({navigation, route}) => {
   const {childId} = route.params;
@@ -37,6 +38,7 @@ export const ChildScreen: FC<ScreenProps<'Child'>> = ({navigation, route}) => {
           {(child) => (
             <>
               <ConsentCard child={child} />
+              {isActive && child.username === null && child.removalAt === null && <SignInCard child={child} />}
               <GuardiansCard child={child} canInvite={isActive && child.removalAt === null} />
               {isActive && child.invites.map((invite) => <GuardianInviteCard key={invite.id} invite={invite} />)}
               <DetailsCard person={child}>

@@ -1,0 +1,75 @@
+import {SIGN_IN_CODE_TTL_MINUTES} from '@repside/contract/inputs/auth';
+import {type ChildSignInInput, type ChildSignInVerificationInput} from '@repside/contract/inputs/family';
+import {abbreviateName, getFirstName} from '@repside/contract/people';
+import {eq} from 'drizzle-orm';
+import {users} from '#server/db/schema/accounts';
+import {createFieldError, RequestError} from '#server/RequestError';
+import {isLocked, isMinor} from '#server/rules/accountStatus';
+import {runTransaction, type ServerContext} from '#server/ServerContext';
+import {consumeEmailCode, sendEmailCode} from '#server/services/AuthService/emailCodes';
+import {upsertIdentity, type Viewer} from '#server/services/AuthService/sessions';
+import {consumeRateLimit, type RateLimit} from '#server/services/RateLimitService/rateLimits';
+import {findUserByEmail} from '#server/services/UserService/findUserByEmail';
+import {assertUsernameAvailable, rethrowUsernameConflict} from '#server/services/UserService/usernames';
+import {endGuardianships} from './birthdays';
+import {type Child, listGuardians, lockOwnChild, requireChild} from './familyMembers';
+import {sendFamilyNotice} from './sendFamilyNotice';
+
+interface GuardianRequest {
+  guardian: Viewer;
+  childId: string;
+  ipAddress: string;
+}
+
+const CODE_LIMIT: RateLimit = {name: 'child-sign-in-code', maxCount: 10, windowMinutes: 60};
+
+const buildCodePurpose = (childId: string): string => `child-sign-in:${childId}`;
+
+function assertCanGetSignIn(child: Child, now: Date): void {
+  if (child.authId) throw new RequestError('conflict', `${getFirstName(child.name)} already has a sign-in`);
+  if (isLocked(child, now)) throw new RequestError('conflict', `Give consent for ${getFirstName(child.name)} first`);
+}
+
+/** E-mails the code that the guardian enters in `createChildSignIn`. A stranger who receives it by a typing error cannot use it. */
+export async function sendChildSignInCode(context: ServerContext, request: GuardianRequest, {email, username}: ChildSignInInput): Promise<void> {
+  const {guardian, childId, ipAddress} = request;
+  const child = await requireChild(context, guardian.id, childId);
+  assertCanGetSignIn(child, context.clock.now());
+  const isGuardianEmail = (await listGuardians(context, childId)).some((other) => other.email === email);
+  if (isGuardianEmail) throw createFieldError('email', `That’s a guardian’s address. ${getFirstName(child.name)} needs their own.`);
+  await assertUsernameAvailable(context, username);
+  await consumeRateLimit(context, CODE_LIMIT, guardian.id);
+
+  const [guardianName, childName] = [abbreviateName(guardian.name), abbreviateName(child.name)];
+  await sendEmailCode(context, {email, purpose: buildCodePurpose(childId), ipAddress}, {
+    subject: `Confirm ${childName}’s address for Repside`,
+    paragraphs: [
+      `${guardianName} manages ${childName}’s profile on Repside, and wants this address to be its sign-in. To agree, give them this code within ${SIGN_IN_CODE_TTL_MINUTES} minutes. We’ll write again when you can sign in.`,
+      'Give it only to your own parent or guardian, who can see where and when you train. Never give it to a trainer, a coach or anyone else.',
+      `If you aren’t ${childName}, ignore this e-mail.`,
+    ],
+  });
+}
+
+async function attachIdentity(transaction: ServerContext, {guardian, childId}: GuardianRequest, {email, username}: ChildSignInInput): Promise<void> {
+  const now = transaction.clock.now();
+  const child = await lockOwnChild(transaction, guardian.id, childId);
+  assertCanGetSignIn(child, now);
+  // The upsert locks the identity, so a concurrent onboarding cannot take it after the check below.
+  const authId = await upsertIdentity(transaction, email);
+  if (await findUserByEmail(transaction, email)) throw new RequestError('conflict', 'That address belongs to another Repside account. Use a different one.');
+  await transaction.db.update(users).set({authId, username}).where(eq(users.id, childId));
+
+  const childName = getFirstName(child.name);
+  const text = `${guardian.name} gave ${childName} a sign-in of their own. ${childName} signs in with ${email} and a code; there’s no password.`;
+  await sendFamilyNotice(transaction, childId, {type: 'child_sign_in_created', title: `${childName} can sign in`, text});
+  if (!isMinor(child, now)) await endGuardianships(transaction, childId);
+}
+
+/** Gives a managed child a sign-in. Only after the code has been accepted does the reply tell whether the address has an account. */
+export async function createChildSignIn(context: ServerContext, request: GuardianRequest, input: ChildSignInVerificationInput): Promise<void> {
+  const {guardian, childId, ipAddress} = request;
+  await requireChild(context, guardian.id, childId);
+  await consumeEmailCode(context, {email: input.email, purpose: buildCodePurpose(childId), ipAddress}, input.code);
+  await runTransaction(context, (transaction) => attachIdentity(transaction, request, input)).catch(rethrowUsernameConflict);
+}
