@@ -4,6 +4,7 @@ import {DAY_MS} from '@repside/contract/time';
 import {and, eq, gt, isNull, lte, not, notExists, sql} from 'drizzle-orm';
 import {activities, consents, identities, users} from '#server/db/schema/accounts';
 import {guardianLinks} from '#server/db/schema/families';
+import {suspensionFingerprints} from '#server/db/schema/suspensions';
 import {getRemovalDeadline} from '#server/rules/guardianship';
 import {runTransaction, type ServerContext} from '#server/ServerContext';
 import {lockChild} from '#server/services/FamilyService/familyMembers';
@@ -21,6 +22,7 @@ async function deleteExpiredRecords(context: ServerContext): Promise<void> {
   const {db, clock} = context;
   await db.delete(activities).where(lte(activities.createdAt, getCutoff(context, ACTIVITY_RETENTION_DAYS)));
   await db.delete(guardianLinks).where(lte(guardianLinks.expiresAt, clock.now()));
+  await db.delete(suspensionFingerprints).where(lte(suspensionFingerprints.expiresAt, clock.now()));
   // An address that never finished onboarding may be a child's.
   const hasNoUser = notExists(db.select().from(users).where(eq(users.authId, identities.id)));
   await db.delete(identities).where(and(lte(identities.createdAt, getCutoff(context, CONSENT_WAIT_DAYS)), hasNoUser));

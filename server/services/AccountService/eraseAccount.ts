@@ -5,6 +5,7 @@ import {runTransaction, type ServerContext} from '#server/ServerContext';
 import {defineJobType} from '#server/services/JobService/jobQueue';
 import {getUser} from '#server/services/UserService/getAccount';
 import {accountDataHandlers} from './accountDataHandlers';
+import {retainSuspension} from './suspensionFingerprints';
 
 export const eraseAccountJob = defineJobType('erase_account', z.object({userId: z.string()}));
 
@@ -25,11 +26,12 @@ const ERASED_COLUMNS = {
 
 /** Removes a deleted user's personal data and files. The blank `users` row remains, because bookings and the ledger refer to it. */
 export async function eraseAccount(context: ServerContext, {userId}: {userId: string}): Promise<void> {
-  const {authId, deletedAt, erasedAt} = await getUser(context, userId);
-  if (!deletedAt || erasedAt) return;
+  const user = await getUser(context, userId);
+  if (!user.deletedAt || user.erasedAt) return;
+  await retainSuspension(context, user);
   for (const handler of accountDataHandlers) await handler.eraseData(context, userId);
   await runTransaction(context, async ({db, clock}) => {
-    if (authId) await db.delete(identities).where(eq(identities.id, authId));
+    if (user.authId) await db.delete(identities).where(eq(identities.id, user.authId));
     await db.update(users).set({...ERASED_COLUMNS, erasedAt: clock.now()}).where(eq(users.id, userId));
   });
 }

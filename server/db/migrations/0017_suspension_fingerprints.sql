@@ -1,0 +1,4 @@
+create table suspension_fingerprints (
+  fingerprint text primary key,
+  expires_at timestamptz not null
+);
