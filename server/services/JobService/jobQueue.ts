@@ -15,7 +15,12 @@ interface JobOptions {
   /** Jobs with the same queue name run one at a time. */
   queueName?: string;
   maxAttempts?: number;
+  /** Runs before every other due job, such as a backlog of mail. */
+  isUrgent?: boolean;
 }
+
+// graphile-worker runs the lowest priority first; the default is 0.
+const URGENT_PRIORITY = -1;
 
 export const defineJobType = <Payload>(name: string, payloadSchema: z.ZodType<Payload>): JobType<Payload> => ({name, payloadSchema});
 
@@ -29,8 +34,18 @@ export async function enqueueJob<Payload>(context: ServerContext, type: JobType<
     run_at => clock_timestamp() + ${delayMs}::double precision * interval '1 millisecond',
     job_key => ${options.key ?? null},
     queue_name => ${options.queueName ?? null},
-    max_attempts => ${options.maxAttempts ?? null}
+    max_attempts => ${options.maxAttempts ?? null},
+    priority => ${options.isUrgent ? URGENT_PRIORITY : null}
   )`);
+}
+
+/** Enqueues one job for each of `payloads`, with the default options, in one statement. */
+export async function enqueueJobs<Payload>({db}: ServerContext, type: JobType<Payload>, payloads: Payload[]): Promise<void> {
+  if (payloads.length === 0) return;
+  await db.execute(sql`select count(*) from graphile_worker.add_jobs(array(
+    select (${type.name}, payload, null, null, null, null, null, null)::graphile_worker.job_spec
+    from json_array_elements(${JSON.stringify(payloads)}::json) payload
+  ))`);
 }
 
 /** Requeues the jobs of a killed worker, which graphile-worker would keep locked for four hours. No job runs for 15 minutes. */
