@@ -12,6 +12,9 @@ export const RSVP_ANSWERS = ['going', 'maybe', 'out'] as const;
 export type RsvpAnswer = (typeof RSVP_ANSWERS)[number];
 export const RSVP_LABELS = {going: 'Going', maybe: 'Maybe', out: 'Not going'} as const;
 
+export const ANSWER_FILTERS = ['all', ...RSVP_ANSWERS, 'noReply'] as const;
+export type AnswerFilter = (typeof ANSWER_FILTERS)[number];
+
 export const MAX_TOURNAMENT_DAYS = 14;
 export const DEFAULT_EVENT_MINUTES = 90;
 

@@ -18,6 +18,8 @@ export const isStaffRole = (role: TeamRole): boolean => role === 'head' || role 
 export const MEMBER_STATUSES = ['unclaimed', 'waiting', 'accepted'] as const;
 export type MemberStatus = (typeof MEMBER_STATUSES)[number];
 
+export const PLAYER_PAGE_SIZE = 30;
+
 export const INVITATION_TTL_DAYS = 30;
 
 export const INVITE_CODE_LENGTH = 8;

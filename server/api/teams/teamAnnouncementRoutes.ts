@@ -6,7 +6,7 @@ import {defineRoute, type Route} from '#server/api/defineRoute';
 import {
   deleteAnnouncement, listAnnouncementReaders, listAnnouncements, markAnnouncementsSeen, postAnnouncement, setAnnouncementPinned,
 } from '#server/services/TeamService/announcements';
-import {personSchema} from './teamSchemas';
+import {personSchema, playerCursorSchema} from './teamSchemas';
 
 const announcementSchema = z.object({
   id: z.string(),
@@ -55,8 +55,9 @@ export const teamAnnouncementRoutes: Route[] = [
     url: '/announcements/:id/readers',
     audience: SELECTABLE_ROLES,
     params: idParamsSchema,
-    response: z.array(personSchema.extend({readAt: instantSchema.nullable()})),
-    handle: ({context, viewer, params}) => listAnnouncementReaders(context, viewer, params.id),
+    query: z.object({scope: z.enum(['all', 'unseen']).default('all'), cursor: playerCursorSchema}),
+    response: createPageSchema(personSchema.extend({hasSeen: z.boolean()}).meta({id: 'AnnouncementReader'})),
+    handle: ({context, viewer, params, query}) => listAnnouncementReaders(context, viewer, params.id, query),
   }),
   defineRoute({
     operationId: 'setAnnouncementPinned',

@@ -1,31 +1,33 @@
 import {eventInputSchema, seriesScopeSchema} from '@repside/contract/inputs/teamEvents';
 import {SELECTABLE_ROLES} from '@repside/contract/roles';
-import {RSVP_ANSWERS} from '@repside/contract/teamEvents';
+import {ANSWER_FILTERS, RSVP_ANSWERS} from '@repside/contract/teamEvents';
 import {z} from 'zod';
 import {createCursorSchema, createPageSchema, idParamsSchema} from '#server/api/commonSchemas';
 import {defineRoute, type Route} from '#server/api/defineRoute';
 import {cancelEvent, createEvent, deleteEvent, restoreEvent, updateEvent} from '#server/services/TeamEventService/eventChanges';
-import {getEventDetail} from '#server/services/TeamEventService/eventDetail';
+import {getEventDetail, listEventPlayers} from '#server/services/TeamEventService/eventDetail';
 import {answerEvent, recordAttendance, remindUnanswered} from '#server/services/TeamEventService/eventResponses';
 import {listEventPage} from '#server/services/TeamEventService/eventViews';
 import {listTeamVenues} from '#server/services/TeamEventService/teamVenues';
-import {personSchema, teamEventSchema} from './teamSchemas';
+import {personSchema, playerCursorSchema, teamEventSchema} from './teamSchemas';
 
 const memberIdSchema = idParamsSchema.shape.id;
 
 const eventDetailSchema = z.object({
   event: teamEventSchema,
   teamName: z.string(),
+  playerCount: z.number(),
   canManage: z.boolean(),
   canTakeAttendance: z.boolean(),
   tournament: teamEventSchema.nullable(),
   games: z.array(teamEventSchema),
-  players: z.array(personSchema.extend({
-    jerseyNumber: z.string(),
-    answer: z.enum(RSVP_ANSWERS).nullable(),
-    isPresent: z.boolean().nullable(),
-  }).meta({id: 'TeamEventPlayer'})),
 }).meta({id: 'TeamEventDetail'});
+
+const eventPlayerSchema = personSchema.extend({
+  jerseyNumber: z.string(),
+  answer: z.enum(RSVP_ANSWERS).nullable(),
+  isPresent: z.boolean().nullable(),
+}).meta({id: 'TeamEventPlayer'});
 
 export const teamEventRoutes: Route[] = [
   defineRoute({
@@ -65,6 +67,16 @@ export const teamEventRoutes: Route[] = [
     params: idParamsSchema,
     response: eventDetailSchema,
     handle: ({context, viewer, params}) => getEventDetail(context, viewer, params.id),
+  }),
+  defineRoute({
+    operationId: 'listTeamEventPlayers',
+    method: 'GET',
+    url: '/team-events/:id/players',
+    audience: SELECTABLE_ROLES,
+    params: idParamsSchema,
+    query: z.object({answer: z.enum(ANSWER_FILTERS).default('all'), cursor: playerCursorSchema}),
+    response: createPageSchema(eventPlayerSchema),
+    handle: ({context, viewer, params, query}) => listEventPlayers(context, viewer, params.id, query),
   }),
   defineRoute({
     operationId: 'updateTeamEvent',

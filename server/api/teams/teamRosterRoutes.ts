@@ -1,15 +1,16 @@
+import {createLineSchema} from '@repside/contract/inputs/fields';
 import {inviteCodeSchema, joinTeamSchema, playerDetailsSchema, playerInvitationSchema} from '@repside/contract/inputs/teams';
 import {SELECTABLE_ROLES} from '@repside/contract/roles';
 import {MEMBER_STATUSES} from '@repside/contract/teams';
 import {z} from 'zod';
-import {idParamsSchema, instantSchema} from '#server/api/commonSchemas';
+import {createPageSchema, idParamsSchema, instantSchema} from '#server/api/commonSchemas';
 import {defineRoute, type Route} from '#server/api/defineRoute';
 import {getTeamByCode, joinTeam} from '#server/services/TeamService/joinTeam';
 import {acceptMember, removeMember, updateMember} from '#server/services/TeamService/memberActions';
 import {invitePlayer} from '#server/services/TeamService/playerInvitations';
 import {getPlayerRecord} from '#server/services/TeamService/playerRecords';
-import {getRoster} from '#server/services/TeamService/rosterViews';
-import {personSchema, teamIdentitySchema} from './teamSchemas';
+import {listRosterPage} from '#server/services/TeamService/rosterViews';
+import {personSchema, playerCursorSchema, teamIdentitySchema} from './teamSchemas';
 
 const playerSchema = personSchema.extend({
   status: z.enum(MEMBER_STATUSES),
@@ -18,12 +19,6 @@ const playerSchema = personSchema.extend({
   age: z.number().nullable(),
   isOverAge: z.boolean(),
 }).meta({id: 'TeamPlayer'});
-
-const rosterSchema = z.object({
-  players: z.array(playerSchema),
-  staff: z.array(personSchema.extend({isHead: z.boolean()}).meta({id: 'TeamCoach'})),
-  staffInvitations: z.array(z.object({id: z.string(), email: z.string()})),
-}).meta({id: 'TeamRoster'});
 
 const playerRecordSchema = playerSchema.extend({
   teamId: z.string(),
@@ -55,13 +50,14 @@ export const teamRosterRoutes: Route[] = [
     handle: ({context, viewer, body, request}) => joinTeam(context, viewer, body, request.ip),
   }),
   defineRoute({
-    operationId: 'getTeamRoster',
+    operationId: 'listTeamPlayers',
     method: 'GET',
     url: '/teams/:id/roster',
     audience: SELECTABLE_ROLES,
     params: idParamsSchema,
-    response: rosterSchema,
-    handle: ({context, viewer, params}) => getRoster(context, viewer, params.id),
+    query: z.object({text: createLineSchema(80).default(''), cursor: playerCursorSchema}),
+    response: createPageSchema(playerSchema),
+    handle: ({context, viewer, params, query}) => listRosterPage(context, viewer, params.id, query),
   }),
   defineRoute({
     operationId: 'inviteTeamPlayer',

@@ -2,9 +2,11 @@ import {SPORTS} from '@repside/contract/sports';
 import {EVENT_KINDS, EVENT_SIDES, RSVP_ANSWERS} from '@repside/contract/teamEvents';
 import {AGE_GROUPS, TEAM_ROLES, TEAM_TYPES, VENUE_TIME_ZONES} from '@repside/contract/teams';
 import {z} from 'zod';
-import {instantSchema} from '#server/api/commonSchemas';
+import {createCursorSchema, instantSchema} from '#server/api/commonSchemas';
 
 export const personSchema = z.object({id: z.string(), name: z.string(), avatarUrl: z.string().nullable()});
+
+export const playerCursorSchema = createCursorSchema(z.tuple([z.uuid()]));
 
 /** What anyone who holds the team's code may see. */
 export const teamIdentitySchema = z.object({
@@ -25,6 +27,7 @@ export const teamSchema = teamIdentitySchema.extend({
   inviteCode: z.string().nullable(),
   playerCount: z.number(),
   waitingCount: z.number(),
+  unclaimedCount: z.number(),
   rosterPreview: z.array(personSchema.extend({isNew: z.boolean()})),
   householdPlayers: z.array(z.object({memberId: z.string(), name: z.string(), isAccepted: z.boolean()})),
 }).meta({id: 'Team'});

@@ -3,9 +3,23 @@ import {SELECTABLE_ROLES} from '@repside/contract/roles';
 import {z} from 'zod';
 import {idParamsSchema} from '#server/api/commonSchemas';
 import {defineRoute, type Route} from '#server/api/defineRoute';
+import {getStaffList} from '#server/services/TeamService/rosterViews';
 import {answerStaffInvitation, handOverTeam, inviteAssistant, removeAssistant, withdrawStaffInvitation} from '#server/services/TeamService/teamStaff';
+import {personSchema} from './teamSchemas';
 
 export const teamStaffRoutes: Route[] = [
+  defineRoute({
+    operationId: 'getTeamStaff',
+    method: 'GET',
+    url: '/teams/:id/staff',
+    audience: SELECTABLE_ROLES,
+    params: idParamsSchema,
+    response: z.object({
+      coaches: z.array(personSchema.extend({isHead: z.boolean()}).meta({id: 'TeamCoach'})),
+      invitations: z.array(z.object({id: z.string(), email: z.string()})),
+    }),
+    handle: ({context, viewer, params}) => getStaffList(context, viewer, params.id),
+  }),
   defineRoute({
     operationId: 'inviteTeamAssistant',
     method: 'POST',

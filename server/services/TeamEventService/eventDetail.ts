@@ -1,10 +1,13 @@
-import {type RsvpAnswer} from '@repside/contract/teamEvents';
-import {eq} from 'drizzle-orm';
-import {teamEventResponses} from '#server/db/schema/teams';
+import {type AnswerFilter, type RsvpAnswer} from '@repside/contract/teamEvents';
+import {and, eq, sql} from 'drizzle-orm';
+import {cacheStatement} from '#server/db/queries';
+import {users} from '#server/db/schema/accounts';
+import {teamMembers} from '#server/db/schema/teams';
 import {requireRecord} from '#server/RequestError';
+import {type Page} from '#server/rules/paging';
 import {type ServerContext} from '#server/ServerContext';
 import {type Viewer} from '#server/services/AuthService/sessions';
-import {listRosterPlayers, type RosterPlayer} from '#server/services/TeamService/rosterViews';
+import {buildPlayerPage, IS_PLAYER_AFTER_CURSOR, type Player, PLAYER_COLUMNS, PLAYER_PAGE_ORDER} from '#server/services/TeamService/playerPages';
 import {requireTeamRole} from '#server/services/TeamService/teamAccess';
 import {isAttendanceOpen} from './eventResponses';
 import {type EventView, getEventRow, listEventWithGames} from './eventViews';
@@ -12,34 +15,51 @@ import {type EventView, getEventRow, listEventWithGames} from './eventViews';
 interface EventDetail {
   event: EventView;
   teamName: string;
+  playerCount: number;
   canManage: boolean;
   canTakeAttendance: boolean;
   tournament: EventView | null;
   games: EventView[];
-  /** `isPresent` is null for viewers who are not staff, and until attendance is taken. */
-  players: (RosterPlayer & {answer: RsvpAnswer | null; isPresent: boolean | null})[];
 }
+
+/** `isPresent` is null for viewers who are not staff, and until attendance is taken. */
+type EventPlayer = Player & {answer: RsvpAnswer | null; isPresent: boolean | null};
+
+interface PlayerQuery {
+  answer: AnswerFilter;
+  cursor?: [memberId: string];
+}
+
+const FROM_RESPONSE = sql`from team_event_responses where event_id = ${sql.placeholder('eventId')} and member_id = team_members.id`;
+const ANSWER = sql<RsvpAnswer | null>`(select answer ${FROM_RESPONSE})`;
+const IS_PRESENT = sql<boolean | null>`(select is_present ${FROM_RESPONSE} and ${sql.placeholder('isStaff')})`;
+
+const getPlayersStatement = cacheStatement((db) => db.select({...PLAYER_COLUMNS, answer: ANSWER, isPresent: IS_PRESENT}).from(teamMembers)
+  .innerJoin(users, eq(users.id, teamMembers.userId))
+  .where(and(IS_PLAYER_AFTER_CURSOR, sql`${teamMembers.status} = 'accepted' and ${sql.placeholder('answer')}::text in ('all', coalesce(${ANSWER}, 'noReply'))`))
+  .orderBy(PLAYER_PAGE_ORDER)
+  .prepare('list_event_players'));
 
 export async function getEventDetail(context: ServerContext, viewer: Viewer, eventId: string): Promise<EventDetail> {
   const row = await getEventRow(context, eventId);
   const team = await requireTeamRole(context, viewer, row.teamId, 'member');
-  const [events, players, responses] = await Promise.all([
-    listEventWithGames(context, team, row.tournamentId ?? eventId),
-    listRosterPlayers(context, team),
-    context.db.select().from(teamEventResponses).where(eq(teamEventResponses.eventId, eventId)),
-  ]);
-  const responsesByMember = new Map(responses.map((response) => [response.memberId, response]));
+  const events = await listEventWithGames(context, team, row.tournamentId ?? eventId);
   const canManage = team.isStaff && !team.archivedAt;
   return {
     event: requireRecord(events.find(({id}) => id === eventId), 'event'),
     teamName: team.name,
+    playerCount: team.playerCount,
     canManage,
-    canTakeAttendance: canManage && isAttendanceOpen(row, context.clock.now()),
+    canTakeAttendance: canManage && team.playerCount > 0 && isAttendanceOpen(row, context.clock.now()),
     tournament: events.find(({id}) => id === row.tournamentId) ?? null,
     games: events.filter(({tournamentId}) => tournamentId === eventId),
-    players: players.filter(({status}) => status === 'accepted').map((player) => {
-      const {answer = null, isPresent = null} = responsesByMember.get(player.id) ?? {};
-      return {...player, answer, isPresent: team.isStaff ? isPresent : null};
-    }),
   };
+}
+
+/** The team's accepted players by name, each with their answer and attendance. */
+export async function listEventPlayers(context: ServerContext, viewer: Viewer, eventId: string, {answer, cursor}: PlayerQuery): Promise<Page<EventPlayer>> {
+  const {teamId} = await getEventRow(context, eventId);
+  const {isStaff} = await requireTeamRole(context, viewer, teamId, 'member');
+  const afterId = cursor?.[0] ?? null;
+  return buildPlayerPage(await getPlayersStatement(context.db).execute({teamId, eventId, isStaff, answer, afterId, now: context.clock.now()}));
 }

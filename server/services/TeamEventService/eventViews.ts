@@ -102,8 +102,10 @@ export async function listEventPage(context: ServerContext, viewer: Viewer, team
   return buildPage(events, PAGE_SIZE, ({startAt, id}) => [startAt.toISOString(), id]);
 }
 
+const getEventStatement = cacheStatement((db) => db.select().from(teamEvents).where(eq(teamEvents.id, sql.placeholder('eventId'))).prepare('get_team_event'));
+
 /** Does not check access. */
 export async function getEventRow({db}: ServerContext, eventId: string): Promise<TeamEventRow> {
-  const [event] = await db.select().from(teamEvents).where(eq(teamEvents.id, eventId));
+  const [event] = await getEventStatement(db).execute({eventId});
   return requireRecord(event, 'event');
 }

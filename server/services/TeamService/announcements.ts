@@ -2,7 +2,7 @@ import {type AnnouncementInput} from '@repside/contract/inputs/teams';
 import {and, desc, eq, getTableColumns, inArray, sql} from 'drizzle-orm';
 import {cacheStatement, getOnlyRow} from '#server/db/queries';
 import {users} from '#server/db/schema/accounts';
-import {teamAnnouncementReads, type TeamAnnouncementRow, teamAnnouncements} from '#server/db/schema/teams';
+import {teamAnnouncementReads, type TeamAnnouncementRow, teamAnnouncements, teamMembers} from '#server/db/schema/teams';
 import {requireRecord} from '#server/RequestError';
 import {buildPage, type Page} from '#server/rules/paging';
 import {type ServerContext} from '#server/ServerContext';
@@ -11,7 +11,7 @@ import {buildImageUrl} from '#server/services/PhotoService/images';
 import {consumeRateLimit, type RateLimit} from '#server/services/RateLimitService/rateLimits';
 import {publishChange} from '#server/services/RealtimeService/publishEvents';
 import {assertNotPrivateMessage} from './assertNotPrivateMessage';
-import {listRosterPlayers, type RosterPlayer} from './rosterViews';
+import {buildPlayerPage, IS_PLAYER_AFTER_CURSOR, type Player, PLAYER_COLUMNS, PLAYER_PAGE_ORDER} from './playerPages';
 import {listAcceptedPlayers, requireTeamRole, runTeamTransaction} from './teamAccess';
 import {buildTeamPath, notifyTeam, publishTeamChange} from './teamNotices';
 
@@ -26,6 +26,26 @@ type AnnouncementView = Omit<TeamAnnouncementRow, 'seenCount'> & {
   isUnread: boolean;
 };
 
+interface ReaderQuery {
+  scope: 'all' | 'unseen';
+  cursor?: [memberId: string];
+}
+
+type Reader = Player & {hasSeen: boolean};
+
+const HAS_SEEN = sql<boolean>`(
+  select true from team_announcement_reads where announcement_id = ${sql.placeholder('announcementId')} and member_id = team_members.id) is not null`;
+
+const getReadersStatement = cacheStatement((db) => db.select({...PLAYER_COLUMNS, hasSeen: HAS_SEEN}).from(teamMembers)
+  .innerJoin(users, eq(users.id, teamMembers.userId))
+  .where(and(IS_PLAYER_AFTER_CURSOR, sql`${teamMembers.status} = 'accepted' and (${sql.placeholder('scope')} = 'all' or not ${HAS_SEEN})`))
+  .orderBy(PLAYER_PAGE_ORDER)
+  .prepare('list_announcement_readers'));
+
+const getAnnouncementStatement = cacheStatement((db) => db.select({teamId: teamAnnouncements.teamId}).from(teamAnnouncements)
+  .where(eq(teamAnnouncements.id, sql.placeholder('announcementId')))
+  .prepare('get_announcement_team'));
+
 const getPageStatement = cacheStatement((db) => db.select({
   ...getTableColumns(teamAnnouncements),
   authorName: users.name,
@@ -39,9 +59,9 @@ const getPageStatement = cacheStatement((db) => db.select({
   .limit(PAGE_SIZE + 1)
   .prepare('list_team_announcements'));
 
-async function getAnnouncement({db}: ServerContext, announcementId: string): Promise<TeamAnnouncementRow> {
-  const [announcement] = await db.select().from(teamAnnouncements).where(eq(teamAnnouncements.id, announcementId));
-  return requireRecord(announcement, 'announcement');
+async function getAnnouncementTeamId({db}: ServerContext, announcementId: string): Promise<string> {
+  const [announcement] = await getAnnouncementStatement(db).execute({announcementId});
+  return requireRecord(announcement, 'announcement').teamId;
 }
 
 /** Pinned first, then newest first. */
@@ -72,7 +92,7 @@ export async function postAnnouncement(context: ServerContext, viewer: Viewer, t
 }
 
 export async function setAnnouncementPinned(context: ServerContext, viewer: Viewer, announcementId: string, isPinned: boolean): Promise<void> {
-  const {teamId} = await getAnnouncement(context, announcementId);
+  const teamId = await getAnnouncementTeamId(context, announcementId);
   await runTeamTransaction(context, {viewer, teamId}, async (transaction) => {
     await transaction.db.update(teamAnnouncements).set({isPinned}).where(eq(teamAnnouncements.id, announcementId));
     await publishTeamChange(transaction, teamId);
@@ -80,7 +100,7 @@ export async function setAnnouncementPinned(context: ServerContext, viewer: View
 }
 
 export async function deleteAnnouncement(context: ServerContext, viewer: Viewer, announcementId: string): Promise<void> {
-  const {teamId} = await getAnnouncement(context, announcementId);
+  const teamId = await getAnnouncementTeamId(context, announcementId);
   await runTeamTransaction(context, {viewer, teamId}, async (transaction) => {
     await transaction.db.delete(teamAnnouncements).where(eq(teamAnnouncements.id, announcementId));
     await publishTeamChange(transaction, teamId);
@@ -99,12 +119,10 @@ export function markAnnouncementsSeen(context: ServerContext, viewer: Viewer, te
   });
 }
 
-type AnnouncementReader = RosterPlayer & {readAt: Date | null};
-
-export async function listAnnouncementReaders(context: ServerContext, viewer: Viewer, announcementId: string): Promise<AnnouncementReader[]> {
-  const {teamId} = await getAnnouncement(context, announcementId);
-  const players = await listRosterPlayers(context, await requireTeamRole(context, viewer, teamId, 'assistant'));
-  const reads = await context.db.select().from(teamAnnouncementReads).where(eq(teamAnnouncementReads.announcementId, announcementId));
-  const readTimes = new Map(reads.map(({memberId, readAt}) => [memberId, readAt]));
-  return players.filter(({status}) => status === 'accepted').map((player) => ({...player, readAt: readTimes.get(player.id) ?? null}));
+/** The team's accepted players, by name. */
+export async function listAnnouncementReaders(context: ServerContext, viewer: Viewer, announcementId: string, query: ReaderQuery): Promise<Page<Reader>> {
+  const teamId = await getAnnouncementTeamId(context, announcementId);
+  await requireTeamRole(context, viewer, teamId, 'assistant');
+  const afterId = query.cursor?.[0] ?? null;
+  return buildPlayerPage(await getReadersStatement(context.db).execute({teamId, announcementId, afterId, scope: query.scope, now: context.clock.now()}));
 }

@@ -2,12 +2,11 @@ import {formatInstant} from '@repside/contract/formatTime';
 import {EVENT_KIND_LABELS, EVENT_SIDE_LABELS, getFirstDate, getLastDate, hasClockTime} from '@repside/contract/teamEvents';
 import {type CsvKind, VENUE_TIME_ZONE_LABELS} from '@repside/contract/teams';
 import {eq} from 'drizzle-orm';
-import {type TeamEventRow, teamEvents, teamMembers} from '#server/db/schema/teams';
+import {type TeamEventRow, teamEvents} from '#server/db/schema/teams';
 import {formatCsv} from '#server/rules/formatCsv';
 import {type ServerContext} from '#server/ServerContext';
 import {type Viewer} from '#server/services/AuthService/sessions';
-import {listPlayerRecords, type PlayerRecord} from './playerRecords';
-import {listRosterPlayers, type RosterPlayer} from './rosterViews';
+import {listTeamPlayerRecords, type PlayerRecord} from './playerRecords';
 import {requireTeamRole} from './teamAccess';
 
 /** Maps each heading to the function that reads its cell. The import recognises these headings. */
@@ -15,14 +14,14 @@ type CsvColumns<Row> = Record<string, (row: Row) => string | number | null | und
 
 const STATUS_LABELS = {unclaimed: 'Invited', waiting: 'New', accepted: 'On the team'};
 
-const ROSTER_COLUMNS: CsvColumns<RosterPlayer & Partial<PlayerRecord>> = {
+const ROSTER_COLUMNS: CsvColumns<PlayerRecord> = {
   'First Name': ({name}) => name.split(' ')[0],
   'Last Name': ({name}) => name.split(' ').slice(1).join(' '),
   'Jersey Number': (player) => player.jerseyNumber,
   Position: (player) => player.position,
   Birthday: (player) => player.birthDate,
-  'Email Address 1': (player) => player.contacts?.[0]?.email,
-  'Email Address 2': (player) => player.contacts?.[1]?.email,
+  'Email Address 1': (player) => player.contacts[0]?.email,
+  'Email Address 2': (player) => player.contacts[1]?.email,
   'Phone Number 1': (player) => player.contactPhone,
   Status: (player) => STATUS_LABELS[player.status],
   Present: (player) => player.presentCount,
@@ -53,11 +52,9 @@ const formatRows = <Row>(columns: CsvColumns<Row>, rows: Row[]): string =>
   formatCsv(Object.keys(columns), rows.map((row) => Object.values(columns).map((readCell) => readCell(row) ?? null)));
 
 export async function exportFile(context: ServerContext, viewer: Viewer, teamId: string, kind: CsvKind): Promise<string> {
-  const team = await requireTeamRole(context, viewer, teamId, 'assistant');
+  await requireTeamRole(context, viewer, teamId, 'assistant');
   if (kind === 'schedule') {
     return formatRows(SCHEDULE_COLUMNS, await context.db.select().from(teamEvents).where(eq(teamEvents.teamId, teamId)).orderBy(teamEvents.startAt));
   }
-  const records = await listPlayerRecords(context, eq(teamMembers.teamId, teamId));
-  const players = await listRosterPlayers(context, team);
-  return formatRows(ROSTER_COLUMNS, players.map((player) => ({...records.find(({id}) => id === player.id), ...player})));
+  return formatRows(ROSTER_COLUMNS, await listTeamPlayerRecords(context, teamId));
 }

@@ -1,12 +1,13 @@
-import {and, eq, isNull, or, type SQL, sql} from 'drizzle-orm';
+import {and, eq, type SQL, sql} from 'drizzle-orm';
+import {cacheStatement} from '#server/db/queries';
 import {identities, users} from '#server/db/schema/accounts';
 import {teamMembers} from '#server/db/schema/teams';
 import {requireRecord} from '#server/RequestError';
 import {isMinor} from '#server/rules/accountStatus';
 import {type ServerContext} from '#server/ServerContext';
 import {type Viewer} from '#server/services/AuthService/sessions';
-import {buildVisibleUserCondition} from '#server/services/UserService/userVisibility';
-import {listRosterPlayers, PLAYER_BIRTH_DATE, type RosterPlayer} from './rosterViews';
+import {addAvatarUrl, IS_VISIBLE_PLAYER, type Player, PLAYER_ORDER} from './playerPages';
+import {getPlayerAge, ROSTER_COLUMNS, type RosterPlayer} from './rosterViews';
 import {requireTeamRole} from './teamAccess';
 
 interface Contact {
@@ -14,10 +15,10 @@ interface Contact {
   email: string;
 }
 
-/** The part of a roster entry that only staff see. */
-export interface PlayerRecord {
-  id: string;
+/** A roster entry with the fields that only staff see. */
+export interface PlayerRecord extends Player {
   teamId: string;
+  position: string;
   birthDate: string | null;
   contactPhone: string;
   contacts: Contact[];
@@ -34,31 +35,48 @@ const GUARDIAN_CONTACTS = sql<Contact[]>`(
 const countAttendance = (isPresent: boolean): SQL<number> =>
   sql`(select count(*)::int from team_event_responses where member_id = team_members.id and is_present = ${isPresent})`;
 
-/** A minor's own address is never listed, so that no coach gains a private channel to them. */
-export async function listPlayerRecords({db, clock}: ServerContext, condition: SQL): Promise<PlayerRecord[]> {
-  const rows = await db.select({
-    member: teamMembers,
-    user: {name: users.name, birthDate: users.birthDate, timeZone: users.timeZone},
+type RecordLoader = (context: ServerContext, id: string) => Promise<PlayerRecord[]>;
+
+/** `condition` takes the placeholder `id`. A minor's own address is never listed, so that no coach gains a private channel to them. */
+function createRecordLoader(statementName: string, condition: SQL): RecordLoader {
+  const {teamId, contactPhone, invitedEmail, expiresAt} = teamMembers;
+  const getStatement = cacheStatement((db) => db.select({
+    ...ROSTER_COLUMNS,
+    teamId,
+    contactPhone,
+    invitedEmail,
+    expiresAt,
+    user: {birthDate: users.birthDate, timeZone: users.timeZone},
     email: identities.email,
-    birthDate: PLAYER_BIRTH_DATE,
     guardians: GUARDIAN_CONTACTS,
     presentCount: countAttendance(true),
     absentCount: countAttendance(false),
   }).from(teamMembers)
     .leftJoin(users, eq(users.id, teamMembers.userId))
     .leftJoin(identities, eq(identities.id, users.authId))
-    .where(and(condition, or(isNull(teamMembers.userId), buildVisibleUserCondition(clock.now()))));
+    .where(and(condition, IS_VISIBLE_PLAYER))
+    .orderBy(PLAYER_ORDER)
+    .prepare(statementName));
 
-  return rows.map(({member, user, email, guardians, ...record}) => {
-    const contacts = [...guardians];
-    if (user && email && !isMinor(user, clock.now())) contacts.push({name: user.name, email});
-    if (!user && member.invitedEmail) contacts.push({name: 'Invited guardian', email: member.invitedEmail});
-    return {...member, ...record, contacts};
-  });
+  return async ({db, clock}, id) => {
+    const now = clock.now();
+    const rows = await getStatement(db).execute({id, now});
+    return rows.map(({user, email, guardians, ...record}) => {
+      const contacts = [...guardians];
+      if (user && email && !isMinor(user, now)) contacts.push({name: record.name, email});
+      if (!user && record.invitedEmail) contacts.push({name: 'Invited guardian', email: record.invitedEmail});
+      return {...addAvatarUrl(record), contacts};
+    });
+  };
 }
 
+const loadMemberRecords = createRecordLoader('get_player_record', eq(teamMembers.id, sql.placeholder('id')));
+
+/** Takes a team's id, and does not check access. */
+export const listTeamPlayerRecords = createRecordLoader('list_player_records', eq(teamMembers.teamId, sql.placeholder('id')));
+
 export async function getPlayerRecord(context: ServerContext, viewer: Viewer, memberId: string): Promise<PlayerRecord & RosterPlayer> {
-  const record = requireRecord((await listPlayerRecords(context, eq(teamMembers.id, memberId)))[0], 'player');
-  const players = await listRosterPlayers(context, await requireTeamRole(context, viewer, record.teamId, 'assistant'));
-  return {...record, ...requireRecord(players.find(({id}) => id === memberId), 'player')};
+  const record = requireRecord((await loadMemberRecords(context, memberId))[0], 'player');
+  const team = await requireTeamRole(context, viewer, record.teamId, 'assistant');
+  return {...record, ...getPlayerAge(record.birthDate, team, context.clock.now())};
 }

@@ -23,7 +23,7 @@ interface AnnouncementPreview {
   isPinned: boolean;
 }
 
-type SummaryRow = TeamAccess & {coachName: string; waitingCount: number; rosterPreview: PreviewPlayer[]};
+type SummaryRow = TeamAccess & {coachName: string; waitingCount: number; unclaimedCount: number; rosterPreview: PreviewPlayer[]};
 
 type TeamSummary = Omit<SummaryRow, 'inviteCode' | 'rosterPreview'> & {
   logoUrl: string | null;
@@ -44,6 +44,7 @@ const SUMMARY_COLUMNS = {
   ...TEAM_ACCESS_COLUMNS,
   coachName: sql<string>`coalesce((select name from users where id = teams.coach_id and deleted_at is null), '')`,
   waitingCount: sql<number>`(select count(*)::int from team_members where team_id = teams.id and status = 'waiting')`,
+  unclaimedCount: sql<number>`(select count(*)::int from team_members where team_id = teams.id and status = 'unclaimed')`,
   // Descending status puts waiting joiners first.
   rosterPreview: sql<PreviewPlayer[]>`(select coalesce(json_agg(preview), '[]') from (
     select member.id, users.name, users.avatar_image_id as "avatarImageId", member.status = 'waiting' as "isNew"
@@ -75,6 +76,7 @@ function buildTeamSummary(row: SummaryRow): TeamSummary {
     inviteCode: row.isStaff && !row.archivedAt ? row.inviteCode : null,
     playerCount: isWaiting ? 0 : row.playerCount,
     waitingCount: row.isStaff ? row.waitingCount : 0,
+    unclaimedCount: row.isStaff ? row.unclaimedCount : 0,
     rosterPreview: visiblePlayers.map((player) => ({...player, avatarUrl: buildImageUrl(player.avatarImageId)})),
   };
 }

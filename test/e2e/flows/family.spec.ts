@@ -34,7 +34,7 @@ test('family: a parent joins a team for a 9-year-old and a 14-year-old', async (
   const {parent} = await createFamily(stack);
   const team = await createSampleTeam(stack);
   for (const childName of ['Ivy', 'Sky']) await joinTeamWithCode(await openApp(parent), team.inviteCode, childName);
-  const {players} = await stack.callApi(team.coach, 'GET', `/teams/${team.id}/roster`);
+  const {items: players} = await stack.callApi(team.coach, 'GET', `/teams/${team.id}/roster`);
   expect(players.map(({name}) => name).toSorted()).toEqual(['Ivy Lund', 'Sky Lund']);
 });
 

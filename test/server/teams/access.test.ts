@@ -6,7 +6,7 @@ import {setUpStack} from '#test/server/support/setUpStack';
 import {buildFileForm, createTeamHelpers} from './support';
 
 const stack = setUpStack();
-const {addFamily, joinTeam, createEvent, getDashboard, getEventDetail, listPlayers, listNoticeTitles} = createTeamHelpers(stack);
+const {addFamily, joinTeam, createEvent, getDashboard, listEventPlayers, listPlayers, listNoticeTitles} = createTeamHelpers(stack);
 let team;
 let family;
 let event;
@@ -28,16 +28,17 @@ beforeAll(async () => {
   const teamUrl = `/teams/${team.id}`;
   await stack.callApi(team.coach, 'POST', `${teamUrl}/members`, {name: 'Secret Invitee', email: 'secret@example.com'});
   await stack.callApi(team.coach, 'POST', `${teamUrl}/staff-invitations`, {email: 'secret.coach@example.com'});
-  const {staffInvitations} = await stack.callApi(team.coach, 'GET', `${teamUrl}/roster`);
+  const {invitations} = await stack.callApi(team.coach, 'GET', `${teamUrl}/staff`);
   const eventUrl = `/team-events/${event.id}`;
   const memberUrl = `/team-members/${family.member.id}`;
   const announcementUrl = `/announcements/${(await postAnnouncement('Secret news')).id}`;
   const trainerUrl = `${teamUrl}/trainers/${(await createTrainer(stack)).id}`;
 
   memberRequests = [
-    ...['roster', 'events', 'announcements', 'trainers'].map((resource) => ['GET', `${teamUrl}/${resource}`]),
+    ...['roster', 'staff', 'events', 'announcements', 'trainers'].map((resource) => ['GET', `${teamUrl}/${resource}`]),
     ['POST', `${teamUrl}/announcements/seen`, {announcementIds: []}],
     ['GET', eventUrl],
+    ['GET', `${eventUrl}/players`],
     ['PUT', `${eventUrl}/answer`, {memberId: family.member.id, answer: 'out'}],
     ['DELETE', memberUrl],
   ];
@@ -47,7 +48,7 @@ beforeAll(async () => {
     ['POST', `${teamUrl}/code`],
     ['POST', `${teamUrl}/members`, {name: 'New Player', email: 'new@example.com'}],
     ['POST', `${teamUrl}/staff-invitations`, {email: 'new@example.com'}],
-    ['DELETE', `/staff-invitations/${staffInvitations[0].id}`],
+    ['DELETE', `/staff-invitations/${invitations[0].id}`],
     ['DELETE', `${teamUrl}/staff/${team.coach.id}`],
     ['POST', `${teamUrl}/handover`, {userId: family.guardian.id}],
     ['POST', `${teamUrl}/events`, buildEventInput(stack)],
@@ -127,7 +128,7 @@ describe('an accepted family', () => {
 
   test('does not see attendance', async () => {
     await stack.callApi(team.coach, 'PUT', `/team-events/${event.id}/attendance`, {entries: [{memberId: family.member.id, isPresent: false}]});
-    expect((await getEventDetail(event, family.guardian)).players).toMatchObject([{isPresent: null}]);
+    expect(await listEventPlayers(event, family.guardian)).toMatchObject([{isPresent: null}]);
   });
 
   test('cannot answer for or remove another family’s player', async () => {

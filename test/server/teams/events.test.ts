@@ -6,7 +6,7 @@ import {setUpStack} from '#test/server/support/setUpStack';
 import {createTeamHelpers} from './support';
 
 const stack = setUpStack();
-const {addFamily, createEvent, updateEvent, getDashboard, getEventDetail, listEvents, listNoticeTitles} = createTeamHelpers(stack);
+const {addFamily, createEvent, updateEvent, getDashboard, getEventDetail, listEventPlayers, listEvents, listNoticeTitles} = createTeamHelpers(stack);
 const TOURNAMENT = {kind: 'tournament', title: 'Classic', date: '2027-03-06', lastDate: '2027-03-07', timeZone: 'America/Phoenix'};
 let team;
 let family;
@@ -197,6 +197,6 @@ describe('answers', () => {
     await answerEvent(event, 'going');
     await stack.advanceClock(2 * DAY_MS);
     await stack.callApi(team.coach, 'PUT', `/team-events/${event.id}/attendance`, {entries: [{memberId: family.member.id, isPresent: false}]});
-    expect((await getEventDetail(event, team.coach)).players).toMatchObject([{answer: 'going', isPresent: false}]);
+    expect(await listEventPlayers(event, team.coach)).toMatchObject([{answer: 'going', isPresent: false}]);
   });
 });

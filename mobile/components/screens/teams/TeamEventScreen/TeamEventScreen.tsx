@@ -1,6 +1,6 @@
-import {EVENT_KIND_LABELS, formatEventTitle} from '@repside/contract/teamEvents';
+import {type AnswerFilter, EVENT_KIND_LABELS, formatEventTitle} from '@repside/contract/teamEvents';
 import {useQuery} from '@tanstack/react-query';
-import {type FC} from 'react';
+import {type FC, useState} from 'react';
 import {Button} from '@/components/blocks/Button/Button';
 import {Callout} from '@/components/blocks/Callout/Callout';
 import {Card} from '@/components/blocks/Card/Card';
@@ -11,21 +11,26 @@ import {RowGroup} from '@/components/blocks/RowGroup/RowGroup';
 import {ScrollArea} from '@/components/blocks/ScrollArea/ScrollArea';
 import {TextLink} from '@/components/blocks/TextLink/TextLink';
 import {Typography} from '@/components/blocks/Typography/Typography';
+import {AnswerCounts} from '@/components/screens/teams/shared/AnswerCounts';
 import {EventRow} from '@/components/screens/teams/shared/EventRow';
 import {HeroTitle} from '@/components/screens/teams/shared/HeroTitle';
+import {HouseholdAnswers} from '@/components/screens/teams/shared/HouseholdAnswers';
+import {useEventPlayers} from '@/components/screens/teams/shared/useEventPlayers';
 import {getTeamEventOptions} from '@/generated/@tanstack/react-query.gen';
 import {type ScreenProps} from '@/routes/defineScreen';
 import {isAccessDenied} from '@/utils/requestErrors';
-import {AnswersCard} from './components/AnswersCard';
+import {AnswerList} from './components/AnswerList';
 import {CancellationActions} from './components/CancellationActions';
 import {EventFactsCard} from './components/EventFactsCard';
 
 export const TeamEventScreen: FC<ScreenProps<'TeamEvent'>> = ({navigation, route}) => {
   const {eventId} = route.params;
   const query = useQuery(getTeamEventOptions({path: {id: eventId}}));
+  const [answerFilter, setAnswerFilter] = useState<AnswerFilter>('all');
+  const playersQuery = useEventPlayers(eventId, answerFilter);
   if (!query.data || isAccessDenied(query.error)) return <LoadingPage title="Event" query={query} />;
 
-  const {event, teamName, canManage, canTakeAttendance, tournament, games, players} = query.data;
+  const {event, teamName, canManage, canTakeAttendance, tournament, games, playerCount} = query.data;
   const {teamId} = event;
   const canEdit = canManage && !event.isCancelled;
   const editButton = <IconButton icon="pencil-outline" label="Edit event" tone="white" onPress={() => navigation.navigate('EventEditor', {teamId, eventId})} />;
@@ -36,7 +41,7 @@ export const TeamEventScreen: FC<ScreenProps<'TeamEvent'>> = ({navigation, route
       isHero
       title={<HeroTitle title={formatEventTitle(event)} subtitle={teamName} badge={EVENT_KIND_LABELS[event.kind]} />}
       actions={canEdit && editButton}
-      footer={canTakeAttendance && players.length > 0 && <Button label="Take attendance" onPress={() => navigation.navigate('Attendance', {eventId})} />}
+      footer={canTakeAttendance && <Button label="Take attendance" onPress={() => navigation.navigate('Attendance', {eventId})} />}
     >
       <ScrollArea isRefreshable>
         {event.isCancelled && <Callout variant="danger" text="This event is cancelled." />}
@@ -48,7 +53,15 @@ export const TeamEventScreen: FC<ScreenProps<'TeamEvent'>> = ({navigation, route
               : <Typography tone="muted">Games will appear here once the bracket is out.</Typography>}
           </Card>
         )}
-        {!event.isCancelled && players.length > 0 && <AnswersCard detail={query.data} />}
+        {!event.isCancelled && playerCount > 0 && (
+          <>
+            <Card title="Who’s going">
+              <AnswerCounts event={event} canRemind={canManage} />
+              <HouseholdAnswers event={event} />
+            </Card>
+            <AnswerList detail={query.data} query={playersQuery} filter={answerFilter} onChangeFilter={setAnswerFilter} />
+          </>
+        )}
         {canManage && <CancellationActions event={event} onDeleted={() => navigation.popTo('Team', {teamId, section: 'events'})} />}
       </ScrollArea>
     </Page>

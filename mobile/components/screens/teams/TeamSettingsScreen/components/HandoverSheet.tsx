@@ -9,12 +9,12 @@ import {RowGroup} from '@/components/blocks/RowGroup/RowGroup';
 import {Sheet} from '@/components/blocks/Sheet/Sheet';
 import {SubmitButton} from '@/components/blocks/SubmitButton/SubmitButton';
 import {Typography} from '@/components/blocks/Typography/Typography';
-import {getTeamRosterOptions, handOverTeamMutation} from '@/generated/@tanstack/react-query.gen';
+import {getTeamStaffOptions, handOverTeamMutation} from '@/generated/@tanstack/react-query.gen';
 import {type TeamCoach} from '@/generated/types.gen';
 import {showToast} from '@/utils/toasts';
 
 export const HandoverSheet: FC<{teamId: string; onClose(): void}> = ({teamId, onClose}) => {
-  const query = useQuery({...getTeamRosterOptions({path: {id: teamId}}), select: ({staff}) => staff.filter(({isHead}) => !isHead)});
+  const query = useQuery({...getTeamStaffOptions({path: {id: teamId}}), select: ({coaches}) => coaches.filter(({isHead}) => !isHead)});
   const [selectedId, setSelectedId] = useState<string>();
   const handover = useMutation({
     ...handOverTeamMutation(),

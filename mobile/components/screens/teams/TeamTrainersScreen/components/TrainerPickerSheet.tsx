@@ -4,7 +4,6 @@ import {useInfiniteQuery, useMutation} from '@tanstack/react-query';
 import {type FC, type ReactElement, useState} from 'react';
 import {View} from 'react-native';
 import {Avatar} from '@/components/blocks/Avatar/Avatar';
-import {Button} from '@/components/blocks/Button/Button';
 import {Callout} from '@/components/blocks/Callout/Callout';
 import {Chip} from '@/components/blocks/Chip/Chip';
 import {ListRow} from '@/components/blocks/ListRow/ListRow';
@@ -12,6 +11,7 @@ import {QueryView} from '@/components/blocks/QueryView/QueryView';
 import {RowGroup} from '@/components/blocks/RowGroup/RowGroup';
 import {Sheet} from '@/components/blocks/Sheet/Sheet';
 import {SubmitButton} from '@/components/blocks/SubmitButton/SubmitButton';
+import {ShowMoreButton} from '@/components/screens/teams/shared/ShowMoreButton';
 import {joinDetails} from '@/components/screens/teams/shared/teamText';
 import {recommendTrainerMutation, searchTrainersInfiniteOptions} from '@/generated/@tanstack/react-query.gen';
 import {type TeamTrainers, type TrainerResult} from '@/generated/types.gen';
@@ -57,7 +57,7 @@ export const TrainerPickerSheet: FC<{teamId: string; current: TeamTrainers; onCl
         <Chip label="All sports" isSelected={sport === undefined} onPress={() => setSport(undefined)} />
       </View>
       <QueryView query={query} skeletonRowCount={2}>{({pages}) => renderCandidates(pages.flatMap(({items}) => items))}</QueryView>
-      {query.hasNextPage && <Button variant="secondary" label="Show more" isPending={query.isFetchingNextPage} onPress={query.fetchNextPage} />}
+      <ShowMoreButton query={query} />
     </Sheet>
   );
 };
