@@ -80,16 +80,3 @@ export const bookingAthleteSchema = z.object({
   canAskGuardian: z.boolean(),
   canUseAddress: z.boolean(),
 }).meta({id: 'BookingAthlete'});
-
-export const problemReportSchema = z.object({
-  bookingId: z.string(),
-  athleteName: z.string(),
-  trainerId: z.string(),
-  trainerName: z.string(),
-  payerName: z.string(),
-  startAt: instantSchema,
-  timeZone: z.string(),
-  paidCents: z.number(),
-  description: z.string(),
-  reportedAt: instantSchema,
-}).meta({id: 'ProblemReport'});

@@ -1,28 +1,13 @@
 import {z} from 'zod';
-import {problemReportSchema} from '#server/api/bookings/bookingSchemas';
-import {idParamsSchema, instantSchema} from '#server/api/commonSchemas';
+import {createCursorSchema, createPageSchema, idParamsSchema} from '#server/api/commonSchemas';
 import {defineRoute, type Route} from '#server/api/defineRoute';
 import {reportedVideoSchema} from '#server/api/videos/videoSchemas';
+import {buildPage} from '#server/rules/paging';
 import {listOpenProblemReports} from '#server/services/BookingService/problemReports';
 import {settleProblemReport, settleReviewReport, settleVideoReport} from '#server/services/DeskService/reportDecisions';
 import {listReportedReviews} from '#server/services/ReviewService/reviewReports';
 import {listReportedVideos} from '#server/services/VideoService/videoModeration';
-
-/** Deciding a report removes it from the queue and brings the next one in. */
-const REVIEW_BATCH_SIZE = 50;
-
-const reportedReviewSchema = z.object({
-  id: z.string(),
-  trainerId: z.string(),
-  trainerName: z.string(),
-  authorLabel: z.string(),
-  stars: z.number(),
-  text: z.string(),
-  reply: z.string().nullable(),
-  reportCount: z.number(),
-  reasons: z.array(z.string()),
-  reportedAt: instantSchema,
-}).meta({id: 'ReportedReview'});
+import {DESK_PAGE_SIZE, numberCursorSchema, problemReportSchema, reportedReviewSchema} from './deskSchemas';
 
 export const deskReportRoutes: Route[] = [
   defineRoute({
@@ -30,8 +15,12 @@ export const deskReportRoutes: Route[] = [
     method: 'GET',
     url: '/desk/reviews',
     audience: ['admin'],
-    response: z.array(reportedReviewSchema),
-    handle: ({context}) => listReportedReviews(context, REVIEW_BATCH_SIZE),
+    query: z.object({cursor: createCursorSchema(z.tuple([z.iso.datetime(), z.uuid()]))}),
+    response: createPageSchema(reportedReviewSchema),
+    async handle({context, query}) {
+      const rows = await listReportedReviews(context, DESK_PAGE_SIZE + 1, query.cursor);
+      return buildPage(rows, DESK_PAGE_SIZE, (review) => [review.reportedAt.toISOString(), review.id]);
+    },
   }),
   defineRoute({
     operationId: 'decideReviewReport',
@@ -47,8 +36,12 @@ export const deskReportRoutes: Route[] = [
     method: 'GET',
     url: '/desk/problems',
     audience: ['admin'],
-    response: z.array(problemReportSchema),
-    handle: ({context}) => listOpenProblemReports(context),
+    query: z.object({cursor: numberCursorSchema}),
+    response: createPageSchema(problemReportSchema),
+    async handle({context, query}) {
+      const rows = await listOpenProblemReports(context, DESK_PAGE_SIZE + 1, query.cursor?.[0]);
+      return buildPage(rows, DESK_PAGE_SIZE, (report) => [report.id]);
+    },
   }),
   defineRoute({
     operationId: 'decideProblemReport',
@@ -64,8 +57,12 @@ export const deskReportRoutes: Route[] = [
     method: 'GET',
     url: '/desk/videos',
     audience: ['admin'],
-    response: z.array(reportedVideoSchema),
-    handle: ({context}) => listReportedVideos(context),
+    query: z.object({cursor: createCursorSchema(z.tuple([z.stringbool(), z.iso.datetime(), z.uuid()]))}),
+    response: createPageSchema(reportedVideoSchema),
+    async handle({context, query}) {
+      const rows = await listReportedVideos(context, DESK_PAGE_SIZE + 1, query.cursor);
+      return buildPage(rows, DESK_PAGE_SIZE, (video) => [String(!video.isHidden), video.reportedAt.toISOString(), video.id]);
+    },
   }),
   defineRoute({
     operationId: 'decideVideoReport',

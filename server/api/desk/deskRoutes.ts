@@ -1,17 +1,13 @@
 import {approvalInputSchema, reasonInputSchema} from '@repside/contract/inputs/desk';
 import {z} from 'zod';
-import {createCursorSchema, createPageSchema, idParamsSchema} from '#server/api/commonSchemas';
+import {createPageSchema, idParamsSchema} from '#server/api/commonSchemas';
 import {defineRoute, type Route} from '#server/api/defineRoute';
 import {buildPage} from '#server/rules/paging';
 import {listAuditEntries} from '#server/services/AuditService/auditLog';
 import {getDeskOverview} from '#server/services/DeskService/deskOverview';
 import {approveDocument, getDocumentCase, rejectDocument} from '#server/services/DeskService/documentCases';
 import {DOCUMENT_QUEUES, listQueuedDocuments} from '#server/services/DeskService/documentQueues';
-import {auditEntrySchema, deskOverviewSchema, documentCaseSchema, queuedDocumentSchema} from './deskSchemas';
-
-const PAGE_SIZE = 20;
-
-const numberCursorSchema = createCursorSchema(z.tuple([z.coerce.number().int()]));
+import {auditEntrySchema, DESK_PAGE_SIZE, deskOverviewSchema, documentCaseSchema, numberCursorSchema, queuedDocumentSchema} from './deskSchemas';
 
 export const deskRoutes: Route[] = [
   defineRoute({
@@ -30,8 +26,8 @@ export const deskRoutes: Route[] = [
     query: z.object({queue: z.enum(DOCUMENT_QUEUES), cursor: numberCursorSchema}),
     response: createPageSchema(queuedDocumentSchema),
     async handle({context, query}) {
-      const rows = await listQueuedDocuments(context, query.queue, PAGE_SIZE + 1, query.cursor?.[0]);
-      return buildPage(rows, PAGE_SIZE, (document) => [document.sequenceNumber]);
+      const rows = await listQueuedDocuments(context, query.queue, DESK_PAGE_SIZE + 1, query.cursor?.[0]);
+      return buildPage(rows, DESK_PAGE_SIZE, (document) => [document.sequenceNumber]);
     },
   }),
   defineRoute({
@@ -72,8 +68,8 @@ export const deskRoutes: Route[] = [
     query: z.object({userId: z.uuid().optional(), cursor: numberCursorSchema}),
     response: createPageSchema(auditEntrySchema),
     async handle({context, query}) {
-      const rows = await listAuditEntries(context, {limit: PAGE_SIZE + 1, beforeId: query.cursor?.[0], subjectUserId: query.userId});
-      return buildPage(rows, PAGE_SIZE, (entry) => [entry.id]);
+      const rows = await listAuditEntries(context, {limit: DESK_PAGE_SIZE + 1, beforeId: query.cursor?.[0], subjectUserId: query.userId});
+      return buildPage(rows, DESK_PAGE_SIZE, (entry) => [entry.id]);
     },
   }),
 ];

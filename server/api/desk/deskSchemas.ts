@@ -1,8 +1,12 @@
 import {AUDIT_ACTIONS} from '@repside/contract/audit';
 import {DOCUMENT_KINDS, REVIEW_FLAGS, VERIFICATION_STATUSES} from '@repside/contract/verification';
 import {z} from 'zod';
-import {instantSchema} from '#server/api/commonSchemas';
+import {createCursorSchema, instantSchema} from '#server/api/commonSchemas';
 import {documentSchema} from '#server/api/verification/verificationSchemas';
+
+export const DESK_PAGE_SIZE = 20;
+
+export const numberCursorSchema = createCursorSchema(z.tuple([z.coerce.number().int()]));
 
 const flagsSchema = z.array(z.enum(REVIEW_FLAGS));
 
@@ -54,3 +58,30 @@ export const trainerRecordSchema = z.object({
   documents: z.array(documentSchema),
   history: z.array(auditEntrySchema),
 }).meta({id: 'TrainerRecord'});
+
+export const problemReportSchema = z.object({
+  id: z.number(),
+  bookingId: z.string(),
+  athleteName: z.string(),
+  trainerId: z.string(),
+  trainerName: z.string(),
+  payerName: z.string(),
+  startAt: instantSchema,
+  timeZone: z.string(),
+  paidCents: z.number(),
+  description: z.string(),
+  reportedAt: instantSchema,
+}).meta({id: 'ProblemReport'});
+
+export const reportedReviewSchema = z.object({
+  id: z.string(),
+  trainerId: z.string(),
+  trainerName: z.string(),
+  authorLabel: z.string(),
+  stars: z.number(),
+  text: z.string(),
+  reply: z.string().nullable(),
+  reportCount: z.number(),
+  reasons: z.array(z.string()),
+  reportedAt: instantSchema,
+}).meta({id: 'ReportedReview'});

@@ -1,5 +1,5 @@
 import {type Problem, PROBLEM_REASON_LABELS} from '@repside/contract/inputs/bookings';
-import {and, eq, sql} from 'drizzle-orm';
+import {and, eq, gt, sql} from 'drizzle-orm';
 import {compact} from 'es-toolkit';
 import {bookingEvents, bookings} from '#server/db/schema/bookings';
 import {RequestError, requireRecord} from '#server/RequestError';
@@ -11,6 +11,8 @@ import {performAction} from './performAction';
 import {enqueueAdvance} from './scheduleBooking';
 
 export interface ProblemReport {
+  /** The id of the booking event that opened the report. */
+  id: number;
   bookingId: string;
   athleteName: string;
   trainerId: string;
@@ -22,8 +24,6 @@ export interface ProblemReport {
   description: string;
   reportedAt: Date;
 }
-
-const MAX_LISTED_COUNT = 100;
 
 // A literal, so that prepared statements can use the partial index.
 const isOpen = sql`${bookings.problemStatus} = 'open'`;
@@ -38,8 +38,9 @@ export async function reportProblem(context: ServerContext, viewer: Viewer, book
   });
 }
 
-/** The oldest `limit` reports that wait for a decision. */
-export const listOpenProblemReports = ({db}: ServerContext, limit: number = MAX_LISTED_COUNT): Promise<ProblemReport[]> => db.select({
+/** The reports that wait for a decision, oldest first. */
+export const listOpenProblemReports = ({db}: ServerContext, limit: number, afterId: number = 0): Promise<ProblemReport[]> => db.select({
+  id: bookingEvents.id,
   bookingId: bookings.id,
   athleteName: athletes.name,
   trainerId: bookings.trainerId,
@@ -55,8 +56,8 @@ export const listOpenProblemReports = ({db}: ServerContext, limit: number = MAX_
   .innerJoin(athletes, eq(athletes.id, bookings.athleteId))
   .innerJoin(trainers, eq(trainers.id, bookings.trainerId))
   .innerJoin(payers, eq(payers.id, bookings.bookedById))
-  .where(isOpen)
-  .orderBy(bookings.endAt)
+  .where(and(isOpen, gt(bookingEvents.id, afterId)))
+  .orderBy(bookingEvents.id)
   .limit(limit);
 
 export const countOpenProblemReports = async ({db}: ServerContext): Promise<number> => db.$count(bookings, isOpen);

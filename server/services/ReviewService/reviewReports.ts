@@ -38,7 +38,7 @@ export async function clearDecidedReports({db}: ServerContext, reviewId: string)
 }
 
 /** Reviews with undecided reports, oldest report first. */
-export async function listReportedReviews({db}: ServerContext, limit: number): Promise<ReportedReview[]> {
+export async function listReportedReviews({db}: ServerContext, limit: number, cursor?: [reportedAt: string, id: string]): Promise<ReportedReview[]> {
   const reportedAt = sql`min(${reviewReports.createdAt})`.mapWith(reviewReports.createdAt);
   const rows = await db.select({
     review: reviews,
@@ -53,7 +53,8 @@ export async function listReportedReviews({db}: ServerContext, limit: number): P
     .innerJoin(trainers, eq(trainers.id, reviews.trainerId))
     .where(isNull(reviewReports.decidedAt))
     .groupBy(reviews.id, users.id, trainers.id)
-    .orderBy(reportedAt)
+    .having(cursor && sql`(${reportedAt}, ${reviews.id}) > ${cursor}`)
+    .orderBy(reportedAt, reviews.id)
     .limit(limit);
   return rows.map(({review, author, reasons, ...report}) => ({
     ...review,

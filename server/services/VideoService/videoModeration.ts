@@ -1,6 +1,6 @@
 import {type Sport} from '@repside/contract/sports';
 import {VIDEO_REPORT_REASON_LABELS, type VideoReportReason} from '@repside/contract/videos';
-import {and, count, desc, eq, sql} from 'drizzle-orm';
+import {and, count, eq, sql} from 'drizzle-orm';
 import {getOnlyRow} from '#server/db/queries';
 import {users} from '#server/db/schema/accounts';
 import {videoReports, videos} from '#server/db/schema/videos';
@@ -30,8 +30,9 @@ export interface ReportedVideo extends VideoAuthor, MediaUrls {
   reportedAt: Date;
 }
 
+type ReportedVideoCursor = [isInFeed: boolean, reportedAt: string, id: string];
+
 const HIDE_AT_REPORT_COUNT = 3;
-const MAX_LISTED_COUNT = 50;
 const REPORT_LIMIT: RateLimit = {name: 'video-report', maxCount: 20, windowMinutes: 60};
 
 const needsReview = sql`${videos.reportCount} > 0 and ${users.deletedAt} is null`;
@@ -57,20 +58,22 @@ export async function reportVideo(context: ServerContext, viewer: Viewer, videoI
 }
 
 /** Videos with open reports: hidden ones first, then the longest waiting. One report is enough, since it may concern a child's safety. */
-export async function listReportedVideos(context: ServerContext): Promise<ReportedVideo[]> {
+export async function listReportedVideos(context: ServerContext, limit: number, cursor?: ReportedVideoCursor): Promise<ReportedVideo[]> {
   const {id, authorId, caption, sport, reportCount} = videos;
   const isHidden = sql<boolean>`${videos.status} = 'hidden'`;
   // Erasing a reporter's account deletes their report, but the video still needs its review.
   const reportedAt = sql`coalesce(min(${videoReports.createdAt}), ${videos.createdAt})`.mapWith(videos.createdAt);
   const reasons = sql<VideoReportReason[]>`array_remove(array_agg(distinct ${videoReports.reason}), null)`;
+  const sortKey = sql`not ${isHidden}, ${reportedAt}, ${id}`;
   const rows = await context.db.select({id, authorId, caption, sport, reportCount, isHidden, reportedAt, reasons, authorName: users.name})
     .from(videos)
     .innerJoin(users, eq(users.id, videos.authorId))
     .leftJoin(videoReports, and(eq(videoReports.videoId, videos.id), videoReports.isOpen))
     .where(needsReview)
     .groupBy(videos.id, users.id)
-    .orderBy(desc(isHidden), reportedAt)
-    .limit(MAX_LISTED_COUNT);
+    .having(cursor && sql`(${sortKey}) > ${cursor}`)
+    .orderBy(sortKey)
+    .limit(limit);
   return rows.map((row) => ({...row, ...buildMediaUrls(context, row.id, 'review'), reasons: row.reasons.map((reason) => VIDEO_REPORT_REASON_LABELS[reason])}));
 }
 

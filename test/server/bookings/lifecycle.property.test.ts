@@ -42,7 +42,7 @@ async function takeAction(world, pick, user, selectAction) {
 }
 
 async function decideReports(decision) {
-  for (const {bookingId} of await listOpenProblemReports(stack.context)) {
+  for (const {bookingId} of await listOpenProblemReports(stack.context, 100)) {
     await runTransaction(stack.context, (transaction) => decideProblemReport(transaction, bookingId, decision));
   }
 }

@@ -23,7 +23,7 @@ async function decideReport(decision) {
   await stack.runDueJobs();
 }
 
-const findOpenReport = async () => (await listOpenProblemReports(stack.context)).find(({bookingId}) => bookingId === booking.id);
+const findOpenReport = async () => (await listOpenProblemReports(stack.context, 100)).find(({bookingId}) => bookingId === booking.id);
 
 test('a report holds the trainer’s earnings past the 48 hours', async () => {
   await sendReport(47.5);

@@ -161,8 +161,30 @@ describe('reports', () => {
   ])('%s: %s closes the report and is audited', async (queue, decision, action) => {
     await REPORTERS[queue](await createPastSession());
     expect((await getCounts())[queue]).toBe(1);
-    const [report] = await callDesk('GET', `/${queue}`);
-    await callDesk('POST', `/${queue}/${report.id ?? report.bookingId}/decision`, {decision});
+    const {items: [report]} = await callDesk('GET', `/${queue}`);
+    await callDesk('POST', `/${queue}/${report.bookingId ?? report.id}/decision`, {decision});
     expect([(await getCounts())[queue], await listAdminActions()]).toEqual([0, [action]]);
+  });
+
+  const createReports = (queue, reportCount) => Promise.all(range(reportCount).map(async () => REPORTERS[queue](await createPastSession())));
+  const getNextPage = (queue, page) => callDesk('GET', `/${queue}?${new URLSearchParams({cursor: page.nextCursor})}`);
+
+  test.each([['problems', 'release'], ['reviews', 'keep'], ['videos', 'restore']])('%s: paging lists each case once, also after a decision', async (queue, decision) => {
+    await createReports(queue, 22);
+    const firstPage = await callDesk('GET', `/${queue}`);
+    const lastReport = firstPage.items.at(-1);
+    await callDesk('POST', `/${queue}/${lastReport.bookingId ?? lastReport.id}/decision`, {decision});
+    const secondPage = await getNextPage(queue, firstPage);
+    expect([firstPage.items.length, secondPage.items.length, secondPage.nextCursor]).toEqual([20, 2, null]);
+    expect(new Set([...firstPage.items, ...secondPage.items].map(({id}) => id)).size).toBe(22);
+  });
+
+  test('videos: hidden clips precede older reports across pages', async () => {
+    await createReports('videos', 1);
+    await stack.advanceClock(MINUTE_MS);
+    const author = await createDocumentedTrainer(stack);
+    await Promise.all(range(21).map(() => createPublishedVideo(stack, author, {status: 'hidden', reportCount: 3})));
+    const secondPage = await getNextPage('videos', await callDesk('GET', '/videos'));
+    expect(secondPage.items.map(({isHidden}) => isHidden)).toEqual([true, false]);
   });
 });

@@ -39,7 +39,7 @@ test.each([[2, 'published'], [3, 'hidden']])('after reports from %i users the vi
 test('repeated reports from one user count once', async () => {
   const reporter = await createAccount(stack);
   await Promise.all(range(3).map(() => sendReport(reporter)));
-  expect(await listReportedVideos(stack.context)).toMatchObject([{reportCount: 1, isHidden: false}]);
+  expect(await listReportedVideos(stack.context, 50)).toMatchObject([{reportCount: 1, isHidden: false}]);
 });
 
 test('concurrent reports notify the author once', async () => {
@@ -58,13 +58,13 @@ test('an author cannot report their own video', async () => {
 
 test('the review list describes a hidden video', async () => {
   await sendReports(3);
-  expect(await listReportedVideos(stack.context)).toMatchObject([{id: video.id, isHidden: true, reasons: ['Spam or not about sport'], reportedAt: TEST_START}]);
+  expect(await listReportedVideos(stack.context, 50)).toMatchObject([{id: video.id, isHidden: true, reasons: ['Spam or not about sport'], reportedAt: TEST_START}]);
   expect(await countReportedVideos(stack.context)).toBe(1);
 });
 
 test('a review URL plays a hidden video until the decision', async () => {
   await sendReports(3);
-  const [{videoUrl}] = await listReportedVideos(stack.context);
+  const [{videoUrl}] = await listReportedVideos(stack.context, 50);
   expect((await stack.sendRequest(null, 'GET', videoUrl)).status).toBe(200);
   await decideReport('remove');
   expect((await stack.sendRequest(null, 'GET', videoUrl)).status).toBe(404);

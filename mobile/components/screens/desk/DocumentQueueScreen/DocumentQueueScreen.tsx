@@ -2,25 +2,23 @@ import {useNavigation} from '@react-navigation/native';
 import {useInfiniteQuery} from '@tanstack/react-query';
 import {type FC} from 'react';
 import {Card} from '@/components/blocks/Card/Card';
-import {Page} from '@/components/blocks/Page/Page';
-import {PagedList} from '@/components/blocks/PagedList/PagedList';
 import {listQueuedDocumentsInfiniteOptions} from '@/generated/@tanstack/react-query.gen';
 import {CURSOR_PAGING} from '@/utils/cursorPaging';
 import {QueuedDocumentRow} from '../QueuedDocumentRow/QueuedDocumentRow';
+import {QueuePage} from '../QueuePage/QueuePage';
 
 const DocumentQueueScreen: FC<{queue: 'flagged' | 'automatic'; title: string; emptyText: string}> = ({queue, title, emptyText}) => {
   const navigation = useNavigation();
   const query = useInfiniteQuery({...listQueuedDocumentsInfiniteOptions({query: {queue}}), ...CURSOR_PAGING});
   return (
-    <Page title={title}>
-      <PagedList
-        query={query}
-        renderItem={(document) => (
-          <Card onPress={() => navigation.navigate('DocumentCase', {documentId: document.id})}><QueuedDocumentRow document={document} /></Card>
-        )}
-        empty={{icon: 'check-all', title: 'All caught up', text: emptyText}}
-      />
-    </Page>
+    <QueuePage
+      title={title}
+      emptyText={emptyText}
+      query={query}
+      renderCase={(document) => (
+        <Card onPress={() => navigation.navigate('DocumentCase', {documentId: document.id})}><QueuedDocumentRow document={document} /></Card>
+      )}
+    />
   );
 };
 
