@@ -32,11 +32,21 @@ export interface Refund extends Movement {
   hasFailed: boolean;
 }
 
+/** A change to Repside's balance at the processor, caused by a dispute. */
+export interface DisputeTransaction {
+  id: string;
+  /** Negative when funds are withdrawn, and positive when they are reinstated. Excludes `feeCents`. */
+  amountCents: number;
+  /** Positive when a fee is charged, and negative when it is refunded. */
+  feeCents: number;
+}
+
 export interface Dispute {
   id: string;
   /** Can be less or more than the payment. */
   amountCents: number;
   status: DisputeStatus;
+  transactions: DisputeTransaction[];
 }
 
 export interface OperationRequest {
@@ -73,7 +83,7 @@ export type WebhookEndpoint = 'platform' | 'accounts';
 export type ProcessorEvent = {id: string} & (
   | {subject: 'hold'; operationId: string; paymentId: string}
   | {subject: 'refunds'; paymentId: string}
-  | {subject: 'failed_refund' | 'new_dispute' | 'closed_dispute'; paymentId: string}
+  | {subject: 'failed_refund' | 'new_dispute' | 'changed_dispute'; paymentId: string}
   | {subject: 'cards'; customerId: string}
   | {subject: 'hosted_charge'; sessionId: string}
   | {subject: 'payout_account'; accountId: string}

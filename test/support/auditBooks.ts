@@ -4,7 +4,9 @@ const sumLedger = (kind) => `coalesce(sum(amount_cents) filter (where kind = '${
 
 const BOOKINGS_QUERY = `
   select bookings.*, ${sumLedger('hold')} as hold, ${sumLedger('capture')} as capture, ${sumLedger('release')} as release,
-    ${sumLedger('refund')} as refund, ${sumLedger('transfer')} as transfer, ${sumLedger('reversal')} as reversal
+    ${sumLedger('refund')} as refund, ${sumLedger('transfer')} as transfer, ${sumLedger('reversal')} as reversal,
+    ${sumLedger('dispute_withdrawal')} - ${sumLedger('dispute_reinstatement')} - ${sumLedger('dispute_offset')} as disputed,
+    ${sumLedger('dispute_fee')} - ${sumLedger('dispute_fee_refund')} as dispute_fee
   from bookings left join ledger_entries on booking_id = bookings.id
   group by bookings.id`;
 
@@ -22,14 +24,14 @@ function isStrayHold(intent, booking) {
 }
 
 /** Lists [actual, expected] pairs of cents: the ledger against the processor's books, then the ledger against the booking. */
-function listComparisons(booking, {intents, refunds, lostDisputes, transfers}) {
+function listComparisons(booking, {intents, refunds, disputeTransactions, transfers}) {
   const wasPaid = ['confirmed', 'completed'].includes(booking.status) || booking.refund_cents > 0;
   const sumAmounts = (objects) => sumBy(objects, ({amount}) => amount);
-  const chargebackCents = Math.min(sumAmounts(lostDisputes), Math.max(booking.price_cents - sumAmounts(refunds), 0));
   return [
     [booking.hold - booking.release - booking.capture, sumAmounts(intents.filter(({status}) => status === 'requires_capture'))],
     [booking.capture, sumBy(intents, (intent) => intent.amount_received)],
-    [booking.refund, sumAmounts(refunds) + chargebackCents],
+    [booking.refund + booking.disputed, sumAmounts(refunds) - sumAmounts(disputeTransactions)],
+    [booking.dispute_fee, sumBy(disputeTransactions, ({fee}) => fee)],
     [booking.transfer, sumAmounts(transfers)],
     [booking.reversal, sumBy(transfers, (transfer) => transfer.amount_reversed)],
     [booking.capture, wasPaid ? booking.price_cents : 0],
@@ -47,15 +49,15 @@ export async function auditBooks({context: {pool}, processor: {state}}, {expects
   const bookingsById = new Map(bookings.map((booking) => [booking.id, booking]));
   const intentsByBooking = groupBy(Object.values(state.paymentIntents), (intent) => intent.transfer_group);
   const refundsByIntent = groupBy(Object.values(state.refunds), (refund) => refund.payment_intent);
-  const lostDisputesByIntent = groupBy(Object.values(state.disputes).filter(({status}) => status === 'lost'), (dispute) => dispute.payment_intent);
+  const disputesByIntent = groupBy(Object.values(state.disputes), (dispute) => dispute.payment_intent);
   const transfersByBooking = groupBy(Object.values(state.transfers), (transfer) => transfer.transfer_group);
 
   const mismatches = bookings.flatMap((booking) => {
     const intents = intentsByBooking[booking.id] ?? [];
     const refunds = intents.flatMap(({id}) => refundsByIntent[id] ?? []);
-    const lostDisputes = intents.flatMap(({id}) => lostDisputesByIntent[id] ?? []);
+    const disputeTransactions = intents.flatMap(({id}) => disputesByIntent[id] ?? []).flatMap((dispute) => dispute.balance_transactions);
     const expectedBooking = expectsAllTransferred ? {...booking, payout_status: 'transferred'} : booking;
-    return listComparisons(expectedBooking, {intents, refunds, lostDisputes, transfers: transfersByBooking[booking.id] ?? []})
+    return listComparisons(expectedBooking, {intents, refunds, disputeTransactions, transfers: transfersByBooking[booking.id] ?? []})
       .map(([actual, expected], comparisonIndex) => ({comparisonIndex, actual, expected, booking, refunds}))
       .filter(({actual, expected}) => actual !== expected);
   });

@@ -47,7 +47,9 @@ export interface Dispute {
   id: string;
   payment_intent: string;
   amount: number;
-  status: 'needs_response' | 'won' | 'lost';
+  status: 'needs_response' | 'under_review' | 'won' | 'lost';
+  /** Each changes the platform's balance by `amount - fee`. */
+  balance_transactions: {id: string; amount: number; fee: number}[];
 }
 
 export interface Account {

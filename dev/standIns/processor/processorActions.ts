@@ -4,6 +4,8 @@ import {
   addObject, type Dispute, emitEvent, generateId, type Metadata, type PaymentIntent, type Payout, type ProcessorState, type Refund, requireObject,
 } from './ProcessorState';
 
+const DISPUTE_FEE_CENTS = 1500;
+
 export const addPaymentIntent = (state: ProcessorState, fields: Partial<PaymentIntent> & Pick<PaymentIntent, 'amount' | 'status'>): PaymentIntent =>
   addObject(state.paymentIntents, 'pi', {
     customer: null,
@@ -48,17 +50,31 @@ export function failRefund(state: ProcessorState, refund: Refund): void {
   emitEvent(state, 'refund.failed', refund);
 }
 
-/** The cardholder disputes `amount` of a payment with their bank. */
+function addDisputeTransaction(state: ProcessorState, dispute: Dispute, eventType: string, amount: number, fee: number): void {
+  dispute.balance_transactions.push({id: generateId('txn'), amount, fee});
+  emitEvent(state, eventType, dispute);
+}
+
+/** The cardholder disputes `amount` of a payment with their bank. The processor withdraws it and charges a fee. */
 export function openDispute(state: ProcessorState, paymentIntentId: string, amount: number): Dispute {
-  const dispute = addObject(state.disputes, 'du', {payment_intent: paymentIntentId, amount, status: 'needs_response'});
+  const dispute = addObject(state.disputes, 'du', {payment_intent: paymentIntentId, amount, status: 'needs_response', balance_transactions: []});
   emitEvent(state, 'charge.dispute.created', dispute);
+  addDisputeTransaction(state, dispute, 'charge.dispute.funds_withdrawn', -amount, DISPUTE_FEE_CENTS);
   return dispute;
 }
 
-/** The bank decides a dispute. With `lost`, the cardholder keeps the money. */
+/** An operator submits evidence, which costs a second fee. */
+export function counterDispute(state: ProcessorState, dispute: Dispute): void {
+  dispute.status = 'under_review';
+  addDisputeTransaction(state, dispute, 'charge.dispute.updated', 0, DISPUTE_FEE_CENTS);
+}
+
+/** The bank decides a dispute. With `lost`, the cardholder keeps the money; `won` reinstates it and refunds the fee for countering. */
 export function closeDispute(state: ProcessorState, dispute: Dispute, status: 'won' | 'lost'): void {
+  const fee = dispute.status === 'under_review' ? -DISPUTE_FEE_CENTS : 0;
   dispute.status = status;
   emitEvent(state, 'charge.dispute.closed', dispute);
+  if (status === 'won') addDisputeTransaction(state, dispute, 'charge.dispute.funds_reinstated', dispute.amount, fee);
 }
 
 export function completeOnboarding(state: ProcessorState, accountId: string): void {

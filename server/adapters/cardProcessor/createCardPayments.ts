@@ -22,7 +22,12 @@ function convertIntent(intent: Stripe.PaymentIntent): Payment {
 
 const convertRefund = (refund: Stripe.Refund): Refund => ({...convertMovement(refund), hasFailed: refund.status === 'failed' || refund.status === 'canceled'});
 
-const convertDispute = ({id, amount, status}: Stripe.Dispute): Dispute => ({id, amountCents: amount, status: FINAL_DISPUTE_STATUSES[status] ?? 'open'});
+const convertDispute = (dispute: Stripe.Dispute): Dispute => ({
+  id: dispute.id,
+  amountCents: dispute.amount,
+  status: FINAL_DISPUTE_STATUSES[dispute.status] ?? 'open',
+  transactions: dispute.balance_transactions.map(({id, amount, fee}) => ({id, amountCents: amount, feeCents: fee})),
+});
 
 export function createCardPayments(stripe: Stripe): CardPayments {
   /** Resolves to the intent's current state when the processor rejects `update`. */

@@ -7,7 +7,10 @@ const PAYMENT_SUBJECTS = {
   'refund.created': 'refunds',
   'refund.failed': 'failed_refund',
   'charge.dispute.created': 'new_dispute',
-  'charge.dispute.closed': 'closed_dispute',
+  'charge.dispute.updated': 'changed_dispute',
+  'charge.dispute.funds_withdrawn': 'changed_dispute',
+  'charge.dispute.funds_reinstated': 'changed_dispute',
+  'charge.dispute.closed': 'changed_dispute',
 } as const;
 
 function convertEvent(event: Stripe.Event): ProcessorEvent | undefined {
@@ -22,6 +25,9 @@ function convertEvent(event: Stripe.Event): ProcessorEvent | undefined {
     case 'refund.created':
     case 'refund.failed':
     case 'charge.dispute.created':
+    case 'charge.dispute.updated':
+    case 'charge.dispute.funds_withdrawn':
+    case 'charge.dispute.funds_reinstated':
     case 'charge.dispute.closed': {
       const paymentId = getObjectId(event.data.object.payment_intent);
       return paymentId ? {id, subject: PAYMENT_SUBJECTS[event.type], paymentId} : undefined;

@@ -31,12 +31,14 @@ export const paymentOperations = pgTable('payment_operations', {
 });
 export type PaymentOperationRow = typeof paymentOperations.$inferSelect;
 
+const DISPUTE_ENTRY_KINDS = ['dispute_withdrawal', 'dispute_reinstatement', 'dispute_offset', 'dispute_fee', 'dispute_fee_refund'] as const;
+
 /** What the processor has done, for a booking or a card check. A trigger makes the table append-only. */
 export const ledgerEntries = pgTable('ledger_entries', {
   id: bigint({mode: 'number'}).primaryKey().generatedAlwaysAsIdentity(),
   bookingId: uuid(),
   cardCheckId: uuid(),
-  kind: text({enum: PAYMENT_KINDS}).notNull(),
+  kind: text({enum: [...PAYMENT_KINDS, ...DISPUTE_ENTRY_KINDS]}).notNull(),
   amountCents: integer().notNull(),
   processorObjectId: text().notNull(),
   createdAt: timestamptz().notNull(),

@@ -6,6 +6,7 @@ import {type PaymentKind} from '#server/rules/bookingFacts';
 import {type ServerContext} from '#server/ServerContext';
 
 export type LedgerEntry = Pick<LedgerEntryRow, 'kind' | 'amountCents' | 'processorObjectId'>;
+export type LedgerSubject = {bookingId: string} | {cardCheckId: string};
 
 const getEntriesStatement = cacheStatement((db) => {
   const {kind, amountCents, processorObjectId} = ledgerEntries;
@@ -14,7 +15,7 @@ const getEntriesStatement = cacheStatement((db) => {
     .prepare('list_ledger_entries');
 });
 
-export async function appendLedgerEntry({db, clock}: ServerContext, entry: LedgerEntry & ({bookingId: string} | {cardCheckId: string})): Promise<void> {
+export async function appendLedgerEntry({db, clock}: ServerContext, entry: LedgerEntry & LedgerSubject): Promise<void> {
   await db.insert(ledgerEntries).values({...entry, createdAt: clock.now()});
 }
 

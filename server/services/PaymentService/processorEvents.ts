@@ -46,7 +46,7 @@ export function handleProcessorEvent(context: ServerContext, event: ProcessorEve
     case 'refunds': return syncExternalRefunds(context, event.paymentId);
     case 'failed_refund': return alertOperator(context, 'A refund failed', event.paymentId);
     case 'new_dispute': return handleNewDispute(context, event.paymentId);
-    case 'closed_dispute': return enqueueDisputeSync(context, event.paymentId);
+    case 'changed_dispute': return enqueueDisputeSync(context, event.paymentId);
     case 'cards': return invalidateCardCache(context, event.customerId);
     case 'hosted_charge': return resolveCardCheckSession(context, event.sessionId);
     case 'payout_account': return syncPayoutAccount(context, event);

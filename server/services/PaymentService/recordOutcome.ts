@@ -48,7 +48,7 @@ const FOLLOW_UPS: Record<PaymentKind, FollowUp> = {
   capture: (transaction, booking, operation, {status}) =>
     applyTransition(transaction, booking, booking.status === 'capturing' ? `capture_${status}` : `late_capture_${status}`),
   async release(transaction, booking, operation, outcome) {
-    if (outcome.status === 'failed') transaction.logger.error({operationId: operation.id}, 'hold was captured outside Repside and cannot be released');
+    if (outcome.status === 'failed') await alertOperator(transaction, 'A hold was captured outside Repside and needs a refund', operation.targetId);
     await publishBookingChange(transaction, booking);
   },
   async refund(transaction, booking, {amountCents, targetId}, outcome) {

@@ -1,5 +1,6 @@
 import {eq} from 'drizzle-orm';
 import {type BookingRow, bookings} from '#server/db/schema/bookings';
+import {cardChecks} from '#server/db/schema/payments';
 import {type Dispute, type Refund} from '#server/ports/CardProcessor';
 import {type DisputeStatus} from '#server/rules/bookingFacts';
 import {calculateRefundChanges, getRefundableCents} from '#server/rules/bookingRefunds';
@@ -7,6 +8,7 @@ import {runTransaction, type ServerContext} from '#server/ServerContext';
 import {applyTransition} from '#server/services/BookingService/applyTransition';
 import {lockBooking} from '#server/services/BookingService/bookingLocks';
 import {enqueueAdvance} from '#server/services/BookingService/scheduleBooking';
+import {appendDisputeEntries} from './disputeEntries';
 import {listUnrecordedRefunds, sumRefundedCents} from './externalRefunds';
 import {appendLedgerEntry, listLedgerEntries, sumAmounts} from './ledger';
 import {closeOperation, listOpenOperations, openOperation} from './paymentOperations';
@@ -55,13 +57,19 @@ async function recordDisputes(transaction: ServerContext, bookingId: string, dis
   } else if (disputeStatus !== booking.disputeStatus) {
     await applyTransition(transaction, booking, `dispute_${disputeStatus}`, {changes: {disputeStatus}});
   }
+  await appendDisputeEntries(transaction, {bookingId}, disputes, chargebacks);
   if (disputeStatus !== booking.disputeStatus) await enqueueAdvance(transaction, bookingId);
 }
 
-/** Copies the state of the disputes of `paymentId` to its booking, and records a lost one as a refund. Safe to repeat. */
+async function syncCardCheckDisputes(context: ServerContext, paymentId: string): Promise<void> {
+  const [check] = await context.db.select({id: cardChecks.id}).from(cardChecks).where(eq(cardChecks.paymentId, paymentId));
+  if (check) await appendDisputeEntries(context, {cardCheckId: check.id}, await context.cards.listDisputes(paymentId));
+}
+
+/** Copies the disputes of `paymentId` to its booking and the ledger, and records a lost one as a refund. Safe to repeat. */
 export async function syncDisputes(context: ServerContext, {paymentId}: {paymentId: string}): Promise<void> {
   const [match] = await context.db.select({id: bookings.id, status: bookings.status}).from(bookings).where(eq(bookings.paymentIntentId, paymentId));
-  if (!match) return;
+  if (!match) return syncCardCheckDisputes(context, paymentId);
   if (match.status === 'capturing') await settlePayments(context, match.id);
   const disputes = await context.cards.listDisputes(paymentId);
   if (disputes.length === 0) return;

@@ -1,4 +1,5 @@
 import {beforeEach, expect, test} from 'vitest';
+import {openDispute} from '#dev/standIns/processor/processorActions';
 import {TEST_CARDS} from '#dev/standIns/processor/testCards';
 import {resolveCardCheck, startCardCheck} from '#server/services/CardCheckService/cardChecks';
 import {sendMailJob} from '#server/services/MailService/mailDelivery';
@@ -56,4 +57,13 @@ test.each(['lose_reply', 'fail_before'])('the sweep finishes a refund after the 
     await stack.runDueJobs();
   }
   expect(await listLedger()).toEqual(['capture 50', 'refund 50']);
+});
+
+test('a dispute of a check is recorded with its fee', async () => {
+  await payCheck();
+  await resolveCheck();
+  openDispute(stack.processor.state, Object.keys(stack.processor.state.paymentIntents).at(-1), 50);
+  await stack.processor.webhooks.deliverEvents();
+  await stack.runDueJobs();
+  expect((await listLedger()).slice(2)).toEqual(['dispute_withdrawal 50', 'dispute_fee 1500']);
 });

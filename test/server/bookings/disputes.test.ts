@@ -9,7 +9,8 @@ const scenario = setUpScenario();
 const {stack, deliverWebhooks, recoverProcessor, runJobsAt} = scenario;
 
 const getBalances = () => stack.callApi(scenario.trainer, 'GET', '/payouts');
-const listEntriesAfterCapture = async (booking) => (await scenario.listLedger(booking)).slice(2);
+/** Leaves out the dispute's own entries, which disputeLedger.test.ts covers. */
+const listEntriesAfterCapture = async (booking) => (await scenario.listLedger(booking)).slice(2).filter((entry) => !entry.startsWith('dispute_'));
 const disputePayment = (amountCents = 9000) => openDispute(stack.processor.state, scenario.listIntents()[0].id, amountCents);
 
 async function deliverDispute(amountCents) {

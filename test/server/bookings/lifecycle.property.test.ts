@@ -5,7 +5,7 @@ import {expect, test} from 'vitest';
 import {addCard, createAccount, linkGuardian} from '#dev/factories/createAccount';
 import {createTrainer} from '#dev/factories/createTrainer';
 import {onboardTrainer} from '#dev/factories/onboardTrainer';
-import {completeAuthentication} from '#dev/standIns/processor/processorActions';
+import {closeDispute, completeAuthentication, openDispute} from '#dev/standIns/processor/processorActions';
 import {TEST_CARDS} from '#dev/standIns/processor/testCards';
 import {runTransaction} from '#server/ServerContext';
 import {cancelFutureBookings} from '#server/services/BookingService/cancelFutureBookings';
@@ -47,6 +47,21 @@ async function decideReports(decision) {
   }
 }
 
+function disputeCharge(world, pick) {
+  const {state} = stack.processor;
+  const disputedIds = Object.values(state.disputes).map((dispute) => dispute.payment_intent);
+  const charges = Object.values(state.paymentIntents)
+    .filter((intent) => intent.status === 'succeeded' && !disputedIds.includes(intent.id) && world.bookings.some(({id}) => id === intent.transfer_group));
+  if (charges.length === 0) return;
+  const {id, amount} = pick(charges);
+  openDispute(state, id, amount);
+}
+
+function decideDisputes(decision) {
+  const {state} = stack.processor;
+  for (const dispute of Object.values(state.disputes).filter(({status}) => status === 'needs_response')) closeDispute(state, dispute, decision);
+}
+
 /** Each command has a weight, and draws its parameters with `pick`. */
 const COMMANDS = {
   request: [6, async (world, pick) => {
@@ -79,6 +94,8 @@ const COMMANDS = {
     for (const intent of Object.values(stack.processor.state.paymentIntents)) completeAuthentication(stack.processor.state, intent, pick([true, true, false]));
   }],
   decideReports: [1, (world, pick) => decideReports(pick(['refund', 'release']))],
+  dispute: [1, disputeCharge],
+  decideDisputes: [1, (world, pick) => decideDisputes(pick(['won', 'lost']))],
   leave: [1, (world, pick) => runTransaction(stack.context, (transaction) =>
     cancelFutureBookings(transaction, {userId: pick([...world.trainers, ...world.athletes]).id, cause: 'account_deleted'}))],
 };
@@ -99,7 +116,7 @@ async function createWorld() {
   return {guardian, athletes, trainers, cardIds, bookings: []};
 }
 
-test('random actions, clock moves and processor faults leave no overlap, no stray hold and no cent off', async () => {
+test('random actions, clock moves, disputes and processor faults leave no overlap, no stray hold and no cent off', async () => {
   await fc.assert(fc.asyncProperty(fc.array(commandArbitrary, {minLength: 60, maxLength: 60}), async (commands) => {
     stack.clock.offsetMs = 0;
     const world = await createWorld();
@@ -109,6 +126,8 @@ test('random actions, clock moves and processor faults leave no overlap, no stra
       await runCommand(world, (options) => options[choices[choiceIndex++ % choices.length] % options.length]);
     }
 
+    decideDisputes('lost');
+    await stack.processor.webhooks.deliverEvents();
     await scenario.recoverProcessor();
     expect(await auditBooks(stack)).toEqual(CLEAN_AUDIT);
 
