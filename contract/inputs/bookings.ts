@@ -20,7 +20,6 @@ export const PROBLEM_REASON_LABELS = {
 export type ProblemReason = keyof typeof PROBLEM_REASON_LABELS;
 
 const MAX_AMOUNT_CENTS = 1_000_000;
-const MIN_ADDRESS_LENGTH = 5;
 
 const amountSchema = z.number().int().min(0).max(MAX_AMOUNT_CENTS);
 const cardIdSchema = z.string().min(1, 'Add a card').max(255);
@@ -41,7 +40,7 @@ export const bookingRequestSchema = z.object({
   cardId: cardIdSchema.nullable(),
   /** The total that the user saw. The request is refused if the server's price differs. */
   priceCents: amountSchema,
-}).refine(({locationId, address}) => locationId !== null || address.length >= MIN_ADDRESS_LENGTH, {path: ['address'], error: 'Enter the street and city'});
+}).refine(({locationId, address}) => locationId !== null || /[a-z]/i.test(address), {path: ['address'], error: 'Enter the street, city and ZIP code'});
 export type BookingRequest = z.infer<typeof bookingRequestSchema>;
 
 export const approvalSchema = z.object({cardId: cardIdSchema});

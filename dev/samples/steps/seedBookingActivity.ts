@@ -11,7 +11,7 @@ import {type LocalStack} from '#dev/startLocalStack';
 import {listSlotDays} from '#server/services/AvailabilityService/openSlots';
 import {advanceBooking} from '#server/services/BookingService/advanceBooking';
 import {cancelBooking, confirmBooking, declineBooking} from '#server/services/BookingService/bookingActions';
-import {listAthleteOverlaps} from '#server/services/BookingService/claimSlot';
+import {listAthleteOverlaps} from '#server/services/BookingService/athleteSessions';
 import {getBooking} from '#server/services/BookingService/getBooking';
 import {proposeMove} from '#server/services/BookingService/moveBooking';
 import {reportProblem} from '#server/services/BookingService/problemReports';

@@ -4,14 +4,12 @@ import {SESSION_MINUTES} from '@repside/contract/money';
 import {ROLES} from '@repside/contract/roles';
 import {z} from 'zod';
 import {bookingAthleteSchema} from '#server/api/bookings/bookingSchemas';
-import {idParamsSchema} from '#server/api/commonSchemas';
+import {idParamsSchema, instantSchema} from '#server/api/commonSchemas';
 import {defineRoute, type Route} from '#server/api/defineRoute';
 import {trainerSummarySchema} from '#server/api/trainers/trainerSchemas';
 import {listMoveSlots} from '#server/services/AvailabilityService/listMoveSlots';
 import {listSlotDays} from '#server/services/AvailabilityService/openSlots';
-import {listTrainingLocations} from '#server/services/AvailabilityService/trainingLocations';
-import {listBookingAthletes} from '#server/services/BookingService/bookingAthletes';
-import {getListedTrainer} from '#server/services/TrainerService/listedTrainers';
+import {getBookingForm} from '#server/services/BookingService/getBookingForm';
 import {locationSchema, slotDaysSchema} from './availabilitySchemas';
 
 const slotQuerySchema = z.object({
@@ -22,9 +20,11 @@ const slotQuerySchema = z.object({
 });
 
 const bookingFormSchema = z.object({
-  trainer: trainerSummarySchema.pick({id: true, name: true, sports: true, hourlyRateCents: true, timeZone: true}),
+  trainer: trainerSummarySchema.pick({id: true, name: true, sports: true, hourlyRateCents: true, timeZone: true})
+    .extend({city: z.string(), travelRadiusMi: z.number()}),
   athletes: z.array(bookingAthleteSchema),
   locations: z.array(locationSchema),
+  otherSessions: z.array(z.object({athleteId: z.string(), startAt: instantSchema, endAt: instantSchema})),
 }).meta({id: 'BookingForm'});
 
 export const slotRoutes: Route[] = [
@@ -35,14 +35,7 @@ export const slotRoutes: Route[] = [
     audience: ROLES,
     params: idParamsSchema,
     response: bookingFormSchema,
-    async handle({context, viewer, params}) {
-      const [trainer, athletes, locations] = await Promise.all([
-        getListedTrainer(context, params.id),
-        listBookingAthletes(context, viewer),
-        listTrainingLocations(context, params.id),
-      ]);
-      return {trainer, athletes, locations};
-    },
+    handle: ({context, viewer, params}) => getBookingForm(context, viewer, params.id),
   }),
   defineRoute({
     operationId: 'listSlots',

@@ -3,6 +3,7 @@ import {z} from 'zod';
 import {createCursorSchema, instantSchema} from '#server/api/commonSchemas';
 import {BOOKING_SIDES, BOOKING_STATUSES, PROBLEM_STATUSES} from '#server/rules/bookingFacts';
 import {BOOKING_ACTIONS} from '#server/rules/bookingTransitions';
+import {EARNING_STATUSES} from '#server/services/PayoutService/payoutViews';
 
 export const bookingCursorSchema = createCursorSchema(z.tuple([z.iso.datetime(), z.uuid()]));
 
@@ -41,7 +42,7 @@ const receiptSchema = z.object({
   feeCents: z.number().nullable(),
   earningsCents: z.number().nullable(),
   payoutAt: instantSchema.nullable(),
-  isTransferred: z.boolean(),
+  earningStatus: z.enum(EARNING_STATUSES).nullable(),
 }).meta({id: 'BookingReceipt'});
 
 const timelineEntrySchema = z.object({id: z.number(), title: z.string(), text: z.string().nullable(), createdAt: instantSchema})
@@ -59,6 +60,8 @@ export const bookingDetailSchema = bookingSchema.extend({
   fullRefundUntil: instantSchema.nullable(),
   refundQuoteCents: z.number().nullable(),
   allowsFreeText: z.boolean(),
+  hasProposalConflict: z.boolean(),
+  isDisputed: z.boolean(),
   receipt: receiptSchema,
   timeline: z.array(timelineEntrySchema),
   bookAgain: z.object({

@@ -1,13 +1,22 @@
-import {MAX_SLOT_DAY_COUNT} from '@repside/contract/availability';
+import {MAX_SLOT_DAY_COUNT, omitOverlappingStarts} from '@repside/contract/availability';
 import {isEqual} from 'date-fns/isEqual';
 import {type ServerContext} from '#server/ServerContext';
 import {type Viewer} from '#server/services/AuthService/sessions';
-import {requireBookingAccess} from '#server/services/BookingService/bookingAccess';
+import {listAthleteSessions} from '#server/services/BookingService/athleteSessions';
+import {isInAthleteHousehold, requireBookingAccess} from '#server/services/BookingService/bookingAccess';
 import {listSlotDays, type SlotDay} from './openSlots';
 
-/** The starts that a booking can move to, at the same length and location. They may overlap its current time. */
+/**
+ * The starts that a booking can move to, at the same length and location. They may overlap its current time.
+ * The athlete's other sessions are left out only for a viewer who may see them.
+ */
 export async function listMoveSlots(context: ServerContext, viewer: Viewer, bookingId: string): Promise<SlotDay[]> {
-  const {booking: {trainerId, minutes, facilityId, startAt}} = await requireBookingAccess(context, viewer, bookingId);
-  const days = await listSlotDays(context, {trainerId, minutes, facilityId, ignoreBookingId: bookingId, dayCount: MAX_SLOT_DAY_COUNT});
-  return days.map(({date, starts}) => ({date, starts: starts.filter((start) => !isEqual(start, startAt))}));
+  const {booking, participant} = await requireBookingAccess(context, viewer, bookingId);
+  const {trainerId, athleteId, minutes, facilityId, startAt} = booking;
+  const [days, sessions] = await Promise.all([
+    listSlotDays(context, {trainerId, minutes, facilityId, ignoreBookingId: bookingId, dayCount: MAX_SLOT_DAY_COUNT}),
+    isInAthleteHousehold(booking, viewer, participant) ? listAthleteSessions(context, [athleteId]) : [],
+  ]);
+  return omitOverlappingStarts(days, minutes, sessions.filter(({id}) => id !== booking.id))
+    .map(({date, starts}) => ({date, starts: starts.filter((start) => !isEqual(start, startAt))}));
 }

@@ -33,6 +33,10 @@ export function findParticipant(booking: AccessFacts, viewer: Viewer, now: Date)
   return booking.athleteId === viewer.id ? 'athlete' : undefined;
 }
 
+/** False for the trainer, and for a payer who is no longer the athlete's guardian. */
+export const isInAthleteHousehold = ({athleteId}: Pick<BookingRow, 'athleteId'>, viewer: Viewer, participant: Participant): boolean =>
+  participant === 'guardian' || athleteId === viewer.id;
+
 /** Throws `not_found` unless `viewer` takes part in the booking. */
 export async function requireBookingAccess(context: ServerContext, viewer: Viewer, bookingId: string): Promise<BookingAccess> {
   const [row] = await getAccessStatement(context.db).execute({bookingId, viewerId: viewer.id});

@@ -1,6 +1,7 @@
 import {type BookingRow} from '#server/db/schema/bookings';
 import {getPayoutAt} from '#server/rules/bookingDeadlines';
 import {type LedgerEntry, sumAmounts} from '#server/services/PaymentService/ledger';
+import {type EarningStatus} from '#server/services/PayoutService/payoutViews';
 import {type BookingSummary} from './bookingSummaries';
 
 export interface Receipt {
@@ -19,10 +20,12 @@ export interface Receipt {
   feeCents: number | null;
   earningsCents: number | null;
   payoutAt: Date | null;
-  isTransferred: boolean;
+  earningStatus: EarningStatus | null;
 }
 
-export function buildReceipt(booking: BookingRow & {payerName: string}, summary: BookingSummary, entries: LedgerEntry[], viewerId: string): Receipt {
+type ReceiptRow = BookingRow & {payerName: string; earningStatus: EarningStatus};
+
+export function buildReceipt(booking: ReceiptRow, summary: BookingSummary, entries: LedgerEntry[], viewerId: string): Receipt {
   const {earningsCents} = summary;
   const isTrainer = summary.side === 'trainer';
   const hasPayment = booking.paymentIntentId !== null || booking.status === 'authorizing';
@@ -41,6 +44,6 @@ export function buildReceipt(booking: BookingRow & {payerName: string}, summary:
     feeCents: isTrainer ? feeCents : null,
     earningsCents,
     payoutAt: isEarning ? getPayoutAt(booking) : null,
-    isTransferred: isEarning && booking.payoutStatus === 'transferred',
+    earningStatus: isEarning ? booking.earningStatus : null,
   };
 }

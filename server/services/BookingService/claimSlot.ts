@@ -1,20 +1,17 @@
 import {getFirstName} from '@repside/contract/people';
-import {and, eq, gt, lt} from 'drizzle-orm';
-import {type BookingRow, bookings} from '#server/db/schema/bookings';
+import {type BookingRow} from '#server/db/schema/bookings';
 import {RequestError} from '#server/RequestError';
 import {getEndAt} from '#server/rules/bookingDeadlines';
+import {type BookingSide} from '#server/rules/bookingFacts';
 import {type ServerContext} from '#server/ServerContext';
 import {isSlotOpen} from '#server/services/AvailabilityService/openSlots';
 import {listFreeSpaceIds} from '#server/services/FacilityService/freeSpaces';
 import {getUser} from '#server/services/UserService/getAccount';
+import {isAthleteBusy} from './athleteSessions';
 
 type Slot = Pick<BookingRow, 'trainerId' | 'athleteId' | 'facilityId' | 'sport' | 'startAt' | 'minutes'>;
 
 export const createSlotTakenError = (): RequestError => new RequestError('slot_taken', 'Slot taken');
-
-export const listAthleteOverlaps = ({db}: ServerContext, slot: Pick<Slot, 'athleteId' | 'startAt' | 'minutes'>): Promise<BookingRow[]> =>
-  db.select().from(bookings)
-    .where(and(eq(bookings.athleteId, slot.athleteId), bookings.isLive, lt(bookings.startAt, getEndAt(slot)), gt(bookings.endAt, slot.startAt)));
 
 /** Locks the slot's facility, if it has one. Returns undefined if that facility is closed or has no free space. */
 export async function findSpace(transaction: ServerContext, slot: Slot, ignoreBookingId?: string): Promise<{spaceId: string | null} | undefined> {
@@ -32,15 +29,19 @@ export async function claimSpace(transaction: ServerContext, slot: Slot, ignoreB
 }
 
 /**
- * Throws unless the trainer, the facility and the athlete are all free for `slot`. Returns the facility space to use, if any.
- * The answer holds until the commit only if `transaction` has locked both calendars.
+ * Throws unless the trainer and the facility are free for `slot`. Returns the facility space to use, if any.
+ * The answer holds until the commit only if `transaction` has locked the trainer's calendar.
  */
 export async function claimSlot(transaction: ServerContext, slot: Slot, ignoreBookingId?: string): Promise<{spaceId: string | null}> {
-  const {trainerId, athleteId, facilityId, startAt, minutes} = slot;
+  const {trainerId, facilityId, startAt, minutes} = slot;
   if (!await isSlotOpen(transaction, {id: trainerId}, startAt, minutes, {facilityId, ignoreBookingId})) throw createSlotTakenError();
-  if ((await listAthleteOverlaps(transaction, slot)).some(({id}) => id !== ignoreBookingId)) {
-    const message = `${getFirstName((await getUser(transaction, athleteId)).name)} already has a session at that time`;
-    throw new RequestError('conflict', message, {startAt: message});
-  }
   return claimSpace(transaction, slot, ignoreBookingId);
+}
+
+/** Throws if the athlete has another session during `slot`. Only the family's `side` is told the reason. */
+export async function assertAthleteFree(transaction: ServerContext, slot: Slot, side: BookingSide, ignoreBookingId?: string): Promise<void> {
+  if (!await isAthleteBusy(transaction, slot, ignoreBookingId)) return;
+  if (side === 'trainer') throw createSlotTakenError();
+  const message = `${getFirstName((await getUser(transaction, slot.athleteId)).name)} already has a session at that time`;
+  throw new RequestError('conflict', message, {startAt: message});
 }

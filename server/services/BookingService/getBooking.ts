@@ -12,7 +12,9 @@ import {getFullRefundDeadline} from '#server/rules/bookingRefunds';
 import {type ServerContext} from '#server/ServerContext';
 import {type Viewer} from '#server/services/AuthService/sessions';
 import {listLedgerEntries} from '#server/services/PaymentService/ledger';
-import {findParticipant} from './bookingAccess';
+import {earningStatusColumn} from '#server/services/PayoutService/payoutViews';
+import {isAthleteBusy} from './athleteSessions';
+import {isInAthleteHousehold, findParticipant} from './bookingAccess';
 import {isMinorWithoutGuardian} from './bookingAthletes';
 import {buildReceipt, type Receipt} from './bookingReceipt';
 import {athletes, type BookingSummary, buildBookingSummary, isAddressHiddenFromTrainer, payers, summaryColumns, trainers} from './bookingSummaries';
@@ -33,6 +35,9 @@ export interface BookingDetail extends BookingSummary, Pick<BookingRow, 'endAt' 
   refundQuoteCents: number | null;
   /** The viewer may add a message to a reason. */
   allowsFreeText: boolean;
+  /** The athlete has another session at the proposed time. Always false outside the athlete's household. */
+  hasProposalConflict: boolean;
+  isDisputed: boolean;
   receipt: Receipt;
   timeline: TimelineEntry[];
   bookAgain: RepeatRequest | null;
@@ -43,6 +48,7 @@ const getDetailStatement = cacheStatement((db) => db.select({
   ...summaryColumns,
   athlete: {id: athletes.id, birthDate: athletes.birthDate, timeZone: athletes.timeZone},
   payerName: payers.name,
+  earningStatus: earningStatusColumn,
   spaceName: facilitySpaces.name,
   isTrainerActive: sql<boolean>`${trainerProfiles.verification} = 'approved' and ${trainerProfiles.suspendedAt} is null and ${trainers.deletedAt} is null`,
 }).from(bookings)
@@ -73,8 +79,8 @@ export async function getBooking(context: ServerContext, viewer: Viewer, booking
 
   const isFamilyHidden = isTrainer && !row.isAthleteVisible;
   const refundingTransition = listAllowedTransitions(row, participant, now).find(({getRefundCents}) => getRefundCents);
-  const canBookForAthlete = row.isAthleteVisible && (participant === 'guardian' || row.athleteId === viewer.id);
-  const canBookAgain = canBookForAthlete && row.isTrainerActive && (row.status === 'confirmed' || !row.isLive);
+  const isHousehold = isInAthleteHousehold(row, viewer, participant);
+  const canBookAgain = isHousehold && row.isAthleteVisible && row.isTrainerActive && (row.status === 'confirmed' || !row.isLive);
   return {
     ...summary,
     endAt: row.endAt,
@@ -88,6 +94,8 @@ export async function getBooking(context: ServerContext, viewer: Viewer, booking
     fullRefundUntil: row.isLive ? getFullRefundDeadline(row) : null,
     refundQuoteCents: refundingTransition?.getRefundCents?.(row, now) ?? null,
     allowsFreeText: isTrainer && !await isMinorWithoutGuardian(context, row.athlete),
+    hasProposalConflict: isHousehold && summary.proposal !== null && await isAthleteBusy(context, {...row, startAt: summary.proposal.startAt}, row.id),
+    isDisputed: row.disputeStatus === 'open',
     receipt: buildReceipt(row, summary, entries, viewer.id),
     timeline,
     bookAgain: canBookAgain ? buildRepeatRequest(row, now) : null,

@@ -3,21 +3,26 @@ import {createFieldError, RequestError} from '#server/RequestError';
 import {type ServerContext} from '#server/ServerContext';
 import {type Viewer} from '#server/services/AuthService/sessions';
 import {consumeRateLimit, type RateLimit} from '#server/services/RateLimitService/rateLimits';
-import {claimSlot} from './claimSlot';
+import {assertAthleteFree, claimSlot} from './claimSlot';
 import {performAction} from './performAction';
 
 const PROPOSAL_LIMIT: RateLimit = {name: 'move_proposal', maxCount: 60, windowMinutes: 60};
 
-/** The proposed time is not reserved; it is checked again when the other side accepts. */
+/**
+ * The proposed time is not reserved; it is checked again when the other side accepts.
+ * A trainer's proposal is not compared with the athlete's other sessions, because a refusal would reveal them.
+ */
 export async function proposeMove(context: ServerContext, viewer: Viewer, bookingId: string, startAt: Date): Promise<void> {
   await consumeRateLimit(context, PROPOSAL_LIMIT, viewer.id);
   await performAction(context, viewer, {
     bookingId,
     action: 'propose_move',
     isAlreadyApplied: ({proposedStartAt}) => proposedStartAt !== null && isEqual(proposedStartAt, startAt),
-    async prepareInput(transaction, booking) {
+    async prepareInput(transaction, booking, {name}) {
       if (isEqual(booking.startAt, startAt)) throw createFieldError('startAt', 'Choose a different time');
-      await claimSlot(transaction, {...booking, startAt}, booking.id);
+      const slot = {...booking, startAt};
+      await claimSlot(transaction, slot, booking.id);
+      if (name === 'propose_family_move') await assertAthleteFree(transaction, slot, 'family', booking.id);
       return {changes: {proposedStartAt: startAt}};
     },
   });
@@ -29,9 +34,12 @@ export async function acceptMove(context: ServerContext, viewer: Viewer, booking
     bookingId,
     action: 'accept_move',
     isAlreadyApplied: (booking) => isEqual(booking.startAt, startAt),
-    async prepareInput(transaction, booking) {
+    async prepareInput(transaction, booking, {name}) {
       if (!booking.proposedStartAt || !isEqual(booking.proposedStartAt, startAt)) throw new RequestError('conflict', 'The proposed time has changed');
-      return {changes: await claimSlot(transaction, {...booking, startAt}, booking.id)};
+      const slot = {...booking, startAt};
+      const space = await claimSlot(transaction, slot, booking.id);
+      await assertAthleteFree(transaction, slot, name === 'accept_family_move' ? 'trainer' : 'family', booking.id);
+      return {changes: space};
     },
   });
 }

@@ -8,32 +8,22 @@ import {createFieldError, RequestError, requireRecord} from '#server/RequestErro
 import {calculateExpiry, getEndAt} from '#server/rules/bookingDeadlines';
 import {runTransaction, type ServerContext} from '#server/ServerContext';
 import {type Viewer} from '#server/services/AuthService/sessions';
-import {listTrainingLocations} from '#server/services/AvailabilityService/trainingLocations';
 import {settlePayments} from '#server/services/PaymentService/settlePayments';
 import {consumeRateLimit} from '#server/services/RateLimitService/rateLimits';
 import {getListedTrainer} from '#server/services/TrainerService/listedTrainers';
 import {buildVisibleUserCondition} from '#server/services/UserService/userVisibility';
 import {applyTransition} from './applyTransition';
+import {listAthleteOverlaps} from './athleteSessions';
 import {abandonUnknownHold, assertHoldAccepted, BOOKING_ATTEMPT_LIMIT, buildPayerColumns, type PayerColumns} from './authorizeBooking';
 import {type BookingAthlete, listBookingAthletes} from './bookingAthletes';
 import {lockBooking, lockCalendars, lockLocationAddress} from './bookingLocks';
-import {claimSlot, createSlotTakenError, listAthleteOverlaps} from './claimSlot';
+import {buildPlaceColumns} from './bookingPlace';
+import {assertAthleteFree, claimSlot, createSlotTakenError} from './claimSlot';
 
 type ParsedRequest = Omit<BookingRequest, 'startAt'> & {startAt: Date};
-type PlaceColumns = Pick<BookingRow, 'locationId' | 'locationName' | 'locationAddress' | 'isOwnAddress' | 'facilityId'>;
 
 // Such requests reserve the trainer's time with no card behind them.
 const MAX_AWAITING_APPROVAL_COUNT = 3;
-
-async function buildPlaceColumns(context: ServerContext, request: ParsedRequest, athlete: BookingAthlete): Promise<PlaceColumns> {
-  if (request.locationId === null) {
-    if (!athlete.canUseAddress) throw createFieldError('locationId', 'Choose one of the trainer’s places. A parent can book another address.');
-    return {locationId: null, locationName: request.address, locationAddress: request.address, isOwnAddress: true, facilityId: null};
-  }
-  const location = (await listTrainingLocations(context, request.trainerId)).find(({id}) => id === request.locationId);
-  if (!location) throw createFieldError('locationId', 'Choose a place');
-  return {locationId: location.id, locationName: location.name, locationAddress: location.address, isOwnAddress: false, facilityId: location.facilityId};
-}
 
 /** Runs under the calendar locks, so that it sees a deletion or revoked consent that committed after the request was authorised. */
 async function requireBookingAthlete(transaction: ServerContext, viewer: Viewer, {athleteId, cardId}: ParsedRequest): Promise<BookingAthlete> {
@@ -78,8 +68,10 @@ async function insertBooking(transaction: ServerContext, viewer: Viewer, request
   if (sport && !trainer.sports.includes(sport)) throw createFieldError('sport', 'Choose one of the trainer’s sports');
   const priceCents = calculatePriceCents(trainer.hourlyRateCents, minutes);
   if (priceCents !== request.priceCents) throw new RequestError('conflict', `The price is now ${formatMoney(priceCents)}. Nothing was booked.`);
-  const place = await buildPlaceColumns(transaction, request, athlete);
-  const {spaceId} = await claimSlot(transaction, {...request, sport, facilityId: place.facilityId});
+  const place = await buildPlaceColumns(transaction, trainer, athlete, request);
+  const slot = {...request, sport, facilityId: place.facilityId};
+  const {spaceId} = await claimSlot(transaction, slot);
+  await assertAthleteFree(transaction, slot, 'family');
 
   // Without ON CONFLICT, concurrent inserts deadlock on the exclusion constraints.
   const [booking] = await transaction.db.insert(bookings).values({

@@ -11,9 +11,9 @@ import {type ServerContext} from '#server/ServerContext';
 import {athletes, formatAthleteForTrainer} from '#server/services/BookingService/bookingSummaries';
 import {buildVisibleUserCondition} from '#server/services/UserService/userVisibility';
 
-/** `waiting` earnings are due but onboarding is unfinished; `held` earnings have an open problem report or dispute. */
+/** `waiting` earnings are due but could not be transferred yet; `held` earnings have an open problem report or dispute. */
 export const EARNING_STATUSES = ['upcoming', 'waiting', 'held', 'transferred'] as const;
-type EarningStatus = (typeof EARNING_STATUSES)[number];
+export type EarningStatus = (typeof EARNING_STATUSES)[number];
 
 export const PAYOUT_ACCOUNT_STATUSES = ['none', 'unfinished', 'ready'] as const;
 
@@ -44,13 +44,14 @@ const PAGE_SIZE = 15;
 
 const trainerIdParameter = sql.placeholder('trainerId');
 const cursorParameters = sql`(${sql.placeholder('cursorInstant')}, ${sql.placeholder('cursorId')})`;
-const earningStatus = sql<EarningStatus>`case
+export const earningStatusColumn = sql<EarningStatus>`case
   when ${bookings.payoutStatus} = 'transferred' then 'transferred'
   when ${bookings.problemStatus} = 'open' or ${bookings.disputeStatus} = 'open' then 'held'
   when ${bookings.payoutStatus} = 'waiting' then 'waiting'
   else 'upcoming' end`;
 
-const sumEarnings = (status: EarningStatus): SQL<number> => sql`coalesce(sum(${bookings.earningsCents}) filter (where ${earningStatus} = ${status}), 0)::integer`;
+const sumEarnings = (status: EarningStatus): SQL<number> =>
+  sql`coalesce(sum(${bookings.earningsCents}) filter (where ${earningStatusColumn} = ${status}), 0)::integer`;
 
 const getBalancesStatement = cacheStatement((db) => db.select({
   accountStatus: sql<PayoutBalances['accountStatus']>`coalesce(
@@ -65,7 +66,7 @@ const getBalancesStatement = cacheStatement((db) => db.select({
 
 const getEarningsStatement = cacheStatement((db) => db.select({
   ...pick(getTableColumns(bookings), ['id', 'startAt', 'minutes', 'timeZone', 'status', 'feeCents', 'earningsCents']),
-  earningStatus,
+  earningStatus: earningStatusColumn,
   athleteName: athletes.name,
   isAthleteVisible: buildVisibleUserCondition(sql.placeholder('now'), athletes),
 }).from(bookings)

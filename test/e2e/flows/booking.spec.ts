@@ -79,7 +79,7 @@ test('the form shows the moment when the full refund ends', async ({openApp, tra
 test('"Slot taken" refreshes the times and keeps the other choices', async ({stack, openApp, trainer, sendRequest}) => {
   const page = await openApp(await createAthleteWithCard(stack), buildFormPath(trainer));
   await fillBookingForm(page, {minutes: 90, placeName: 'Another address'});
-  await page.getByRole('textbox', {name: 'Address'}).fill('12 Pecan Ln, Austin');
+  await page.getByRole('textbox', {name: 'Address'}).fill('12 Pecan Ln, Austin 78704');
   await tapButton(page, 'Add a note for Taylor');
   await page.getByLabel('Note for Taylor').fill('Left-hand layups');
   await sendRequest();
@@ -132,7 +132,7 @@ test('a missing address stops being an error once a listed place is chosen', asy
   const page = await openApp(athlete, buildFormPath(trainer));
   await fillBookingForm(page, {placeName: 'Another address'});
   await submitBookingForm(page);
-  await expect(page.getByRole('alert')).toHaveText('Enter the street and city');
+  await expect(page.getByRole('alert')).toHaveText('Enter the street, city and ZIP code');
   await requestSession(page, {placeName: 'Riverside Park'});
 });
 

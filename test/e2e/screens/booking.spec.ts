@@ -2,7 +2,9 @@ import {resolveInstant} from '@repside/contract/time';
 import {addCard, createAccount, linkGuardian} from '#dev/factories/createAccount';
 import {createTrainer} from '#dev/factories/createTrainer';
 import {signInSampleAccount} from '#dev/samples/signInSampleAccount';
+import {openDispute} from '#dev/standIns/processor/processorActions';
 import {TEST_CARDS} from '#dev/standIns/processor/testCards';
+import {syncDisputes} from '#server/services/PaymentService/syncDisputes';
 import {findText, tapButton, tapTab} from '../support/actions';
 import {fillBookingForm, getFutureDate, selectSlot, submitBookingForm} from '../support/bookingActions';
 import {test} from '../support/bookingFixtures';
@@ -44,12 +46,21 @@ test('booking form states', async ({stack, openApp, trainer, sendRequest}) => {
   await submitBookingForm(page);
   await captureWithText(page, 'Slot taken', 'book-slot-taken');
   await fillBookingForm(page, {time: '2:00 PM', placeName: 'Another address'});
+  await page.getByRole('textbox', {name: 'Address'}).fill('12 Pecan Ln, Houston 77007');
   await tapButton(page, 'Add a note for Taylor');
   await submitBookingForm(page);
-  await captureWithText(page, 'Enter the street and city', 'book-address');
-  await page.getByRole('textbox', {name: 'Address'}).fill('12 Pecan Ln, Austin');
+  await captureWithText(page, 'who travels up to', 'book-address');
+  await page.getByRole('textbox', {name: 'Address'}).fill('12 Pecan Ln, Austin 78704');
   await submitBookingForm(page);
   await captureWithText(page, 'Confirm with your bank', 'book-bank');
+});
+
+test('booking form with a long name and another session', async ({stack, openApp, athlete, sendRequest}) => {
+  await sendRequest();
+  const trainer = await createTrainer(stack, {name: 'Maximiliana-Josephine Oyelaran', profile: {hourlyRateCents: 18_500}});
+  const page = await openApp(athlete, `/trainers/${trainer.id}/book`);
+  await fillBookingForm(page, {minutes: 90, time: '2:00 PM', placeName: 'Another address'});
+  await captureWithText(page, 'Booked with another trainer', 'book-other-session');
 });
 
 test('booking lists', async ({stack, openApp}) => {
@@ -85,11 +96,13 @@ test('detail of a late cancellation', async ({openApp, trainer, athlete, insertS
   const {id} = await insertSession(10);
   const page = await openApp(athlete, `/bookings/${id}`);
   await captureWithText(page, 'Receipt', 'detail-confirmed');
+  const trainerPage = await openApp(trainer, `/bookings/${id}`);
+  await captureSheet(trainerPage, 'Cancel session', 'detail-trainer-cancel');
   await tapButton(page, 'Cancel session');
   await captureScreen(page, 'detail-cancel');
   await tapButton(page, 'Cancel and refund $45.00');
   await captureWithText(page, 'Refunds go back', 'detail-cancelled');
-  await captureSheet(await openApp(trainer, `/bookings/${id}`), 'Waive the late charge', 'detail-waive');
+  await captureSheet(trainerPage, 'Waive the late charge', 'detail-waive');
 });
 
 test('detail of a move', async ({openApp, trainer, athlete, insertSession}) => {
@@ -105,6 +118,16 @@ test('detail of a completed session', async ({openApp, athlete, insertSession}) 
   const page = await openApp(athlete, `/bookings/${(await insertSession(-20)).id}`);
   await captureWithText(page, 'Receipt', 'detail-completed');
   await captureSheet(page, 'Report a problem', 'detail-problem');
+});
+
+test('detail of a disputed session', async ({stack, openApp, trainer, insertSession}) => {
+  const {id, paymentIntentId} = await insertSession(-20);
+  openDispute(stack.processor.state, paymentIntentId, 9000);
+  await syncDisputes(stack.context, {paymentId: paymentIntentId});
+  const page = await openApp(trainer, `/bookings/${id}`);
+  await captureWithText(page, 'Held until', 'detail-disputed');
+  await captureSheet(page, 'Refund this session', 'detail-refund');
+  await captureWithText(await openApp(trainer, '/payouts'), 'is held', 'payouts-held');
 });
 
 test('long names in another time zone', async ({stack, openApp, insertSession, sendRequest}) => {

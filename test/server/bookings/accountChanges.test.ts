@@ -13,7 +13,7 @@ const scenario = setUpScenario();
 const {stack, createConfirmedBooking, getBooking, listLedger} = scenario;
 
 const LATER_START = '2027-03-10T22:00:00Z';
-const PRIVATE_DETAILS = {locationId: null, address: '12 Elm St, Austin', note: 'Gate code 4417'};
+const PRIVATE_DETAILS = {locationId: null, address: '12 Elm St, Austin 78704', note: 'Gate code 4417'};
 
 async function deleteAccount(user) {
   await runTransaction(stack.context, async (transaction) => {

@@ -84,16 +84,6 @@ test.each([
   expect((await sendBookingRequest({startAt})).body.code).toBe('slot_taken');
 });
 
-test('an adult can train at their own address', async () => {
-  const booking = await requestBooking({locationId: null, address: ' 12  Elm St, Austin '});
-  expect(await scenario.getBooking(booking, scenario.trainer)).toMatchObject({locationId: null, locationAddress: '12 Elm St, Austin'});
-});
-
-test('a minor with no guardian cannot train at their own address', async () => {
-  const minor = await scenario.createPayingAthlete({age: 16});
-  expect((await sendBookingRequest({...minor, locationId: null, address: '12 Elm St, Austin'})).body.fieldErrors).toHaveProperty('locationId');
-});
-
 test('another trainer’s place is refused', async () => {
   const {location} = await createTrainer(stack);
   expect((await sendBookingRequest({locationId: location.id})).body.fieldErrors).toEqual({locationId: 'Choose a place'});

@@ -13,7 +13,9 @@ export interface BookingRequestState {
   isInProgress: boolean;
   /** True while the request may occupy its own slot: in progress, or after a failure in which only the reply may have been lost. */
   mayHoldSlot: boolean;
+  /** The latest refusal, unless it concerns the address. */
   failure: ErrorBody | undefined;
+  addressError: string | undefined;
   clearFailure(): void;
   /** Set while the card's bank waits for 3-D Secure. */
   bankStep: {isPending: boolean; onConfirm(): void; onClose(): void} | undefined;
@@ -38,6 +40,7 @@ export function useBookingRequest(onRequested: () => void): BookingRequestState 
   const authentication = useBankCheck(handlers);
   const withdrawal = useMutation(withdrawBookingMutation());
   const isInProgress = request.isPending || bankCheck !== undefined || withdrawal.isPending;
+  const addressError = failure?.fieldErrors?.address;
 
   return {
     sendRequest(body) {
@@ -46,7 +49,8 @@ export function useBookingRequest(onRequested: () => void): BookingRequestState 
     },
     isInProgress,
     mayHoldSlot: isInProgress || failure?.code === 'unavailable',
-    failure,
+    failure: addressError ? undefined : failure,
+    addressError,
     clearFailure: () => setFailure(undefined),
     bankStep: bankCheck && {
       isPending: authentication.isPending,

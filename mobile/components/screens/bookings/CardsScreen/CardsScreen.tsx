@@ -18,7 +18,11 @@ import {useMember} from '@/hooks/useAccount';
 import {useAddCard} from '@/hooks/useAddCard';
 import {CardThumbnail} from './components/CardThumbnail';
 
-const formatExpiry = ({expiryMonth, expiryYear}: SavedCard): string => `Expires ${String(expiryMonth).padStart(2, '0')}/${String(expiryYear).slice(-2)}`;
+function formatExpiry({expiryMonth, expiryYear}: SavedCard): string {
+  // `Date` counts months from 0, so this is the first day after the card's last month.
+  const isExpired = new Date(expiryYear, expiryMonth) <= new Date();
+  return `${isExpired ? 'Expired' : 'Expires'} ${String(expiryMonth).padStart(2, '0')}/${String(expiryYear).slice(-2)}`;
+}
 
 export const CardsScreen: FC = () => {
   const canPay = useMember().age >= CONSENT_AGE;

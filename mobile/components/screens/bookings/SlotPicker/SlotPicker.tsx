@@ -13,6 +13,8 @@ import {type SlotDay} from '@/generated/types.gen';
 
 interface SlotPickerProps {
   days: SlotDay[];
+  /** The athlete's sessions with other trainers, which are named to explain the missing starts. */
+  otherSessions?: {startAt: string; endAt: string}[];
   timeZone: string;
   /** Defaults to the first date with an open start. */
   initialDate?: LocalDate;
@@ -27,7 +29,7 @@ const MIN_WIDTH_FOR_FOUR_COLUMNS = 360;
 
 export const isStartOffered = (days: SlotDay[] | undefined, startAt: string): boolean => days?.some(({starts}) => starts.includes(startAt)) ?? false;
 
-export const SlotPicker: FC<SlotPickerProps> = ({days, timeZone, initialDate, value, onChange, onLoadMore}) => {
+export const SlotPicker: FC<SlotPickerProps> = ({days, otherSessions = [], timeZone, initialDate, value, onChange, onLoadMore}) => {
   const {width, fontScale} = useWindowDimensions();
   const [tappedDate, setTappedDate] = useState(initialDate);
   const chosenDate = value ? getLocalDate(new Date(value), timeZone) : tappedDate;
@@ -35,6 +37,8 @@ export const SlotPicker: FC<SlotPickerProps> = ({days, timeZone, initialDate, va
   const options = day?.starts.map((start) => ({value: start, label: formatInstant(start, 'time', timeZone)})) ?? [];
   const columnCount = options.length > MAX_STARTS_IN_THREE_COLUMNS && width / fontScale >= MIN_WIDTH_FOR_FOUR_COLUMNS ? 4 : 3;
   const loadMore = days.length < MAX_SLOT_DAY_COUNT ? onLoadMore : undefined;
+  const busyRanges = otherSessions.filter(({startAt}) => getLocalDate(new Date(startAt), timeZone) === day?.date)
+    .map(({startAt, endAt}) => `${formatInstant(startAt, 'time', timeZone)} – ${formatInstant(endAt, 'time', timeZone)}`);
 
   const selectDate = (date: LocalDate): void => {
     setTappedDate(date);
@@ -53,6 +57,7 @@ export const SlotPicker: FC<SlotPickerProps> = ({days, timeZone, initialDate, va
       {options.length > 0
         ? <OptionGrid label="Time" options={options} value={value} onChange={onChange} columnCount={columnCount} />
         : <Typography tone="muted">{day ? 'Nothing is open on this day.' : `Nothing is open in the next ${days.length} days.`}</Typography>}
+      {busyRanges.length > 0 && <Typography variant="caption">Booked with another trainer: {busyRanges.join(', ')}</Typography>}
       {!day && loadMore && <Button variant="secondary" label="Look further ahead" onPress={loadMore} />}
     </Card>
   );

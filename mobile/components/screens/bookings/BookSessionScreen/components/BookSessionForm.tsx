@@ -1,4 +1,4 @@
-import {DEFAULT_SLOT_DAY_COUNT, MAX_SLOT_DAY_COUNT} from '@repside/contract/availability';
+import {DEFAULT_SLOT_DAY_COUNT, MAX_SLOT_DAY_COUNT, omitOverlappingStarts} from '@repside/contract/availability';
 import {type BookingRequest, bookingRequestSchema} from '@repside/contract/inputs/bookings';
 import {calculatePriceCents, formatMoney, formatPrice, SESSION_MINUTES} from '@repside/contract/money';
 import {getFirstName} from '@repside/contract/people';
@@ -15,7 +15,6 @@ import {QueryView} from '@/components/blocks/QueryView/QueryView';
 import {RowGroup} from '@/components/blocks/RowGroup/RowGroup';
 import {ScrollArea} from '@/components/blocks/ScrollArea/ScrollArea';
 import {SegmentedTabs} from '@/components/blocks/SegmentedTabs/SegmentedTabs';
-import {TextField} from '@/components/blocks/TextField/TextField';
 import {ClashWarning} from '@/components/screens/teams/ClashWarning/ClashWarning';
 import {listSlotsOptions} from '@/generated/@tanstack/react-query.gen';
 import {type BookingAthlete, type BookingForm} from '@/generated/types.gen';
@@ -25,6 +24,7 @@ import {PaymentRow} from '../../PaymentRow/PaymentRow';
 import {isStartOffered, SlotPicker} from '../../SlotPicker/SlotPicker';
 import {type BookingPreset, buildDefaultRequest} from '../buildDefaultRequest';
 import {useBookingRequest} from '../useBookingRequest';
+import {AddressField} from './AddressField';
 import {ChildPicker} from './ChildPicker';
 import {NoteRow} from './NoteRow';
 import {PlaceRow} from './PlaceRow';
@@ -72,7 +72,9 @@ export const BookSessionForm: FC<BookSessionFormProps> = ({options, firstAthlete
   });
 
   const trainerName = getFirstName(trainer.name);
-  const startAt = isStartOffered(slotsQuery.data, values.startAt) ? values.startAt : undefined;
+  const otherSessions = options.otherSessions.filter(({athleteId}) => athleteId === athlete.id);
+  const days = omitOverlappingStarts(slotsQuery.data ?? [], values.minutes, otherSessions);
+  const startAt = isStartOffered(days, values.startAt) ? values.startAt : undefined;
   const priceCents = calculatePriceCents(trainer.hourlyRateCents, values.minutes);
   const lengthOptions = SESSION_MINUTES.map((value) => ({value, label: `${value} min · ${formatPrice(calculatePriceCents(trainer.hourlyRateCents, value))}`}));
   const footer = (
@@ -82,7 +84,7 @@ export const BookSessionForm: FC<BookSessionFormProps> = ({options, firstAthlete
       priceCents={priceCents}
       startAt={startAt}
       timeZone={trainer.timeZone}
-      hasFieldErrors={hasFieldErrors}
+      hasFieldErrors={hasFieldErrors || request.addressError !== undefined}
       onSubmit={(cardId) => form.handleSubmit({cardId, priceCents})}
     >
       {startAt !== undefined && <ClashWarning athleteId={athlete.id} startAt={startAt} minutes={values.minutes} />}
@@ -96,9 +98,10 @@ export const BookSessionForm: FC<BookSessionFormProps> = ({options, firstAthlete
         <form.Field name="startAt">
           {(field) => (
             <QueryView query={slotsQuery} skeletonRowCount={2}>
-              {(days) => (
+              {() => (
                 <SlotPicker
                   days={days}
+                  otherSessions={otherSessions}
                   timeZone={trainer.timeZone}
                   initialDate={preset.date}
                   onLoadMore={() => setDayCount(MAX_SLOT_DAY_COUNT)}
@@ -114,7 +117,7 @@ export const BookSessionForm: FC<BookSessionFormProps> = ({options, firstAthlete
             <form.Field name="locationId">{(field) => <PlaceRow locations={locations} canUseAddress={athlete.canUseAddress} {...bindField(field)} />}</form.Field>
             {values.locationId === null && athlete.canUseAddress && (
               <form.Field name="address">
-                {(field) => <TextField label="Address" placeholder="Street and city" autoComplete="street-address" className="py-10" {...bindField(field)} />}
+                {(field) => <AddressField trainer={trainer} serverError={request.addressError} {...bindField(field)} />}
               </form.Field>
             )}
             <form.Field name="note">{(field) => <NoteRow trainerName={trainerName} {...bindField(field)} />}</form.Field>

@@ -1,3 +1,4 @@
+import {getFirstName} from '@repside/contract/people';
 import {useMutation} from '@tanstack/react-query';
 import {type FC} from 'react';
 import {View} from 'react-native';
@@ -15,8 +16,9 @@ interface ProposalCardProps {
 }
 
 function describeTerms({booking, proposal}: ProposalCardProps): string {
-  if (proposal.side === booking.side) return `The current time stands until ${getCounterpartFirstName(booking)} accepts.`;
-  return proposal.side === 'trainer' ? 'Moving costs nothing. You can also cancel for a full refund instead.' : 'The price stays the same.';
+  const conflict = booking.hasProposalConflict && `${getFirstName(booking.athleteName)} has another session at that time.`;
+  if (proposal.side === booking.side) return conflict || `The current time stands until ${getCounterpartFirstName(booking)} accepts.`;
+  return proposal.side === 'trainer' ? `${conflict || 'Moving costs nothing.'} You can also cancel at no cost instead.` : 'The price stays the same.';
 }
 
 export const ProposalCard: FC<ProposalCardProps> = (props) => {
@@ -43,6 +45,7 @@ export const ProposalCard: FC<ProposalCardProps> = (props) => {
           <SubmitButton
             label="Accept"
             className="flex-1"
+            isDisabled={booking.hasProposalConflict}
             isPending={acceptance.isPending}
             onPress={() => acceptance.mutate({path, body: {startAt: proposal.startAt}})}
           />

@@ -18,9 +18,14 @@ function describePayment({status, fullRefundUntil, timeZone, actions, refundQuot
   return refundQuoteCents === null ? undefined : `Cancelling now refunds ${formatMoney(refundQuoteCents)}.`;
 }
 
-function describePayout({timeZone, receipt: {payoutAt, isTransferred}}: BookingDetail): string | undefined {
-  if (isTransferred) return 'Sent to your payout account.';
-  return payoutAt ? `Goes to your payout account after ${formatVenueTime(payoutAt, 'dayTime', timeZone)}.` : undefined;
+function describePayout({timeZone, receipt: {payoutAt, earningStatus}}: BookingDetail): string | undefined {
+  if (!earningStatus || !payoutAt) return undefined;
+  return {
+    upcoming: `Goes to your payout account after ${formatVenueTime(payoutAt, 'dayTime', timeZone)}.`,
+    waiting: 'Kept for you until your payout account can receive it.',
+    held: 'Held until the report or dispute is settled.',
+    transferred: 'Sent to your payout account.',
+  }[earningStatus];
 }
 
 function getTotal({side, status, priceCents, receipt}: BookingDetail): {label: string; cents: number} {

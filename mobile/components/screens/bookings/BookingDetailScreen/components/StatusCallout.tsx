@@ -17,6 +17,12 @@ function describeNextStep(booking: BookingDetail): {title: string; text: string}
       : `The money is held until ${trainerName} refunds it or Repside decides.`;
     return {title: 'Problem reported', text};
   }
+  if (booking.isDisputed) {
+    const text = side === 'trainer'
+      ? 'The card’s bank is looking into this charge. If it returns the money, you lose your share of it.'
+      : 'The card’s bank is looking into this charge. Any refund waits until it decides.';
+    return {title: 'Charge disputed', text};
+  }
   if (status === 'awaiting_approval') {
     return actions.includes('approve')
       ? {title: `${getFirstName(booking.athleteName)} asked you to pay`, text: `Approve ${deadline} to send the request to ${trainerName}.`}

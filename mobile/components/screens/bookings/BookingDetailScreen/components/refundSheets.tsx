@@ -15,7 +15,9 @@ const TrainerRefundSheet: FC<TrainerRefundSheetProps> = ({booking, title, sendRe
   const refund = useMutation({mutationFn: () => sendRequest({path: {id: booking.id}}), onSuccess: onClose});
   const amount = formatMoney(booking.refundQuoteCents ?? 0);
   const earnings = formatMoney(booking.receipt.earningsCents ?? 0);
-  const cost = booking.receipt.isTransferred ? `${earnings} is taken back from your payout account` : `you give up the ${earnings} that you earned`;
+  const cost = booking.receipt.earningStatus === 'transferred'
+    ? `${earnings} is taken back from your payout account`
+    : `you give up the ${earnings} that you earned`;
   return (
     <ConfirmSheet
       title={title}

@@ -19,7 +19,7 @@ export const BalanceSummary: FC<{summary: PayoutBalances}> = ({summary: {account
   <>
     <View className="flex-row flex-wrap gap-10 overflow-hidden rounded-md bg-black p-15">
       <Gradient colors={HERO_GRADIENT} />
-      <Balance label="Available" cents={availableCents} hint="In your next payout" />
+      <Balance label="Available" cents={availableCents} hint={availableCents < 0 ? 'Owed after a refund' : 'In your next payout'} />
       <Balance label="Upcoming" cents={upcomingCents} hint={`Sent ${PAYOUT_DELAY_HOURS} h after a session`} />
     </View>
     {accountStatus !== 'ready' && (
@@ -28,6 +28,9 @@ export const BalanceSummary: FC<{summary: PayoutBalances}> = ({summary: {account
         title={waitingCents > 0 ? `${formatMoney(waitingCents)} is waiting for you` : 'Tell us where to send your money'}
         text="Add your bank details with our card processor. Your earnings are kept for you until you do."
       />
+    )}
+    {accountStatus === 'ready' && waitingCents > 0 && (
+      <Callout variant="waiting" title={`${formatMoney(waitingCents)} is delayed`} text="It hasn’t reached your balance yet. We try again every hour." />
     )}
     {heldCents > 0 && (
       <Callout variant="waiting" title={`${formatMoney(heldCents)} is held`} text="A family reported a problem or disputed a charge. Open the session for details." />

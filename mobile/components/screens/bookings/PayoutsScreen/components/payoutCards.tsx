@@ -1,15 +1,18 @@
 import {useNavigation} from '@react-navigation/native';
 import {formatInstant} from '@repside/contract/formatTime';
 import {formatMoney} from '@repside/contract/money';
+import {getLocalDate, type LocalDate} from '@repside/contract/time';
 import {type FC} from 'react';
 import {View} from 'react-native';
 import {Badge, type BadgeVariant} from '@/components/blocks/Badge/Badge';
 import {Card} from '@/components/blocks/Card/Card';
+import {DateTile} from '@/components/blocks/DateTile/DateTile';
 import {Typography} from '@/components/blocks/Typography/Typography';
 import {type BankPayout, type Earning} from '@/generated/types.gen';
 import {formatVenueTime} from '@/utils/displayTime';
 
 interface AmountCardProps {
+  date: LocalDate;
   title: string;
   lines: string[];
   cents: number;
@@ -17,8 +20,9 @@ interface AmountCardProps {
   onPress?(): void;
 }
 
-const AmountCard: FC<AmountCardProps> = ({title, lines, cents, badge, onPress}) => (
+const AmountCard: FC<AmountCardProps> = ({date, title, lines, cents, badge, onPress}) => (
   <Card onPress={onPress} className="flex-row items-center py-12">
+    <DateTile date={date} />
     <View className="flex-1">
       <Typography variant="strong">{title}</Typography>
       {lines.map((line) => <Typography key={line} variant="caption">{line}</Typography>)}
@@ -32,6 +36,7 @@ const AmountCard: FC<AmountCardProps> = ({title, lines, cents, badge, onPress}) 
 
 export const EarningCard: FC<{earning: Earning}> = ({earning}) => {
   const navigation = useNavigation();
+  const {startAt, timeZone} = earning;
   const badges = {
     upcoming: {label: `Due ${formatVenueTime(earning.payoutAt, 'monthDay')}`, variant: 'neutral'},
     waiting: {label: 'Waiting', variant: 'waiting'},
@@ -40,9 +45,10 @@ export const EarningCard: FC<{earning: Earning}> = ({earning}) => {
   } as const;
   return (
     <AmountCard
+      date={getLocalDate(new Date(startAt), timeZone)}
       title={earning.athleteName}
       lines={[
-        `${formatVenueTime(earning.startAt, 'dayTime', earning.timeZone)}${earning.isCancelled ? ' · cancelled late' : ''}`,
+        `${formatInstant(startAt, 'monthDay', timeZone)} · ${earning.isCancelled ? 'cancelled late' : formatVenueTime(startAt, 'time', timeZone)}`,
         `${formatMoney(earning.paidCents)} − ${formatMoney(earning.feeCents)} fee`,
       ]}
       cents={earning.earningsCents}
@@ -68,6 +74,7 @@ const DEBIT_TEXTS = {
 /** The processor gives the arrival date as midnight UTC. */
 export const PayoutCard: FC<{payout: BankPayout}> = ({payout: {status, amountCents, arrivalAt}}) => (
   <AmountCard
+    date={getLocalDate(new Date(arrivalAt), 'UTC')}
     title={formatInstant(arrivalAt, 'date', 'UTC')}
     lines={[amountCents < 0 ? DEBIT_TEXTS[status] : PAYOUT_STATES[status].text]}
     cents={amountCents}
