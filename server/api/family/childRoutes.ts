@@ -3,22 +3,24 @@ import {
 } from '@repside/contract/inputs/family';
 import {ROLES} from '@repside/contract/roles';
 import {z} from 'zod';
-import {accountExportSchema, deletionPreviewSchema} from '#server/api/account/accountSchemas';
+import {accountExportSchema, cancellationCostSchema, deletionPreviewSchema} from '#server/api/account/accountSchemas';
 import {idParamsSchema} from '#server/api/commonSchemas';
 import {defineRoute, type Route} from '#server/api/defineRoute';
 import {type ServerContext} from '#server/ServerContext';
 import {requireAccountHolder} from '#server/services/AccountService/accountAccess';
-import {deleteAccount, previewDeletion} from '#server/services/AccountService/deleteAccount';
+import {deleteChild, previewDeletion} from '#server/services/AccountService/deleteAccount';
 import {exportAccount} from '#server/services/AccountService/exportAccount';
 import {type Session} from '#server/services/AuthService/sessions';
-import {revokeConsent, setPostingConsent, startOwnConsent} from '#server/services/FamilyService/childConsent';
+import {previewRevocation, revokeConsent, setPostingConsent, startOwnConsent} from '#server/services/FamilyService/childConsent';
 import {addChild, updateChild} from '#server/services/FamilyService/childProfiles';
 import {createChildSignIn, sendChildSignInCode} from '#server/services/FamilyService/childSignIn';
 import {requireDependent} from '#server/services/FamilyService/familyMembers';
 import {getChildDetail} from '#server/services/FamilyService/familyViews';
 import {inviteSecondGuardian} from '#server/services/FamilyService/sendLinks';
-import {removeGuardian} from '#server/services/FamilyService/unlinkGuardian';
+import {previewGuardianRemoval, removeGuardian} from '#server/services/FamilyService/unlinkGuardian';
 import {childDetailSchema} from './familySchemas';
+
+const guardianParamsSchema = idParamsSchema.extend({guardianId: z.uuid().toLowerCase()});
 
 async function requireDependentId(context: ServerContext, session: Session, childId: string): Promise<string> {
   return (await requireDependent(context, requireAccountHolder(context, session).id, childId)).id;
@@ -93,6 +95,15 @@ export const childRoutes: Route[] = [
     handle: ({context, session, params, body}) => setPostingConsent(context, requireAccountHolder(context, session), params.id, body.allowsPosting),
   }),
   defineRoute({
+    operationId: 'previewConsentRevocation',
+    method: 'GET',
+    url: '/children/:id/consent/revocation',
+    audience: 'session',
+    params: idParamsSchema,
+    response: cancellationCostSchema,
+    handle: ({context, session, params}) => previewRevocation(context, requireAccountHolder(context, session).id, params.id),
+  }),
+  defineRoute({
     operationId: 'revokeChildConsent',
     method: 'DELETE',
     url: '/children/:id/consent',
@@ -124,7 +135,7 @@ export const childRoutes: Route[] = [
     url: '/children/:id',
     audience: 'session',
     params: idParamsSchema,
-    handle: async ({context, session, params}) => deleteAccount(context, await requireDependentId(context, session, params.id)),
+    handle: ({context, session, params}) => deleteChild(context, requireAccountHolder(context, session).id, params.id),
   }),
   defineRoute({
     operationId: 'inviteSecondGuardian',
@@ -136,11 +147,20 @@ export const childRoutes: Route[] = [
     handle: ({context, viewer, params, body}) => inviteSecondGuardian(context, viewer, params.id, body.email),
   }),
   defineRoute({
+    operationId: 'previewGuardianRemoval',
+    method: 'GET',
+    url: '/children/:id/guardians/:guardianId/removal',
+    audience: 'session',
+    params: guardianParamsSchema,
+    response: cancellationCostSchema,
+    handle: ({context, session, params}) => previewGuardianRemoval(context, requireAccountHolder(context, session).id, params.id, params.guardianId),
+  }),
+  defineRoute({
     operationId: 'removeGuardian',
     method: 'DELETE',
     url: '/children/:id/guardians/:guardianId',
     audience: 'session',
-    params: idParamsSchema.extend({guardianId: z.uuid().toLowerCase()}),
+    params: guardianParamsSchema,
     handle: ({context, session, params}) => removeGuardian(context, requireAccountHolder(context, session).id, params.id, params.guardianId),
   }),
 ];

@@ -5,7 +5,8 @@ import {identities, type UserRow, users} from '#server/db/schema/accounts';
 import {isDependent} from '#server/rules/guardianship';
 import {runTransaction, type ServerContext} from '#server/ServerContext';
 import {revokeAllSessions} from '#server/services/AuthService/sessions';
-import {type Child, listChildren, listGuardians} from '#server/services/FamilyService/familyMembers';
+import {calculateCancellationCost, type CancellationCost} from '#server/services/BookingService/cancellationCost';
+import {type Child, listChildren, listGuardians, lockOwnChildren, requireDependent} from '#server/services/FamilyService/familyMembers';
 import {deleteLinksOfUser} from '#server/services/FamilyService/linkRecords';
 import {sendFamilyNotice} from '#server/services/FamilyService/sendFamilyNotice';
 import {unlinkGuardian} from '#server/services/FamilyService/unlinkGuardian';
@@ -13,11 +14,14 @@ import {enqueueMail} from '#server/services/MailService/mailDelivery';
 import {getUser} from '#server/services/UserService/getAccount';
 import {lockUser} from '#server/services/UserService/lockUser';
 import {accountDataHandlers} from './accountDataHandlers';
+import {deactivateUsers} from './deactivateUsers';
 
 export interface DeletionPreview {
   name: string;
   effects: string[];
   children: {id: string; name: string; isDeleted: boolean; effects: string[]}[];
+  /** The total for the user and the children who are deleted too. */
+  cost: CancellationCost;
 }
 
 const DELETED_USER_NAME = 'Former member';
@@ -37,15 +41,19 @@ export async function previewDeletion(context: ServerContext, userId: string): P
     const isDeleted = await isDeletedWithGuardian(context, child);
     children.push({id: child.id, name: child.name, isDeleted, effects: isDeleted ? await listDeletionEffects(context, child.id) : []});
   }
-  return {name: (await getUser(context, userId)).name, effects: await listDeletionEffects(context, userId), children};
+  const deletedIds = [userId, ...children.filter(({isDeleted}) => isDeleted).map(({id}) => id)];
+  const cost = await calculateCancellationCost(context, deletedIds.map((id) => ({userId: id, cause: 'account_deleted'})));
+  return {name: (await getUser(context, userId)).name, effects: await listDeletionEffects(context, userId), children, cost};
 }
 
-async function releaseChildren(transaction: ServerContext, guardian: UserRow): Promise<void> {
-  for (const child of await listChildren(transaction, guardian.id)) {
-    await lockUser(transaction, child.id);
-    if (await isDeletedWithGuardian(transaction, child)) await softDeleteUser(transaction, child.id);
+/** Unlinks `guardian` from the children who keep their accounts, and returns the other children, locked. */
+async function releaseChildren(transaction: ServerContext, guardian: UserRow): Promise<Child[]> {
+  const childrenToDelete = [];
+  for (const child of await lockOwnChildren(transaction, guardian.id)) {
+    if (await isDeletedWithGuardian(transaction, child)) childrenToDelete.push(child);
     else await unlinkGuardian(transaction, child.id, guardian.id, `${guardian.name} left Repside and is no longer ${getFirstName(child.name)}’s guardian.`);
   }
+  return childrenToDelete;
 }
 
 async function releaseGuardians(transaction: ServerContext, child: UserRow): Promise<void> {
@@ -63,18 +71,28 @@ async function closeSignIn(transaction: ServerContext, identityId: string): Prom
   }
 }
 
-export async function softDeleteUser(transaction: ServerContext, userId: string): Promise<void> {
-  const user = await lockUser(transaction, userId);
-  if (!user) return;
-  await releaseChildren(transaction, user);
-  for (const handler of accountDataHandlers) await handler.deactivateUser?.(transaction, userId, 'account_deleted');
+async function closeAccount(transaction: ServerContext, user: UserRow): Promise<void> {
   await releaseGuardians(transaction, user);
   await deleteLinksOfUser(transaction, user);
   if (user.authId) await closeSignIn(transaction, user.authId);
   // The name is replaced at once, so that no later notice quotes it and outlives the erasure.
-  await transaction.db.update(users).set({deletedAt: transaction.clock.now(), name: DELETED_USER_NAME, formerName: user.name}).where(eq(users.id, userId));
+  await transaction.db.update(users).set({deletedAt: transaction.clock.now(), name: DELETED_USER_NAME, formerName: user.name}).where(eq(users.id, user.id));
 }
 
 /** Also deletes each dependent whose only guardian is `userId`. */
+export async function softDeleteUser(transaction: ServerContext, userId: string): Promise<void> {
+  const user = await lockUser(transaction, userId);
+  if (!user) return;
+  const children = await releaseChildren(transaction, user);
+  await deactivateUsers(transaction, [user, ...children].map(({id}) => id), 'account_deleted');
+  for (const account of [...children, user]) await closeAccount(transaction, account);
+}
+
 export const deleteAccount = (context: ServerContext, userId: string): Promise<void> =>
   runTransaction(context, (transaction) => softDeleteUser(transaction, userId));
+
+export const deleteChild = (context: ServerContext, guardianId: string, childId: string): Promise<void> => runTransaction(context, async (transaction) => {
+  await lockUser(transaction, childId);
+  await requireDependent(transaction, guardianId, childId);
+  await softDeleteUser(transaction, childId);
+});

@@ -1,15 +1,15 @@
 import {formatMoney} from '@repside/contract/money';
 import {formatCount} from '@repside/contract/text';
 import {and, eq, getTableColumns, inArray, isNull, not, or} from 'drizzle-orm';
-import {partition, pick, sumBy} from 'es-toolkit';
+import {pick} from 'es-toolkit';
 import {bookingEvents, bookings} from '#server/db/schema/bookings';
 import {FAMILY_ONLY_STATES, getVisibleStatus} from '#server/rules/bookingFacts';
-import {calculateFamilyRefundCents, getRefundableCents} from '#server/rules/bookingRefunds';
 import {type ServerContext} from '#server/ServerContext';
 import {type AccountDataHandler} from '#server/services/AccountService/AccountDataHandler';
 import {buildVisibleUserCondition} from '#server/services/UserService/userVisibility';
 import {athletes, formatAthleteForTrainer, HIDDEN_ADDRESS, trainers} from './bookingSummaries';
-import {buildParticipantCondition, cancelFutureBookings, findLeavingTransition, listFutureBookings} from './cancelFutureBookings';
+import {buildParticipantCondition, cancelFutureBookings, lockFutureBookings} from './cancelFutureBookings';
+import {calculateCancellationCost} from './cancellationCost';
 
 async function exportData({db, clock}: ServerContext, userId: string): Promise<Record<string, unknown>> {
   const isAthleteVisible = buildVisibleUserCondition(clock.now(), athletes);
@@ -35,17 +35,14 @@ async function exportData({db, clock}: ServerContext, userId: string): Promise<R
 }
 
 async function describeDeletion(context: ServerContext, userId: string): Promise<string[]> {
-  const now = context.clock.now();
-  const futureBookings = await listFutureBookings(context, {userId, cause: 'account_deleted'});
-  const [sessions, requests] = partition(futureBookings.filter((booking) => findLeavingTransition(booking, userId, now)), ({status}) => status === 'confirmed');
-  const [given, booked] = partition(sessions, ({trainerId}) => trainerId === userId);
+  const cost = await calculateCancellationCost(context, [{userId, cause: 'account_deleted'}]);
+  const {requestCount, givenSessionCount, bookedSessionCount, paidCents, refundCents} = cost;
   const sentences: string[] = [];
-  if (requests.length > 0) sentences.push(`${formatCount(requests.length, 'open request')} will be cancelled, with nothing charged.`);
-  if (given.length > 0) sentences.push(`${formatCount(given.length, 'upcoming session')} that you give will be cancelled and refunded in full.`);
-  if (booked.length > 0) {
-    const refund = formatMoney(sumBy(booked, (booking) => calculateFamilyRefundCents(booking, now)));
-    const paid = formatMoney(sumBy(booked, getRefundableCents));
-    sentences.push(`${formatCount(booked.length, 'upcoming session')} will be cancelled, and ${refund} of the ${paid} paid will be refunded.`);
+  if (requestCount > 0) sentences.push(`${formatCount(requestCount, 'open request')} will be cancelled, with nothing charged.`);
+  if (givenSessionCount > 0) sentences.push(`${formatCount(givenSessionCount, 'upcoming session')} that you give will be cancelled and refunded in full.`);
+  if (bookedSessionCount > 0) {
+    const share = refundCents === paidCents ? 'all' : formatMoney(refundCents);
+    sentences.push(`${formatCount(bookedSessionCount, 'upcoming session')} will be cancelled, and ${share} of the ${formatMoney(paidCents)} paid will be refunded.`);
   }
   return sentences;
 }
@@ -65,6 +62,7 @@ async function eraseData({db}: ServerContext, userId: string): Promise<void> {
 export const bookingAccountData: AccountDataHandler = {
   exportData,
   describeDeletion,
+  lockRecords: lockFutureBookings,
   deactivateUser: (transaction, userId, cause) => cancelFutureBookings(transaction, {userId, cause}),
   eraseData,
 };

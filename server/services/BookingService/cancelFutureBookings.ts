@@ -42,6 +42,16 @@ export function listFutureBookings({db, clock}: ServerContext, {userId, cause, a
   return db.select().from(bookings).where(and(isAffected, bookings.isLive, gt(bookings.endAt, getLatest([now, endingAfter ?? now])))).orderBy(bookings.id);
 }
 
+/** Takes the locks that `cancelFutureBookings` needs for several users, in the order of bookingLocks.ts. */
+export async function lockFutureBookings(transaction: ServerContext, userIds: string[]): Promise<void> {
+  const {db, clock} = transaction;
+  await lockCalendars(transaction, userIds);
+  await db.select({id: bookings.id}).from(bookings)
+    .where(and(or(...userIds.map(buildParticipantCondition)), bookings.isLive, gt(bookings.endAt, clock.now())))
+    .orderBy(bookings.id)
+    .for('no key update');
+}
+
 /** Cancels with refunds by the usual rules. It calls no port: jobs move the money after `transaction` commits. */
 export async function cancelFutureBookings(transaction: ServerContext, cancellation: BulkCancellation): Promise<void> {
   await lockCalendars(transaction, [cancellation.userId]);

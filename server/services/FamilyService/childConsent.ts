@@ -6,10 +6,11 @@ import {guardianLinks} from '#server/db/schema/families';
 import {RequestError} from '#server/RequestError';
 import {getConsentState, isLocked} from '#server/rules/accountStatus';
 import {runTransaction, type ServerContext} from '#server/ServerContext';
-import {accountDataHandlers} from '#server/services/AccountService/accountDataHandlers';
+import {deactivateUsers} from '#server/services/AccountService/deactivateUsers';
 import {type Viewer} from '#server/services/AuthService/sessions';
+import {calculateCancellationCost, type CancellationCost} from '#server/services/BookingService/cancellationCost';
 import {publishChange} from '#server/services/RealtimeService/publishEvents';
-import {type Child, lockOwnChild} from './familyMembers';
+import {type Child, lockOwnChild, requireChild} from './familyMembers';
 import {buildLinkToken, insertLink} from './linkRecords';
 import {sendFamilyNotice} from './sendFamilyNotice';
 
@@ -46,10 +47,15 @@ export const setPostingConsent = (context: ServerContext, viewer: Viewer, childI
     await sendFamilyNotice(transaction, childId, {type: 'posting_consent_changed', title: `Posting videos is ${state}`, text});
   });
 
+export async function previewRevocation(context: ServerContext, guardianId: string, childId: string): Promise<CancellationCost> {
+  await requireChild(context, guardianId, childId);
+  return calculateCancellationCost(context, [{userId: childId, cause: 'consent_revoked'}]);
+}
+
 export const revokeConsent = (context: ServerContext, viewer: Viewer, childId: string): Promise<void> => runTransaction(context, async (transaction) => {
   const {db, clock} = transaction;
   const childName = getFirstName((await lockConsentedChild(transaction, viewer.id, childId)).name);
-  for (const handler of accountDataHandlers) await handler.deactivateUser?.(transaction, childId, 'consent_revoked');
+  await deactivateUsers(transaction, [childId], 'consent_revoked');
   await db.update(consents).set({status: 'revoked', allowsPosting: false, revokedAt: clock.now(), revokedById: viewer.id})
     .where(eq(consents.childUserId, childId));
   // Completing a link that was sent earlier would give consent again.

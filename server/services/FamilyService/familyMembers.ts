@@ -62,3 +62,10 @@ export async function lockOwnChild(transaction: ServerContext, guardianId: strin
   await lockUser(transaction, childId);
   return requireChild(transaction, guardianId, childId);
 }
+
+/** Reads the children after taking their locks, so that a guardianship that ended meanwhile is left out. The caller holds the guardian's lock. */
+export async function lockOwnChildren(transaction: ServerContext, guardianId: string): Promise<Child[]> {
+  const childIds = (await listChildren(transaction, guardianId)).map(({id}) => id);
+  for (const childId of childIds.toSorted()) await lockUser(transaction, childId);
+  return listChildren(transaction, guardianId);
+}

@@ -6,7 +6,8 @@ import {RequestError, requireRecord} from '#server/RequestError';
 import {canRemoveGuardian} from '#server/rules/guardianship';
 import {runTransaction, type ServerContext} from '#server/ServerContext';
 import {cancelFutureBookings} from '#server/services/BookingService/cancelFutureBookings';
-import {listGuardians, lockOwnChild} from './familyMembers';
+import {calculateCancellationCost, type CancellationCost} from '#server/services/BookingService/cancellationCost';
+import {listGuardians, lockOwnChild, requireChild} from './familyMembers';
 import {sendFamilyNotice} from './sendFamilyNotice';
 
 /** Ends a guardianship. `noticeText` goes to the child and all guardians, the leaving one included. The caller holds the child's lock. */
@@ -21,6 +22,11 @@ export async function unlinkGuardian(transaction: ServerContext, childId: string
   const isOwnConsent = eq(consents.childUserId, childId);
   await db.update(consents).set({revokedById: null}).where(and(isOwnConsent, eq(consents.revokedById, guardianId)));
   await (successor ? db.update(consents).set({parentEmail: successor.email}).where(isOwnConsent) : db.delete(consents).where(isOwnConsent));
+}
+
+export async function previewGuardianRemoval(context: ServerContext, actorId: string, childId: string, guardianId: string): Promise<CancellationCost> {
+  await requireChild(context, actorId, childId);
+  return calculateCancellationCost(context, [{userId: guardianId, cause: 'guardian_removed', athleteId: childId}]);
 }
 
 export const removeGuardian = (context: ServerContext, actorId: string, childId: string, guardianId: string): Promise<void> =>

@@ -10,8 +10,8 @@ import {writeArchivedState} from './teamLifecycle';
 import {publishTeamChange} from './teamNotices';
 import {transferTeam} from './teamStaff';
 
-const buildUserTeamCondition = (userId: string): SQL =>
-  sql`teams.id in (select team_id from team_staff where user_id = ${userId} union select team_id from team_members where user_id = ${userId})`;
+const buildUserTeamCondition = (userIds: string[]): SQL =>
+  sql`teams.id in (select team_id from team_staff where user_id in ${userIds} union select team_id from team_members where user_id in ${userIds})`;
 
 /** The assistant who has been on the team longest. */
 async function findSuccessor({db}: ServerContext, team: TeamRow): Promise<{id: string; name: string} | undefined> {
@@ -48,7 +48,7 @@ async function exportData({db}: ServerContext, userId: string): Promise<Record<s
 }
 
 async function describeDeletion(context: ServerContext, userId: string): Promise<string[]> {
-  const activeTeams = await context.db.select().from(teams).where(and(buildUserTeamCondition(userId), isNull(teams.archivedAt))).orderBy(teams.name);
+  const activeTeams = await context.db.select().from(teams).where(and(buildUserTeamCondition([userId]), isNull(teams.archivedAt))).orderBy(teams.name);
   return Promise.all(activeTeams.map(async (team) => {
     if (team.coachId !== userId) return `The account leaves ${team.name}.`;
     const successor = await findSuccessor(context, team);
@@ -57,9 +57,12 @@ async function describeDeletion(context: ServerContext, userId: string): Promise
   }));
 }
 
+const lockUserTeams = ({db}: ServerContext, userIds: string[]): Promise<TeamRow[]> =>
+  db.select().from(teams).where(buildUserTeamCondition(userIds)).orderBy(teams.id).for('no key update');
+
 async function removeUserFromTeams(transaction: ServerContext, userId: string): Promise<void> {
   const {db} = transaction;
-  const lockedTeams = await db.select().from(teams).where(buildUserTeamCondition(userId)).orderBy(teams.id).for('no key update');
+  const lockedTeams = await lockUserTeams(transaction, [userId]);
   for (const team of lockedTeams.filter(({coachId}) => coachId === userId)) {
     const successor = await findSuccessor(transaction, team);
     if (successor) await transferTeam(transaction, team, successor.id);
@@ -82,6 +85,7 @@ async function removeUserFromTeams(transaction: ServerContext, userId: string): 
 export const teamAccountData: AccountDataHandler = {
   exportData,
   describeDeletion,
+  lockRecords: lockUserTeams,
   deactivateUser: removeUserFromTeams,
   eraseData: (context, userId) => runTransaction(context, (transaction) => removeUserFromTeams(transaction, userId)),
 };

@@ -68,6 +68,25 @@ test('the preview names the exact refund and changes nothing', async () => {
   expect(await getRefundedCents(booking)).toBeNull();
 });
 
+test.each([[48, 6000], [10, 3000]])('%i h before a session, the revocation preview and the revocation both refund %i cents', async (hoursAhead, expectedCents) => {
+  const {parent, child, booking} = await createBookedFamily(hoursAhead);
+  const {refundCents} = await stack.callApi(parent, 'GET', `/children/${child.id}/consent/revocation`);
+  await stack.callApi(parent, 'DELETE', `/children/${child.id}/consent`);
+  expect([refundCents, await getRefundedCents(booking)]).toEqual([expectedCents, expectedCents]);
+});
+
+test('the preview of a guardian removal counts only the sessions that this guardian booked', async () => {
+  const [{parent, child}, otherGuardian] = [await createBookedFamily(10), await createParent()];
+  await linkGuardian(stack, otherGuardian, child);
+  const previews = await Promise.all([parent, otherGuardian].map(({id}) => stack.callApi(parent, 'GET', `/children/${child.id}/guardians/${id}/removal`)));
+  expect(previews).toMatchObject([{bookedSessionCount: 1, paidCents: 6000, refundCents: 3000}, {bookedSessionCount: 0, paidCents: 0}]);
+});
+
+test('the total cost counts a session of the parent and of their deleted child once', async () => {
+  const {parent} = await createBookedFamily(10);
+  expect((await stack.callApi(parent, 'GET', '/me/deletion')).cost).toMatchObject({bookedSessionCount: 1, paidCents: 6000, refundCents: 3000});
+});
+
 test('the preview tells which children are deleted too', async () => {
   const parent = await createParent();
   await linkGuardian(stack, parent, await createAccount(stack, {name: 'Teen With Sign-in', age: 16}));

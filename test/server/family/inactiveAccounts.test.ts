@@ -24,6 +24,7 @@ const SESSION_OPERATIONS = ['getAccount', 'signOut'];
 const OWN_DATA_OPERATIONS = ['updateHomeZip', 'exportAccountData', 'previewAccountDeletion', 'deleteAccount'];
 const GUARDIAN_OPERATIONS = [
   'getFamily', 'getChild', 'startChildConsent', 'setPostingConsent', 'revokeChildConsent', 'exportChildData', 'previewChildDeletion', 'deleteChild', 'removeGuardian',
+  'previewConsentRevocation', 'previewGuardianRemoval',
 ];
 
 // Valid for every operation with the audience `session`, so that validation does not answer before the access check.

@@ -5,11 +5,11 @@ import {deleteAccount, exportAccountData} from '@/generated/sdk.gen';
 import {useRuntime} from '@/hooks/useRuntime';
 import {showToast} from '@/utils/toasts';
 import {DeletionPage} from '../DeletionPage/DeletionPage';
+import {PREVIEW_QUERY_OPTIONS} from '../previewQueryOptions';
 
 export const DeleteAccountScreen: FC = () => {
   const {session} = useRuntime();
-  // A cached preview could understate what deletion will do.
-  const query = useQuery({...previewAccountDeletionOptions(), gcTime: 0, meta: {skipPersistence: true}});
+  const query = useQuery({...previewAccountDeletionOptions(), ...PREVIEW_QUERY_OPTIONS});
   const deletion = useMutation({
     mutationFn: () => deleteAccount(),
     meta: {skipRefresh: true},

@@ -10,6 +10,7 @@ import {Page} from '@/components/blocks/Page/Page';
 import {QueryView} from '@/components/blocks/QueryView/QueryView';
 import {ScrollArea} from '@/components/blocks/ScrollArea/ScrollArea';
 import {type DeletionPreview} from '@/generated/types.gen';
+import {CancellationCostSummary} from '../CancellationCostSummary/CancellationCostSummary';
 import {DataDownloadRow, type DataDownloadRowProps} from '../DataDownloadRow/DataDownloadRow';
 import {PersonEffectsCard} from './components/PersonEffectsCard';
 
@@ -52,7 +53,7 @@ export const DeletionPage: FC<DeletionPageProps> = ({possessive, query, deletion
           )}
         </QueryView>
       </ScrollArea>
-      {isConfirming && (
+      {isConfirming && query.data && (
         <ConfirmSheet
           title={`Delete ${possessive} account?`}
           text={childAccounts ? `This also deletes ${childAccounts}. It can’t be undone.` : 'This can’t be undone.'}
@@ -61,7 +62,9 @@ export const DeletionPage: FC<DeletionPageProps> = ({possessive, query, deletion
           isPending={deletion.isPending}
           onConfirm={deletion.mutate}
           onClose={() => setIsConfirming(false)}
-        />
+        >
+          <CancellationCostSummary cost={query.data.cost} />
+        </ConfirmSheet>
       )}
     </Page>
   );

@@ -1,26 +1,18 @@
 import {getFirstName} from '@repside/contract/people';
-import {REVOKED_RETENTION_DAYS} from '@repside/contract/privacy';
 import {useMutation} from '@tanstack/react-query';
 import {type FC, useState} from 'react';
 import {Callout} from '@/components/blocks/Callout/Callout';
 import {Card} from '@/components/blocks/Card/Card';
-import {ConfirmSheet} from '@/components/blocks/ConfirmSheet/ConfirmSheet';
-import {type Fact, FactList} from '@/components/blocks/FactList/FactList';
 import {Icon} from '@/components/blocks/Icon/Icon';
 import {ListRow} from '@/components/blocks/ListRow/ListRow';
 import {RowGroup} from '@/components/blocks/RowGroup/RowGroup';
 import {TextLink} from '@/components/blocks/TextLink/TextLink';
 import {PostingSwitch} from '@/components/screens/family/PostingSwitch/PostingSwitch';
-import {revokeChildConsentMutation, setPostingConsentMutation} from '@/generated/@tanstack/react-query.gen';
+import {setPostingConsentMutation} from '@/generated/@tanstack/react-query.gen';
 import {type ChildDetail} from '@/generated/types.gen';
 import {useIsOnline} from '@/hooks/useIsOnline';
 import {formatVenueTime} from '@/utils/displayTime';
-
-const REVOCATION_EFFECTS: Fact[] = [
-  {icon: 'eye-off-outline', text: 'They leave their teams, their reviews are removed and their videos are hidden.'},
-  {icon: 'calendar-remove-outline', text: 'Future sessions are cancelled: a full refund, or half within 24 hours of the start.'},
-  {icon: 'delete-clock-outline', text: `The account is deleted in ${REVOKED_RETENTION_DAYS} days unless you give consent again.`},
-];
+import {RevokeConsentSheet} from './RevokeConsentSheet';
 
 export const ConsentCard: FC<{child: ChildDetail}> = ({child}) => {
   const path = {id: child.id};
@@ -28,7 +20,6 @@ export const ConsentCard: FC<{child: ChildDetail}> = ({child}) => {
   const isOnline = useIsOnline();
   const [isRevoking, setIsRevoking] = useState(false);
   const posting = useMutation(setPostingConsentMutation());
-  const revocation = useMutation({...revokeChildConsentMutation(), onSuccess: () => setIsRevoking(false)});
 
   if (child.removalAt) {
     const date = formatVenueTime(child.removalAt, 'date');
@@ -52,19 +43,7 @@ export const ConsentCard: FC<{child: ChildDetail}> = ({child}) => {
           className="py-10"
         />
       </RowGroup>
-      {isRevoking && (
-        <ConfirmSheet
-          title="Revoke consent?"
-          text={`${name}’s account locks at once.`}
-          confirmLabel="Revoke and lock"
-          cancelLabel="Keep consent"
-          isPending={revocation.isPending}
-          onConfirm={() => revocation.mutate({path})}
-          onClose={() => setIsRevoking(false)}
-        >
-          <FactList facts={REVOCATION_EFFECTS} />
-        </ConfirmSheet>
-      )}
+      {isRevoking && <RevokeConsentSheet child={child} onClose={() => setIsRevoking(false)} />}
     </Card>
   );
 };
