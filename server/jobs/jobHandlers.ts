@@ -1,6 +1,7 @@
 import {accountJobs} from './accountJobs';
 import {bookingJobs} from './bookingJobs';
 import {coreJobs} from './coreJobs';
+import {searchJobs} from './searchJobs';
 import {teamJobs} from './teamJobs';
 import {verificationJobs} from './verificationJobs';
 import {videoJobs} from './videoJobs';
@@ -10,6 +11,7 @@ export const jobHandlers: JobHandler[] = [
   ...accountJobs,
   ...bookingJobs,
   ...coreJobs,
+  ...searchJobs,
   ...teamJobs,
   ...verificationJobs,
   ...videoJobs,

@@ -6,6 +6,7 @@ import {parseDollars} from '@/components/blocks/DollarField/parseDollars';
 import {projectToScreen, zoomCamera} from '@/components/screens/trainers/DiscoverScreen/components/TrainerMap/camera';
 import {AccountContext} from '@/hooks/useAccount';
 import {useDevicePosition} from '@/hooks/useDevicePosition';
+import {listPageItems} from '@/utils/cursorPaging';
 import {accounts} from './support/fixture';
 import {callApi, renderApp} from './support/renderApp';
 
@@ -78,6 +79,11 @@ test('the editor previews an unsaved headline', async () => {
   fireEvent.changeText(await screen.findByLabelText('Headline'), 'Unsaved headline');
   fireEvent.press(screen.getByText('Preview'));
   expect(await screen.findByText('Unsaved headline')).toBeOnTheScreen();
+});
+
+test('an item that two pages both hold is listed once', () => {
+  const pages = [{items: [{id: 'a'}, {id: 'b'}]}, {items: [{id: 'c'}, {id: 'a'}]}];
+  expect(listPageItems(pages)).toEqual([{id: 'a'}, {id: 'b'}, {id: 'c'}]);
 });
 
 test('pinching keeps the map position under the fingers in place', () => {

@@ -22,7 +22,7 @@ export const searchRoutes: Route[] = [
     query: trainerFiltersSchema.safeExtend({
       ...searchAreaShape,
       pageSize: z.coerce.number().int().min(1).max(MAX_PAGE_SIZE).default(DEFAULT_PAGE_SIZE),
-      cursor: createCursorSchema(z.tuple([z.coerce.number(), z.coerce.number(), z.uuid()])),
+      cursor: createCursorSchema(z.tuple([z.coerce.number(), z.coerce.number(), z.uuid(), z.coerce.number().int()])),
     }),
     response: createPageSchema(trainerResultSchema).extend({place: placeSchema}),
     async handle({context, viewer, query}) {

@@ -1,7 +1,7 @@
 import {type Sport} from '@repside/contract/sports';
 import {type Gender, type Level} from '@repside/contract/trainers';
 import {VERIFICATION_STATUSES} from '@repside/contract/verification';
-import {doublePrecision, integer, jsonb, pgTable, text, uuid} from 'drizzle-orm/pg-core';
+import {bigint, doublePrecision, integer, jsonb, pgTable, text, uuid} from 'drizzle-orm/pg-core';
 import {timestamptz} from './columns';
 
 /** Omits `place_id` and `weekly_minutes`, which triggers write and only SQL expressions read. */
@@ -34,6 +34,15 @@ export const trainerProfiles = pgTable('trainer_profiles', {
   suspendedAt: timestamptz(),
 });
 export type TrainerProfileRow = typeof trainerProfiles.$inferSelect;
+
+/** A trigger on `trainer_profiles` writes these rows. */
+export const trainerRankChanges = pgTable('trainer_rank_changes', {
+  id: bigint({mode: 'number'}).primaryKey().generatedAlwaysAsIdentity(),
+  trainerId: uuid().notNull(),
+  oldPlaceId: integer().notNull(),
+  oldRatingAvg: doublePrecision().notNull(),
+  createdAt: timestamptz().notNull().defaultNow(),
+});
 
 export const favourites = pgTable('favourites', {
   userId: uuid().notNull(),

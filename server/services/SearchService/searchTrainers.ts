@@ -9,7 +9,7 @@ import {loadCalendar} from '#server/services/TrainerService/trainerCalendars';
 import {buildTrainerSummary, type TrainerSummary} from '#server/services/TrainerService/trainerSummaries';
 import {type CandidateQuery, listCandidates, type SearchKey} from './listCandidates';
 
-export type TrainerResult = TrainerSummary & Coordinates & {distanceMi: number; nextFreeAt: Date | null};
+export type TrainerResult = TrainerSummary & Coordinates & {distanceMi: number; nextFreeAt: Date | null; searchKey: SearchKey};
 
 interface SearchRequest {
   place: Place;
@@ -19,8 +19,6 @@ interface SearchRequest {
 }
 
 const MAX_BATCH_SIZE = 200;
-
-const getSearchKey = ({distanceMi, ratingAvg, id}: Pick<TrainerResult, 'distanceMi' | 'ratingAvg' | 'id'>): SearchKey => [distanceMi, ratingAvg, id];
 
 /** A whole state has no centre, so its trainers are ordered by their distance from the viewer's ZIP code. */
 function buildCandidateQuery({settings}: ServerContext, viewer: Viewer, {place, filters}: SearchRequest): CandidateQuery {
@@ -38,12 +36,12 @@ export async function searchTrainers(context: ServerContext, viewer: Viewer, req
   for (let batchSize = request.pageSize + 1; results.length <= request.pageSize; batchSize = Math.min(2 * batchSize, MAX_BATCH_SIZE)) {
     const candidates = await listCandidates(context, query, batchSize, afterKey);
     for (const candidate of candidates) {
-      const {lat, lng, distanceMi} = candidate;
+      const {lat, lng, distanceMi, searchKey} = candidate;
       const nextFreeAt = findNextFreeStart(await loadCalendar(context, candidate), now, window);
-      if (nextFreeAt || !window) results.push({lat, lng, distanceMi, nextFreeAt, ...buildTrainerSummary(candidate)});
-      afterKey = getSearchKey(candidate);
+      if (nextFreeAt || !window) results.push({lat, lng, distanceMi, nextFreeAt, searchKey, ...buildTrainerSummary(candidate)});
+      afterKey = searchKey;
     }
     if (candidates.length < batchSize) break;
   }
-  return buildPage(results, request.pageSize, getSearchKey);
+  return buildPage(results, request.pageSize, ({searchKey}) => searchKey);
 }

@@ -2,6 +2,7 @@ import {FlashList} from '@shopify/flash-list';
 import {type InfiniteData, type UseInfiniteQueryResult} from '@tanstack/react-query';
 import {type ReactElement, useMemo} from 'react';
 import {View} from 'react-native';
+import {listPageItems} from '@/utils/cursorPaging';
 import {isAccessDenied} from '@/utils/requestErrors';
 import {Button} from '../Button/Button';
 import {EmptyState, type EmptyStateProps} from '../EmptyState/EmptyState';
@@ -24,7 +25,7 @@ const SCROLL_ANCHORING = {disabled: true};
 /** The body of a `Page` for a cursor-paged list, with its skeleton, empty and error states, paging and pull-to-refresh. */
 export const PagedList = <Item extends {id: string | number}>({query, renderItem, empty, header}: PagedListProps<Item>): ReactElement => {
   const pages = isAccessDenied(query.error) ? undefined : query.data?.pages;
-  const items = useMemo(() => pages?.flatMap((page) => page.items) ?? [], [pages]);
+  const items = useMemo(() => listPageItems(pages), [pages]);
   const fetchNextPage = (): void => {
     if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
   };

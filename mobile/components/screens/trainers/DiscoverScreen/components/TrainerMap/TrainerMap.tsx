@@ -7,6 +7,7 @@ import {QueryView} from '@/components/blocks/QueryView/QueryView';
 import {ScrollArea} from '@/components/blocks/ScrollArea/ScrollArea';
 import {getBaseMapOptions} from '@/generated/@tanstack/react-query.gen';
 import {type SearchTrainersResponse, type TrainerResult} from '@/generated/types.gen';
+import {listPageItems} from '@/utils/cursorPaging';
 import {type SearchArea} from '../../usePlaceSearch';
 import {type Size} from './camera';
 import {MapViewport} from './MapViewport';
@@ -22,7 +23,7 @@ export const TrainerMap: FC<TrainerMapProps> = ({area, results, empty, renderTra
   const [size, setSize] = useState<Size>();
   const baseMapQuery = useQuery({...getBaseMapOptions({query: area}), meta: {skipRefresh: true}});
   const pages = results.data?.pages;
-  const trainers = useMemo(() => pages?.flatMap((page) => page.items) ?? [], [pages]);
+  const trainers = useMemo(() => listPageItems(pages), [pages]);
 
   if (trainers.length === 0 || !baseMapQuery.data) {
     return (
