@@ -14,9 +14,6 @@ import {sendVideoNotice} from './videoNotices';
 export const inspectVideoJob = defineJobType('inspect_video', videoJobSchema);
 export const transcodeVideoJob = defineJobType('transcode_video', videoJobSchema);
 
-export const enqueueInspection = (context: ServerContext, videoId: string): Promise<void> =>
-  enqueueJob(context, inspectVideoJob, {videoId}, {key: `${inspectVideoJob.name}:${videoId}`});
-
 /** Leaves the row unchanged if its status is no longer `expectedStatus`. */
 export function failVideo(context: ServerContext, videoId: string, expectedStatus: 'uploading' | 'processing', failureReason: string): Promise<void> {
   return runTransaction(context, async (transaction) => {

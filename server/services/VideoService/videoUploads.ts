@@ -8,12 +8,13 @@ import {type VideoRow, videos} from '#server/db/schema/videos';
 import {RequestError, requireRecord} from '#server/RequestError';
 import {runTransaction, type ServerContext} from '#server/ServerContext';
 import {type Viewer} from '#server/services/AuthService/sessions';
+import {enqueueJob} from '#server/services/JobService/jobQueue';
 import {consumeRateLimit, type RateLimit} from '#server/services/RateLimitService/rateLimits';
 import {publishChange} from '#server/services/RealtimeService/publishEvents';
 import {isFfmpegInstalled} from './ffmpeg';
 import {listManagedAuthorIds, listPostingAuthors} from './postingAuthors';
 import {buildSourceKey} from './videoFiles';
-import {enqueueInspection} from './videoProcessing';
+import {inspectVideoJob} from './videoProcessing';
 
 const UPLOAD_LIMIT: RateLimit = {name: 'video-upload', maxCount: 10, windowMinutes: 60};
 const DAILY_UPLOAD_LIMIT: RateLimit = {name: 'video-upload-daily', maxCount: 30, windowMinutes: 24 * 60};
@@ -60,7 +61,7 @@ export async function finishUploadIfComplete(context: ServerContext, video: Vide
       .where(and(eq(videos.id, video.id), eq(videos.status, 'uploading')))
       .returning();
     if (!updated) return;
-    await enqueueInspection(transaction, video.id);
+    await enqueueJob(transaction, inspectVideoJob, {videoId: video.id});
     await publishChange(transaction, [video.authorId, video.uploaderId ?? video.authorId]);
   });
   return true;

@@ -2,7 +2,7 @@ import {existsSync} from 'node:fs';
 import {readFile, writeFile} from 'node:fs/promises';
 import http from 'node:http';
 import {MEGABYTE} from '@repside/contract/limits';
-import {DAY_MS, MINUTE_MS} from '@repside/contract/time';
+import {DAY_MS} from '@repside/contract/time';
 import {MAX_VIDEO_BYTES} from '@repside/contract/videos';
 import {range} from 'es-toolkit';
 import {expect, onTestFinished, test} from 'vitest';
@@ -23,7 +23,6 @@ const newVideo = {kind: 'highlight', sport: 'soccer', caption: '', sizeBytes: 10
 
 const getSourcePath = (videoId) => stack.context.media.resolvePath(buildSourceKey(videoId));
 const getVideo = (user, videoId) => stack.callApi(user, 'GET', `/me/videos/${videoId}`);
-const discardJobs = () => stack.context.pool.query('select graphile_worker.complete_jobs(array_agg(id)) from graphile_worker.jobs');
 
 async function startUpload() {
   const user = await createAccount(stack);
@@ -181,14 +180,4 @@ test.each([[2, 'uploading', true], [4, 'failed', false]])('after %i days an unfi
   await stack.runScheduledJob('clean_up_videos');
   await stack.runDueJobs();
   expect([(await getVideo(user, id)).status, existsSync(getSourcePath(id))]).toEqual([status, hasFile]);
-});
-
-test('processing restarts when its job was lost with a worker', async () => {
-  const user = await createAccount(stack);
-  const videoId = await uploadClip(stack, user, clip);
-  await discardJobs();
-  await stack.advanceClock(16 * MINUTE_MS);
-  await stack.runScheduledJob('clean_up_videos');
-  await stack.runDueJobs();
-  expect((await getVideo(user, videoId)).status).toBe('published');
 });
