@@ -57,6 +57,19 @@ test('the feed plays the first clip muted and only preloads the second', async (
   await waitFor(() => expect(players).toMatchObject([{playing: true, muted: true, loop: true}, {playing: false}]));
 });
 
+test('opening the feed requests its first page once', async () => {
+  const {queryClient, realtime} = await renderApp('parent');
+  // A socket event would refresh the poll for new videos.
+  realtime.events.removeAllListeners('change');
+  await screen.findByText(/^Maya Ellison/);
+  const requestedOperations = [];
+  queryClient.getQueryCache().subscribe(({action, query}) => action?.type === 'fetch' && requestedOperations.push(query.queryKey[0]._id));
+  fireEvent.press(screen.getByText('Feed'));
+  await screen.findByLabelText('Clips');
+  await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+  expect(requestedOperations.filter((operation) => operation === 'listFeed')).toHaveLength(1);
+});
+
 test('the feed pauses when the app goes to the background', async () => {
   const [player] = await openFeed();
   await waitFor(() => expect(player.playing).toBe(true));

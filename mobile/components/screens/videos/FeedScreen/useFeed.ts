@@ -2,9 +2,9 @@ import {type Sport} from '@repside/contract/sports';
 import {type InfiniteData, onlineManager, useInfiniteQuery, type UseInfiniteQueryResult, useQuery, useQueryClient} from '@tanstack/react-query';
 import {useCallback, useEffect, useMemo} from 'react';
 import {listFeedInfiniteOptions, listFeedInfiniteQueryKey, listFeedOptions, listFeedQueryKey} from '@/generated/@tanstack/react-query.gen';
-import {type Video} from '@/generated/types.gen';
+import {type ListFeedResponse, type Video} from '@/generated/types.gen';
 import {useIsScreenVisible} from '@/hooks/useIsScreenVisible';
-import {CURSOR_PAGING} from '@/utils/cursorPaging';
+import {CURSOR_PAGING, listPageItems} from '@/utils/cursorPaging';
 
 interface Feed {
   query: UseInfiniteQueryResult<unknown, unknown>;
@@ -15,6 +15,8 @@ interface Feed {
 }
 
 const POLL_INTERVAL_MS = 30_000;
+/** The poll's result just after a load, when there is nothing newer. It delays the next poll by a full interval. */
+const EMPTY_POLL_RESULT: ListFeedResponse = {items: [], nextCursor: null};
 
 /** The loaded pages change only when the user asks. A separate poll of the first page detects newer videos. */
 export function useFeed(sport: Sport | undefined): Feed {
@@ -32,16 +34,19 @@ export function useFeed(sport: Sport | undefined): Feed {
     ...listFeedOptions({query: {sport}}),
     meta: {skipPersistence: true},
     enabled: isScreenVisible && query.data !== undefined,
+    initialData: EMPTY_POLL_RESULT,
+    staleTime: POLL_INTERVAL_MS,
     refetchInterval: POLL_INTERVAL_MS,
+    gcTime: 0,
   });
 
   const {data} = query;
-  const videos = useMemo(() => data?.pages.flatMap((page) => page.items) ?? [], [data]);
+  const videos = useMemo(() => listPageItems(data?.pages), [data]);
   const reloadFeed = useCallback(() => {
-    queryClient.setQueryData<InfiniteData<unknown>>(listFeedInfiniteQueryKey({query: {sport}}), (feed) =>
-      feed && {pages: feed.pages.slice(0, 1), pageParams: feed.pageParams.slice(0, 1)});
-    // This key also matches the poll, whose newest video may have been hidden since.
-    return queryClient.invalidateQueries({queryKey: listFeedQueryKey()});
+    const queryKey = listFeedInfiniteQueryKey({query: {sport}});
+    queryClient.setQueryData<InfiniteData<unknown>>(queryKey, (feed) => feed && {pages: feed.pages.slice(0, 1), pageParams: feed.pageParams.slice(0, 1)});
+    queryClient.setQueryData(listFeedQueryKey({query: {sport}}), EMPTY_POLL_RESULT);
+    return queryClient.invalidateQueries({queryKey, exact: true});
   }, [queryClient, sport]);
 
   // Offline, every saved page is kept.
