@@ -24,6 +24,12 @@ export const encodeClip = (ffmpegArguments, extension = 'mp4') => withTemporaryP
 export const loopSampleClip = (seconds, outputArguments = ['-c', 'copy'], extension = 'mp4') =>
   encodeClip(['-stream_loop', '-1', '-i', SAMPLE_CLIP_PATH, '-t', String(seconds), ...outputArguments], extension);
 
+/** A 360p VP8 clip with Opus sound, both of which the server must transcode. Only one pass of the sample is encoded, and then repeated. */
+export const encodeWebmClip = (seconds) => withTemporaryPath('webm', async (samplePath) => {
+  await runFfmpeg(['-i', SAMPLE_CLIP_PATH, '-vf', 'scale=360:640', '-c:v', 'libvpx', '-deadline', 'realtime', '-cpu-used', '8', samplePath]);
+  return encodeClip(['-stream_loop', '-1', '-i', samplePath, '-f', 'lavfi', '-i', 'sine', '-t', String(seconds), '-c:v', 'copy', '-c:a', 'libopus'], 'webm');
+});
+
 /** Appends an MP4 `free` box, which players skip, so that the file is `sizeBytes` long. */
 export function padClip(content, sizeBytes) {
   const box = Buffer.alloc(sizeBytes - content.length);

@@ -1,11 +1,12 @@
 import {readFile} from 'node:fs/promises';
 import {MEGABYTE} from '@repside/contract/limits';
+import {MINUTE_MS} from '@repside/contract/time';
 import {NOT_A_VIDEO_MESSAGE, VIDEO_TOO_LONG_MESSAGE} from '@repside/contract/videos';
 import {createAccount, linkGuardian} from '#dev/factories/createAccount';
-import {loopSampleClip, padClip, SAMPLE_CLIP_PATH} from '#test/support/clipFiles';
+import {encodeWebmClip, loopSampleClip, padClip, probeClip, SAMPLE_CLIP_PATH} from '#test/support/clipFiles';
 import {findText, openMenuLink, tapButton, tapTab} from '../support/actions';
 import {expect, test} from '../support/fixtures';
-import {chooseClip, cutUploadAfterFirstChunk, listPlayingVideoIds} from '../support/videoActions';
+import {chooseClip, cutUploadAfterFirstChunk, listPlayingVideoIds, throttleUploads} from '../support/videoActions';
 
 const countStoredClips = (page) => page.evaluate(async () => (await (await caches.open('repside-uploads')).keys()).length);
 
@@ -25,22 +26,28 @@ async function startCutUpload(openApp) {
 }
 
 test('check 10: a 60 s clip shows progress, then is Published in the Feed within 2 minutes', async ({openApp}) => {
+  const clip = await encodeWebmClip(60);
   const page = await openApp('trainer', '/feed');
-  const network = await page.context().newCDPSession(page);
-  await network.send('Network.emulateNetworkConditions', {offline: false, latency: 0, downloadThroughput: -1, uploadThroughput: MEGABYTE});
   await tapButton(page, 'Post a clip');
-  await chooseClip(page, await loopSampleClip(60));
+  await chooseClip(page, clip, 'video/webm');
   await page.getByLabel('Caption').fill('A full minute of pull-ups');
-  await tapButton(page, 'Post clip');
+  // The upload would take a minute at this rate, so it is still in progress however late the page is checked.
+  const removeThrottle = await throttleUploads(page, clip.length / 60);
 
-  await test.step('progress, Published and playback', async () => {
+  await test.step('from posting to playback', async () => {
+    await tapButton(page, 'Post clip');
     await expect(page.getByRole('progressbar', {name: 'Upload progress'})).toHaveAttribute('aria-valuenow', /^[1-9]\d?$/);
-    await expect(findText(page, /^Published$/)).toBeVisible({timeout: 120_000});
+    await removeThrottle();
+    await expect(findText(page, /^Published$/)).toBeVisible({timeout: 2 * MINUTE_MS});
     await tapButton(page, 'Close');
     await expect(findText(page, 'A full minute of pull-ups')).toBeInViewport();
     await expect.poll(() => listPlayingVideoIds(page)).toHaveLength(1);
-  }, {timeout: 120_000});
-  expect(await page.locator('video').first().evaluate((player) => Math.round(player.duration))).toBe(60);
+  }, {timeout: 2 * MINUTE_MS});
+
+  const response = await page.request.get(await page.locator('video').first().getAttribute('src'));
+  const {streams, format} = await probeClip(await response.body());
+  expect(streams.map((stream) => stream.codec_name)).toEqual(['h264', 'aac']);
+  expect(Number(format.duration)).toBeCloseTo(60, 0);
 });
 
 test('an upload cut halfway resumes from its offset when the connection returns', async ({openApp}) => {

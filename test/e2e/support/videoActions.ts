@@ -15,6 +15,15 @@ export async function cutUploadAfterFirstChunk(page) {
   };
 }
 
+/** Limits the page's upload rate, until the returned function is called. */
+export async function throttleUploads(page, bytesPerSecond) {
+  const session = await page.context().newCDPSession(page);
+  const setThroughput = (uploadThroughput) =>
+    session.send('Network.emulateNetworkConditions', {offline: false, latency: 0, downloadThroughput: -1, uploadThroughput});
+  await setThroughput(bytesPerSecond);
+  return () => setThroughput(-1);
+}
+
 export async function swipeToNextClip(page) {
   await page.mouse.move(150, 300);
   await page.mouse.wheel(0, 700);
