@@ -11,10 +11,14 @@ export function calculateAge(birthDate: LocalDate, today: LocalDate): number {
 const NAME_SUFFIX = /,? (jr|sr|ii|iii|iv)\.?$/i;
 
 const splitName = (name: string): string[] => name.replace(NAME_SUFFIX, '').split(' ');
-const getInitial = (word: string = ''): string => ([...word][0] ?? '').toUpperCase();
-const getLastInitial = (name: string): string => getInitial(splitName(name).slice(1).at(-1));
+const getInitial = (word: string): string => ([...word][0] ?? '').toUpperCase();
 
 export const getFirstName = (name: string): string => splitName(name)[0] ?? name;
+
+/** Empty for a name of one word. */
+export const getLastName = (name: string): string => splitName(name).slice(1).at(-1) ?? '';
+
+const getLastInitial = (name: string): string => getInitial(getLastName(name));
 
 export const getInitials = (name: string): string => getInitial(name) + getLastInitial(name);
 

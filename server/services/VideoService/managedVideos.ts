@@ -8,6 +8,7 @@ import {buildPage, type Page} from '#server/rules/paging';
 import {runTransaction, type ServerContext} from '#server/ServerContext';
 import {type Viewer} from '#server/services/AuthService/sessions';
 import {enqueueJob} from '#server/services/JobService/jobQueue';
+import {assertSafeCaption} from './assertSafeCaption';
 import {listManagedAuthorIds} from './postingAuthors';
 import {removeVideoFilesJob} from './videoFiles';
 import {MAX_FEED_POSITION} from './videoLists';
@@ -51,8 +52,9 @@ export async function getManagedVideo(context: ServerContext, viewer: Viewer, vi
 }
 
 export async function updateVideoCaption(context: ServerContext, viewer: Viewer, videoId: string, caption: string): Promise<void> {
-  const [video] = await context.db.update(videos).set({caption}).where(await buildManagedCondition(context, viewer, videoId)).returning();
-  requireRecord(video, 'clip');
+  const {authorId} = await getManagedVideo(context, viewer, videoId);
+  await assertSafeCaption(context, authorId, caption);
+  await context.db.update(videos).set({caption}).where(eq(videos.id, videoId));
 }
 
 /** Deletes a video in any status. This also cancels an upload, and is how a guardian takes a child's video down. */

@@ -11,6 +11,7 @@ import {type Viewer} from '#server/services/AuthService/sessions';
 import {enqueueJob} from '#server/services/JobService/jobQueue';
 import {consumeRateLimit, type RateLimit} from '#server/services/RateLimitService/rateLimits';
 import {publishChange} from '#server/services/RealtimeService/publishEvents';
+import {assertSafeCaption} from './assertSafeCaption';
 import {isFfmpegInstalled} from './ffmpeg';
 import {listManagedAuthorIds, listPostingAuthors} from './postingAuthors';
 import {buildSourceKey} from './videoFiles';
@@ -28,6 +29,7 @@ export const getUploadStore = ({media}: ServerContext): FileStore => getFileStor
 export async function createVideoUpload(context: ServerContext, viewer: Viewer, {authorId = viewer.id, ...input}: NewVideo): Promise<string> {
   const author = requireRecord((await listPostingAuthors(context, viewer)).find(({id}) => id === authorId), 'athlete');
   if (!author.hasPostingConsent) throw new RequestError('forbidden', 'A parent or guardian needs to turn on video posting first');
+  await assertSafeCaption(context, authorId, input.caption);
   // With separate worker processes, the API's host needs no ffmpeg.
   if (context.settings.PROCESS_ROLE === 'all' && !await isFfmpegInstalled()) throw new RequestError('unavailable', 'Video uploads aren’t available right now');
   await consumeRateLimit(context, UPLOAD_LIMIT, viewer.id);
