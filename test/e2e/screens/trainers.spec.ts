@@ -78,6 +78,16 @@ test('a new trainer with a long name', async ({stack, openApp}) => {
   await captureScreen(page, 'trainers-profile-long-name');
 });
 
+test('an unlisted profile', async ({stack, openApp}) => {
+  const trainer = await createTrainer(stack, {profile: {verification: 'pending'}, windows: []});
+  const page = await openApp(trainer, `/trainers/${trainer.id}`);
+  await findText(page, 'Only you can see this').waitFor();
+  await captureScreen(page, 'trainers-profile-unlisted');
+  const visitorPage = await openApp('parent', `/trainers/${trainer.id}`);
+  await findText(visitorPage, 'find that trainer').waitFor();
+  await captureScreen(visitorPage, 'trainers-profile-not-found');
+});
+
 test('editor', async ({stack, openApp}) => {
   const newTrainerPage = await openApp(await createAccount(stack, {role: 'trainer'}), '/trainer-profile');
   await tapButton(newTrainerPage, 'Save profile');

@@ -1,7 +1,7 @@
 import {readFile} from 'node:fs/promises';
 import {MEGABYTE} from '@repside/contract/limits';
 import {NOT_A_VIDEO_MESSAGE} from '@repside/contract/videos';
-import {createAccount} from '#dev/factories/createAccount';
+import {createAccount, linkGuardian} from '#dev/factories/createAccount';
 import {createTrainer} from '#dev/factories/createTrainer';
 import {createPublishedVideo} from '#dev/factories/createVideo';
 import {publishChange} from '#server/services/RealtimeService/publishEvents';
@@ -43,6 +43,9 @@ test('report and block', async ({openApp}) => {
   await page.goto(new URL('blocked-accounts', page.url()).href);
   await findText(page, 'Unblock').waitFor();
   await captureScreen(page, 'video-blocked-accounts');
+  await tapButton(page, 'Unblock');
+  await findText(page, 'Nobody is blocked').waitFor();
+  await captureScreen(page, 'video-blocked-accounts-empty');
 });
 
 test('long text, a landscape clip and the pill', async ({stack, openApp}) => {
@@ -108,6 +111,29 @@ test('upload', async ({openApp}) => {
   restoreConnection();
   await findText(page, 'Watch it').waitFor({timeout: 60_000});
   await captureScreen(page, 'video-upload-published');
+});
+
+test('a refused caption and a refused file', async ({stack, openApp}) => {
+  const page = await openApp(await createAccount(stack, {name: 'Noa Vance', age: 15}), '/upload');
+  await chooseClip(page, Buffer.from('Practice is at six.'));
+  await tapButton(page, /^Sport/);
+  await page.getByRole('dialog').getByText('Soccer').click();
+  await page.getByLabel('Caption').fill('Noa Vance scores');
+  await tapButton(page, 'Post clip');
+  await findText(page, 'a last name').waitFor();
+  await captureScreen(page, 'video-upload-caption-refused');
+  await page.getByLabel('Caption').fill('Noa scores');
+  await tapButton(page, 'Post clip');
+  await findText(page, NOT_A_VIDEO_MESSAGE).waitFor();
+  await captureScreen(page, 'video-upload-failed');
+});
+
+test('a child without posting consent', async ({stack, openApp}) => {
+  const child = await createAccount(stack, {age: 11});
+  await linkGuardian(stack, await createAccount(stack, {role: 'parent'}), child);
+  const page = await openApp(child, '/upload');
+  await findText(page, 'Ask a parent first').waitFor();
+  await captureScreen(page, 'video-upload-no-consent');
 });
 
 test('a parent without a child', async ({stack, openApp}) => {

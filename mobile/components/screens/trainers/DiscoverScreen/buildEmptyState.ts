@@ -21,6 +21,6 @@ export function buildEmptyState({place, filters, onClearFilters, onChangePlace}:
   if (listActiveFilters(filters).length === 0) {
     return {icon: 'magnify', title: NO_MATCH_TITLE, text: 'No trainer travels here yet. Try a nearby city or the whole state.', action: changePlaceAction};
   }
-  const text = 'Try more days, a wider price range or a nearby city.';
+  const text = 'Try more days or a wider price range.';
   return {icon: 'magnify', title: NO_MATCH_TITLE, text, action: {label: 'Clear filters', onPress: onClearFilters}};
 }

@@ -33,7 +33,7 @@ const PlaceMatches: FC<{text: string; onSelect(label: string): void}> = ({text, 
   return (
     <QueryView query={query} skeletonRowCount={1}>
       {({places, matchCount}) => (places.length === 0 ? (
-        <EmptyState icon="map-search-outline" title="We couldn’t find that place" text="Check the spelling, or try a ZIP code, a city or a state." />
+        <EmptyState icon="map-search-outline" title="We couldn’t find that place" text="Check the spelling, or try a ZIP code." />
       ) : (
         <Card title={matchCount > 1 ? 'Which one?' : undefined}>
           <RowGroup>
