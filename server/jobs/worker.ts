@@ -13,6 +13,9 @@ const CONCURRENCY = 6;
 const CPU_BOUND_CONCURRENCY = 1;
 const RESTART_DELAY_MS = 1000;
 
+/** Only batched results are awaited by `runner.stop()`; unbatched ones could outlive the pool. */
+export const WORKER_PRESET = {worker: {completeJobBatchDelay: 0, failJobBatchDelay: 0}};
+
 export function createTaskList(context: ServerContext, handlers: JobHandler[] = jobHandlers): TaskList {
   return Object.fromEntries(handlers.map((handler) => [handler.name, (payload: unknown) => handler.run(context, payload)]));
 }
@@ -24,8 +27,7 @@ async function startRunner(context: ServerContext, handlers: JobHandler[], concu
     concurrency,
     noHandleSignals: true,
     taskList: createTaskList(context, handlers),
-    // Only batched results are awaited by `runner.stop()`; unbatched ones could outlive the pool.
-    preset: {worker: {completeJobBatchDelay: 0, failJobBatchDelay: 0}},
+    preset: WORKER_PRESET,
     parsedCronItems: parseCronItems(cronItems),
     // graphile-worker's messages quote error text, which can hold user data.
     logger: new Logger(() => (level, message) => context.logger.debug({workerLevel: level}, message)),

@@ -7,7 +7,7 @@ import {EventEmitter} from 'node:events';
 import {createDatabase, dropDatabase} from '#dev/localDatabase';
 import {startLocalStack} from '#dev/startLocalStack';
 import {jobHandlers} from '#server/jobs/jobHandlers';
-import {createTaskList} from '#server/jobs/worker';
+import {createTaskList, WORKER_PRESET} from '#server/jobs/worker';
 
 /** Starts the server and the stand-ins on a new database: an empty one, or a copy of `template` ({databaseName, dataDirectory}). */
 export async function startTestStack({template, ...options} = {}) {
@@ -49,8 +49,8 @@ export async function startTestStack({template, ...options} = {}) {
     async runDueJobs({allowFailures = false} = {}) {
       const errors = [];
       const events = new EventEmitter().on('job:error', ({error}) => errors.push(error));
-      const preset = {worker: {completeJobBatchDelay: 0, failJobBatchDelay: 0}};
-      await runOnce({pgPool: context.pool, taskList: createTaskList(context), events, preset, noHandleSignals: true, logger: new Logger(() => () => {})});
+      const logger = new Logger(() => () => {});
+      await runOnce({pgPool: context.pool, taskList: createTaskList(context), events, preset: WORKER_PRESET, noHandleSignals: true, logger});
       if (errors.length > 0 && !allowFailures) throw errors[0];
     },
 
