@@ -1,3 +1,5 @@
+const {hash} = require('node:crypto');
+const {readFileSync} = require('node:fs');
 const {withPodfileProperties} = require('expo/config-plugins');
 
 const BRAND_BACKGROUND = '#171717';
@@ -34,7 +36,7 @@ module.exports = {
     )),
   },
   web: {favicon: resolveAsset('icon.png'), output: 'single', themeColor: BRAND_BACKGROUND},
-  extra: {apiUrl: process.env.PUBLIC_URL},
+  extra: {apiUrl: process.env.PUBLIC_URL, contractHash: hash('sha1', readFileSync(require.resolve('../contract/openapi.json')))},
   plugins: [
     withModularImagePod,
     'expo-font',

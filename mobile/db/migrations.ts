@@ -15,4 +15,5 @@ export const MIGRATIONS: string[] = [
     sent_bytes integer not null,
     created_at integer not null
   )`,
+  `alter table cached_queries add column contract_hash text not null default ''`,
 ];

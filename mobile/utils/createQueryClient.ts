@@ -1,5 +1,5 @@
 import {DAY_MS} from '@repside/contract/time';
-import {MutationCache, QueryClient} from '@tanstack/react-query';
+import {MutationCache, type Query, QueryClient} from '@tanstack/react-query';
 import {parseRequestError} from './requestErrors';
 import {showToast} from './toasts';
 
@@ -22,9 +22,15 @@ declare module '@tanstack/react-query' {
 
 const MAX_RETRY_COUNT = 1;
 
+const isRefreshable = (query: Query): boolean => !query.meta?.skipRefresh;
+
 /** Marks all data stale and refetches what is on screen. */
-export const refreshQueries = (queryClient: QueryClient): Promise<void> =>
-  queryClient.invalidateQueries({predicate: (query) => !query.meta?.skipRefresh});
+export async function refreshQueries(queryClient: QueryClient): Promise<void> {
+  // Invalidation awaits a first load instead of restarting it. Its reply may predate the change, so it is fetched again.
+  const firstLoads = queryClient.getQueryCache().findAll({fetchStatus: 'fetching', predicate: (query) => query.state.data === undefined}).filter(isRefreshable);
+  await queryClient.invalidateQueries({predicate: isRefreshable});
+  await queryClient.invalidateQueries({predicate: (query) => firstLoads.includes(query)});
+}
 
 /** By default, every mutation refreshes all queries and shows its failure as a toast. */
 export function createQueryClient(): QueryClient {

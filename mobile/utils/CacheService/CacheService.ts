@@ -8,7 +8,8 @@ const MAX_QUERY_COUNT = 200;
 
 /** Mirrors query results into SQLite, so that screens paint at once after a cold start and while offline. */
 export class CacheService {
-  constructor(private readonly database: Promise<DeviceDatabase | null>, private readonly queryClient: QueryClient) {}
+  /** `contractHash` identifies the API contract of this build. Results saved under another contract may have other shapes, and are dropped. */
+  constructor(private readonly database: Promise<DeviceDatabase | null>, private readonly queryClient: QueryClient, private readonly contractHash: string) {}
 
   /** Restores the results saved under `storageId` and saves new ones. Returns a function that stops both. */
   startMirroring(storageId: string): () => void {
@@ -26,7 +27,8 @@ export class CacheService {
       const {queryHash, state} = event.query;
       // Only a restored result carries its own `dataUpdatedAt`.
       const isNewResult = event.action.type === 'success' && event.action.dataUpdatedAt === undefined;
-      if (isNewResult && state.data !== null) void this.saveQuery({storageId, queryHash, data: state.data, updatedAt: state.dataUpdatedAt});
+      const row = {storageId, contractHash: this.contractHash, queryHash, data: state.data, updatedAt: state.dataUpdatedAt};
+      if (isNewResult && state.data !== null) void this.saveQuery(row);
       if (event.action.type === 'error' && isAccessDenied(state.error)) void this.deleteQuery(storageId, queryHash);
     });
     return () => {
@@ -44,7 +46,11 @@ export class CacheService {
     const db = await this.database;
     if (!db) return [];
     const newestHashes = db.select({hash: cachedQueries.queryHash}).from(cachedQueries).orderBy(desc(cachedQueries.updatedAt)).limit(MAX_QUERY_COUNT);
-    await db.delete(cachedQueries).where(or(ne(cachedQueries.storageId, storageId), notInArray(cachedQueries.queryHash, newestHashes)));
+    await db.delete(cachedQueries).where(or(
+      ne(cachedQueries.storageId, storageId),
+      ne(cachedQueries.contractHash, this.contractHash),
+      notInArray(cachedQueries.queryHash, newestHashes),
+    ));
     return db.select().from(cachedQueries).where(eq(cachedQueries.storageId, storageId));
   }
 
