@@ -110,8 +110,9 @@ const transitionTable = {
 
   // A booking cancelled while its capture is open returns the money once the capture's outcome is known.
   drop_capturing: {from: ['capturing'], to: 'cancelled', getDueAt: (booking) => booking.startAt},
-  late_capture_succeeded: {from: ['cancelled'], getRefundCents: getRefundableCents},
   late_capture_failed: {from: ['cancelled'], payment: 'release'},
+  // Also applies when a release finds that an operator has captured the hold.
+  late_capture_succeeded: {from: ['cancelled', 'declined', 'expired'], getRefundCents: getRefundableCents},
 
   // A paid session
   family_cancel: {

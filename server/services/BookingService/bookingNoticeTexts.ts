@@ -55,9 +55,9 @@ export const NOTICE_BUILDERS: Partial<Record<TransitionName, NoticeBuilder>> = {
     family: ['Time no longer available', `The facility can no longer host ${formatSession(labels)}. Nothing was charged. Choose another time.`],
   }),
   drop_unsent: (labels) => ({family: buildDroppedNotices(labels).family}),
-  hold_succeeded: (labels) => ({
-    family: ['Request sent', `${formatSession(labels)} is requested. ${labels.price} is on hold, and is charged only if ${labels.trainer} confirms.`],
-    trainer: ['New session request', `${labels.athlete} asked for ${labels.time}. Answer by ${labels.expiry}.`],
+  hold_succeeded: ({athlete, trainer, time, price, expiry}) => ({
+    family: ['Request sent', `${price} is on hold, and is charged only if ${trainer} confirms ${athlete}’s session on ${time}.`],
+    trainer: ['New session request', `${athlete} asked for ${time}. Answer by ${expiry}.`],
   }),
 
   decline: ({athlete, trainer, time}) => ({family: ['Request declined', `${trainer} can’t train ${athlete} on ${time}. Nothing was charged.`]}),
@@ -85,7 +85,7 @@ export const NOTICE_BUILDERS: Partial<Record<TransitionName, NoticeBuilder>> = {
     trainer: ['Payment failed', `The card couldn’t be charged, so the session with ${labels.athlete} on ${labels.time} is cancelled.`],
   }),
   late_capture_succeeded: (labels) => ({
-    family: ['Payment refunded', `The card was charged just as the request for ${labels.time} was cancelled. ${formatRefund(labels)}`],
+    family: ['Payment refunded', `The card was charged for ${labels.time}, but that session isn’t going ahead. ${formatRefund(labels)}`],
   }),
 
   family_cancel: (labels) => ({

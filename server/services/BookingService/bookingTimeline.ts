@@ -15,6 +15,13 @@ export interface TimelineEntry {
   createdAt: Date;
 }
 
+interface TimelineView {
+  side: BookingSide;
+  timeZone: string;
+  /** A reason can be free text that names the athlete. */
+  includesReasons: boolean;
+}
+
 type Detail = 'held' | 'released' | 'charged' | 'refunded' | 'time';
 
 interface EntryDefinition {
@@ -87,12 +94,12 @@ function formatDetail(detail: Detail, booking: BookingRow, event: BookingEventRo
 }
 
 /** Oldest first. */
-export async function listTimeline({db}: ServerContext, booking: BookingRow, side: BookingSide, viewerTimeZone: string): Promise<TimelineEntry[]> {
+export async function listTimeline({db}: ServerContext, booking: BookingRow, view: TimelineView): Promise<TimelineEntry[]> {
   const events = await getEventsStatement(db).execute({bookingId: booking.id});
   return events.flatMap((event) => {
     const definition = ENTRY_DEFINITIONS[event.transition];
-    if (!definition || (definition.side && definition.side !== side)) return [];
-    const text = compact([definition.detail && formatDetail(definition.detail, booking, event, viewerTimeZone), event.reason]).join(' · ');
+    if (!definition || (definition.side && definition.side !== view.side)) return [];
+    const text = compact([definition.detail && formatDetail(definition.detail, booking, event, view.timeZone), view.includesReasons && event.reason]).join(' · ');
     return [{id: event.id, title: definition.title, text: text || null, createdAt: event.createdAt}];
   });
 }

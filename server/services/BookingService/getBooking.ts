@@ -75,9 +75,12 @@ export async function getBooking(context: ServerContext, viewer: Viewer, booking
   const participant = requireRecord(findParticipant(row, viewer, now), 'booking');
   const summary = buildBookingSummary(row, participant, now);
   const isTrainer = participant === 'trainer';
-  const [entries, timeline] = await Promise.all([listLedgerEntries(context, bookingId), listTimeline(context, row, summary.side, viewer.timeZone)]);
-
   const isFamilyHidden = isTrainer && !row.isAthleteVisible;
+  const [entries, timeline] = await Promise.all([
+    listLedgerEntries(context, bookingId),
+    listTimeline(context, row, {side: summary.side, timeZone: viewer.timeZone, includesReasons: !isFamilyHidden}),
+  ]);
+
   const refundingTransition = listAllowedTransitions(row, participant, now).find(({getRefundCents}) => getRefundCents);
   const isHousehold = isInAthleteHousehold(row, viewer, participant);
   const canBookAgain = isHousehold && row.isAthleteVisible && row.isTrainerActive && (row.status === 'confirmed' || !row.isLive);

@@ -67,9 +67,9 @@ const attemptCapture: Attempt = async ({cards}, operation, booking) => {
 
 const attemptRelease: Attempt = async ({cards}, operation) => {
   const payment = await cards.releaseHold(operation.targetId, buildRequest(operation).idempotencyKey);
+  if (payment.status === 'released' || payment.status === 'captured') return convertPayment(payment, 'released', operation);
   // The processor would replay this rejection, so the retry needs a new key.
-  if (payment.status === 'held') throw new CardProcessorError('release_rejected', {isRejected: true, isReplayed: true});
-  return convertPayment(payment, 'released', operation);
+  throw new CardProcessorError('release_rejected', {isRejected: true, isReplayed: true});
 };
 
 const attemptRefund: Attempt = async ({cards}, operation, booking) => {

@@ -33,6 +33,13 @@ async function submitRequest(transaction: ServerContext, booking: BookingRow, ho
   }
 }
 
+/** Returns the money of a hold that cannot be released, because an operator has captured it on the processor's dashboard. */
+async function refundExternalCapture(transaction: ServerContext, booking: BookingRow, {bookingId, amountCents, targetId}: PaymentOperationRow): Promise<void> {
+  await appendLedgerEntry(transaction, {bookingId, kind: 'capture', amountCents, processorObjectId: targetId});
+  if (targetId === booking.paymentIntentId) await applyTransition(transaction, booking, 'late_capture_succeeded');
+  else await insertOperation(transaction, {bookingId, kind: 'refund', amountCents, targetId});
+}
+
 /** What happens to the booking when an operation of each kind closes. */
 const FOLLOW_UPS: Record<PaymentKind, FollowUp> = {
   async hold(transaction, booking, operation, outcome) {
@@ -47,10 +54,8 @@ const FOLLOW_UPS: Record<PaymentKind, FollowUp> = {
   },
   capture: (transaction, booking, operation, {status}) =>
     applyTransition(transaction, booking, booking.status === 'capturing' ? `capture_${status}` : `late_capture_${status}`),
-  async release(transaction, booking, operation, outcome) {
-    if (outcome.status === 'failed') await alertOperator(transaction, 'A hold was captured outside Repside and needs a refund', operation.targetId);
-    await publishBookingChange(transaction, booking);
-  },
+  release: (transaction, booking, operation, {status}) =>
+    (status === 'succeeded' ? publishBookingChange(transaction, booking) : refundExternalCapture(transaction, booking, operation)),
   async refund(transaction, booking, {amountCents, targetId}, outcome) {
     if (outcome.status === 'failed') await alertOperator(transaction, `A refund of ${formatMoney(amountCents)} was rejected after a lost dispute`, targetId);
     await publishBookingChange(transaction, booking);

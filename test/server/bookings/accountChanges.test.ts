@@ -133,6 +133,14 @@ test('the trainer sees nothing personal of a child whose consent is revoked', as
   }
 });
 
+test('the trainer no longer sees the text of a problem report once the athlete’s account is deleted', async () => {
+  const booking = await createConfirmedBooking();
+  await scenario.setClock(booking.endAt);
+  await scenario.performAction(scenario.athlete, booking, 'problem', {reason: 'no_show', details: 'Casey waited at 12 Elm St'});
+  await stack.context.pool.query('update users set deleted_at = $2 where id = $1', [scenario.athlete.id, stack.clock.now()]);
+  expect((await getBooking(booking, scenario.trainer)).timeline.at(-1)).toMatchObject({title: 'Problem reported', text: null});
+});
+
 test('a suspended trainer no longer sees the address of a completed or cancelled session', async () => {
   const bookings = [await createConfirmedBooking(PRIVATE_DETAILS), await createConfirmedBooking({...PRIVATE_DETAILS, startAt: LATER_START})];
   await scenario.runJobsAt(bookings[0].endAt, 1);

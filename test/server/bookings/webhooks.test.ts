@@ -3,7 +3,7 @@ import {expect, test} from 'vitest';
 import {onboardTrainer} from '#dev/factories/onboardTrainer';
 import {addPaymentIntent, addRefund, failPayout, failRefund, payOutBalance, placeHold} from '#dev/standIns/processor/processorActions';
 import {emitEvent} from '#dev/standIns/processor/ProcessorState';
-import {SESSION_START, setUpScenario} from './setUpScenario';
+import {NO_EXPLANATION, SESSION_START, setUpScenario} from './setUpScenario';
 
 const scenario = setUpScenario();
 const {stack, deliverWebhooks, listLedger} = scenario;
@@ -110,6 +110,17 @@ test('a hold that reaches the processor after it was given up is released', asyn
   }));
   await deliverWebhooks();
   expect(await listLedger(booking)).toEqual(['hold 9000', 'release 9000']);
+});
+
+test.each([
+  ['declined', (booking) => scenario.performAction(scenario.trainer, booking, 'decline', NO_EXPLANATION)],
+  ['withdrawn', (booking) => scenario.performAction(scenario.athlete, booking, 'withdraw')],
+  ['expired', (booking) => scenario.runJobsAt(booking.expiresAt, 0)],
+])('a hold captured on the dashboard is refunded when its request is %s', async (name, endRequest) => {
+  const booking = await scenario.requestBooking();
+  Object.assign(scenario.listIntents()[0], {status: 'succeeded', amount_received: 9000});
+  await endRequest(booking);
+  expect(await listLedger(booking)).toEqual(['hold 9000', 'capture 9000', 'refund 9000']);
 });
 
 test.each([['refund.failed', 'A refund failed'], ['charge.dispute.created', 'A payment is disputed']])('%s is mailed to support', async (type, subject) => {
