@@ -60,7 +60,7 @@ test('an accepted proposal moves the session with no second charge', async ({ope
   await findText(page, 'You proposed a new time').waitFor();
 
   const trainerPage = await openApp(trainer);
-  await tapButton(trainerPage, /asked for another time/);
+  await tapButton(trainerPage, /wants a new time/);
   await tapButton(trainerPage, 'Accept');
   await expect(page.getByRole('heading', {name: formatLocalDate(date, 'day')})).toBeVisible();
   expect(await readLedger()).toEqual(['hold 9000', 'capture 9000']);

@@ -13,7 +13,7 @@ test('a child’s session with another trainer hides that time for them, but not
 
   await fillBookingForm(page, {athleteName: 'Remy', time: '10:00 AM'});
   await page.getByRole('checkbox', {name: 'Avery,'}).click();
-  await expect(findText(page, 'Booked with another trainer: 10:00 AM – 11:30 AM')).toBeVisible();
+  await expect(findText(page, 'Training elsewhere 10:00 AM – 11:30 AM')).toBeVisible();
   await expect(findTimeOption(page, '10:00 AM')).toHaveCount(0);
   await expect(page.getByRole('button', {name: 'Choose a time'})).toBeDisabled();
 });
@@ -43,6 +43,7 @@ test('an address beyond the travel radius is refused at its field, and a nearer 
   await addressInput.fill('12 Pecan Ln, Houston 77007');
   await submitBookingForm(page);
   await expect(page.getByRole('alert')).toHaveText(/^Houston, TX 77007 is \d+ miles from Taylor, who travels up to 15$/);
+  await expect(addressInput).toBeFocused();
 
   await addressInput.fill('12804 pecan ln austin tx 78704-1234');
   await submitBookingForm(page);

@@ -60,7 +60,7 @@ test('booking form with a long name and another session', async ({stack, openApp
   const trainer = await createTrainer(stack, {name: 'Maximiliana-Josephine Oyelaran', profile: {hourlyRateCents: 18_500}});
   const page = await openApp(athlete, `/trainers/${trainer.id}/book`);
   await fillBookingForm(page, {minutes: 90, time: '2:00 PM', placeName: 'Another address'});
-  await captureWithText(page, 'Booked with another trainer', 'book-other-session');
+  await captureWithText(page, 'Training elsewhere', 'book-other-session');
 });
 
 test('booking lists', async ({stack, openApp}) => {
@@ -107,6 +107,7 @@ test('detail of a late cancellation', async ({openApp, trainer, athlete, insertS
 
 test('detail of a move', async ({openApp, trainer, athlete, insertSession}) => {
   const {id} = await insertSession(24 * 20);
+  await captureWithText(await openApp(athlete, `/bookings/${id}/move`), 'Times in', 'detail-move-family');
   const trainerPage = await openApp(trainer, `/bookings/${id}/move`);
   await selectSlot(trainerPage, getFutureDate(22), '4:00 PM');
   await captureScreen(trainerPage, 'detail-move');

@@ -1,4 +1,4 @@
-import {type FC, useContext} from 'react';
+import {type FC, type RefAttributes, useContext} from 'react';
 import {TextInput, type TextInputProps} from 'react-native';
 import {usePalette} from '@/hooks/usePalette';
 import {type FieldProps} from '@/types/FieldProps';
@@ -7,7 +7,7 @@ import {FieldFrame, getInputClasses} from '../FieldFrame/FieldFrame';
 import {IsInSheetContext} from '../Sheet/IsInSheetContext';
 import {SheetTextInput} from './components/SheetTextInput';
 
-type TextFieldProps = FieldProps<string> & Omit<TextInputProps, 'onChange'>;
+type TextFieldProps = FieldProps<string> & Omit<TextInputProps, 'onChange'> & RefAttributes<TextInput>;
 
 export const TextField: FC<TextFieldProps> = ({label, error, hint, className, onChange, ...inputProps}) => {
   const palette = usePalette();

@@ -51,9 +51,9 @@ export const CardsScreen: FC = () => {
         </QueryView>
         <Card title="How paying works">
           <RowGroup>
-            <ListRow icon="timer-sand" title="A request only holds the price" subtitle="You’re charged when the trainer confirms." />
-            <ListRow icon="cash-refund" title="Refunds go back to the same card" subtitle="In full until 24 hours before, and half after that." />
-            <ListRow icon="lock-outline" title="Repside never sees your card number" subtitle="You enter it on our card processor’s own page." />
+            <ListRow icon="timer-sand" title="A request only holds the price" subtitle="You pay when the trainer confirms." />
+            <ListRow icon="cash-refund" title="Refunds go back to the same card" subtitle="In full until 24 hours before, then half." />
+            <ListRow icon="lock-outline" title="We never see your card number" subtitle="It goes straight to our card processor." />
           </RowGroup>
         </Card>
       </ScrollArea>

@@ -1,8 +1,8 @@
+import {formatLocalDate} from '@repside/contract/formatTime';
 import {FULL_REFUND_HOURS} from '@repside/contract/money';
 import {getLocalDate} from '@repside/contract/time';
 import {useMutation, useQuery} from '@tanstack/react-query';
 import {type FC, useState} from 'react';
-import {Callout} from '@/components/blocks/Callout/Callout';
 import {Card} from '@/components/blocks/Card/Card';
 import {DateTile} from '@/components/blocks/DateTile/DateTile';
 import {ListRow} from '@/components/blocks/ListRow/ListRow';
@@ -10,6 +10,7 @@ import {Page} from '@/components/blocks/Page/Page';
 import {QueryView} from '@/components/blocks/QueryView/QueryView';
 import {ScrollArea} from '@/components/blocks/ScrollArea/ScrollArea';
 import {SubmitButton} from '@/components/blocks/SubmitButton/SubmitButton';
+import {Typography} from '@/components/blocks/Typography/Typography';
 import {ClashWarning} from '@/components/screens/teams/ClashWarning/ClashWarning';
 import {getBookingOptions, listMoveSlotsOptions, proposeMoveMutation} from '@/generated/@tanstack/react-query.gen';
 import {type BookingDetail} from '@/generated/types.gen';
@@ -33,13 +34,17 @@ export const MoveBookingScreen: FC<ScreenProps<'MoveBooking'>> = ({navigation, r
   const proposal = useMutation({...proposeMoveMutation(), onSuccess: () => navigation.popTo('BookingDetail', {bookingId})});
 
   const hasStart = isStartOffered(slotsQuery.data, startAt);
+  const familyBooking = bookingQuery.data?.side === 'family' ? bookingQuery.data : undefined;
   const footer = (
-    <SubmitButton
-      label={hasStart ? `Propose ${formatVenueTime(startAt, 'dayTime', bookingQuery.data?.timeZone)}` : 'Choose a time'}
-      isDisabled={!hasStart}
-      isPending={proposal.isPending}
-      onPress={() => proposal.mutate({path, body: {startAt}})}
-    />
+    <>
+      {hasStart && familyBooking && <ClashWarning athleteId={familyBooking.athleteId} startAt={startAt} minutes={familyBooking.minutes} />}
+      <SubmitButton
+        label={hasStart ? `Propose ${formatVenueTime(startAt, 'dayTime', bookingQuery.data?.timeZone)}` : 'Choose a time'}
+        isDisabled={!hasStart}
+        isPending={proposal.isPending}
+        onPress={() => proposal.mutate({path, body: {startAt}})}
+      />
+    </>
   );
   return (
     <Page leading="close" title="Propose another time" footer={footer}>
@@ -49,18 +54,17 @@ export const MoveBookingScreen: FC<ScreenProps<'MoveBooking'>> = ({navigation, r
             const date = getLocalDate(new Date(booking.startAt), booking.timeZone);
             return (
               <>
-                <Card className="py-5">
+                <Card className="gap-0 pt-5">
                   <ListRow
                     leading={<DateTile date={date} />}
-                    title={`Booked for ${formatVenueTime(booking.startAt, 'dayTime', booking.timeZone)}`}
-                    subtitle={`${booking.minutes} min · ${booking.locationName}`}
+                    title={`Booked for ${formatVenueTime(booking.startAt, 'time', booking.timeZone)}`}
+                    subtitle={`${formatLocalDate(date, 'monthDay')} · ${booking.minutes} min · ${booking.locationName}`}
                   />
+                  <Typography variant="caption" className="border-t border-fill pt-10">{describeTerms(booking)}</Typography>
                 </Card>
                 <QueryView query={slotsQuery} skeletonRowCount={2}>
                   {(days) => <SlotPicker days={days} timeZone={booking.timeZone} initialDate={date} value={startAt} onChange={setStartAt} />}
                 </QueryView>
-                {hasStart && booking.side === 'family' && <ClashWarning athleteId={booking.athleteId} startAt={startAt} minutes={booking.minutes} />}
-                <Callout text={describeTerms(booking)} />
               </>
             );
           }}

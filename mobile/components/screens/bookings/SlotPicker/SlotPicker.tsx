@@ -57,7 +57,7 @@ export const SlotPicker: FC<SlotPickerProps> = ({days, otherSessions = [], timeZ
       {options.length > 0
         ? <OptionGrid label="Time" options={options} value={value} onChange={onChange} columnCount={columnCount} />
         : <Typography tone="muted">{day ? 'Nothing is open on this day.' : `Nothing is open in the next ${days.length} days.`}</Typography>}
-      {busyRanges.length > 0 && <Typography variant="caption">Booked with another trainer: {busyRanges.join(', ')}</Typography>}
+      {busyRanges.length > 0 && <Typography variant="caption">Training elsewhere {busyRanges.join(', ')}</Typography>}
       {!day && loadMore && <Button variant="secondary" label="Look further ahead" onPress={loadMore} />}
     </Card>
   );

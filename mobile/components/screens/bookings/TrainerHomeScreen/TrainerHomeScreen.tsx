@@ -34,17 +34,18 @@ export const TrainerHomeScreen: FC = () => {
     <ProHomePage sports={sports} selectedSport={sport} onSelectSport={setSport} activities={query.data?.activities}>
       <QueryView query={query}>
         {({setup, nextSession, requests, hasMoreRequests, moveRequests, week, timeZone}) => {
-          const isWorking = setup.verification === 'approved' || nextSession !== null;
+          const isBookable = setup.verification === 'approved' && setup.hasProfile && setup.hasHours && !setup.isSuspended;
+          const isAwaitingRequests = isBookable && requests.length === 0;
           return (
             <>
               {setup.isSuspended && <Callout variant="danger" title="Your profile is suspended" text="Families can’t find or book you for now." />}
-              {isWorking && <NextSessionCard session={nextSession} sport={sport} timeZone={timeZone} />}
+              {(nextSession !== null || isAwaitingRequests) && <NextSessionCard session={nextSession} sport={sport} timeZone={timeZone} />}
               {requests.map((booking) => <RequestCard key={booking.id} booking={booking} />)}
               {hasMoreRequests && <Button variant="secondary" label="See all requests" onPress={() => openBookings('pending')} />}
               {moveRequests.map((session) => <MoveRequestCard key={session.id} session={session} timeZone={timeZone} />)}
               <SetupCard setup={setup} />
               <QuickActions actions={quickActions} />
-              {isWorking && <WeekCard week={week} timeZone={timeZone} />}
+              {(nextSession !== null || isBookable) && <WeekCard week={week} timeZone={timeZone} />}
             </>
           );
         }}

@@ -14,8 +14,10 @@ interface PlaceRowProps {
 const ADDRESS_CHOICE: Choice<null> = {value: null, icon: 'home-map-marker', title: 'Another address', subtitle: 'The trainer comes to you'};
 
 export const PlaceRow: FC<PlaceRowProps> = ({locations, canUseAddress, value, onChange}) => {
-  if (locations.length === 0 && !canUseAddress) {
-    return <ListRow icon="map-marker-off-outline" title="This trainer lists no places" subtitle="A parent can book for you at an address they choose" />;
+  if (locations.length === 0) {
+    return canUseAddress
+      ? <ListRow icon="home-map-marker" title="The trainer comes to you" />
+      : <ListRow icon="map-marker-off-outline" title="This trainer lists no places" subtitle="A parent can book for you at an address they choose" />;
   }
   const choices = locations.map(({id, name, address, facilityId}): Choice<string | null> =>
     ({value: id, icon: facilityId ? 'stadium-outline' : 'map-marker-outline', title: name, subtitle: address}));

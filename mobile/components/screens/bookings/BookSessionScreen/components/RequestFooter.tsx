@@ -28,7 +28,7 @@ const NEXT_STEPS: Partial<Record<ErrorCode, string>> = {
 function describeRefundTerms(startAt: string, timeZone: string): string {
   const deadline = calculateFullRefundDeadline(startAt);
   if (deadline.getTime() <= Date.now()) return `Under ${FULL_REFUND_HOURS} hours away: once confirmed, cancelling refunds half.`;
-  return `Full refund until ${formatVenueTime(deadline, 'dayTime', timeZone)}. Half after that.`;
+  return `Full refund until ${formatVenueTime(deadline, 'dayTime', timeZone)}, then half.`;
 }
 
 const RequestButton: FC<RequestFooterProps> = ({request, payment: {cardId, cardsQuery, addCard, isAddingCard}, priceCents, startAt, onSubmit}) => {

@@ -17,7 +17,7 @@ export const TotalCard: FC<TotalCardProps> = ({priceCents, trainerName, isGuardi
       <Icon name="shield-check-outline" size={20} tone="good" />
       <View className="flex-1">
         <Typography>{isGuardianPaying ? 'Your parent pays' : 'You pay'} only when {trainerName} confirms.</Typography>
-        <Typography variant="caption">Until then it’s a hold, and withdrawing is free.</Typography>
+        <Typography variant="caption">Until then, you can withdraw for free.</Typography>
       </View>
     </View>
   </Card>

@@ -12,7 +12,7 @@ function describePayment({status, fullRefundUntil, timeZone, actions, refundQuot
   if (receipt.refundCents > 0) return 'Refunds go back to the same card. Banks usually show them within 5 to 10 days.';
   if (CLOSED_STATUSES.includes(status)) return 'Nothing was charged, and any hold on the card was released.';
   if (fullRefundUntil && Date.parse(fullRefundUntil) > Date.now()) {
-    return `Full refund until ${formatVenueTime(fullRefundUntil, 'dayTime', timeZone)}. Half after that.`;
+    return `Full refund until ${formatVenueTime(fullRefundUntil, 'dayTime', timeZone)}, then half.`;
   }
   if (actions.includes('withdraw')) return 'You can withdraw for free until it’s confirmed. After that, cancelling refunds half.';
   return refundQuoteCents === null ? undefined : `Cancelling now refunds ${formatMoney(refundQuoteCents)}.`;

@@ -20,7 +20,7 @@ export const BalanceSummary: FC<{summary: PayoutBalances}> = ({summary: {account
     <View className="flex-row flex-wrap gap-10 overflow-hidden rounded-md bg-black p-15">
       <Gradient colors={HERO_GRADIENT} />
       <Balance label="Available" cents={availableCents} hint={availableCents < 0 ? 'Owed after a refund' : 'In your next payout'} />
-      <Balance label="Upcoming" cents={upcomingCents} hint={`Sent ${PAYOUT_DELAY_HOURS} h after a session`} />
+      <Balance label="Upcoming" cents={upcomingCents} hint={`${PAYOUT_DELAY_HOURS} h after a session`} />
     </View>
     {accountStatus !== 'ready' && (
       <Callout

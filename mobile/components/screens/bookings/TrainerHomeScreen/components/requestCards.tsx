@@ -22,7 +22,8 @@ export const RequestCard: FC<{booking: Booking}> = ({booking}) => {
           <Typography variant="heading" className="flex-1 text-[16px]">{athleteName} · {formatUpcomingTime(startAt, timeZone)}</Typography>
           {expiresAt !== null && <TimeLeftBadge expiresAt={expiresAt} variant="waiting" />}
         </View>
-        <Typography variant="caption">{minutes} min · you earn {formatMoney(earningsCents ?? 0)} · {locationName}</Typography>
+        <Typography variant="caption">{minutes} min · you earn {formatMoney(earningsCents ?? 0)}</Typography>
+        <Typography variant="caption">{locationName}</Typography>
         {proposal && <Typography variant="label" tone="waiting">New time proposed: {formatUpcomingTime(proposal.startAt, timeZone)}</Typography>}
       </Touchable>
       {booking.actions.includes('decline') && <AnswerButtons booking={booking} />}
@@ -36,7 +37,7 @@ export const MoveRequestCard: FC<{session: TrainerHomeSession; timeZone: string}
     <Card className="py-5">
       <ListRow
         leading={<Icon name="calendar-sync-outline" tone="waiting" />}
-        title={`${session.athleteName} asked for another time`}
+        title={`${session.athleteName} wants a new time`}
         subtitle={`Booked for ${formatUpcomingTime(session.startAt, timeZone)}`}
         onPress={() => navigation.navigate('BookingDetail', {bookingId: session.id})}
       />
