@@ -23,3 +23,6 @@ export function findDatabaseError(error: unknown): pg.DatabaseError | undefined 
   const cause = error instanceof DrizzleQueryError ? error.cause : error;
   return cause instanceof pg.DatabaseError ? cause : undefined;
 }
+
+/** One LIKE pattern for each word of `text`, which matches any value that contains the word. */
+export const buildWordPatterns = (text: string): string[] => text.split(/[\s,]+/).filter(Boolean).map((word) => `%${word.replace(/[\\%_]/g, '\\$&')}%`);

@@ -1,7 +1,7 @@
 import {type VerificationStatus} from '@repside/contract/verification';
 import {and, eq, type SQL, sql} from 'drizzle-orm';
 import {type Database} from '#server/db/connection';
-import {cacheStatement} from '#server/db/queries';
+import {buildWordPatterns, cacheStatement} from '#server/db/queries';
 import {identities, type UserRow, users} from '#server/db/schema/accounts';
 import {trainerProfiles} from '#server/db/schema/trainers';
 import {requireRecord} from '#server/RequestError';
@@ -41,8 +41,7 @@ const getTrainerStatement = cacheStatement((db) => db.select({...ENTRY_COLUMNS, 
 
 function buildTextCondition(db: Database, text: string): SQL | undefined {
   if (/^\S+@\S+$/.test(text)) return eq(users.authId, db.select({id: identities.id}).from(identities).where(eq(identities.email, text.toLowerCase())));
-  const patterns = text.split(/[\s,]+/).filter(Boolean).map((word) => `%${word.replace(/[\\%_]/g, '\\$&')}%`);
-  return and(...patterns.map((pattern) => sql`(${name} || ' @' || ${username}) ilike ${pattern}`));
+  return and(...buildWordPatterns(text).map((pattern) => sql`(${name} || ' @' || ${username}) ilike ${pattern}`));
 }
 
 /** Every trainer, listed or not, by name. */

@@ -1,6 +1,6 @@
 import {MAX_LEAD_DAYS} from '@repside/contract/availability';
-import {and, desc, eq, isNull, sql} from 'drizzle-orm';
-import {cacheStatement} from '#server/db/queries';
+import {and, desc, eq, isNull, like, ne, sql} from 'drizzle-orm';
+import {buildWordPatterns, cacheStatement} from '#server/db/queries';
 import {users} from '#server/db/schema/accounts';
 import {facilities, facilityLinks, type FacilityRow} from '#server/db/schema/facilities';
 import {trainerProfiles} from '#server/db/schema/trainers';
@@ -70,16 +70,15 @@ export async function getFacilityPage(context: ServerContext, viewer: Viewer, fa
   };
 }
 
-const getSearchStatement = cacheStatement((db) => db.select().from(facilities)
-  .where(sql`deleted_at is null and (state = ${placeholder('state')} or cardinality(${placeholder('words')}::text[]) > 0) and not exists (
-    select from unnest(${placeholder('words')}::text[]) word where strpos(lower(concat_ws(' ', name, city, state, zip)), word) = 0
-  )`)
-  .orderBy(sql`state <> ${placeholder('state')}`, sql`abs(zip::integer - ${placeholder('zip')}::integer)`, facilities.name)
-  .limit(MAX_SEARCH_RESULTS)
-  .prepare('search_facilities'));
+// The expression of the index `facilities_lookup`.
+const SEARCH_TEXT = sql`lower(name || ' ' || city || ' ' || state || ' ' || zip)`;
 
 /** Facilities whose name, city, state or ZIP contain every word of `text`, or those in the viewer's state. The closest ZIP codes come first. */
 export async function searchFacilities({db}: ServerContext, {state, zip}: Viewer, text: string): Promise<FacilitySummary[]> {
-  const words = text.toLowerCase().split(/[\s,]+/).filter(Boolean);
-  return (await getSearchStatement(db).execute({state, zip, words})).map(buildFacilitySummary);
+  const patterns = buildWordPatterns(text.toLowerCase());
+  const zipDistance = sql`zip::integer <-> ${zip}::integer`;
+  const conditions = patterns.length > 0 ? patterns.map((pattern) => like(SEARCH_TEXT, pattern)) : [eq(facilities.state, state)];
+  const ordering = patterns.length > 0 ? [ne(facilities.state, state), zipDistance, facilities.name] : [zipDistance];
+  const rows = await db.select().from(facilities).where(and(isNull(facilities.deletedAt), ...conditions)).orderBy(...ordering).limit(MAX_SEARCH_RESULTS);
+  return rows.map(buildFacilitySummary);
 }

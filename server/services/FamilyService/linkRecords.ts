@@ -1,6 +1,6 @@
 import {GUARDIAN_LINK_TTL_DAYS} from '@repside/contract/privacy';
 import {DAY_MS} from '@repside/contract/time';
-import {and, eq, gt, inArray, or} from 'drizzle-orm';
+import {and, eq, gt, or} from 'drizzle-orm';
 import {getOnlyRow} from '#server/db/queries';
 import {identities, type UserRow, users} from '#server/db/schema/accounts';
 import {type GuardianLinkRow, guardianLinks} from '#server/db/schema/families';
@@ -48,5 +48,5 @@ export async function publishLinkChange(context: ServerContext, link: GuardianLi
 /** Deletes the links about, from and to `user`. */
 export async function deleteLinksOfUser({db}: ServerContext, {id}: Pick<UserRow, 'id'>): Promise<void> {
   const ownEmail = db.select({email: identities.email}).from(users).innerJoin(identities, eq(identities.id, users.authId)).where(eq(users.id, id));
-  await db.delete(guardianLinks).where(or(eq(guardianLinks.childId, id), eq(guardianLinks.senderId, id), inArray(guardianLinks.email, ownEmail)));
+  await db.delete(guardianLinks).where(or(eq(guardianLinks.childId, id), eq(guardianLinks.senderId, id), eq(guardianLinks.email, ownEmail)));
 }

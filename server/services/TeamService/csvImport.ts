@@ -1,6 +1,6 @@
 import {type CsvKind} from '@repside/contract/teams';
 import {formatCount} from '@repside/contract/text';
-import {eq} from 'drizzle-orm';
+import {and, eq, inArray} from 'drizzle-orm';
 import {teamEvents, type TeamRow} from '#server/db/schema/teams';
 import {type ImportRow} from '#server/rules/teams/csvTable';
 import {type EventValues} from '#server/rules/teams/eventOccurrences';
@@ -27,8 +27,13 @@ const listReadyValues = <Value>(rows: ImportRow<Value>[]): Value[] => rows.map((
 const evaluateRoster = async (context: ServerContext, team: TeamRow, file: Buffer): Promise<ImportRow<InvitedPlayer>[]> =>
   evaluateRosterFile(file, await listRosterIdentities(context, team.id), context.clock.now());
 
-const evaluateSchedule = async ({db, clock}: ServerContext, team: TeamRow, file: Buffer): Promise<ImportRow<EventValues>[]> =>
-  evaluateScheduleFile(file, await db.select().from(teamEvents).where(eq(teamEvents.teamId, team.id)), team.timeZone, clock.now());
+/** A first pass finds the file's start times, so that only the events that could be duplicates are loaded. */
+async function evaluateSchedule({db, clock}: ServerContext, team: TeamRow, file: Buffer): Promise<ImportRow<EventValues>[]> {
+  const rows = evaluateScheduleFile(file, [], team.timeZone, clock.now());
+  const startTimes = listReadyValues(rows).map(({startAt}) => startAt);
+  const existingEvents = await db.select().from(teamEvents).where(and(eq(teamEvents.teamId, team.id), inArray(teamEvents.startAt, startTimes)));
+  return existingEvents.length === 0 ? rows : evaluateScheduleFile(file, existingEvents, team.timeZone, clock.now());
+}
 
 /** Saves nothing. */
 export async function previewImport(context: ServerContext, viewer: Viewer, {teamId, kind, file}: ImportRequest): Promise<ImportRow<unknown>[]> {

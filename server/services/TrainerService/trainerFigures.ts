@@ -17,7 +17,7 @@ const RECENT_ANSWER_COUNT = sql.raw('30');
 export const trainerFiguresColumn = sql<TrainerFigures>`(
   select json_build_object(
     'sessionCount', coalesce(sum(session_count), 0),
-    'repeatClientCount', count(*) filter (where session_count > 1),
+    'repeatClientCount', coalesce(sum(repeat_client_count), 0),
     'replyMinutes', (
       select ceil(percentile_cont(0.5) within group (order by reply_minutes)) from (
         select greatest(0, date_part('epoch', answered_at - coalesce(requested_at, created_at)) / 60) as reply_minutes from bookings
@@ -26,5 +26,5 @@ export const trainerFiguresColumn = sql<TrainerFigures>`(
       having count(*) >= ${MIN_ANSWER_COUNT}
     )
   )
-  from (select count(*) as session_count from bookings where trainer_id = ${users.id} and status = 'completed' group by athlete_id) clients
+  from trainer_session_totals where trainer_id = ${users.id}
 )`;
