@@ -6,6 +6,7 @@ import {min as getEarliest} from 'date-fns/min';
 import {type ActionFacts, type BookingFacts, type BookingSide} from './bookingFacts';
 
 type SessionTime = Pick<ActionFacts, 'startAt' | 'minutes'>;
+export type ProposalFacts = Pick<ActionFacts, 'startAt' | 'proposedStartAt' | 'proposedBy'>;
 
 export const AUTHORIZATION_TIMEOUT_MS = 15 * MINUTE_MS;
 
@@ -35,11 +36,11 @@ export const calculateExpiry = (requestedAt: Date, startAt: Date): Date => getEa
 export const calculateApprovalExpiry = (askedAt: Date, startAt: Date): Date => getEarliest([addHours(askedAt, 24), addHours(startAt, -2.5)]);
 
 /** A proposal lapses when the session starts, or when the proposed time becomes too near to book. */
-export const getProposalExpiry = ({startAt, proposedStartAt}: ActionFacts): Date | null =>
+export const getProposalExpiry = ({startAt, proposedStartAt}: ProposalFacts): Date | null =>
   proposedStartAt && getEarliest([startAt, addHours(proposedStartAt, -MIN_LEAD_HOURS)]);
 
 /** The side whose proposal is open at `now`. */
-export function findProposingSide(booking: ActionFacts, now: Date): BookingSide | null {
+export function findProposingSide(booking: ProposalFacts, now: Date): BookingSide | null {
   const expiry = getProposalExpiry(booking);
   return expiry && now < expiry ? booking.proposedBy : null;
 }

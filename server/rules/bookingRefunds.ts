@@ -1,15 +1,18 @@
 import {calculateFeeCents, calculateFullRefundDeadline, LATE_REFUND_PERCENT, scaleCents} from '@repside/contract/money';
 import {clamp} from 'date-fns/clamp';
 import {max as getLatest} from 'date-fns/max';
-import {findProposingSide} from './bookingDeadlines';
-import {type ActionFacts, type BookingFacts} from './bookingFacts';
+import {findProposingSide, type ProposalFacts} from './bookingDeadlines';
+import {type BookingFacts} from './bookingFacts';
 
-export const getFullRefundDeadline = (booking: BookingFacts): Date => booking.fullRefundUntil ?? calculateFullRefundDeadline(booking.startAt);
+type PaidAmounts = Pick<BookingFacts, 'priceCents' | 'refundCents'>;
+type RefundFacts = PaidAmounts & ProposalFacts & Pick<BookingFacts, 'fullRefundUntil'>;
 
-export const getRefundableCents = ({priceCents, refundCents}: ActionFacts): number => priceCents - refundCents;
+export const getFullRefundDeadline = (booking: RefundFacts): Date => booking.fullRefundUntil ?? calculateFullRefundDeadline(booking.startAt);
+
+export const getRefundableCents = ({priceCents, refundCents}: PaidAmounts): number => priceCents - refundCents;
 
 /** The refund when the family cancels a confirmed booking at `now`. An open proposal from the trainer always makes it a full one. */
-export function calculateFamilyRefundCents(booking: BookingFacts, now: Date): number {
+export function calculateFamilyRefundCents(booking: RefundFacts, now: Date): number {
   if (now < getFullRefundDeadline(booking) || findProposingSide(booking, now) === 'trainer') return getRefundableCents(booking);
   return Math.max(scaleCents(booking.priceCents, LATE_REFUND_PERCENT, 100) - booking.refundCents, 0);
 }

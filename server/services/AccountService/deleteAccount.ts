@@ -30,20 +30,21 @@ const isDeletedWithGuardian = async (context: ServerContext, child: Child): Prom
   isDependent(child, context.clock.now()) && (await listGuardians(context, child.id)).length === 1;
 
 async function listDeletionEffects(context: ServerContext, userId: string): Promise<string[]> {
-  const effects = [];
-  for (const handler of accountDataHandlers) effects.push(...await handler.describeDeletion?.(context, userId) ?? []);
-  return effects;
+  return (await Promise.all(accountDataHandlers.map((handler) => handler.describeDeletion?.(context, userId) ?? []))).flat();
+}
+
+async function previewChildren(context: ServerContext, guardianId: string): Promise<DeletionPreview['children']> {
+  return Promise.all((await listChildren(context, guardianId)).map(async (child) => {
+    const isDeleted = await isDeletedWithGuardian(context, child);
+    return {id: child.id, name: child.name, isDeleted, effects: isDeleted ? await listDeletionEffects(context, child.id) : []};
+  }));
 }
 
 export async function previewDeletion(context: ServerContext, userId: string): Promise<DeletionPreview> {
-  const children = [];
-  for (const child of await listChildren(context, userId)) {
-    const isDeleted = await isDeletedWithGuardian(context, child);
-    children.push({id: child.id, name: child.name, isDeleted, effects: isDeleted ? await listDeletionEffects(context, child.id) : []});
-  }
+  const [children, {name}, effects] = await Promise.all([previewChildren(context, userId), getUser(context, userId), listDeletionEffects(context, userId)]);
   const deletedIds = [userId, ...children.filter(({isDeleted}) => isDeleted).map(({id}) => id)];
   const cost = await calculateCancellationCost(context, deletedIds.map((id) => ({userId: id, cause: 'account_deleted'})));
-  return {name: (await getUser(context, userId)).name, effects: await listDeletionEffects(context, userId), children, cost};
+  return {name, effects, children, cost};
 }
 
 /** Unlinks `guardian` from the children who keep their accounts, and returns the other children, locked. */

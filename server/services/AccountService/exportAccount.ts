@@ -8,7 +8,6 @@ const EXPORT_LIMIT: RateLimit = {name: 'data-export', maxCount: 20, windowMinute
 /** Everything stored about `userId`, by section. `requester` is the session of the user or of a guardian. */
 export async function exportAccount(context: ServerContext, requester: Session, userId: string): Promise<Record<string, unknown>> {
   await consumeRateLimit(context, EXPORT_LIMIT, requester.identityId);
-  const sections: Record<string, unknown> = {exportedAt: context.clock.now()};
-  for (const handler of accountDataHandlers) Object.assign(sections, await handler.exportData(context, userId));
-  return sections;
+  const sections = await Promise.all(accountDataHandlers.map((handler) => handler.exportData(context, userId)));
+  return Object.assign({exportedAt: context.clock.now()}, ...sections);
 }

@@ -1,5 +1,4 @@
 import {MAX_SLOT_DAY_COUNT, omitOverlappingStarts} from '@repside/contract/availability';
-import {isEqual} from 'date-fns/isEqual';
 import {type ServerContext} from '#server/ServerContext';
 import {type Viewer} from '#server/services/AuthService/sessions';
 import {listAthleteSessions} from '#server/services/BookingService/athleteSessions';
@@ -18,5 +17,5 @@ export async function listMoveSlots(context: ServerContext, viewer: Viewer, book
     isInAthleteHousehold(booking, viewer, participant) ? listAthleteSessions(context, [athleteId]) : [],
   ]);
   return omitOverlappingStarts(days, minutes, sessions.filter(({id}) => id !== booking.id))
-    .map(({date, starts}) => ({date, starts: starts.filter((start) => !isEqual(start, startAt))}));
+    .map(({date, starts}) => ({date, starts: starts.filter((start) => start.getTime() !== startAt.getTime())}));
 }

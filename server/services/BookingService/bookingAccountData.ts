@@ -11,9 +11,14 @@ import {athletes, formatAthleteForTrainer, HIDDEN_ADDRESS, trainers} from './boo
 import {buildParticipantCondition, cancelFutureBookings, lockFutureBookings} from './cancelFutureBookings';
 import {calculateCancellationCost} from './cancellationCost';
 
+const EXPORT_COLUMNS = pick(getTableColumns(bookings), [
+  'id', 'trainerId', 'status', 'sport', 'startAt', 'minutes', 'priceCents', 'refundCents', 'earningsCents', 'locationName', 'locationAddress',
+  'isOwnAddress', 'note',
+]);
+
 async function exportData({db, clock}: ServerContext, userId: string): Promise<Record<string, unknown>> {
   const isAthleteVisible = buildVisibleUserCondition(clock.now(), athletes);
-  const rows = await db.select({booking: bookings, athleteName: athletes.name, isAthleteVisible, trainerName: trainers.name}).from(bookings)
+  const rows = await db.select({booking: EXPORT_COLUMNS, athleteName: athletes.name, isAthleteVisible, trainerName: trainers.name}).from(bookings)
     .innerJoin(athletes, eq(athletes.id, bookings.athleteId))
     .innerJoin(trainers, eq(trainers.id, bookings.trainerId))
     .where(buildParticipantCondition(userId))

@@ -1,5 +1,7 @@
 import {max as getLatest} from 'date-fns/max';
-import {and, eq, gt, or, type SQL} from 'drizzle-orm';
+import {and, eq, getTableColumns, gt, or, type SQL, sql} from 'drizzle-orm';
+import {pick} from 'es-toolkit';
+import {cacheStatement} from '#server/db/queries';
 import {type BookingRow, bookings} from '#server/db/schema/bookings';
 import {type TransitionName} from '#server/rules/bookingTransitions';
 import {type ServerContext} from '#server/ServerContext';
@@ -18,11 +20,18 @@ export interface BulkCancellation {
   endingAfter?: Date;
 }
 
+const FUTURE_BOOKING_FIELDS = [
+  'id', 'trainerId', 'status', 'startAt', 'priceCents', 'refundCents', 'earningsCents', 'fullRefundUntil', 'proposedStartAt', 'proposedBy',
+] as const;
+const {placeholder} = sql;
+
+type FutureBooking = Pick<BookingRow, (typeof FUTURE_BOOKING_FIELDS)[number]>;
+
 export const buildParticipantCondition = (userId: string): SQL | undefined =>
   or(eq(bookings.trainerId, userId), eq(bookings.athleteId, userId), eq(bookings.bookedById, userId));
 
 /** The transition that ends `booking` when `userId` leaves. A session that has started stands if it is the family that leaves. */
-export function findLeavingTransition(booking: BookingRow, userId: string, now: Date): TransitionName | undefined {
+export function findLeavingTransition(booking: FutureBooking, userId: string, now: Date): TransitionName | undefined {
   if (booking.status === 'awaiting_approval' || booking.status === 'authorizing') return 'drop_unsent';
   if (booking.status === 'pending') return 'drop_request';
   if (booking.status === 'capturing') return 'drop_capturing';
@@ -31,15 +40,25 @@ export function findLeavingTransition(booking: BookingRow, userId: string, now: 
   return now < booking.startAt ? 'family_left' : undefined;
 }
 
-function buildCauseCondition(cause: BulkCancellation['cause'], userId: string): SQL | undefined {
-  if (cause === 'trainer_unverified' || cause === 'trainer_suspended') return eq(bookings.trainerId, userId);
-  return cause === 'guardian_removed' ? eq(bookings.bookedById, userId) : buildParticipantCondition(userId);
-}
+// A null `athleteId`, `payerId` or `trainerId` matches no booking, and a null `onlyAthleteId` matches all.
+const getFutureBookingsStatement = cacheStatement((db) => db.select(pick(getTableColumns(bookings), FUTURE_BOOKING_FIELDS)).from(bookings)
+  .where(sql`is_live and end_at > ${placeholder('endingAfter')}
+    and (athlete_id = ${placeholder('athleteId')} or booked_by_id = ${placeholder('payerId')} or trainer_id = ${placeholder('trainerId')})
+    and athlete_id = coalesce(${placeholder('onlyAthleteId')}, athlete_id)`)
+  .orderBy(bookings.id)
+  .prepare('list_future_bookings'));
 
-export function listFutureBookings({db, clock}: ServerContext, {userId, cause, athleteId, endingAfter}: BulkCancellation): Promise<BookingRow[]> {
-  const isAffected = and(buildCauseCondition(cause, userId), athleteId ? eq(bookings.athleteId, athleteId) : undefined);
+export function listFutureBookings({db, clock}: ServerContext, {userId, cause, athleteId, endingAfter}: BulkCancellation): Promise<FutureBooking[]> {
   const now = clock.now();
-  return db.select().from(bookings).where(and(isAffected, bookings.isLive, gt(bookings.endAt, getLatest([now, endingAfter ?? now])))).orderBy(bookings.id);
+  const isTrainerOnly = cause === 'trainer_unverified' || cause === 'trainer_suspended';
+  const isPayerOnly = cause === 'guardian_removed';
+  return getFutureBookingsStatement(db).execute({
+    athleteId: isTrainerOnly || isPayerOnly ? null : userId,
+    payerId: isTrainerOnly ? null : userId,
+    trainerId: isPayerOnly ? null : userId,
+    onlyAthleteId: athleteId ?? null,
+    endingAfter: getLatest([now, endingAfter ?? now]),
+  });
 }
 
 /** Takes the locks that `cancelFutureBookings` needs for several users, in the order of bookingLocks.ts. */

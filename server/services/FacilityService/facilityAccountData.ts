@@ -9,8 +9,8 @@ import {listOwnedFacilities, lockFacility} from './ownedFacilities';
 
 /** Matches the user's links as a trainer, and invitations to their e-mail address. */
 function buildUserLinkCondition({db}: ServerContext, userId: string): SQL | undefined {
-  const emails = db.select({email: identities.email}).from(identities).innerJoin(users, eq(users.authId, identities.id)).where(eq(users.id, userId));
-  return or(eq(facilityLinks.trainerId, userId), inArray(facilityLinks.invitedEmail, emails));
+  const email = db.select({email: identities.email}).from(identities).innerJoin(users, eq(users.authId, identities.id)).where(eq(users.id, userId));
+  return or(eq(facilityLinks.trainerId, userId), eq(facilityLinks.invitedEmail, email));
 }
 
 export const facilityAccountData: AccountDataHandler = {

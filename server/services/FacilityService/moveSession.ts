@@ -1,5 +1,6 @@
 import {formatInstant} from '@repside/contract/formatTime';
-import {and, arrayContains, eq, inArray, isNull, or, sql} from 'drizzle-orm';
+import {and, eq, inArray, sql} from 'drizzle-orm';
+import {cacheStatement} from '#server/db/queries';
 import {type BookingRow, bookings} from '#server/db/schema/bookings';
 import {facilitySpaces} from '#server/db/schema/facilities';
 import {RequestError, requireRecord} from '#server/RequestError';
@@ -23,6 +24,8 @@ export interface SessionReference {
   bookingId: string;
 }
 
+const {placeholder} = sql;
+
 /** Inside a transaction, the booking stays locked until it ends. */
 async function lockMovableBooking(context: ServerContext, {ownerId, facilityId, bookingId}: SessionReference): Promise<BookingRow> {
   await getOwnedFacility(context, ownerId, facilityId);
@@ -34,25 +37,29 @@ async function lockMovableBooking(context: ServerContext, {ownerId, facilityId, 
   return booking;
 }
 
+const SPACE_STATE = sql<SpaceOption['state']>`case
+  when facility_spaces.id = ${placeholder('spaceId')} then 'current'
+  when exists (
+    select from bookings other
+    where other.space_id = facility_spaces.id and other.is_live and other.start_at < ${placeholder('endAt')} and other.end_at > ${placeholder('startAt')}
+  ) then 'booked'
+  when exists (
+    select from facility_blocks block
+    where block.facility_id = facility_spaces.facility_id and (block.space_id is null or block.space_id = facility_spaces.id)
+      and block.start_at < ${placeholder('endAt')} and block.end_at > ${placeholder('startAt')}
+  ) then 'blocked'
+  else 'free'
+end`;
+
+const getOptionsStatement = cacheStatement((db) => db.select({id: facilitySpaces.id, name: facilitySpaces.name, state: SPACE_STATE}).from(facilitySpaces)
+  .where(sql`facility_id = ${placeholder('facilityId')} and removed_date is null
+    and (${placeholder('sport')}::text is null or ${placeholder('sport')} = any(sports) or id = ${placeholder('spaceId')})`)
+  .orderBy(facilitySpaces.position)
+  .prepare('list_space_options'));
+
 /** The current space and those that host the session's sport, with their state during the session. */
-function loadSpaceOptions({db}: ServerContext, facilityId: string, {spaceId, sport, startAt, endAt}: BookingRow): Promise<SpaceOption[]> {
-  const state = sql<SpaceOption['state']>`case
-    when facility_spaces.id = ${spaceId} then 'current'
-    when exists (
-      select from bookings other where other.space_id = facility_spaces.id and other.is_live and other.start_at < ${endAt} and other.end_at > ${startAt}
-    ) then 'booked'
-    when exists (
-      select from facility_blocks block
-      where block.facility_id = ${facilityId} and (block.space_id is null or block.space_id = facility_spaces.id)
-        and block.start_at < ${endAt} and block.end_at > ${startAt}
-    ) then 'blocked'
-    else 'free'
-  end`;
-  const hostsSport = sport ? or(eq(facilitySpaces.id, sql`${spaceId}`), arrayContains(facilitySpaces.sports, [sport])) : undefined;
-  return db.select({id: facilitySpaces.id, name: facilitySpaces.name, state}).from(facilitySpaces)
-    .where(and(eq(facilitySpaces.facilityId, facilityId), isNull(facilitySpaces.removedDate), hostsSport))
-    .orderBy(facilitySpaces.position);
-}
+const loadSpaceOptions = ({db}: ServerContext, facilityId: string, {spaceId, sport, startAt, endAt}: BookingRow): Promise<SpaceOption[]> =>
+  getOptionsStatement(db).execute({facilityId, spaceId, sport, startAt, endAt});
 
 export const listSpaceOptions = async (context: ServerContext, session: SessionReference): Promise<SpaceOption[]> =>
   loadSpaceOptions(context, session.facilityId, await lockMovableBooking(context, session));

@@ -11,9 +11,10 @@ import {getPayoutBalances} from './payoutViews';
 /** The untransferred earnings that remain once the trainer's future sessions are refunded. */
 async function getOwedEarnings(context: ServerContext, userId: string): Promise<{owedCents: number; isAccountReady: boolean}> {
   const {upcomingCents, waitingCents, heldCents, accountStatus} = await getPayoutBalances(context, userId);
-  const futureBookings = await listFutureBookings(context, {userId, cause: 'account_deleted'});
+  const untransferredCents = upcomingCents + waitingCents + heldCents;
+  const futureBookings = untransferredCents > 0 ? await listFutureBookings(context, {userId, cause: 'account_deleted'}) : [];
   const futureCents = sumBy(futureBookings, ({trainerId, earningsCents}) => (trainerId === userId ? earningsCents : 0));
-  return {owedCents: upcomingCents + waitingCents + heldCents - futureCents, isAccountReady: accountStatus === 'ready'};
+  return {owedCents: untransferredCents - futureCents, isAccountReady: accountStatus === 'ready'};
 }
 
 export const payoutAccountData: AccountDataHandler = {

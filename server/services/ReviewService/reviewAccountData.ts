@@ -1,10 +1,15 @@
 import {formatCount} from '@repside/contract/text';
-import {and, eq, inArray, isNotNull, isNull, or, type SQL} from 'drizzle-orm';
+import {and, count, eq, inArray, isNotNull, isNull, or, type Placeholder, type SQL, sql} from 'drizzle-orm';
+import {cacheStatement, getOnlyRow} from '#server/db/queries';
 import {reviewReports, reviews} from '#server/db/schema/reviews';
 import {type AccountDataHandler} from '#server/services/AccountService/AccountDataHandler';
 
 /** Reviews that the user wrote, or that describe the user's sessions. */
-const buildOwnReviewCondition = (userId: string): SQL | undefined => or(eq(reviews.authorId, userId), eq(reviews.athleteId, userId));
+const buildOwnReviewCondition = (userId: string | Placeholder): SQL | undefined => or(eq(reviews.authorId, userId), eq(reviews.athleteId, userId));
+
+const getCountStatement = cacheStatement((db) => db.select({reviewCount: count()}).from(reviews)
+  .where(and(buildOwnReviewCondition(sql.placeholder('userId')), isNull(reviews.hiddenAt)))
+  .prepare('count_own_reviews'));
 
 export const reviewAccountData: AccountDataHandler = {
   async exportData({db}, userId) {
@@ -18,7 +23,7 @@ export const reviewAccountData: AccountDataHandler = {
   },
 
   async describeDeletion({db}, userId) {
-    const reviewCount = await db.$count(reviews, and(buildOwnReviewCondition(userId), isNull(reviews.hiddenAt)));
+    const {reviewCount} = getOnlyRow(await getCountStatement(db).execute({userId}));
     return reviewCount > 0 ? [`${formatCount(reviewCount, 'review')} will be removed.`] : [];
   },
 

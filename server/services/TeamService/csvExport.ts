@@ -1,7 +1,9 @@
-import {formatInstant} from '@repside/contract/formatTime';
+import {formatMinuteOfDay} from '@repside/contract/formatTime';
 import {EVENT_KIND_LABELS, EVENT_SIDE_LABELS, getFirstDate, getLastDate, hasClockTime} from '@repside/contract/teamEvents';
 import {type CsvKind, VENUE_TIME_ZONE_LABELS} from '@repside/contract/teams';
+import {getMinuteOfDay} from '@repside/contract/time';
 import {eq} from 'drizzle-orm';
+import {memoize} from 'es-toolkit';
 import {type TeamEventRow, teamEvents} from '#server/db/schema/teams';
 import {formatCsv} from '#server/rules/formatCsv';
 import {type ServerContext} from '#server/ServerContext';
@@ -28,7 +30,9 @@ const ROSTER_COLUMNS: CsvColumns<PlayerRecord> = {
   Absent: (player) => player.absentCount,
 };
 
-const formatTimeCell = (event: TeamEventRow, instant: Date): string => (hasClockTime(event) ? formatInstant(instant, 'time', event.timeZone) : '');
+const formatTime = memoize(formatMinuteOfDay);
+
+const formatTimeCell = (event: TeamEventRow, instant: Date): string => (hasClockTime(event) ? formatTime(getMinuteOfDay(instant, event.timeZone)) : '');
 
 const SCHEDULE_COLUMNS: CsvColumns<TeamEventRow> = {
   Date: getFirstDate,

@@ -1,5 +1,6 @@
 import {type JoinTeamInput} from '@repside/contract/inputs/teams';
-import {and, eq, isNull} from 'drizzle-orm';
+import {and, eq, isNull, sql} from 'drizzle-orm';
+import {cacheStatement} from '#server/db/queries';
 import {users} from '#server/db/schema/accounts';
 import {teamMembers, type TeamRow, teams} from '#server/db/schema/teams';
 import {createFieldError} from '#server/RequestError';
@@ -20,12 +21,15 @@ const ADDRESS_CODE_LIMIT: RateLimit = {name: 'team-code-address', maxCount: 300,
 
 type InvitingTeam = TeamRow & {coachName: string; logoUrl: string | null};
 
+const getTeamStatement = cacheStatement((db) => db.select({team: teams, coachName: users.name}).from(teams)
+  .innerJoin(users, eq(users.id, teams.coachId))
+  .where(and(eq(teams.inviteCode, sql.placeholder('code')), isNull(teams.archivedAt)))
+  .prepare('get_team_by_code'));
+
 export async function getTeamByCode(context: ServerContext, viewer: Viewer, code: string, ipAddress: string): Promise<InvitingTeam> {
   await consumeRateLimit(context, USER_CODE_LIMIT, viewer.id);
   await consumeRateLimit(context, ADDRESS_CODE_LIMIT, ipAddress);
-  const [row] = await context.db.select({team: teams, coachName: users.name}).from(teams)
-    .innerJoin(users, eq(users.id, teams.coachId))
-    .where(and(eq(teams.inviteCode, code), isNull(teams.archivedAt)));
+  const [row] = await getTeamStatement(context.db).execute({code});
   if (!row) throw createFieldError('code', 'No team has that code. Ask the coach for the current one.');
   return {...row.team, coachName: row.coachName, logoUrl: buildImageUrl(row.team.logoImageId)};
 }

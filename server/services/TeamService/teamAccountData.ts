@@ -1,4 +1,5 @@
-import {and, eq, inArray, isNull, ne, type SQL, sql} from 'drizzle-orm';
+import {and, eq, inArray, isNull, ne, type Placeholder, type SQL, sql} from 'drizzle-orm';
+import {cacheStatement} from '#server/db/queries';
 import {activities, identities, users} from '#server/db/schema/accounts';
 import {
   calendarFeeds, teamAnnouncementReads, teamAnnouncements, teamEventResponses, teamEvents, teamMembers, type TeamRow, teams, teamStaff,
@@ -10,8 +11,13 @@ import {writeArchivedState} from './teamLifecycle';
 import {publishTeamChange} from './teamNotices';
 import {transferTeam} from './teamStaff';
 
-const buildUserTeamCondition = (userIds: string[]): SQL =>
+const buildUserTeamCondition = (userIds: (string | Placeholder)[]): SQL =>
   sql`teams.id in (select team_id from team_staff where user_id in ${userIds} union select team_id from team_members where user_id in ${userIds})`;
+
+const getActiveTeamsStatement = cacheStatement((db) => db.select().from(teams)
+  .where(and(buildUserTeamCondition([sql.placeholder('userId')]), isNull(teams.archivedAt)))
+  .orderBy(teams.name)
+  .prepare('list_user_teams'));
 
 /** The assistant who has been on the team longest. */
 async function findSuccessor({db}: ServerContext, team: TeamRow): Promise<{id: string; name: string} | undefined> {
@@ -48,7 +54,7 @@ async function exportData({db}: ServerContext, userId: string): Promise<Record<s
 }
 
 async function describeDeletion(context: ServerContext, userId: string): Promise<string[]> {
-  const activeTeams = await context.db.select().from(teams).where(and(buildUserTeamCondition([userId]), isNull(teams.archivedAt))).orderBy(teams.name);
+  const activeTeams = await getActiveTeamsStatement(context.db).execute({userId});
   return Promise.all(activeTeams.map(async (team) => {
     if (team.coachId !== userId) return `The account leaves ${team.name}.`;
     const successor = await findSuccessor(context, team);

@@ -1,13 +1,18 @@
-import {and, eq, isNull} from 'drizzle-orm';
+import {and, eq, isNull, sql} from 'drizzle-orm';
 import {pick} from 'es-toolkit';
+import {cacheStatement} from '#server/db/queries';
 import {trainerProfiles} from '#server/db/schema/trainers';
 import {auditEntries, type DocumentRow, verificationDocuments} from '#server/db/schema/verification';
 import {type ServerContext} from '#server/ServerContext';
 import {type AccountDataHandler} from '#server/services/AccountService/AccountDataHandler';
 import {decryptFields, removePages} from './documentStorage';
 
-const listAllDocuments = ({db}: ServerContext, userId: string): Promise<DocumentRow[]> =>
-  db.select().from(verificationDocuments).where(eq(verificationDocuments.trainerId, userId)).orderBy(verificationDocuments.sequenceNumber);
+const getDocumentsStatement = cacheStatement((db) => db.select().from(verificationDocuments)
+  .where(eq(verificationDocuments.trainerId, sql.placeholder('userId')))
+  .orderBy(verificationDocuments.sequenceNumber)
+  .prepare('list_all_documents'));
+
+const listAllDocuments = ({db}: ServerContext, userId: string): Promise<DocumentRow[]> => getDocumentsStatement(db).execute({userId});
 
 export const verificationAccountData: AccountDataHandler = {
   async exportData(context, userId) {

@@ -1,11 +1,16 @@
 import {formatCount} from '@repside/contract/text';
-import {and, eq, getTableColumns} from 'drizzle-orm';
+import {and, count, eq, getTableColumns, sql} from 'drizzle-orm';
 import {pick} from 'es-toolkit';
+import {cacheStatement, getOnlyRow} from '#server/db/queries';
 import {userBlocks, videoLikes, videoReports, videos} from '#server/db/schema/videos';
 import {type AccountDataHandler} from '#server/services/AccountService/AccountDataHandler';
 import {listBlockedAuthors} from './userBlocks';
 import {removeAllVideoFiles} from './videoFiles';
 import {buildMediaUrls} from './videoMedia';
+
+const getCountStatement = cacheStatement((db) => db.select({videoCount: count()}).from(videos)
+  .where(and(eq(videos.authorId, sql.placeholder('userId')), eq(videos.status, 'published')))
+  .prepare('count_own_videos'));
 
 // There is no `deactivateUser`: every read checks that the author is still visible.
 export const videoAccountData: AccountDataHandler = {
@@ -25,7 +30,7 @@ export const videoAccountData: AccountDataHandler = {
   },
 
   async describeDeletion({db}, userId) {
-    const videoCount = await db.$count(videos, and(eq(videos.authorId, userId), eq(videos.status, 'published')));
+    const {videoCount} = getOnlyRow(await getCountStatement(db).execute({userId}));
     return videoCount > 0 ? [`${formatCount(videoCount, 'published clip')} will be hidden at once, then erased with the account.`] : [];
   },
 
