@@ -1,12 +1,11 @@
 import {execFile} from 'node:child_process';
-import {randomBytes} from 'node:crypto';
 import path from 'node:path';
 import {promisify} from 'node:util';
 import {expect, onTestFinished, test} from 'vitest';
-import {buildDatabaseUrl, createDatabase, dropDatabase} from '#dev/localDatabase';
 import {setUpSampleStack} from '#test/server/access/sampleRecords';
 import {TEST_START} from '#test/server/support/setUpStack';
 import {startTestStack} from '#test/support/startTestStack';
+import {restoreDump} from './restoreDump';
 
 const runProgram = promisify(execFile);
 const stack = setUpSampleStack();
@@ -16,11 +15,8 @@ async function restoreFromBackup() {
   const {DATABASE_URL, MEDIA_DIRECTORY} = stack.context.settings;
   const dataDirectory = path.dirname(MEDIA_DIRECTORY);
   const dumpFile = path.join(dataDirectory, 'repside.dump');
-  const databaseName = `repside_restored_${randomBytes(6).toString('hex')}`;
   await runProgram('pg_dump', ['--format=custom', `--file=${dumpFile}`, DATABASE_URL]);
-  await createDatabase(databaseName);
-  onTestFinished(() => dropDatabase(databaseName));
-  await runProgram('pg_restore', ['--exit-on-error', '--no-owner', `--dbname=${buildDatabaseUrl(databaseName)}`, dumpFile]);
+  const databaseName = await restoreDump(dumpFile);
   const restored = await startTestStack({template: {databaseName, dataDirectory}, frozenAt: TEST_START, environment: {PROCESS_ROLE: 'api'}});
   onTestFinished(() => restored.stop());
   return restored;
