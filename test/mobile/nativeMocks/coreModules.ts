@@ -14,6 +14,14 @@ jest.mock('expo-localization', () => ({getCalendars: () => [{timeZone: 'America/
 jest.mock('expo-linking', () => ({createURL: () => 'repside://', openURL: jest.fn(), openSettings: jest.fn()}));
 jest.mock('react-native-nitro-image', () => ({NitroImage: 'NitroImage'}));
 
+// TanStack Form polls for its devtools for five seconds, which keeps a Jest worker from exiting.
+jest.mock('@tanstack/devtools-event-client', () => ({
+  EventClient: class {
+    emit = () => {};
+    on = () => () => {};
+  },
+}));
+
 // FlashList draws no rows without native layout.
 jest.mock('@shopify/flash-list', () => ({FlashList: require('react-native').FlatList}));
 
