@@ -19,7 +19,7 @@ interface SheetProps {
 const TOP_MARGIN = 40;
 
 const Backdrop: FC<BottomSheetBackdropProps> = (props) => <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} />;
-const Background: FC<BottomSheetBackgroundProps> = ({style}) => <View style={style} className="rounded-t-lg bg-card" />;
+const Background: FC<BottomSheetBackgroundProps> = ({style}) => <View style={style} className="rounded-t-lg border border-b-0 border-fill bg-card" />;
 const Handle: FC = () => <View className="items-center py-8"><View className="h-4 w-40 rounded-full bg-fill" /></View>;
 
 /** Open while mounted: `{isOpen && <Sheet onClose={() => setIsOpen(false)} />}`. Its children render in a portal, outside the screen's contexts. */
