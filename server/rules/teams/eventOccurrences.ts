@@ -61,3 +61,12 @@ export function applyTournamentEdit(game: EventValues, before: EventValues, afte
 
 export const isWithinTournament = (game: EventTiming, tournament: EventTiming): boolean =>
   getFirstDate(game) >= getFirstDate(tournament) && getFirstDate(game) <= getLastDate(tournament);
+
+/** Sets `tournamentId` on each game whose date lies within exactly one tournament in `events`. */
+export function linkTournamentGames<Event extends EventTiming & {id: string}>(events: Event[]): (Event & {tournamentId: string | null})[] {
+  const tournaments = events.filter(({kind}) => kind === 'tournament');
+  return events.map((event) => {
+    const [match, secondMatch] = event.kind === 'game' ? tournaments.filter((tournament) => isWithinTournament(event, tournament)) : [];
+    return {...event, tournamentId: match && !secondMatch ? match.id : null};
+  });
+}

@@ -23,8 +23,9 @@ export const isSamePlayer = (left: PlayerIdentity, right: PlayerIdentity): boole
  * that names one of `siblings` is never selected, and neither is one of several that fit equally.
  */
 export function findMatchingInvitation<T extends PlayerIdentity>(invitations: T[], athlete: PlayerIdentity, siblings: PlayerIdentity[]): T | undefined {
-  const byName = invitations.find((invitation) => hasSameFirstName(invitation, athlete));
-  if (byName) return byName;
+  const byFirstName = invitations.filter((invitation) => hasSameFirstName(invitation, athlete));
+  if (byFirstName.length > 1) return byFirstName.find((invitation) => isSamePlayer(invitation, athlete));
+  if (byFirstName.length === 1) return byFirstName[0];
   const unnamed = invitations.filter((invitation) => !siblings.some((sibling) => hasSameFirstName(invitation, sibling)));
   const byBirthDate = unnamed.filter((invitation) => hasSameBirthDate(invitation, athlete));
   const candidates = byBirthDate.length > 0 ? byBirthDate : unnamed.filter((invitation) => !invitation.birthDate);

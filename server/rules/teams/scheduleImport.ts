@@ -1,9 +1,11 @@
+import {tzOffset} from '@date-fns/tz';
 import {formatInstant} from '@repside/contract/formatTime';
 import {EMPTY_EVENT_INPUT, type EventInput, eventInputSchema} from '@repside/contract/inputs/teamEvents';
 import {
   DEFAULT_EVENT_MINUTES, type EventKind, type EventNaming, formatClockTime, formatEventStart, formatEventTitle, hasClockTime,
 } from '@repside/contract/teamEvents';
 import {VENUE_TIME_ZONE_LABELS, VENUE_TIME_ZONES, type VenueTimeZone} from '@repside/contract/teams';
+import {type LocalDate} from '@repside/contract/time';
 import {pick, startCase} from 'es-toolkit';
 import {type CsvLayout, evaluateRow, type ImportRow, readCsvRows, RowError} from './csvTable';
 import {type DateOrder, detectDateOrder, extractTimeText, parseDateCell, parseDurationCell, parseTimeCell} from './csvValues';
@@ -42,8 +44,14 @@ const LAYOUT: CsvLayout<keyof typeof HEADINGS> = {
 
 const ZONES_BY_INITIAL: Record<string, VenueTimeZone> = {e: 'America/New_York', c: 'America/Chicago', m: 'America/Denver', p: 'America/Los_Angeles'};
 
-function parseTimeZone(text: string): VenueTimeZone {
+function hasMountainDaylightTime(date: LocalDate): boolean {
+  const midday = new Date(`${date}T19:00:00Z`);
+  return tzOffset('America/Denver', midday) !== tzOffset('America/Phoenix', midday);
+}
+
+function parseTimeZone(text: string, date: LocalDate): VenueTimeZone {
   const key = normalizeForMatching(text);
+  if (key === 'mst' && hasMountainDaylightTime(date)) throw new RowError(`On this date, “${text}” could mean two times an hour apart. Write Mountain or Arizona.`);
   const timeZone = /^[ecmp][sd]?t$/.test(key)
     ? ZONES_BY_INITIAL[key.charAt(0)]
     : VENUE_TIME_ZONES.find((zone) => key === normalizeForMatching(zone) || key.startsWith(normalizeForMatching(VENUE_TIME_ZONE_LABELS[zone])));
@@ -87,15 +95,16 @@ function parseTimes(cells: Cells): Partial<EventInput> {
 function parseEvent(cells: Cells, dateOrder: DateOrder, teamTimeZone: VenueTimeZone, now: Date): EventValues {
   if (!cells.date) throw new RowError('The date is missing');
   const times = parseTimes(cells);
+  const date = parseDateCell(cells.date, dateOrder, now);
   const result = eventInputSchema.safeParse({
     ...EMPTY_EVENT_INPUT,
     ...pick(cells, ['title', 'opponent', 'locationName', 'locationAddress', 'uniform', 'notes']),
     ...times,
     kind: inferKind(cells, !times.isTimeTbd),
     side: parseSide(cells.side),
-    date: parseDateCell(cells.date, dateOrder, now),
+    date,
     lastDate: cells.lastDate && parseDateCell(cells.lastDate, dateOrder, now),
-    timeZone: cells.timeZone ? parseTimeZone(cells.timeZone) : teamTimeZone,
+    timeZone: cells.timeZone ? parseTimeZone(cells.timeZone, date) : teamTimeZone,
   });
   if (!result.success) throw new RowError(result.error.issues.map(({path, message}) => `${startCase(String(path[0]))}: ${message}`).join('. '));
   return buildEventValues(result.data);

@@ -1,9 +1,10 @@
+import {randomUUID} from 'node:crypto';
 import {type CsvKind} from '@repside/contract/teams';
 import {formatCount} from '@repside/contract/text';
 import {and, eq, inArray} from 'drizzle-orm';
 import {teamEvents, type TeamRow} from '#server/db/schema/teams';
 import {type ImportRow} from '#server/rules/teams/csvTable';
-import {type EventValues} from '#server/rules/teams/eventOccurrences';
+import {type EventValues, linkTournamentGames} from '#server/rules/teams/eventOccurrences';
 import {evaluateRosterFile, type InvitedPlayer} from '#server/rules/teams/rosterImport';
 import {evaluateScheduleFile} from '#server/rules/teams/scheduleImport';
 import {type ServerContext} from '#server/ServerContext';
@@ -53,7 +54,7 @@ export async function importFile(context: ServerContext, viewer: Viewer, request
     }
     const events = listReadyValues(await evaluateSchedule(transaction, team, file));
     if (events.length > 0) {
-      await transaction.db.insert(teamEvents).values(events.map((event) => ({...event, teamId})));
+      await transaction.db.insert(teamEvents).values(linkTournamentGames(events.map((event) => ({...event, teamId, id: randomUUID()}))));
       const message = {title: `${team.name}: ${formatCount(events.length, 'new event')}`, text: 'Open the schedule to say who’s going.'};
       await notifyTeam(transaction, teamId, viewer.id, {...message, type: 'team_schedule_imported', refId: teamId, path: buildTeamPath(teamId, 'events')});
     }

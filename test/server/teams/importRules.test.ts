@@ -80,6 +80,14 @@ describe('a schedule', () => {
     expect(evaluateSchedule('Date,Time\n3/2/2027,6:00')[0].detail).toBe('“6:00” could be morning or evening. Add AM or PM.');
   });
 
+  test('reads MST in winter', () => {
+    expect(evaluateSchedule('Date,Time,Time Zone\n3/2/2027,9:00 AM,MST')[0].value.startAt).toEqual(new Date('2027-03-02T16:00Z'));
+  });
+
+  test('asks whether MST in summer means Mountain or Arizona', () => {
+    expect(evaluateSchedule('Date,Time,Time Zone\n6/5/2027,9:00 AM,MST')[0].detail).toContain('Write Mountain or Arizona');
+  });
+
   test('reads start and end columns', () => {
     const [{value}] = evaluateSchedule('Start_Date,Start_Time,End_Date,End_Time,Title,Location,Event_Type\n3/2/2027,17:00,3/2/2027,19:00,Opener,Gym,Game');
     expect(value).toMatchObject({kind: 'game', title: 'Opener', locationName: 'Gym', endAt: new Date('2027-03-03T01:00Z')});

@@ -91,6 +91,13 @@ test('an exported schedule imports as the same events', async () => {
   expect(await listEvents(otherTeam)).toMatchObject((await listEvents(team)).map((event) => omit(event, ['id', 'teamId'])));
 });
 
+test('an imported game belongs to the file’s tournament on its date', async () => {
+  const rows = ['Date,End Date,Time,Type', '4/3/2027,,9:00 AM,Game', '4/3/2027,4/4/2027,,Tournament', '4/5/2027,,9:00 AM,Game'];
+  await importFile(team, 'schedule', rows.join('\n'));
+  const [tournament, ...games] = await listEvents(team);
+  expect(games.map(({tournamentId}) => tournamentId)).toEqual([tournament.id, null]);
+});
+
 test('an export escapes text that a spreadsheet would run as a formula', async () => {
   await addFamily(team, {name: '=SUM(A1) @Lindqvist'});
   expect(await exportFile('roster')).toContain(`"'=SUM(A1)","'@Lindqvist"`);

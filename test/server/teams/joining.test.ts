@@ -1,7 +1,7 @@
 import {DAY_MS} from '@repside/contract/time';
 import {range} from 'es-toolkit';
 import {beforeEach, expect, test} from 'vitest';
-import {createAccount, createManagedChild} from '#dev/factories/createAccount';
+import {createAccount, createManagedChild, linkGuardian} from '#dev/factories/createAccount';
 import {addTeamPlayer, createSampleTeam} from '#dev/factories/createTeam';
 import {setUpStack} from '#test/server/support/setUpStack';
 import {createTeamHelpers} from './support';
@@ -16,6 +16,7 @@ const invitePlayer = (name, email) => stack.callApi(team.coach, 'POST', `/teams/
 beforeEach(async () => {
   team = await createSampleTeam(stack);
   athlete = await createAccount(stack, {name: 'Noa Hallowell', age: 14});
+  await linkGuardian(stack, await createAccount(stack, {role: 'parent'}), athlete);
 });
 
 test('an invite code has 8 characters and none that look alike', () => {
@@ -71,6 +72,13 @@ test('a child does not claim the invitation of a sibling', async () => {
   await invitePlayer('Zoe Quillfeather', guardian.email);
   await joinTeam(team, guardian, await createManagedChild(stack, guardian, 'Max Quillfeather', 12));
   expect(await listPlayers(team)).toMatchObject([{name: 'Max Quillfeather', status: 'waiting'}, {name: 'Zoe Quillfeather', status: 'unclaimed'}]);
+});
+
+test('a joiner claims their own invitation among two with their first name', async () => {
+  await invitePlayer('Noa Brandvold', athlete.email);
+  await invitePlayer('Noa Hallowell', athlete.email);
+  await joinTeam(team, athlete);
+  expect(await listPlayers(team)).toMatchObject([{name: 'Noa Hallowell', status: 'accepted'}, {name: 'Noa Brandvold', status: 'unclaimed'}]);
 });
 
 test('accepting a joiner merges the unclaimed member of the same name', async () => {
