@@ -8,7 +8,7 @@ export type AgeGroup = (typeof AGE_GROUPS)[number];
 
 export const TEAM_CREATOR_ROLES = ['coach', 'trainer', 'facility'] as const;
 
-/** A viewer's relation to a team. `member` and `waiting` also cover the guardians of such players. */
+/** A viewer's relation to a team. `member` and `waiting` also cover the guardians of such players. A minor who would be its only reader is `waiting`. */
 export const TEAM_ROLES = ['head', 'assistant', 'member', 'waiting'] as const;
 export type TeamRole = (typeof TEAM_ROLES)[number];
 

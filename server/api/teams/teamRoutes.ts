@@ -54,6 +54,7 @@ export const teamRoutes: Route[] = [
       team: teamSchema,
       events: z.array(teamEventSchema),
       announcement: z.object({id: z.string(), text: z.string(), isPinned: z.boolean()}).nullable(),
+      loneMinorName: z.string().nullable(),
     }).meta({id: 'TeamDashboard'}),
     handle: ({context, viewer, params}) => getTeamDashboard(context, viewer, params.id),
   }),

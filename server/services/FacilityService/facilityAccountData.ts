@@ -4,8 +4,8 @@ import {facilities, facilityBlocks, facilityHours, facilityLinks, facilitySpaces
 import {type ServerContext} from '#server/ServerContext';
 import {type AccountDataHandler} from '#server/services/AccountService/AccountDataHandler';
 import {deleteFacility} from './facilityDetails';
-import {deleteLink} from './linkChanges';
-import {listOwnedFacilities, lockFacility} from './ownedFacilities';
+import {deleteTrainerLinks} from './linkChanges';
+import {listOwnedFacilities} from './ownedFacilities';
 
 /** Matches the user's links as a trainer, and invitations to their e-mail address. */
 function buildUserLinkCondition({db}: ServerContext, userId: string): SQL | undefined {
@@ -37,10 +37,7 @@ export const facilityAccountData: AccountDataHandler = {
 
   async deactivateUser(transaction, userId) {
     for (const {id} of await listOwnedFacilities(transaction, userId)) await deleteFacility(transaction, userId, id);
-    for (const link of await transaction.db.select().from(facilityLinks).where(eq(facilityLinks.trainerId, userId)).orderBy(facilityLinks.facilityId)) {
-      const facility = await lockFacility(transaction, link.facilityId);
-      if (facility) await deleteLink(transaction, facility, link, link.status === 'linked' ? 'trainer_deleted' : undefined);
-    }
+    await deleteTrainerLinks(transaction, userId, 'trainer_deleted');
   },
 
   // Facility and space rows stay, blanked, because other people's bookings refer to them.

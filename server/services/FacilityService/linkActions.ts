@@ -5,11 +5,13 @@ import {identities, users} from '#server/db/schema/accounts';
 import {type FacilityLinkRow, facilityLinks, type FacilityRow} from '#server/db/schema/facilities';
 import {trainerProfiles} from '#server/db/schema/trainers';
 import {createFieldError, RequestError, requireRecord} from '#server/RequestError';
+import {isMinor} from '#server/rules/accountStatus';
 import {runTransaction, type ServerContext} from '#server/ServerContext';
 import {type Viewer} from '#server/services/AuthService/sessions';
 import {enqueueMail} from '#server/services/MailService/mailDelivery';
 import {consumeRateLimit, type RateLimit} from '#server/services/RateLimitService/rateLimits';
 import {buildListedTrainerCondition} from '#server/services/TrainerService/listedTrainers';
+import {findUserByEmail} from '#server/services/UserService/findUserByEmail';
 import {activateLink, deleteLink, type LinkEvent, sendLinkNotice} from './linkChanges';
 import {lockFacility, lockOwnedFacility} from './ownedFacilities';
 
@@ -65,12 +67,14 @@ async function completeLink(transaction: ServerContext, facility: FacilityRow, t
   return 'linked';
 }
 
-/** The owner sees the same result whether or not `email` has an account. */
+/** The owner sees the same result whether or not `email` has an account. A minor's address gets no mail. */
 async function inviteByEmail(transaction: ServerContext, facility: FacilityRow, email: string, trainer: TrainerAccount | undefined): Promise<void> {
   const existing = await findLink(transaction, eq(facilityLinks.facilityId, facility.id), eq(facilityLinks.invitedEmail, email));
   if (existing) throw createFieldError('handle', 'You’ve already invited that address');
   await insertPendingLink(transaction, {facilityId: facility.id, invitedEmail: email, status: 'invited'});
   if (trainer) return sendLinkNotice(transaction, facility, trainer.id, 'invited');
+  const user = await findUserByEmail(transaction, email);
+  if (user && isMinor(user, transaction.clock.now())) return;
   await enqueueMail(transaction, {
     to: email,
     subject: `${facility.name} invited you to train there`,

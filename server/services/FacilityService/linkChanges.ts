@@ -9,7 +9,7 @@ import {sendNotice} from '#server/services/NoticeService/sendNotice';
 import {publishChange} from '#server/services/RealtimeService/publishEvents';
 import {getUser} from '#server/services/UserService/getAccount';
 import {buildTrainerLinkCondition} from './linkViews';
-import {formatAddress} from './ownedFacilities';
+import {formatAddress, lockFacility} from './ownedFacilities';
 
 interface NoticeFacts {
   facility: string;
@@ -60,6 +60,10 @@ const LINK_NOTICES = {
     recipient: 'owner',
     buildContent: ({facility, trainer}) => [`${trainer} is no longer on Repside`, `Their upcoming sessions at ${facility} are cancelled.`],
   },
+  trainer_suspended: {
+    recipient: 'owner',
+    buildContent: ({facility, trainer}) => [`${trainer} no longer trains at ${facility}`, 'Repside has unlinked them and cancelled their upcoming sessions.'],
+  },
   facility_deleted: {
     recipient: 'trainer',
     buildContent: ({facility, sessions}) => [`${facility} is no longer on Repside`, `Families can no longer book you there. ${sessions}`],
@@ -106,4 +110,16 @@ export async function deleteLink(transaction: ServerContext, facility: FacilityR
   await transaction.db.delete(trainingLocations).where(and(eq(trainingLocations.facilityId, facility.id), eq(trainingLocations.trainerId, trainerId)));
   if (event) await sendLinkNotice(transaction, facility, trainerId, event);
   else await publishChange(transaction, [facility.ownerId, trainerId]);
+}
+
+/** Removes every link, invitation and request of `trainerId`. The owners of linked facilities get the notice of `event`. */
+export async function deleteTrainerLinks(transaction: ServerContext, trainerId: string, event: 'trainer_deleted' | 'trainer_suspended'): Promise<void> {
+  const {db} = transaction;
+  const isTrainerLink = eq(facilityLinks.trainerId, trainerId);
+  for (const {facilityId} of await db.select().from(facilityLinks).where(isTrainerLink).orderBy(facilityLinks.facilityId)) {
+    const facility = await lockFacility(transaction, facilityId);
+    // Read again under the lock, because an acceptance replaces the row.
+    const [link] = await db.select().from(facilityLinks).where(and(isTrainerLink, eq(facilityLinks.facilityId, facilityId)));
+    if (facility && link) await deleteLink(transaction, facility, link, link.status === 'linked' ? event : undefined);
+  }
 }

@@ -10,7 +10,7 @@ import {type ServerContext} from '#server/ServerContext';
 import {type Viewer} from '#server/services/AuthService/sessions';
 import {consumeRateLimit, type RateLimit} from '#server/services/RateLimitService/rateLimits';
 import {listAcceptedPlayers} from '#server/services/TeamService/teamAccess';
-import {notifyStaff, notifyUsers, publishTeamChange} from '#server/services/TeamService/teamNotices';
+import {notifyStaff, publishTeamChange, sendTeamNotices} from '#server/services/TeamService/teamNotices';
 import {buildEventMessage, runEventTransaction} from './eventTransaction';
 
 const ANSWER_LIMIT: RateLimit = {name: 'team-event-answer', maxCount: 300, windowMinutes: 60};
@@ -74,10 +74,12 @@ export function remindUnanswered(context: ServerContext, viewer: Viewer, eventId
       throw new RequestError('rate_limited', 'They were reminded less than an hour ago');
     }
     const players = (await listPlayerAnswers(transaction, event)).filter(({answer}) => !answer);
-    for (const {userId, name} of players) {
-      const message = buildEventMessage(team, event, 'Please answer', `Is ${getFirstName(name)} going?`);
-      await notifyUsers(transaction, [userId], {...message, type: 'team_event_reminder', refId: userId});
-    }
+    await sendTeamNotices(transaction, team.id, players.map(({userId, name}) => ({
+      ...buildEventMessage(team, event, 'Please answer', `Is ${getFirstName(name)} going?`),
+      type: 'team_event_reminder',
+      refId: userId,
+      userIds: [userId],
+    })));
     await transaction.db.update(teamEvents).set({remindedAt: now}).where(eq(teamEvents.id, eventId));
     return {remindedCount: players.length};
   });

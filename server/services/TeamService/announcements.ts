@@ -10,7 +10,6 @@ import {type Viewer} from '#server/services/AuthService/sessions';
 import {buildImageUrl} from '#server/services/PhotoService/images';
 import {consumeRateLimit, type RateLimit} from '#server/services/RateLimitService/rateLimits';
 import {publishChange} from '#server/services/RealtimeService/publishEvents';
-import {assertNotPrivateMessage} from './assertNotPrivateMessage';
 import {buildPlayerPage, IS_PLAYER_AFTER_CURSOR, type Player, PLAYER_COLUMNS, PLAYER_PAGE_ORDER} from './playerPages';
 import {listAcceptedPlayers, requireTeamRole, runTeamTransaction} from './teamAccess';
 import {buildTeamPath, notifyTeam, publishTeamChange} from './teamNotices';
@@ -82,7 +81,6 @@ export async function listAnnouncements(context: ServerContext, viewer: Viewer, 
 export async function postAnnouncement(context: ServerContext, viewer: Viewer, teamId: string, input: AnnouncementInput): Promise<{id: string}> {
   await consumeRateLimit(context, POST_LIMIT, viewer.id);
   return runTeamTransaction(context, {viewer, teamId}, async (transaction, team) => {
-    await assertNotPrivateMessage(transaction, teamId, viewer.id);
     const values = {...input, teamId, authorId: viewer.id, createdAt: transaction.clock.now()};
     const {id} = getOnlyRow(await transaction.db.insert(teamAnnouncements).values(values).returning());
     const message = {title: `News from ${team.name}`, text: input.text};

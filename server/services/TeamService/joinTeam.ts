@@ -12,8 +12,8 @@ import {buildImageUrl} from '#server/services/PhotoService/images';
 import {consumeRateLimit, type RateLimit} from '#server/services/RateLimitService/rateLimits';
 import {requireHouseholdAthlete} from '#server/services/UserService/household';
 import {assertRosterCapacity, listUnclaimedMembers} from './playerInvitations';
-import {lockTeam} from './teamAccess';
-import {buildTeamPath, notifyStaff, notifyUsers, publishTeamChange} from './teamNotices';
+import {assertTeamActive, lockTeam} from './teamAccess';
+import {buildTeamPath, notifyStaff, notifyUser, publishTeamChange} from './teamNotices';
 
 const USER_CODE_LIMIT: RateLimit = {name: 'team-code-user', maxCount: 20, windowMinutes: 60};
 // Allows a whole club to join from one gym's network.
@@ -50,7 +50,7 @@ export async function joinTeam(context: ServerContext, viewer: Viewer, input: Jo
 
   await runTransaction(context, async (transaction) => {
     const {db, clock} = transaction;
-    await lockTeam(transaction, team.id);
+    assertTeamActive(await lockTeam(transaction, team.id));
     if (await db.$count(teamMembers, and(eq(teamMembers.teamId, team.id), eq(teamMembers.userId, athlete.id))) > 0) return;
 
     const invitations = (await listUnclaimedMembers(transaction, team.id)).filter(({invitedEmail}) => invitedEmail && emails.includes(invitedEmail));
@@ -67,7 +67,7 @@ export async function joinTeam(context: ServerContext, viewer: Viewer, input: Jo
     const staffText = invitation ? 'They took the place you saved for them.' : 'Accept them to share the schedule and the roster.';
     const familyText = invitation ? 'The schedule, roster and news are ready.' : 'You’ll see the schedule once a coach accepts.';
     await notifyStaff(transaction, team.id, viewer.id, {...notice, text: staffText, path: buildTeamPath(team.id, 'roster')});
-    await notifyUsers(transaction, [athlete.id], {...notice, text: familyText, path: buildTeamPath(team.id)});
+    await notifyUser(transaction, team.id, athlete.id, {...notice, text: familyText, path: buildTeamPath(team.id)});
     await publishTeamChange(transaction, team.id);
   });
   return {teamId: team.id};

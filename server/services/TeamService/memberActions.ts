@@ -6,10 +6,12 @@ import {requireRecord} from '#server/RequestError';
 import {isSamePlayer} from '#server/rules/teams/playerMatching';
 import {type ServerContext} from '#server/ServerContext';
 import {type Viewer} from '#server/services/AuthService/sessions';
+import {publishChange} from '#server/services/RealtimeService/publishEvents';
 import {getUser} from '#server/services/UserService/getAccount';
+import {listGuardianIds} from '#server/services/UserService/household';
 import {listUnclaimedMembers} from './playerInvitations';
 import {runTeamTransaction} from './teamAccess';
-import {buildTeamPath, notifyStaff, notifyUsers, publishTeamChange} from './teamNotices';
+import {buildTeamPath, notifyStaff, notifyUser, publishTeamChange} from './teamNotices';
 
 async function getMember({db}: ServerContext, memberId: string): Promise<TeamMemberRow> {
   const [member] = await db.select().from(teamMembers).where(eq(teamMembers.id, memberId));
@@ -33,7 +35,7 @@ export async function acceptMember(context: ServerContext, viewer: Viewer, membe
 
     const title = `${athlete.name} is on ${team.name}`;
     const text = 'The schedule, roster and news are ready.';
-    await notifyUsers(transaction, [userId], {type: 'team_accepted', refId: userId, title, text, path: buildTeamPath(teamId)});
+    await notifyUser(transaction, teamId, userId, {type: 'team_accepted', refId: userId, title, text, path: buildTeamPath(teamId)});
     await publishTeamChange(transaction, teamId);
   });
 }
@@ -52,18 +54,18 @@ export async function removeMember(context: ServerContext, viewer: Viewer, membe
   await runTeamTransaction(context, {viewer, teamId, minimumRole: 'waiting', allowArchived: true}, async (transaction, team) => {
     const ownPlayer = team.householdPlayers.find((player) => player.memberId === memberId);
     if (!team.isStaff) requireRecord(ownPlayer, 'player');
-    // Published before the deletion, so that it still reaches the member's household.
     await publishTeamChange(transaction, teamId);
     const [member] = await transaction.db.delete(teamMembers).where(eq(teamMembers.id, memberId)).returning();
     if (!member?.userId) return;
 
     const {id, name} = await getUser(transaction, member.userId);
+    await publishChange(transaction, [id, ...await listGuardianIds(transaction, id)]);
     if (ownPlayer) {
       const message = {title: `${name} left ${team.name}`, text: 'They are no longer on the roster.'};
       await notifyStaff(transaction, teamId, viewer.id, {...message, type: 'team_left', refId: id, path: buildTeamPath(teamId, 'roster')});
     } else {
       const title = `${name} ${member.status === 'waiting' ? 'wasn’t added to' : 'was removed from'} ${team.name}`;
-      await notifyUsers(transaction, [id], {type: 'team_removed', refId: id, title, text: 'If that’s a mistake, talk to the coach.', path: '/my-teams'});
+      await notifyUser(transaction, teamId, id, {type: 'team_removed', refId: id, title, text: 'If that’s a mistake, talk to the coach.', path: '/my-teams'});
     }
   });
 }

@@ -8,6 +8,7 @@ import {compact, uniq} from 'es-toolkit';
 import {users} from '#server/db/schema/accounts';
 import {type TeamMemberRow, teamMembers, type TeamRow} from '#server/db/schema/teams';
 import {createFieldError, RequestError} from '#server/RequestError';
+import {isMinor} from '#server/rules/accountStatus';
 import {isSamePlayer, type PlayerIdentity} from '#server/rules/teams/playerMatching';
 import {type InvitedPlayer} from '#server/rules/teams/rosterImport';
 import {type ServerContext} from '#server/ServerContext';
@@ -16,7 +17,7 @@ import {enqueueMail} from '#server/services/MailService/mailDelivery';
 import {consumeRateLimit, type RateLimit} from '#server/services/RateLimitService/rateLimits';
 import {findUserByEmail} from '#server/services/UserService/findUserByEmail';
 import {runTeamTransaction} from './teamAccess';
-import {notifyUsers, publishTeamChange} from './teamNotices';
+import {notifyUser, publishTeamChange} from './teamNotices';
 
 const MAX_ROSTER_SIZE = 300;
 
@@ -39,23 +40,30 @@ export async function listUnclaimedMembers({db}: ServerContext, teamId: string):
 
 /** A claimed member is listed twice, because the account's name can differ from the one that the coach entered. */
 export async function listRosterIdentities({db}: ServerContext, teamId: string): Promise<PlayerIdentity[]> {
-  const rows = await db.select({member: teamMembers, user: {name: users.name, birthDate: users.birthDate}}).from(teamMembers)
+  const {invitedName, invitedBirthDate} = teamMembers;
+  const rows = await db.select({invitedName, invitedBirthDate, user: {name: users.name, birthDate: users.birthDate}}).from(teamMembers)
     .leftJoin(users, eq(users.id, teamMembers.userId))
     .where(eq(teamMembers.teamId, teamId));
-  return rows.flatMap(({member, user}) => compact([user, member.invitedName ? {name: member.invitedName, birthDate: member.invitedBirthDate} : null]));
+  return rows.flatMap((row) => compact([row.user, row.invitedName ? {name: row.invitedName, birthDate: row.invitedBirthDate} : null]));
 }
 
 interface InvitationMessage {
-  refId: string;
+  teamId: string;
   title: string;
   text: string;
+  /** Replaces `text` for a minor's account, when `text` quotes something that the coach wrote for this address only. */
+  minorText?: string;
   path: string;
 }
 
 /** Sends a notice when `email` has an account, and a plain e-mail otherwise. Locked and deleted users get neither. The sender cannot tell which. */
 export async function deliverInvitation(transaction: ServerContext, email: string, message: InvitationMessage): Promise<void> {
   const user = await findUserByEmail(transaction, email);
-  if (user) return notifyUsers(transaction, [user.id], {...message, type: 'team_invitation'});
+  if (user) {
+    const {teamId, title, path, minorText} = message;
+    const text = minorText && isMinor(user, transaction.clock.now()) ? minorText : message.text;
+    return notifyUser(transaction, teamId, user.id, {type: 'team_invitation', refId: teamId, title, text, path});
+  }
   await enqueueMail(transaction, {
     to: email,
     subject: message.title,
@@ -81,12 +89,14 @@ export async function insertUnclaimedMembers(transaction: ServerContext, viewer:
   })));
 
   const emails = uniq(compact(players.map(({email}) => email)));
+  const buildText = (names: string): string => `${viewer.name} saved a place for ${names}. The team code is ${formatInviteCode(team.inviteCode)}.`;
   for (const email of emails) {
     const names = nameListFormat.format(players.filter((player) => player.email === email).map(({name}) => getFirstName(name)));
     await deliverInvitation(transaction, email, {
-      refId: team.id,
+      teamId: team.id,
       title: `Join ${team.name}`,
-      text: `${viewer.name} saved a place for ${names}. The team code is ${formatInviteCode(team.inviteCode)}.`,
+      text: buildText(names),
+      minorText: buildText('you'),
       path: buildJoinPath(team.inviteCode),
     });
   }

@@ -5,6 +5,7 @@ import {type TeamRow, teams} from '#server/db/schema/teams';
 import {RequestError, requireRecord} from '#server/RequestError';
 import {runTransaction, type ServerContext} from '#server/ServerContext';
 import {buildVisibleUserCondition} from '#server/services/UserService/userVisibility';
+import {buildLoneMinorCondition} from './loneMinors';
 
 /** The viewer, or a child of theirs, on a team. */
 interface HouseholdPlayer {
@@ -14,6 +15,7 @@ interface HouseholdPlayer {
   birthDate: string;
   timeZone: string;
   isAccepted: boolean;
+  isLoneMinor: boolean;
 }
 
 type TeamAccessRow = TeamRow & {isStaff: boolean; householdPlayers: HouseholdPlayer[]; playerCount: number};
@@ -35,7 +37,7 @@ export const TEAM_ACCESS_COLUMNS = {
   householdPlayers: sql<HouseholdPlayer[]>`(
     select coalesce(json_agg(json_build_object(
       'memberId', member.id, 'athleteId', users.id, 'name', users.name, 'birthDate', users.birth_date, 'timeZone', users.time_zone,
-      'isAccepted', member.status = 'accepted') order by users.name), '[]')
+      'isAccepted', member.status = 'accepted', 'isLoneMinor', ${buildLoneMinorCondition(sql.placeholder('now'))}) order by users.name), '[]')
     from team_members member join users on users.id = member.user_id
     where member.team_id = teams.id and member.user_id = any(${HOUSEHOLD_IDS}) and ${buildVisibleUserCondition(sql.placeholder('now'))})`,
   playerCount: sql<number>`(select count(*)::int from team_members where team_id = teams.id and status = 'accepted')`,
@@ -49,7 +51,9 @@ const getTeamStatement = cacheStatement((db) =>
 
 const getTeamListStatement = cacheStatement((db) => db.select(TEAM_ACCESS_COLUMNS).from(teams).where(IS_VIEWER_TEAM).prepare('list_team_access'));
 
-export const listAcceptedPlayers = (team: TeamAccessRow): HouseholdPlayer[] => team.householdPlayers.filter((player) => player.isAccepted);
+/** The players of the viewer's household through whom the viewer may read the team. */
+export const listAcceptedPlayers = (team: TeamAccessRow): HouseholdPlayer[] =>
+  team.householdPlayers.filter((player) => player.isAccepted && !player.isLoneMinor);
 
 function findTeamRole(row: TeamAccessRow, viewer: ViewerId): TeamRole | undefined {
   if (row.isStaff) return row.coachId === viewer.id ? 'head' : 'assistant';

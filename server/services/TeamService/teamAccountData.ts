@@ -1,4 +1,4 @@
-import {and, eq, inArray, isNull, ne, type Placeholder, type SQL, sql} from 'drizzle-orm';
+import {and, eq, inArray, isNull, type Placeholder, type SQL, sql} from 'drizzle-orm';
 import {cacheStatement} from '#server/db/queries';
 import {activities, identities, users} from '#server/db/schema/accounts';
 import {
@@ -7,9 +7,8 @@ import {
 } from '#server/db/schema/teams';
 import {runTransaction, type ServerContext} from '#server/ServerContext';
 import {type AccountDataHandler} from '#server/services/AccountService/AccountDataHandler';
-import {writeArchivedState} from './teamLifecycle';
+import {findSuccessor, replaceHeadCoach} from './staffRemoval';
 import {publishTeamChange} from './teamNotices';
-import {transferTeam} from './teamStaff';
 
 const buildUserTeamCondition = (userIds: (string | Placeholder)[]): SQL =>
   sql`teams.id in (select team_id from team_staff where user_id in ${userIds} union select team_id from team_members where user_id in ${userIds})`;
@@ -18,15 +17,6 @@ const getActiveTeamsStatement = cacheStatement((db) => db.select().from(teams)
   .where(and(buildUserTeamCondition([sql.placeholder('userId')]), isNull(teams.archivedAt)))
   .orderBy(teams.name)
   .prepare('list_user_teams'));
-
-/** The assistant who has been on the team longest. */
-async function findSuccessor({db}: ServerContext, team: TeamRow): Promise<{id: string; name: string} | undefined> {
-  const [successor] = await db.select({id: users.id, name: users.name}).from(teamStaff)
-    .innerJoin(users, eq(users.id, teamStaff.userId))
-    .where(and(eq(teamStaff.teamId, team.id), ne(users.id, team.coachId), isNull(users.deletedAt)))
-    .orderBy(teamStaff.joinedAt, users.id);
-  return successor;
-}
 
 async function exportData({db}: ServerContext, userId: string): Promise<Record<string, unknown>> {
   const {status, jerseyNumber, position, contactPhone, joinedAt} = teamMembers;
@@ -69,11 +59,7 @@ const lockUserTeams = ({db}: ServerContext, userIds: string[]): Promise<TeamRow[
 async function removeUserFromTeams(transaction: ServerContext, userId: string): Promise<void> {
   const {db} = transaction;
   const lockedTeams = await lockUserTeams(transaction, [userId]);
-  for (const team of lockedTeams.filter(({coachId}) => coachId === userId)) {
-    const successor = await findSuccessor(transaction, team);
-    if (successor) await transferTeam(transaction, team, successor.id);
-    else await writeArchivedState(transaction, team, true);
-  }
+  for (const team of lockedTeams.filter(({coachId}) => coachId === userId)) await replaceHeadCoach(transaction, team);
   const announcements = await db.delete(teamAnnouncements).where(eq(teamAnnouncements.authorId, userId)).returning();
   await db.delete(teamStaff).where(eq(teamStaff.userId, userId));
   await db.delete(teamMembers).where(eq(teamMembers.userId, userId));

@@ -1,5 +1,6 @@
 import {randomInt} from 'node:crypto';
 import {type TeamInput} from '@repside/contract/inputs/teams';
+import {getFirstName} from '@repside/contract/people';
 import {INVITE_CODE_ALPHABET, INVITE_CODE_LENGTH} from '@repside/contract/teams';
 import {and, eq, isNull} from 'drizzle-orm';
 import {getOnlyRow} from '#server/db/queries';
@@ -8,6 +9,8 @@ import {RequestError} from '#server/RequestError';
 import {runTransaction, type ServerContext} from '#server/ServerContext';
 import {type Viewer} from '#server/services/AuthService/sessions';
 import {assertImageOwner} from '#server/services/PhotoService/images';
+import {assertNotSuspended} from './assertNotSuspended';
+import {findLoneMinorMember} from './loneMinors';
 import {runTeamTransaction} from './teamAccess';
 import {buildTeamPath, notifyTeam, publishTeamChange} from './teamNotices';
 
@@ -21,20 +24,32 @@ async function generateInviteCode(context: ServerContext): Promise<string> {
 
 export async function createTeam(context: ServerContext, viewer: Viewer, input: TeamInput): Promise<TeamRow> {
   if (input.logoImageId) await assertImageOwner(context, input.logoImageId, viewer.id);
-  if (await context.db.$count(teams, and(eq(teams.coachId, viewer.id), isNull(teams.archivedAt))) >= MAX_ACTIVE_TEAMS) {
-    throw new RequestError('conflict', `You can run ${MAX_ACTIVE_TEAMS} teams at once. Archive one first.`);
-  }
   const values = {...input, coachId: viewer.id, inviteCode: await generateInviteCode(context), createdAt: context.clock.now()};
-  return runTransaction(context, async ({db}) => {
+  return runTransaction(context, async (transaction) => {
+    const {db} = transaction;
+    await assertNotSuspended(transaction, viewer.id);
+    if (await db.$count(teams, and(eq(teams.coachId, viewer.id), isNull(teams.archivedAt))) >= MAX_ACTIVE_TEAMS) {
+      throw new RequestError('conflict', `You can run ${MAX_ACTIVE_TEAMS} teams at once. Archive one first.`);
+    }
     const team = getOnlyRow(await db.insert(teams).values(values).returning());
     await db.insert(teamStaff).values({teamId: team.id, userId: viewer.id, joinedAt: team.createdAt});
     return team;
   });
 }
 
+/** A lone minor still sees the team's name and logo, so a change to either would be a private message. */
+async function assertIdentityChangeAllowed(transaction: ServerContext, teamId: string): Promise<void> {
+  const minor = await findLoneMinorMember(transaction, teamId, ['waiting', 'accepted']);
+  if (!minor) return;
+  const nextStep = 'You can change them once their parent, an assistant or another player is on the team.';
+  throw new RequestError('conflict', `Only ${getFirstName(minor.name)} would see a new name or logo. ${nextStep}`);
+}
+
 export function updateTeam(context: ServerContext, viewer: Viewer, teamId: string, input: TeamInput): Promise<void> {
   return runTeamTransaction(context, {viewer, teamId, minimumRole: 'head'}, async (transaction, team) => {
-    if (input.logoImageId && input.logoImageId !== team.logoImageId) await assertImageOwner(transaction, input.logoImageId, viewer.id);
+    const newLogoId = input.logoImageId === team.logoImageId ? null : input.logoImageId;
+    if (newLogoId) await assertImageOwner(transaction, newLogoId, viewer.id);
+    if (newLogoId || input.name !== team.name) await assertIdentityChangeAllowed(transaction, teamId);
     await transaction.db.update(teams).set(input).where(eq(teams.id, teamId));
     await publishTeamChange(transaction, teamId);
   });
@@ -47,7 +62,7 @@ export function regenerateInviteCode(context: ServerContext, viewer: Viewer, tea
   });
 }
 
-export async function writeArchivedState(transaction: ServerContext, team: TeamRow, isArchived: boolean): Promise<void> {
+async function writeArchivedState(transaction: ServerContext, team: TeamRow, isArchived: boolean): Promise<void> {
   if (isArchived === (team.archivedAt !== null)) return;
   await transaction.db.update(teams).set({archivedAt: isArchived ? transaction.clock.now() : null}).where(eq(teams.id, team.id));
   const message = isArchived

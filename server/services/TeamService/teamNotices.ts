@@ -1,16 +1,29 @@
 import {and, eq, sql} from 'drizzle-orm';
-import {compact} from 'es-toolkit';
+import {compact, difference} from 'es-toolkit';
+import {z} from 'zod';
 import {teamMembers, teamStaff} from '#server/db/schema/teams';
 import {type ServerContext} from '#server/ServerContext';
-import {type Notice, sendNotice} from '#server/services/NoticeService/sendNotice';
+import {defineJobType, enqueueJob} from '#server/services/JobService/jobQueue';
+import {type Notice, sendNotice, sendNotices} from '#server/services/NoticeService/sendNotice';
 import {publishChange} from '#server/services/RealtimeService/publishEvents';
+import {listLoneMinors} from './loneMinors';
 
 type TeamNotice = Omit<Notice, 'userIds' | 'category'>;
 
+export const publishTeamChangeJob = defineJobType('publish_team_change', z.object({teamId: z.uuid()}));
+
 export const buildTeamPath = (teamId: string, section?: 'roster' | 'events' | 'news'): string => `/teams/${teamId}${section ? `?section=${section}` : ''}`;
 
-export const notifyUsers = (transaction: ServerContext, userIds: (string | null)[], notice: TeamNotice): Promise<void> =>
-  sendNotice(transaction, {...notice, category: 'teams', userIds: compact(userIds)});
+/** Every notice from a team to anyone but its staff goes through this function, which omits lone minors. */
+export async function sendTeamNotices(transaction: ServerContext, teamId: string, notices: Omit<Notice, 'category'>[]): Promise<void> {
+  const isAddressee = sql`users.id = any(${sql.param(notices.flatMap(({userIds}) => userIds))})`;
+  const loneMinorIds = (await listLoneMinors(transaction, teamId, isAddressee)).map(({id}) => id);
+  await sendNotices(transaction, notices.map((notice) => ({...notice, category: 'teams', userIds: difference(notice.userIds, loneMinorIds)})));
+}
+
+/** Notifies `userId` and their guardians. */
+export const notifyUser = (transaction: ServerContext, teamId: string, userId: string, notice: TeamNotice): Promise<void> =>
+  sendTeamNotices(transaction, teamId, [{...notice, userIds: [userId]}]);
 
 async function listStaffIds({db}: ServerContext, teamId: string): Promise<string[]> {
   const rows = await db.select().from(teamStaff).where(eq(teamStaff.teamId, teamId));
@@ -19,21 +32,25 @@ async function listStaffIds({db}: ServerContext, teamId: string): Promise<string
 
 /** Notifies the team's coaches, except `actorId`. */
 export async function notifyStaff(transaction: ServerContext, teamId: string, actorId: string | null, notice: TeamNotice): Promise<void> {
-  await notifyUsers(transaction, (await listStaffIds(transaction, teamId)).filter((id) => id !== actorId), notice);
+  await sendNotice(transaction, {...notice, category: 'teams', userIds: (await listStaffIds(transaction, teamId)).filter((id) => id !== actorId)});
 }
 
 /** Notifies accepted players, their guardians and the coaches other than `actorId`. */
 export async function notifyTeam(transaction: ServerContext, teamId: string, actorId: string, notice: TeamNotice): Promise<void> {
-  const players = await transaction.db.select().from(teamMembers).where(and(eq(teamMembers.teamId, teamId), eq(teamMembers.status, 'accepted')));
-  const userIds = [...players.map(({userId}) => userId), ...await listStaffIds(transaction, teamId)];
-  await notifyUsers(transaction, userIds.filter((id) => id !== actorId), notice);
+  const players = await transaction.db.select({userId: teamMembers.userId}).from(teamMembers)
+    .where(and(eq(teamMembers.teamId, teamId), eq(teamMembers.status, 'accepted')));
+  const userIds = [...compact(players.map(({userId}) => userId)), ...await listStaffIds(transaction, teamId)];
+  await sendTeamNotices(transaction, teamId, [{...notice, userIds: userIds.filter((id) => id !== actorId)}]);
 }
 
-/** Makes the open apps of the team's coaches, players and guardians refetch, without a notice. */
-export async function publishTeamChange(transaction: ServerContext, teamId: string): Promise<void> {
-  const {rows} = await transaction.db.execute<{id: string}>(sql`
+/** Makes the open apps of the team's coaches, players and guardians refetch, without a notice. A job does it, outside the team's lock. */
+export const publishTeamChange = (transaction: ServerContext, teamId: string): Promise<void> =>
+  enqueueJob(transaction, publishTeamChangeJob, {teamId}, {isUrgent: true});
+
+export async function deliverTeamChange(context: ServerContext, {teamId}: {teamId: string}): Promise<void> {
+  const {rows} = await context.db.execute<{id: string}>(sql`
     select user_id as id from team_staff where team_id = ${teamId}
     union select user_id from team_members where team_id = ${teamId} and user_id is not null
     union select guardian_id from guardianships join team_members on user_id = child_id where team_id = ${teamId}`);
-  await publishChange(transaction, rows.map(({id}) => id));
+  await publishChange(context, rows.map(({id}) => id));
 }

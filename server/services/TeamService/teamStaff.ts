@@ -8,9 +8,10 @@ import {runTransaction, type ServerContext} from '#server/ServerContext';
 import {type Viewer} from '#server/services/AuthService/sessions';
 import {consumeRateLimit} from '#server/services/RateLimitService/rateLimits';
 import {getUser} from '#server/services/UserService/getAccount';
+import {assertNotSuspended} from './assertNotSuspended';
 import {calculateInvitationExpiry, deliverInvitation, INVITATION_LIMIT} from './playerInvitations';
 import {assertTeamActive, lockTeam, runTeamTransaction} from './teamAccess';
-import {buildTeamPath, notifyStaff, notifyTeam, notifyUsers} from './teamNotices';
+import {buildTeamPath, notifyStaff, notifyTeam, notifyUser, publishTeamChange} from './teamNotices';
 
 export async function inviteAssistant(context: ServerContext, viewer: Viewer, teamId: string, email: string): Promise<void> {
   await consumeRateLimit(context, INVITATION_LIMIT, viewer.id);
@@ -26,7 +27,7 @@ export async function inviteAssistant(context: ServerContext, viewer: Viewer, te
     await db.insert(teamStaffInvitations).values({...values, teamId, email})
       .onConflictDoUpdate({target: [teamStaffInvitations.teamId, teamStaffInvitations.email], set: values});
     const text = `${viewer.name} invited you to be an assistant coach.`;
-    await deliverInvitation(transaction, email, {refId: teamId, title: `Help coach ${team.name}`, text, path: '/my-teams'});
+    await deliverInvitation(transaction, email, {teamId, title: `Help coach ${team.name}`, text, path: '/my-teams'});
   });
 }
 
@@ -40,6 +41,7 @@ export async function withdrawStaffInvitation(context: ServerContext, viewer: Vi
 export function answerStaffInvitation(context: ServerContext, viewer: Viewer, invitationId: string, status: 'accepted' | 'declined'): Promise<void> {
   return runTransaction(context, async (transaction) => {
     const {db, clock} = transaction;
+    if (status === 'accepted') await assertNotSuspended(transaction, viewer.id);
     const {id, email, status: currentStatus, expiresAt} = teamStaffInvitations;
     const [invitation] = await db.update(teamStaffInvitations).set({status})
       .where(and(eq(id, invitationId), eq(email, viewer.email), eq(currentStatus, 'pending'), gt(expiresAt, clock.now())))
@@ -63,7 +65,8 @@ export function removeAssistant(context: ServerContext, viewer: Viewer, teamId: 
     const [removed] = await transaction.db.delete(teamStaff).where(and(eq(teamStaff.teamId, teamId), eq(teamStaff.userId, userId))).returning();
     const {name} = await getUser(transaction, requireRecord(removed, 'coach').userId);
     const message = {title: `${name} no longer coaches ${team.name}`, text: isSelf ? 'They stepped down.' : `${viewer.name} changed the team’s coaches.`};
-    await notifyUsers(transaction, [isSelf ? team.coachId : userId], {...message, type: 'team_staff_removed', refId: userId, path: '/my-teams'});
+    await notifyUser(transaction, teamId, isSelf ? team.coachId : userId, {...message, type: 'team_staff_removed', refId: userId, path: '/my-teams'});
+    await publishTeamChange(transaction, teamId);
   });
 }
 

@@ -8,6 +8,7 @@ import {type Viewer} from '#server/services/AuthService/sessions';
 import {buildImageUrl} from '#server/services/PhotoService/images';
 import {type EventView, IS_UP_NEXT, listEventsByIds, listUpNextEvents} from '#server/services/TeamEventService/eventViews';
 import {buildVisibleUserCondition} from '#server/services/UserService/userVisibility';
+import {findLoneMinorMember} from './loneMinors';
 import {assignTeamRoles, IS_VIEWER_TEAM, TEAM_ACCESS_COLUMNS, type TeamAccess} from './teamAccess';
 
 interface PreviewPlayer {
@@ -36,6 +37,8 @@ interface TeamDashboard {
   team: TeamSummary;
   events: EventView[];
   announcement: AnnouncementPreview | null;
+  /** For staff: the accepted player who cannot read the team yet. */
+  loneMinorName: string | null;
 }
 
 const ROSTER_PREVIEW_SIZE = 6;
@@ -92,6 +95,7 @@ export async function getTeamDashboard(context: ServerContext, viewer: Viewer, t
   const rows = await getDashboardStatement(context.db).execute({teamId, viewerId: viewer.id, now: context.clock.now()});
   const row = requireRecord(assignTeamRoles(rows, viewer)[0], 'team');
   const team = buildTeamSummary(row);
-  if (row.role === 'waiting') return {team, events: [], announcement: null};
-  return {team, events: await listUpNextEvents(context, row), announcement: row.announcement};
+  if (row.role === 'waiting') return {team, events: [], announcement: null, loneMinorName: null};
+  const loneMinor = row.isStaff && row.playerCount === 1 ? await findLoneMinorMember(context, teamId, ['accepted']) : undefined;
+  return {team, events: await listUpNextEvents(context, row), announcement: row.announcement, loneMinorName: loneMinor?.name ?? null};
 }

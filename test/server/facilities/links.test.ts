@@ -31,6 +31,13 @@ test('an accepted invitation makes the facility one of the trainer’s places', 
   expect(await listFacilityPlaces(trainer)).toMatchObject([{name: 'Lakeline Courts', address: '40 Sample Ave, Austin, TX 78702', facilityId: venue.id}]);
 });
 
+test('an invitation to a minor’s address sends no mail', async () => {
+  const {email} = await createAccount(stack, {age: 15});
+  await venue.callApi('POST', '/invitations', {handle: email});
+  await stack.runDueJobs();
+  expect(stack.mail.listMessagesTo(email)).toEqual([]);
+});
+
 test('the owner accepts a trainer’s request', async () => {
   await stack.callApi(trainer, 'POST', `${venue.url}/link-requests`);
   expect(await listActivityTitles(stack, venue.owner)).toEqual(['Noor Haddad asked to join']);

@@ -8,13 +8,10 @@ import {lockBooking} from '#server/services/BookingService/bookingLocks';
 import {cancelFutureBookings} from '#server/services/BookingService/cancelFutureBookings';
 import {lockFacility} from '#server/services/FacilityService/ownedFacilities';
 import {setUpStack} from '#test/server/support/setUpStack';
+import {waitForLockWaiters} from '#test/server/support/waitForLockWaiters';
 import {createVenue, WEDNESDAY_4_PM, WEDNESDAY_CLOSURE} from './support';
 
 const stack = setUpStack();
-
-const LOCK_WAITERS_QUERY = `select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
-
-const waitForLockWaiters = (count) => expect.poll(async () => (await stack.context.pool.query(LOCK_WAITERS_QUERY)).rowCount, {timeout: 10_000}).toBe(count);
 
 const changeStreet = ({sendRequest, name, description, zip, sports}) =>
   sendRequest('PUT', '', {name, description, zip, sports, logoImageId: null, street: '9 New Rd'});
@@ -34,9 +31,9 @@ test('a request that races a change of address gets the new address', async () =
   const pendingResponses = await runTransaction(stack.context, async (transaction) => {
     await lockFacility(transaction, venue.id);
     const request = venue.requestSession();
-    await waitForLockWaiters(1);
+    await waitForLockWaiters(stack, 1);
     const edit = changeStreet(venue);
-    await waitForLockWaiters(2);
+    await waitForLockWaiters(stack, 2);
     return [request, edit];
   });
   const [{body: booking, athlete}] = await Promise.all(pendingResponses);
@@ -51,7 +48,7 @@ test('a change of address does not deadlock with a bulk cancellation', async () 
   const {edit} = await runTransaction(stack.context, async (transaction) => {
     await lockBooking(transaction, firstById.id);
     const pendingEdit = changeStreet(venue);
-    await waitForLockWaiters(1);
+    await waitForLockWaiters(stack, 1);
     await cancelFutureBookings(transaction, {userId: venue.trainer.id, cause: 'trainer_suspended'});
     return {edit: pendingEdit};
   });

@@ -42,7 +42,7 @@ describe('teams', () => {
     await createManagedChild(stack, guardian, 'Mia Vance', 11);
     await invitePlayer(team, 'Mia Vance', guardian.email);
     await joinTeam(team, teen);
-    expect(await listPlayers(team)).toMatchObject([{name: 'Mia Vance', status: 'unclaimed'}, {name: 'Noa Vance', status: 'waiting'}]);
+    expect(await listPlayers(team)).toMatchObject([{name: 'Noa Vance', status: 'waiting'}, {name: 'Mia Vance', status: 'unclaimed'}]);
   });
 
   test('a child’s download lists the announcements recorded as seen', async () => {

@@ -38,6 +38,7 @@ test('only the invited address can accept', async () => {
 });
 
 test('a minor cannot become an assistant', async () => {
+  await addFamily(team);
   expect((await inviteAndAccept(await createAccount(stack, {age: 17}))).status).toBe(403);
 });
 
