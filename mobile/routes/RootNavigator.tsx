@@ -16,6 +16,7 @@ import {canOpenScreen, getAccess, type StackParams} from './defineScreen';
 import {createLinkingOptions} from './linking';
 import {SCREENS} from './screens';
 import {StackContainer} from './StackContainer';
+import {TabBarLayout} from './TabBarLayout';
 
 const Stack = createNativeStackNavigator<StackParams>();
 
@@ -46,7 +47,14 @@ export const RootNavigator: FC<PropsWithChildren> = ({children}) => {
           <StackContainer>
             {/* `lastUnhandled` opens a deep link once its screen becomes available, such as after signing in. */}
             <Stack.Navigator UNSTABLE_routeNamesChangeBehavior="lastUnhandled" screenOptions={{headerShown: false}}>
-              {screens.map(({name, component}) => <Stack.Screen key={name} name={name} component={component} />)}
+              {screens.map(({name, component, tabName}) => (
+                <Stack.Screen
+                  key={name}
+                  name={name}
+                  component={component}
+                  layout={tabName && ((screen) => <TabBarLayout selectedName={tabName}>{screen.children}</TabBarLayout>)}
+                />
+              ))}
             </Stack.Navigator>
           </StackContainer>
           {account?.status === 'active' && <MemberOverlays />}

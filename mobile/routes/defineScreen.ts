@@ -31,6 +31,8 @@ export interface ScreenDefinition<Name extends keyof StackParams = keyof StackPa
   /** The deep link and browser path, such as `trainers/:trainerId`. */
   path: string;
   audience: readonly Access[] | 'everyone';
+  /** Keeps the tab bar visible under the screen, with this tab selected. */
+  tabName?: TabName;
   /** Lists the screen in the side menu. The `account` and `about` sections are set apart below the role's links. */
   menu?: {label: string; icon: IconName; section?: 'account' | 'about'};
 }

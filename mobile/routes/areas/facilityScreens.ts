@@ -1,5 +1,6 @@
 import {ROLES} from '@repside/contract/roles';
-import {BlockListScreen} from '@/components/screens/facilities/BlockListScreen/BlockListScreen';
+import {FacilityAvailabilityScreen} from '@/components/screens/facilities/FacilityAvailabilityScreen/FacilityAvailabilityScreen';
+import {FacilityRevenueScreen} from '@/components/screens/facilities/FacilityRevenueScreen/FacilityRevenueScreen';
 import {BlockTimeScreen} from '@/components/screens/facilities/BlockTimeScreen/BlockTimeScreen';
 import {FacilityDetailsScreen, NewFacilityScreen} from '@/components/screens/facilities/FacilityDetailsScreen/FacilityDetailsScreen';
 import {FacilityPageScreen} from '@/components/screens/facilities/FacilityPageScreen/FacilityPageScreen';
@@ -21,7 +22,8 @@ declare module '../defineScreen' {
     FacilityDetails: {facilityId: string};
     FacilityHours: {facilityId: string};
     FacilitySpaces: {facilityId: string};
-    FacilityBlocks: {facilityId: string};
+    FacilityAvailability: {facilityId: string};
+    FacilityRevenue: {facilityId: string};
     BlockTime: {facilityId: string; date?: string};
     FacilityRoster: {facilityId: string; date?: string};
     FacilityTrainers: {facilityId: string};
@@ -45,7 +47,8 @@ export const facilityScreens = [
   defineScreen({name: 'FacilityDetails', component: FacilityDetailsScreen, path: 'facilities/:facilityId/details', audience: OWNERS}),
   defineScreen({name: 'FacilityHours', component: OpeningHoursScreen, path: 'facilities/:facilityId/hours', audience: OWNERS}),
   defineScreen({name: 'FacilitySpaces', component: SpaceListScreen, path: 'facilities/:facilityId/spaces', audience: OWNERS}),
-  defineScreen({name: 'FacilityBlocks', component: BlockListScreen, path: 'facilities/:facilityId/blocks', audience: OWNERS}),
+  defineScreen({name: 'FacilityAvailability', component: FacilityAvailabilityScreen, path: 'facilities/:facilityId/availability', audience: OWNERS}),
+  defineScreen({name: 'FacilityRevenue', component: FacilityRevenueScreen, path: 'facilities/:facilityId/revenue', audience: OWNERS}),
   defineScreen({name: 'BlockTime', component: BlockTimeScreen, path: 'facilities/:facilityId/blocks/new', audience: OWNERS}),
   defineScreen({name: 'FacilityRoster', component: RosterScreen, path: 'facilities/:facilityId/roster', audience: OWNERS}),
   defineScreen({name: 'FacilityTrainers', component: FacilityTrainersScreen, path: 'facilities/:facilityId/trainers', audience: OWNERS}),

@@ -6,6 +6,7 @@ import {AttendanceScreen} from '@/components/screens/teams/AttendanceScreen/Atte
 import {EventEditorScreen} from '@/components/screens/teams/EventEditorScreen/EventEditorScreen';
 import {InvitesScreen} from '@/components/screens/teams/InvitesScreen/InvitesScreen';
 import {JoinTeamScreen} from '@/components/screens/teams/JoinTeamScreen/JoinTeamScreen';
+import {PlayerAvailabilityScreen} from '@/components/screens/teams/PlayerAvailabilityScreen/PlayerAvailabilityScreen';
 import {PlayerInvitationScreen} from '@/components/screens/teams/PlayerInvitationScreen/PlayerInvitationScreen';
 import {TeamEditorScreen} from '@/components/screens/teams/TeamEditorScreen/TeamEditorScreen';
 import {TeamEventScreen} from '@/components/screens/teams/TeamEventScreen/TeamEventScreen';
@@ -34,6 +35,7 @@ declare module '../defineScreen' {
     EventEditor: {teamId: string; eventId?: string; tournamentId?: string};
     TeamEvent: {eventId: string};
     Attendance: {eventId: string};
+    PlayerAvailability: {teamId?: string} | undefined;
   }
 }
 
@@ -48,7 +50,7 @@ export const teamScreens = [
   defineScreen({name: 'Invites', component: InvitesScreen, path: 'invites', audience, menu: {label: 'Invites', icon: 'email-fast-outline'}}),
   defineScreen({name: 'JoinTeam', component: JoinTeamScreen, path: 'join/:code?', audience}),
   defineScreen({name: 'TeamEditor', component: TeamEditorScreen, path: 'team-editor/:teamId?', audience}),
-  defineScreen({name: 'Team', component: TeamScreen, path: 'teams/:teamId', audience}),
+  defineScreen({name: 'Team', component: TeamScreen, path: 'teams/:teamId', audience, tabName: 'Teams'}),
   defineScreen({name: 'TeamSettings', component: TeamSettingsScreen, path: 'teams/:teamId/settings', audience}),
   defineScreen({name: 'TeamImport', component: TeamImportScreen, path: 'teams/:teamId/import/:kind', audience}),
   defineScreen({name: 'TeamTrainers', component: TeamTrainersScreen, path: 'teams/:teamId/trainers', audience}),
@@ -58,4 +60,5 @@ export const teamScreens = [
   defineScreen({name: 'EventEditor', component: EventEditorScreen, path: 'teams/:teamId/event-editor', audience}),
   defineScreen({name: 'TeamEvent', component: TeamEventScreen, path: 'events/:eventId', audience}),
   defineScreen({name: 'Attendance', component: AttendanceScreen, path: 'events/:eventId/attendance', audience}),
+  defineScreen({name: 'PlayerAvailability', component: PlayerAvailabilityScreen, path: 'player-availability/:teamId?', audience: ['coach']}),
 ];

@@ -142,6 +142,16 @@ test('facility: the home narrows to one sport and switches to another facility',
   await expect(gridRows).toHaveCount(1);
 });
 
+test('facility: the owner’s quick actions open their screens', async ({openApp}) => {
+  const page = await openApp('facility');
+  const headings = {Availability: 'Opening hours', Revenue: 'Revenue per day', Videos: 'My videos', Teams: 'Teams', Invites: 'Invites'};
+  for (const [action, heading] of Object.entries(headings)) {
+    await tapButton(page, action);
+    await expect(page.getByRole('heading', {name: heading, exact: true})).toBeVisible();
+    await tapButton(page, 'Back');
+  }
+});
+
 test('facility: an athlete reaches the facility’s page from a trainer’s profile and from a booking', async ({stack, openApp}) => {
   const venue = await createVenue(stack);
   await venue.addTrainer({name: 'Noor Haddad'});

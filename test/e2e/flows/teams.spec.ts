@@ -4,7 +4,7 @@ import {createAccount, createManagedChild, linkGuardian} from '#dev/factories/cr
 import {addTeamPlayer, buildEventInput, createSampleTeam} from '#dev/factories/createTeam';
 import {findText, openMenuLink, tapButton, tapTab} from '../support/actions';
 import {expect, test} from '../support/fixtures';
-import {chooseCsvFile, joinTeamWithCode} from '../support/teamActions';
+import {addNumberedPlayers, chooseCsvFile, joinTeamWithCode} from '../support/teamActions';
 
 const CODE_PATTERN = /^[A-Z0-9]{4} [A-Z0-9]{4}$/;
 
@@ -18,6 +18,7 @@ async function selectChip(page, label, name) {
 async function createTeamWithPlayer(stack) {
   const team = await createSampleTeam(stack);
   const athlete = await createAccount(stack, {name: 'Noa Hallowell', age: 14});
+  await linkGuardian(stack, await createAccount(stack, {role: 'parent'}), athlete);
   await addTeamPlayer(stack, team, athlete);
   return {team, athlete, teamPath: `/teams/${team.id}`};
 }
@@ -108,9 +109,59 @@ test('attendance and a jersey number show on the roster', async ({stack, openApp
   await expect(findText(page, '#00')).toBeVisible();
 });
 
+test('a long roster is searched beyond its first page', async ({stack, openApp}) => {
+  const team = await createSampleTeam(stack);
+  await addNumberedPlayers(stack, team, 32);
+  const page = await openApp(team.coach, `/teams/${team.id}?section=roster`);
+  await page.getByLabel('Find a player').fill('41');
+  await expect(page.getByRole('button', {name: /Player \d\d/})).toHaveText([/Player 41/]);
+});
+
+test('a long roster loads its next page', async ({stack, openApp}) => {
+  const team = await createSampleTeam(stack);
+  await addNumberedPlayers(stack, team, 32);
+  const page = await openApp(team.coach, `/teams/${team.id}?section=roster`);
+  await tapButton(page, 'Show more');
+  await expect(page.getByRole('button', {name: /Player \d\d/})).toHaveCount(32);
+});
+
+test('attendance covers every page of a long roster', async ({stack, openApp}) => {
+  const team = await createSampleTeam(stack);
+  const members = await addNumberedPlayers(stack, team, 32);
+  const event = await stack.callApi(team.coach, 'POST', `/teams/${team.id}/events`, buildEventInput(stack, {date: '2026-01-06'}));
+  const page = await openApp(team.coach, `/events/${event.id}/attendance`);
+  await expect(findText(page, 'Save · 0 of 32 here')).toBeVisible();
+  for (const name of ['All here', 'Save · 32 of 32 here']) await tapButton(page, name);
+  await expect(findText(page, 'Who’s going')).toBeVisible();
+  expect(await stack.callApi(team.coach, 'GET', `/team-members/${members.at(-1).id}`)).toMatchObject({presentCount: 1});
+});
+
+test('the tab bar of a team opened by a link leads to the coach’s home', async ({stack, openApp}) => {
+  const team = await createSampleTeam(stack);
+  const page = await openApp(team.coach, `/teams/${team.id}`);
+  await expect(page.getByRole('tab', {name: 'Teams', selected: true})).toBeVisible();
+  await tapTab(page, 'Home');
+  await expect(findText(page, `@${team.coach.username}`)).toBeVisible();
+});
+
+test('the Teams tab leads from a team opened on the home to the list of teams', async ({stack, openApp}) => {
+  const page = await openApp((await createSampleTeam(stack)).coach);
+  await tapButton(page, /^Lakeway Lynx/);
+  await expect(page.getByRole('tab', {name: 'Roster'})).toBeVisible();
+  await tapTab(page, 'Teams');
+  await expect(page.getByRole('heading', {name: 'Teams'})).toBeVisible();
+});
+
+test('a coach reminds players from the Availability quick action', async ({stack, openApp}) => {
+  const {team, teamPath} = await createTeamWithPlayer(stack);
+  await stack.callApi(team.coach, 'POST', `${teamPath}/events`, buildEventInput(stack));
+  const page = await openApp(team.coach);
+  for (const name of ['Availability', 'Remind 1']) await tapButton(page, name);
+  await expect(findText(page, 'Reminded 1 player')).toBeVisible();
+});
+
 test('an announcement reaches a player live and is then marked as seen', async ({stack, openApp}) => {
   const {team, athlete, teamPath} = await createTeamWithPlayer(stack);
-  await linkGuardian(stack, await createAccount(stack, {role: 'parent'}), athlete);
   const page = await openApp(athlete, `${teamPath}?section=news`);
   await expect(findText(page, 'No news yet')).toBeVisible();
   const coachPage = await openApp(team.coach, `${teamPath}?section=news`);

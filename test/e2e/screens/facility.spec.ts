@@ -30,6 +30,13 @@ test('metrics', async ({openApp}) => {
   await captureScreen(page, 'facility-heat-map');
 });
 
+test('revenue', async ({openApp}) => {
+  const page = await openApp('facility');
+  await tapButton(page, 'Revenue');
+  await findText(page, 'Revenue per day').waitFor();
+  await captureScreen(page, 'facility-revenue');
+});
+
 test('trainers', async ({openApp}) => {
   const page = await openApp('facility', '/facility');
   await tapTab(page, 'Trainers');
@@ -82,7 +89,7 @@ test('blocked time', async ({stack, openApp}) => {
   const page = await openApp('facility', '/facility');
   await tapButton(page, 'Facility set-up');
   await tapButton(page, /^Closures/);
-  await captureScreen(page, 'facility-blocks');
+  await captureScreen(page, 'facility-availability');
   await tapButton(page, 'Block time');
   await page.getByRole('checkbox', {name: 'Cage 1'}).click();
   await page.getByLabel('All day').click();
@@ -108,6 +115,23 @@ test('a new owner', async ({stack, openApp}) => {
   await captureScreen(page, 'facility-home-empty');
   await tapTab(page, 'Facility');
   await captureScreen(page, 'facility-tab-empty');
+});
+
+test('a new facility', async ({stack, openApp}) => {
+  const owner = await createAccount(stack, {role: 'facility', username: 'northside'});
+  const details = {name: 'Northside Hoops', street: '12 Sample Rd', zip: '78702', description: '', logoImageId: null, sports: ['basketball']};
+  await stack.callApi(owner, 'POST', '/facilities', details);
+  const page = await openApp(owner);
+  await findText(page, '1 of 4 done').waitFor();
+  await captureScreen(page, 'facility-new-home');
+  const buttonNames = {availability: 'Availability', revenue: 'Revenue', invites: 'Invites', spaces: /Add your spaces/, trainers: /Link a trainer/};
+  for (const [screenName, buttonName] of Object.entries(buttonNames)) {
+    await tapButton(page, buttonName);
+    await captureScreen(page, `facility-new-${screenName}`);
+    await tapButton(page, 'Back');
+  }
+  await tapTab(page, 'Bookings');
+  await captureScreen(page, 'facility-new-bookings');
 });
 
 test('long names', async ({stack, openApp}) => {

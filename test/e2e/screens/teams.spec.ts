@@ -3,7 +3,7 @@ import {addTeamPlayer, buildEventInput, createSampleTeam} from '#dev/factories/c
 import {findText, tapButton, tapTab} from '../support/actions';
 import {captureScreen} from '../support/captureScreen';
 import {test} from '../support/fixtures';
-import {chooseCsvFile} from '../support/teamActions';
+import {addNumberedPlayers, chooseCsvFile} from '../support/teamActions';
 
 /** Taps `buttonName`, captures the sheet that opens, and closes it. */
 async function captureSheet(page, buttonName, screenName) {
@@ -30,6 +30,7 @@ test('the coach’s home', async ({openApp}) => {
   await findText(page, 'Invite code').waitFor();
   await captureScreen(page, 'teams-home');
   await captureSheet(page, 'Add event', 'teams-home-team-choice');
+  await captureChildScreen(page, 'Availability', 'teams-availability');
   await captureChildScreen(page, 'Invites', 'teams-invites');
   await captureSheet(page, 'Share the code', 'teams-share-code');
   await captureSheet(page, 'Make a new code', 'teams-new-code');
@@ -109,11 +110,43 @@ test('empty states', async ({stack, openApp}) => {
   const page = await openApp(await createAccount(stack, {role: 'coach'}));
   await findText(page, 'Start your first team').waitFor();
   await captureScreen(page, 'teams-empty-home');
-  await captureChildScreen(page, 'Agenda', 'teams-empty-agenda');
+  await captureChildScreen(page, 'Availability', 'teams-empty-availability');
+  await captureChildScreen(page, 'Invites', 'teams-empty-invites');
   await captureChildScreen(page, 'Create a team', 'teams-editor');
   await tapTab(page, 'Teams');
   await captureScreen(page, 'teams-empty-list');
+  await captureChildScreen(page, 'Agenda', 'teams-empty-agenda');
   await captureChildScreen(page, 'Join a team', 'teams-empty-join');
+});
+
+test('a new team', async ({stack, openApp}) => {
+  const team = await createSampleTeam(stack);
+  const page = await openApp(team.coach, `/teams/${team.id}`);
+  for (const section of ['Overview', 'Roster', 'Events', 'News']) {
+    await tapTab(page, section);
+    await captureScreen(page, `teams-new-${section.toLowerCase()}`);
+  }
+});
+
+test('a lone minor', async ({stack, openApp}) => {
+  const team = await createSampleTeam(stack);
+  const athlete = await createAccount(stack, {name: 'Noa Hallowell', age: 14});
+  await addTeamPlayer(stack, team, athlete);
+  for (const [user, screenName] of [[team.coach, 'teams-lone-minor-coach'], [athlete, 'teams-lone-minor']]) {
+    const page = await openApp(user, `/teams/${team.id}`);
+    await findText(page, team.name).waitFor();
+    await captureScreen(page, screenName);
+  }
+});
+
+test('a long roster', async ({stack, openApp}) => {
+  const team = await createSampleTeam(stack);
+  await addNumberedPlayers(stack, team, 32);
+  const page = await openApp(team.coach, `/teams/${team.id}?section=roster`);
+  await findText(page, 'Players · 32').waitFor();
+  await captureScreen(page, 'teams-roster-search');
+  await findText(page, 'Head coach').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'teams-roster-end');
 });
 
 test('long names', async ({stack, openApp}) => {

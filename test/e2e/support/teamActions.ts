@@ -1,4 +1,7 @@
 import {expect} from '@playwright/test';
+import {range} from 'es-toolkit';
+import {createAccount} from '#dev/factories/createAccount';
+import {addTeamPlayer} from '#dev/factories/createTeam';
 import {findText, tapButton, tapTab} from './actions';
 
 /** Starts on any tab of an athlete or parent, and ends on the team's screen. `childFirstName` picks one of a guardian's children. */
@@ -11,6 +14,10 @@ export async function joinTeamWithCode(page, code, childFirstName) {
   await tapButton(page, 'Join team');
   await expect(page.getByRole('button', {name: 'Team settings'})).toBeVisible();
 }
+
+/** Adds accepted players named `Player 10`, `Player 11` and so on. */
+export const addNumberedPlayers = (stack, team, playerCount) =>
+  Promise.all(range(10, 10 + playerCount).map(async (number) => addTeamPlayer(stack, team, await createAccount(stack, {name: `Player ${number}`, age: 14}))));
 
 /** Starts on the import screen. */
 export async function chooseCsvFile(page, content) {

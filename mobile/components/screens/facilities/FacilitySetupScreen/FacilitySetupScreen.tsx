@@ -38,7 +38,7 @@ const SetupPage: FC<{settings: FacilitySettings}> = ({settings}) => {
           <RowGroup>
             <ListRow icon="clock-outline" title="Opening hours" subtitle={hours} onPress={() => navigation.navigate('FacilityHours', params)} />
             <ListRow icon="view-grid-outline" title="Spaces" subtitle={spaces} onPress={() => navigation.navigate('FacilitySpaces', params)} />
-            <ListRow icon="calendar-lock-outline" title="Closures and blocked time" subtitle={blocks} onPress={() => navigation.navigate('FacilityBlocks', params)} />
+            <ListRow icon="calendar-lock-outline" title="Closures and blocked time" subtitle={blocks} onPress={() => navigation.navigate('FacilityAvailability', params)} />
             <ListRow icon="whistle-outline" title="Trainers" subtitle="Invite, accept or unlink" onPress={() => navigation.navigate('FacilityTrainers', params)} />
           </RowGroup>
         </Card>

@@ -40,10 +40,16 @@ function calculateAxisStep(maxValue: number, minStep: number): number {
 const describeDay = ({date, bookingCount, revenueCents}: MetricDay): string =>
   `${formatLocalDate(date, 'day')} · ${formatCount(bookingCount, 'booking')} · ${formatPrice(revenueCents)}`;
 
+interface TrendChartProps {
+  days: MetricDay[];
+  plotHeight?: number;
+  initialSeries?: keyof typeof SERIES;
+}
+
 /** Daily bookings or session revenue as bars. A tap on a bar shows both values of its day. */
-export const TrendChart: FC<{days: MetricDay[]; plotHeight?: number}> = ({days, plotHeight = 110}) => {
+export const TrendChart: FC<TrendChartProps> = ({days, plotHeight = 110, initialSeries = 'bookingCount'}) => {
   const palette = usePalette();
-  const [seriesKey, setSeriesKey] = useState<keyof typeof SERIES>('bookingCount');
+  const [seriesKey, setSeriesKey] = useState(initialSeries);
   const [selectedDate, setSelectedDate] = useState<string>();
   const {title, minStep, axisWidth, formatTick, other, switchLabel} = SERIES[seriesKey];
   const selectedDay = days.find(({date}) => date === selectedDate);

@@ -1,10 +1,11 @@
+import {useNavigation} from '@react-navigation/native';
 import {useQuery} from '@tanstack/react-query';
 import {type FC, type ReactNode, useState} from 'react';
 import {View} from 'react-native';
 import {Avatar} from '@/components/blocks/Avatar/Avatar';
 import {Badge} from '@/components/blocks/Badge/Badge';
 import {Card} from '@/components/blocks/Card/Card';
-import {EmptyState} from '@/components/blocks/EmptyState/EmptyState';
+import {EmptyState, type EmptyStateProps} from '@/components/blocks/EmptyState/EmptyState';
 import {ListRow} from '@/components/blocks/ListRow/ListRow';
 import {Page} from '@/components/blocks/Page/Page';
 import {QueryView} from '@/components/blocks/QueryView/QueryView';
@@ -13,7 +14,9 @@ import {SegmentedTabs} from '@/components/blocks/SegmentedTabs/SegmentedTabs';
 import {Typography} from '@/components/blocks/Typography/Typography';
 import {listInvitesOptions} from '@/generated/@tanstack/react-query.gen';
 import {type InviteItem} from '@/generated/types.gen';
+import {useMember} from '@/hooks/useAccount';
 import {useOpenPath} from '@/hooks/useOpenPath';
+import {useSelectedFacility} from '@/hooks/useSelectedFacility';
 import {type ScreenProps} from '@/routes/defineScreen';
 import {formatElapsedTime} from '@/utils/displayTime';
 
@@ -31,7 +34,16 @@ const EMPTY_MESSAGES = {
   sent: {title: 'No invites sent', text: 'Invite someone, and you can follow their answer here.'},
 };
 
+/** Replaces `action` with inviting a trainer, once the owner has a facility. */
+const OwnerEmptyState: FC<EmptyStateProps> = (props) => {
+  const navigation = useNavigation();
+  const {facility} = useSelectedFacility();
+  if (!facility) return <EmptyState {...props} />;
+  return <EmptyState {...props} action={{label: 'Invite trainers', onPress: () => navigation.navigate('FacilityTrainers', {facilityId: facility.id})}} />;
+};
+
 export const InvitesScreen: FC<ScreenProps<'Invites'>> = ({navigation}) => {
+  const member = useMember();
   const openPath = useOpenPath();
   const query = useQuery(listInvitesOptions());
   const [chosenDirection, setChosenDirection] = useState<InviteItem['direction']>();
@@ -42,7 +54,8 @@ export const InvitesScreen: FC<ScreenProps<'Invites'>> = ({navigation}) => {
     const invites = allInvites.filter((invite) => invite.direction === direction);
     if (invites.length === 0) {
       const action = {label: 'See your teams', onPress: () => navigation.navigate('TeamList')};
-      return <EmptyState icon="email-fast-outline" {...EMPTY_MESSAGES[direction]} action={action} />;
+      const Empty = member.role === 'facility' ? OwnerEmptyState : EmptyState;
+      return <Empty icon="email-fast-outline" {...EMPTY_MESSAGES[direction]} action={action} />;
     }
     return invites.map(({id, title, subtitle, status, path, createdAt}) => (
       <Card key={id} className="py-2">

@@ -1,8 +1,10 @@
+import {getFirstName} from '@repside/contract/people';
 import {isStaffRole, TEAM_TYPE_LABELS} from '@repside/contract/teams';
 import {useQuery} from '@tanstack/react-query';
 import {type FC, type ReactElement} from 'react';
 import {View} from 'react-native';
 import {Button} from '@/components/blocks/Button/Button';
+import {Callout} from '@/components/blocks/Callout/Callout';
 import {IconButton} from '@/components/blocks/IconButton/IconButton';
 import {Page} from '@/components/blocks/Page/Page';
 import {QueryView} from '@/components/blocks/QueryView/QueryView';
@@ -45,9 +47,18 @@ export const TeamScreen: FC<ScreenProps<'Team'>> = ({navigation, route}) => {
   const renderContent = (): ReactElement => {
     if (!query.data || !team) return <ScrollArea><QueryView query={query}>{() => null}</QueryView></ScrollArea>;
     if (team.role === 'waiting') return <WaitingNotice team={team} />;
+    const {loneMinorName} = query.data;
     return (
       <>
         <View className="z-10 -mb-15 bg-page px-15 pb-10 pt-15"><SegmentedTabs options={SECTIONS} value={section} onChange={openSection} /></View>
+        {loneMinorName && !team.isArchived && (
+          <Callout
+            variant="waiting"
+            className="mx-15 mt-15"
+            title={`${getFirstName(loneMinorName)} can’t see the team yet`}
+            text="A minor is never your only reader. Events and news open to them once their parent, another player or an assistant joins."
+          />
+        )}
         {section === 'overview' && <OverviewSection dashboard={query.data} canManage={canManage} onOpenSection={openSection} />}
         {section === 'roster' && <RosterSection team={team} canManage={canManage} />}
         {section === 'events' && <EventsSection teamId={teamId} canManage={canManage} />}
@@ -59,6 +70,7 @@ export const TeamScreen: FC<ScreenProps<'Team'>> = ({navigation, route}) => {
   return (
     <Page
       isHero
+      leading="back"
       title={team ? <HeroTitle title={team.name} subtitle={formatTeamCategory(team)} badge={TEAM_TYPE_LABELS[team.type]} logoUrl={team.logoUrl} /> : 'Team'}
       actions={team && <IconButton icon="cog-outline" label="Team settings" tone="white" onPress={() => navigation.navigate('TeamSettings', {teamId})} />}
       footer={action && <Button label={action.label} onPress={() => navigation.navigate(action.screenName, {teamId})} />}

@@ -8,7 +8,8 @@ import {TextLink} from '@/components/blocks/TextLink/TextLink';
 import {Typography} from '@/components/blocks/Typography/Typography';
 import {type FacilityPage} from '@/generated/types.gen';
 import {openDirections} from '@/utils/device/openDirections';
-import {formatTimeSpan, summarizeOpeningHours} from '../../shared/formatSchedule';
+import {formatTimeSpan} from '../../shared/formatSchedule';
+import {OpeningHoursList} from '../../shared/OpeningHoursList';
 
 const MAX_LISTED_CLOSURES = 3;
 
@@ -21,12 +22,7 @@ export const VisitCard: FC<{facility: FacilityPage}> = ({facility: {address, des
       {spaces.length > 0 && <View className="flex-row flex-wrap gap-5">{spaces.map(({id, name}) => <Badge key={id} variant="tag" label={name} />)}</View>}
     </Card>
     <Card title="Opening hours" className="gap-6">
-      {summarizeOpeningHours(windows).map(({days, hours}) => (
-        <View key={days} className="flex-row justify-between gap-15">
-          <Typography tone="muted">{days}</Typography>
-          <Typography variant="strong" className="flex-1 text-right">{hours}</Typography>
-        </View>
-      ))}
+      <OpeningHoursList windows={windows} />
       {closures.length > 0 && (
         <Callout
           variant="waiting"

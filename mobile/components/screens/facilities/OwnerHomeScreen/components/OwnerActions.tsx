@@ -8,10 +8,10 @@ export const OwnerActions: FC<{facilityId: string}> = ({facilityId}) => {
     <QuickActions
       actions={[
         {icon: 'calendar-check-outline', label: 'Bookings', onPress: () => navigate('Tabs', {screen: 'Bookings'})},
-        {icon: 'clock-outline', label: 'Hours', onPress: () => navigate('FacilityHours', {facilityId})},
-        {icon: 'calendar-lock-outline', label: 'Block time', onPress: () => navigate('BlockTime', {facilityId})},
-        {icon: 'view-grid-outline', label: 'Spaces', onPress: () => navigate('FacilitySpaces', {facilityId})},
-        {icon: 'whistle-outline', label: 'Trainers', onPress: () => navigate('FacilityTrainers', {facilityId})},
+        {icon: 'clock-outline', label: 'Availability', onPress: () => navigate('FacilityAvailability', {facilityId})},
+        {icon: 'cash-multiple', label: 'Revenue', onPress: () => navigate('FacilityRevenue', {facilityId})},
+        {icon: 'video-outline', label: 'Videos', onPress: () => navigate('MyVideos')},
+        {icon: 'account-group-outline', label: 'Teams', onPress: () => navigate('TeamList')},
         {icon: 'email-fast-outline', label: 'Invites', onPress: () => navigate('Invites')},
       ]}
     />

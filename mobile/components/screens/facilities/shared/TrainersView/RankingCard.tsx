@@ -24,11 +24,12 @@ interface Ranking {
 }
 
 const BY_SESSIONS: Ranking = {label: 'Sessions', getScore: ({current}) => current.bookingCount, describeMetric: describeBookings};
+export const BY_REVENUE: Ranking = {label: 'Revenue', getScore: ({current}) => current.revenueCents, describeMetric: describeRevenue};
 
 const RANKINGS: Ranking[] = [
   BY_SESSIONS,
   {label: 'Hours', getScore: ({current}) => current.bookedMinutes, describeMetric: describeHours},
-  {label: 'Revenue', getScore: ({current}) => current.revenueCents, describeMetric: describeRevenue},
+  BY_REVENUE,
   {label: 'Rating', getScore: ({ratingAvg}) => ratingAvg},
 ];
 
@@ -37,9 +38,16 @@ function describeTrainer({linkId, isListed, sports}: RankedTrainer): string {
   return isListed ? formatSports(sports) : 'Not bookable right now';
 }
 
-export const RankingCard: FC<{facilityId: string; trainers: RankedTrainer[]; dayCount: number}> = ({facilityId, trainers, dayCount}) => {
+interface RankingCardProps {
+  facilityId: string;
+  trainers: RankedTrainer[];
+  dayCount: number;
+  initialRanking?: Ranking;
+}
+
+export const RankingCard: FC<RankingCardProps> = ({facilityId, trainers, dayCount, initialRanking = BY_SESSIONS}) => {
   const navigation = useNavigation();
-  const [ranking, setRanking] = useState(BY_SESSIONS);
+  const [ranking, setRanking] = useState(initialRanking);
   const topScore = Math.max(1, ...trainers.map(ranking.getScore));
 
   const renderTrainer = (trainer: RankedTrainer, index: number): ReactNode => {

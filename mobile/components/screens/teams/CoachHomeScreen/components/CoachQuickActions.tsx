@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {type FC, useState} from 'react';
 import {Icon} from '@/components/blocks/Icon/Icon';
-import {QuickActions} from '@/components/blocks/QuickActions/QuickActions';
+import {type QuickAction, QuickActions} from '@/components/blocks/QuickActions/QuickActions';
 import {RowGroup} from '@/components/blocks/RowGroup/RowGroup';
 import {Sheet} from '@/components/blocks/Sheet/Sheet';
 import {Touchable} from '@/components/blocks/Touchable/Touchable';
@@ -16,19 +16,18 @@ export const CoachQuickActions: FC<{teams: Team[]}> = ({teams}) => {
     setIsChoosingTeam(false);
     navigation.navigate('EventEditor', {teamId});
   };
-  const startEvent = (): void => {
-    if (teams.length > 1) setIsChoosingTeam(true);
-    else if (teams[0]) openEventEditor(teams[0].id);
-    else navigation.navigate('TeamEditor');
-  };
+  const [firstTeam] = teams;
+  const creationAction: QuickAction = firstTeam
+    ? {icon: 'calendar-plus', label: 'Add event', onPress: () => (teams.length > 1 ? setIsChoosingTeam(true) : openEventEditor(firstTeam.id))}
+    : {icon: 'account-multiple-plus-outline', label: 'New team', onPress: () => navigation.navigate('TeamEditor')};
 
   return (
     <>
       <QuickActions
         actions={[
-          {icon: 'calendar-plus', label: 'Add event', onPress: startEvent},
-          {icon: 'calendar-month-outline', label: 'Agenda', onPress: () => navigation.navigate('Agenda')},
           {icon: 'calendar-check-outline', label: 'Bookings', onPress: () => navigation.navigate('Tabs', {screen: 'Bookings'})},
+          {icon: 'clock-outline', label: 'Availability', onPress: () => navigation.navigate('PlayerAvailability', {teamId: firstTeam?.id})},
+          creationAction,
           {icon: 'video-outline', label: 'Videos', onPress: () => navigation.navigate('MyVideos')},
           {icon: 'account-group-outline', label: 'Teams', onPress: () => navigation.navigate('Tabs', {screen: 'Teams'})},
           {icon: 'email-fast-outline', label: 'Invites', onPress: () => navigation.navigate('Invites')},

@@ -1,24 +1,28 @@
 import {useNavigation} from '@react-navigation/native';
 import {useMutation} from '@tanstack/react-query';
 import {type FC, type ReactNode, useState} from 'react';
+import {View} from 'react-native';
+import {Badge} from '@/components/blocks/Badge/Badge';
 import {Button} from '@/components/blocks/Button/Button';
 import {Card} from '@/components/blocks/Card/Card';
 import {ConfirmSheet} from '@/components/blocks/ConfirmSheet/ConfirmSheet';
-import {EmptyState} from '@/components/blocks/EmptyState/EmptyState';
 import {ListRow} from '@/components/blocks/ListRow/ListRow';
 import {Page} from '@/components/blocks/Page/Page';
 import {RowGroup} from '@/components/blocks/RowGroup/RowGroup';
 import {ScrollArea} from '@/components/blocks/ScrollArea/ScrollArea';
 import {TextLink} from '@/components/blocks/TextLink/TextLink';
+import {Typography} from '@/components/blocks/Typography/Typography';
 import {removeFacilityBlockMutation} from '@/generated/@tanstack/react-query.gen';
 import {type FacilityBlock, type FacilitySettings} from '@/generated/types.gen';
 import {type ScreenProps} from '@/routes/defineScreen';
 import {FacilityPageTitle} from '../shared/FacilityPageTitle';
 import {formatTimeSpan} from '../shared/formatSchedule';
+import {OpeningHoursList} from '../shared/OpeningHoursList';
 import {SettingsGate} from '../shared/SettingsGate';
 
-const BlocksPage: FC<{settings: FacilitySettings}> = ({settings}) => {
+const AvailabilityPage: FC<{settings: FacilitySettings}> = ({settings}) => {
   const navigation = useNavigation();
+  const params = {facilityId: settings.id};
   const [blockToRemove, setBlockToRemove] = useState<FacilityBlock>();
   const remove = useMutation({...removeFacilityBlockMutation(), onSettled: () => setBlockToRemove(undefined)});
   const getScope = ({spaceId}: FacilityBlock): string => settings.spaces.find(({id}) => id === spaceId)?.name ?? 'Whole facility';
@@ -33,13 +37,23 @@ const BlocksPage: FC<{settings: FacilitySettings}> = ({settings}) => {
   );
   return (
     <Page
-      title={<FacilityPageTitle title="Closures and blocks" facility={settings} />}
-      footer={<Button icon="plus" label="Block time" onPress={() => navigation.navigate('BlockTime', {facilityId: settings.id})} />}
+      title={<FacilityPageTitle title="Availability" facility={settings} />}
+      footer={<Button icon="plus" label="Block time" onPress={() => navigation.navigate('BlockTime', params)} />}
     >
       <ScrollArea isRefreshable>
-        {settings.blocks.length === 0
-          ? <EmptyState icon="calendar-lock-outline" title="Nothing blocked" text="Close for a holiday, or keep a space for a league night or repairs." />
-          : <Card><RowGroup>{settings.blocks.map(renderBlock)}</RowGroup></Card>}
+        <Card title="Opening hours" trailing={<TextLink label="Edit hours" onPress={() => navigation.navigate('FacilityHours', params)} />} className="gap-6">
+          <OpeningHoursList windows={settings.windows} />
+        </Card>
+        <Card title="Spaces" trailing={<TextLink label="Edit spaces" onPress={() => navigation.navigate('FacilitySpaces', params)} />}>
+          {settings.spaces.length > 0
+            ? <View className="flex-row flex-wrap gap-5">{settings.spaces.map(({id, name}) => <Badge key={id} variant="tag" label={name} />)}</View>
+            : <Typography tone="muted">Add a court, cage or field, so that families can book.</Typography>}
+        </Card>
+        <Card title="Closures and blocked time">
+          {settings.blocks.length > 0
+            ? <RowGroup>{settings.blocks.map(renderBlock)}</RowGroup>
+            : <Typography tone="muted">Nothing is blocked. Close for a holiday, or keep a space for a league night or repairs.</Typography>}
+        </Card>
       </ScrollArea>
       {blockToRemove && (
         <ConfirmSheet
@@ -55,6 +69,6 @@ const BlocksPage: FC<{settings: FacilitySettings}> = ({settings}) => {
   );
 };
 
-export const BlockListScreen: FC<ScreenProps<'FacilityBlocks'>> = ({route}) => (
-  <SettingsGate title="Closures and blocks" facilityId={route.params.facilityId}>{(settings) => <BlocksPage settings={settings} />}</SettingsGate>
+export const FacilityAvailabilityScreen: FC<ScreenProps<'FacilityAvailability'>> = ({route}) => (
+  <SettingsGate title="Availability" facilityId={route.params.facilityId}>{(settings) => <AvailabilityPage settings={settings} />}</SettingsGate>
 );
