@@ -7,6 +7,7 @@ export const AUDIT_ACTIONS = [
   'trainer_reinstated',
   'review_kept',
   'review_hidden',
+  'review_reply_removed',
   'booking_refunded',
   'booking_released',
   'video_restored',

@@ -14,6 +14,9 @@ export const REVIEW_REPORT_REASON_LABELS = {
 export type ReviewReportReason = keyof typeof REVIEW_REPORT_REASON_LABELS;
 export const REVIEW_REPORT_REASONS = Object.keys(REVIEW_REPORT_REASON_LABELS) as ReviewReportReason[];
 
+export const REVIEW_DECISIONS = ['keep', 'hide', 'remove_reply'] as const;
+export type ReviewDecision = (typeof REVIEW_DECISIONS)[number];
+
 const STARS_MESSAGE = 'Choose 1 to 5 stars';
 export const starsSchema = z.int(STARS_MESSAGE).min(1, STARS_MESSAGE).max(5, STARS_MESSAGE);
 

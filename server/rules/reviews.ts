@@ -15,6 +15,8 @@ interface ReviewFacts {
   authorId: string;
   createdAt: Date;
   hiddenAt: Date | null;
+  reply: string | null;
+  replyRemovedAt: Date | null;
 }
 
 const NAME_REPLACEMENT = '[athlete]';
@@ -38,6 +40,8 @@ export const getEditDeadline = (review: ReviewFacts): Date => new Date(review.cr
 
 export const canEditReview = (review: ReviewFacts, userId: string, now: Date): boolean =>
   review.authorId === userId && !review.hiddenAt && now < getEditDeadline(review);
+
+export const hasTrainerReplied = (review: ReviewFacts): boolean => review.reply !== null || review.replyRemovedAt !== null;
 
 const normalizeWord = (word: string): string => deburr(word).toLowerCase();
 

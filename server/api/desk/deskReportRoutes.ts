@@ -1,3 +1,4 @@
+import {REVIEW_DECISIONS} from '@repside/contract/inputs/reviews';
 import {z} from 'zod';
 import {createCursorSchema, createPageSchema, idParamsSchema} from '#server/api/commonSchemas';
 import {defineRoute, type Route} from '#server/api/defineRoute';
@@ -28,7 +29,7 @@ export const deskReportRoutes: Route[] = [
     url: '/desk/reviews/:id/decision',
     audience: ['admin'],
     params: idParamsSchema,
-    body: z.object({decision: z.enum(['keep', 'hide'])}),
+    body: z.object({decision: z.enum(REVIEW_DECISIONS)}),
     handle: ({context, viewer, params, body}) => settleReviewReport(context, viewer.id, params.id, body.decision),
   }),
   defineRoute({

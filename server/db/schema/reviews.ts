@@ -13,6 +13,8 @@ export const reviews = pgTable('reviews', {
   text: text().notNull().default(''),
   specialties: text().array().notNull().default([]),
   reply: text(),
+  /** Set when an admin deletes the reply. The trainer cannot write another. */
+  replyRemovedAt: timestamptz(),
   createdAt: timestamptz().notNull(),
   editedAt: timestamptz(),
   hiddenAt: timestamptz(),

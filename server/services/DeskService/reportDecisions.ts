@@ -1,3 +1,4 @@
+import {type ReviewDecision} from '@repside/contract/inputs/reviews';
 import {formatMoney} from '@repside/contract/money';
 import {runTransaction, type ServerContext} from '#server/ServerContext';
 import {recordAuditEntry} from '#server/services/AuditService/auditLog';
@@ -7,10 +8,12 @@ import {decideReviewReport} from '#server/services/ReviewService/reviewReports';
 import {decideVideoReport} from '#server/services/VideoService/videoModeration';
 import {publishDeskChange} from './admins';
 
-export function settleReviewReport(context: ServerContext, actorId: string, refId: string, decision: 'keep' | 'hide'): Promise<void> {
+const REVIEW_AUDIT_ACTIONS = {keep: 'review_kept', hide: 'review_hidden', remove_reply: 'review_reply_removed'} as const;
+
+export function settleReviewReport(context: ServerContext, actorId: string, refId: string, decision: ReviewDecision): Promise<void> {
   return runTransaction(context, async (transaction) => {
     const {trainerId} = await decideReviewReport(transaction, refId, decision);
-    await recordAuditEntry(transaction, {actorId, refId, subjectUserId: trainerId, action: decision === 'keep' ? 'review_kept' : 'review_hidden'});
+    await recordAuditEntry(transaction, {actorId, refId, subjectUserId: trainerId, action: REVIEW_AUDIT_ACTIONS[decision]});
     await publishDeskChange(transaction);
   });
 }

@@ -3,7 +3,7 @@ import {type Database} from '#server/db/connection';
 import {cacheStatement} from '#server/db/queries';
 import {users} from '#server/db/schema/accounts';
 import {type ReviewRow, reviews} from '#server/db/schema/reviews';
-import {canEditReview, getAuthorLabel, getEditDeadline, type ReviewPerson} from '#server/rules/reviews';
+import {canEditReview, getAuthorLabel, getEditDeadline, hasTrainerReplied, type ReviewPerson} from '#server/rules/reviews';
 import {type ServerContext} from '#server/ServerContext';
 import {type Viewer} from '#server/services/AuthService/sessions';
 
@@ -56,7 +56,7 @@ export function buildReviewView(review: ReviewRow, author: ReviewPerson, viewer:
     authorLabel: getAuthorLabel(review, author),
     isEdited: review.editedAt !== null,
     isOwn: review.authorId === viewer.id,
-    canReply: review.trainerId === viewer.id && reply === null,
+    canReply: review.trainerId === viewer.id && !hasTrainerReplied(review),
     editing: canEditReview(review, viewer.id, now) ? {bookingId: review.bookingId, deadline: getEditDeadline(review)} : null,
   };
 }

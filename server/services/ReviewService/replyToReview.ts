@@ -4,6 +4,7 @@ import {users} from '#server/db/schema/accounts';
 import {reviews} from '#server/db/schema/reviews';
 import {trainerProfiles} from '#server/db/schema/trainers';
 import {RequestError, requireRecord} from '#server/RequestError';
+import {hasTrainerReplied} from '#server/rules/reviews';
 import {runTransaction, type ServerContext} from '#server/ServerContext';
 import {type Viewer} from '#server/services/AuthService/sessions';
 import {sendNotice} from '#server/services/NoticeService/sendNotice';
@@ -26,7 +27,7 @@ export function replyToReview(context: ServerContext, viewer: Viewer, reviewId: 
       .where(and(eq(reviews.id, reviewId), eq(reviews.trainerId, viewer.id), isNull(reviews.hiddenAt)))
       .for('no key update');
     const review = requireRecord(row, 'review');
-    if (review.reply !== null) throw new RequestError('conflict', 'You’ve already replied to this review');
+    if (hasTrainerReplied(review)) throw new RequestError('conflict', 'You’ve already replied to this review');
     await assertTrainerListed(transaction, viewer.id);
 
     const reply = await redactMinorName(transaction, review.athleteId, text, review.createdAt);

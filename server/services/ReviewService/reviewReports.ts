@@ -1,4 +1,4 @@
-import {REVIEW_REPORT_REASON_LABELS, type ReviewReportReason} from '@repside/contract/inputs/reviews';
+import {REVIEW_REPORT_REASON_LABELS, type ReviewDecision, type ReviewReportReason} from '@repside/contract/inputs/reviews';
 import {and, count, countDistinct, eq, isNotNull, isNull, sql} from 'drizzle-orm';
 import {alias} from 'drizzle-orm/pg-core';
 import {getOnlyRow} from '#server/db/queries';
@@ -8,6 +8,7 @@ import {RequestError, requireRecord} from '#server/RequestError';
 import {getAuthorLabel} from '#server/rules/reviews';
 import {type ServerContext} from '#server/ServerContext';
 import {type Viewer} from '#server/services/AuthService/sessions';
+import {sendNotice} from '#server/services/NoticeService/sendNotice';
 import {consumeRateLimit, type RateLimit} from '#server/services/RateLimitService/rateLimits';
 import {reviewPersonColumns} from './listReviews';
 
@@ -69,14 +70,31 @@ export async function countReportedReviews({db}: ServerContext): Promise<number>
   return getOnlyRow(rows).reviewCount;
 }
 
+/** Keeps the review, so that a trainer cannot get a bad one hidden by replying abusively. */
+async function removeReply(transaction: ServerContext, review: ReviewRow): Promise<void> {
+  if (review.reply === null) throw new RequestError('conflict', 'This review has no reply');
+  await transaction.db.update(reviews).set({reply: null, replyRemovedAt: transaction.clock.now()}).where(eq(reviews.id, review.id));
+  await sendNotice(transaction, {
+    userIds: [review.trainerId],
+    category: 'reviews',
+    type: 'review_reply_removed',
+    refId: review.id,
+    title: 'Your reply was removed',
+    text: `Your reply to a ${review.stars}-star review was reported, and we found that it isn’t suitable for Repside.`,
+    path: `/trainers/${review.trainerId}/reviews`,
+  });
+}
+
 /** Closes the review's open reports. Throws `not_found` when it has none. */
-export async function decideReviewReport({db, clock}: ServerContext, reviewId: string, decision: 'keep' | 'hide'): Promise<{trainerId: string}> {
+export async function decideReviewReport(transaction: ServerContext, reviewId: string, decision: ReviewDecision): Promise<{trainerId: string}> {
+  const {db, clock} = transaction;
   const now = clock.now();
-  const [review] = await db.select().from(reviews).where(eq(reviews.id, reviewId)).for('no key update');
+  const [row] = await db.select().from(reviews).where(eq(reviews.id, reviewId)).for('no key update');
   const [report] = await db.update(reviewReports).set({decidedAt: now})
     .where(and(eq(reviewReports.reviewId, reviewId), isNull(reviewReports.decidedAt)))
     .returning();
-  const {trainerId} = requireRecord(report && review, 'report');
+  const review = requireRecord(report && row, 'report');
   if (decision === 'hide') await db.update(reviews).set({hiddenAt: now}).where(eq(reviews.id, reviewId));
-  return {trainerId};
+  if (decision === 'remove_reply') await removeReply(transaction, review);
+  return {trainerId: review.trainerId};
 }

@@ -1,7 +1,7 @@
 import {DAY_MS} from '@repside/contract/time';
 import {addDays} from 'date-fns/addDays';
 import {range} from 'es-toolkit';
-import {beforeEach, expect, test} from 'vitest';
+import {beforeEach, describe, expect, test} from 'vitest';
 import {createAccount, createManagedChild, linkGuardian} from '#dev/factories/createAccount';
 import {createTrainer} from '#dev/factories/createTrainer';
 import {redactName} from '#server/rules/reviews';
@@ -108,6 +108,34 @@ test('a reported review is queued once and stays visible when kept', async () =>
   await decideReport(review, 'keep');
   expect(await countReportedReviews(stack.context)).toBe(0);
   expect(await listReviews()).toHaveLength(1);
+});
+
+describe('after an admin removes a reply', () => {
+  let review;
+  beforeEach(async () => {
+    ({review} = await createReview(stack, trainer, {stars: 1}));
+    await sendReply(trainer, review, 'Worst client I ever had');
+    await reportReview(review);
+    await decideReport(review, 'remove_reply');
+  });
+
+  test('the review still shows and counts', async () => {
+    expect(await getProfile()).toMatchObject({ratingAvg: 1, reviews: [{stars: 1, reply: null}]});
+  });
+
+  test('the trainer cannot reply again', async () => {
+    expect((await sendReply(trainer, review, 'Still the worst')).status).toBe(409);
+  });
+
+  test('the trainer is notified', async () => {
+    expect((await stack.callApi(trainer, 'GET', '/activities')).items).toContainEqual(expect.objectContaining({title: 'Your reply was removed'}));
+  });
+});
+
+test('a reply that does not exist cannot be removed', async () => {
+  const {review} = await createReview(stack, trainer);
+  await reportReview(review);
+  await expect(decideReport(review, 'remove_reply')).rejects.toThrow('This review has no reply');
 });
 
 test('an adult athlete is shown by first name and initial', async () => {

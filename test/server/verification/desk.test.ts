@@ -143,6 +143,7 @@ describe('reports', () => {
     async reviews({trainer, athlete, booking}) {
       await stack.callApi(athlete, 'PUT', `/bookings/${booking.id}/review`, {stars: 1, text: 'Awful', specialties: []});
       const {items: [review]} = await stack.callApi(trainer, 'GET', `/trainers/${trainer.id}/reviews`);
+      await stack.callApi(trainer, 'POST', `/reviews/${review.id}/reply`, {text: 'So were you'});
       await stack.callApi(trainer, 'POST', `/reviews/${review.id}/reports`, {reason: 'abusive'});
     },
     async videos({trainer, athlete}) {
@@ -156,6 +157,7 @@ describe('reports', () => {
     ['problems', 'release', 'booking_released'],
     ['reviews', 'keep', 'review_kept'],
     ['reviews', 'hide', 'review_hidden'],
+    ['reviews', 'remove_reply', 'review_reply_removed'],
     ['videos', 'restore', 'video_restored'],
     ['videos', 'remove', 'video_removed'],
   ])('%s: %s closes the report and is audited', async (queue, decision, action) => {

@@ -19,6 +19,7 @@ const ACTIONS: Record<AuditAction, {title: string; icon: IconName; tone: keyof t
   trainer_reinstated: {title: 'Trainer reinstated', icon: 'account-check-outline', tone: 'good'},
   review_kept: {title: 'Review kept', icon: 'star-outline', tone: 'good'},
   review_hidden: {title: 'Review hidden', icon: 'star-off-outline', tone: 'link'},
+  review_reply_removed: {title: 'Reply removed', icon: 'comment-off-outline', tone: 'link'},
   booking_refunded: {title: 'Session refunded', icon: 'cash-refund', tone: 'link'},
   booking_released: {title: 'Payment released', icon: 'cash-check', tone: 'good'},
   video_restored: {title: 'Clip kept', icon: 'video-outline', tone: 'good'},

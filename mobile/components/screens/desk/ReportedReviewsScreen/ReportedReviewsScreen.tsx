@@ -11,6 +11,24 @@ import {ReportCard} from '../ReportCard/ReportCard';
 import {QueuePage} from '../QueuePage/QueuePage';
 import {ReportReasons} from '../ReportReasons/ReportReasons';
 
+const DECISION_OPTIONS = [
+  {decision: 'keep', label: 'Keep', confirmLabel: 'Keep the review', text: 'It stays on the profile, and its reports are closed.', successTitle: 'Review kept'},
+  {
+    decision: 'hide',
+    label: 'Hide',
+    confirmLabel: 'Hide the review',
+    text: 'It leaves the profile and stops counting toward the rating. This can’t be undone.',
+    successTitle: 'Review hidden',
+  },
+  {
+    decision: 'remove_reply',
+    label: 'Remove reply',
+    confirmLabel: 'Remove the reply',
+    text: 'The review stays and still counts. The trainer is told, and can’t reply to it again. This can’t be undone.',
+    successTitle: 'Reply removed',
+  },
+] as const;
+
 export const ReportedReviewsScreen: FC<ScreenProps<'ReportedReviews'>> = ({navigation}) => {
   const query = useInfiniteQuery({...listReportedReviewsInfiniteOptions(), ...CURSOR_PAGING});
   return (
@@ -24,16 +42,7 @@ export const ReportedReviewsScreen: FC<ScreenProps<'ReportedReviews'>> = ({navig
           subtitle={`Reviewed by: ${review.authorLabel}`}
           onOpenPerson={() => navigation.navigate('TrainerRecord', {trainerId: review.trainerId})}
           sendDecision={(decision) => decideReviewReport({path: {id: review.id}, body: {decision}})}
-          options={[
-            {decision: 'keep', label: 'Keep', confirmLabel: 'Keep the review', text: 'It stays on the profile, and its reports are closed.', successTitle: 'Review kept'},
-            {
-              decision: 'hide',
-              label: 'Hide',
-              confirmLabel: 'Hide the review',
-              text: 'It leaves the profile and stops counting toward the rating. This can’t be undone.',
-              successTitle: 'Review hidden',
-            },
-          ]}
+          options={DECISION_OPTIONS.filter(({decision}) => decision !== 'remove_reply' || review.reply !== null)}
         >
           <View className="gap-5 rounded-md bg-page p-12">
             <StarRow stars={review.stars} />

@@ -1,0 +1,1 @@
+alter table reviews add reply_removed_at timestamptz;
