@@ -16,7 +16,7 @@ import {sendNotice} from '#server/services/NoticeService/sendNotice';
 import {getUser} from '#server/services/UserService/getAccount';
 import {buildVisibleUserCondition} from '#server/services/UserService/userVisibility';
 import {buildReviewView, type ReviewView} from './listReviews';
-import {redactMinorName} from './redactMinorName';
+import {redactMinorNames} from './redactMinorNames';
 import {clearDecidedReports} from './reviewReports';
 
 export interface BookingReview {
@@ -106,7 +106,7 @@ export async function saveBookingReview(context: ServerContext, viewer: Viewer, 
   if (!isAthleteVisible) throw new RequestError('conflict', 'This session can’t be reviewed, because the athlete’s account is locked or deleted');
   if (difference(input.specialties, specialtyOptions).length > 0) throw createFieldError('specialties', 'Choose from this trainer’s specialties');
 
-  const redactedInput = {...input, text: await redactMinorName(context, booking.athleteId, input.text, booking.startAt)};
+  const redactedInput = {...input, text: await redactMinorNames(context, booking.athleteId, input.text, booking.startAt)};
   await runTransaction(context, (transaction) => (
     review ? updateReview(transaction, viewer, review, redactedInput) : createReview(transaction, viewer, booking, redactedInput)
   ));

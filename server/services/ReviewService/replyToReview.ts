@@ -9,7 +9,7 @@ import {runTransaction, type ServerContext} from '#server/ServerContext';
 import {type Viewer} from '#server/services/AuthService/sessions';
 import {sendNotice} from '#server/services/NoticeService/sendNotice';
 import {buildListedTrainerCondition} from '#server/services/TrainerService/listedTrainers';
-import {redactMinorName} from './redactMinorName';
+import {redactMinorNames} from './redactMinorNames';
 import {clearDecidedReports} from './reviewReports';
 
 /** The reviews of an unlisted trainer are not public, so a reply would be a private message to the reviewer, who may be a minor. */
@@ -30,7 +30,7 @@ export function replyToReview(context: ServerContext, viewer: Viewer, reviewId: 
     if (hasTrainerReplied(review)) throw new RequestError('conflict', 'You’ve already replied to this review');
     await assertTrainerListed(transaction, viewer.id);
 
-    const reply = await redactMinorName(transaction, review.athleteId, text, review.createdAt);
+    const reply = await redactMinorNames(transaction, review.athleteId, text, review.createdAt);
     await db.update(reviews).set({reply}).where(eq(reviews.id, reviewId));
     await clearDecidedReports(transaction, reviewId);
     await sendNotice(transaction, {

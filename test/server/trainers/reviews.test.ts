@@ -157,6 +157,14 @@ test('a child’s name is removed from the parent’s review and from the reply'
   expect(await listReviews()).toMatchObject([{authorLabel: 'Parent of an athlete', text: '[athlete] loved it', reply: 'Well done, [athlete]!'}]);
 });
 
+test('a sibling’s name is removed from the review too', async () => {
+  const parent = await createAccount(stack, {role: 'parent'});
+  await createManagedChild(stack, parent, 'Sam Kessler', 14);
+  const booking = await insertCompletedBooking(stack, trainer, await createManagedChild(stack, parent, 'Riley Kessler', 11), {payer: parent});
+  await sendReview(stack, parent, booking, {text: 'Sam wants a turn now'});
+  expect(await listReviews()).toMatchObject([{text: '[athlete] wants a turn now'}]);
+});
+
 test.each([
   ['riley’s shot', 'Riley Kim', '[athlete]’s shot'],
   ['Jose improved', 'José Núñez', '[athlete] improved'],
