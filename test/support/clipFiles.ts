@@ -26,7 +26,8 @@ export const loopSampleClip = (seconds, outputArguments = ['-c', 'copy'], extens
 
 /** A 360p VP8 clip with Opus sound, both of which the server must transcode. Only one pass of the sample is encoded, and then repeated. */
 export const encodeWebmClip = (seconds) => withTemporaryPath('webm', async (samplePath) => {
-  await runFfmpeg(['-i', SAMPLE_CLIP_PATH, '-vf', 'scale=360:640', '-c:v', 'libvpx', '-deadline', 'realtime', '-cpu-used', '8', samplePath]);
+  // libvpx's threads busy-wait for each other, which is very slow on a loaded machine.
+  await runFfmpeg(['-i', SAMPLE_CLIP_PATH, '-vf', 'fps=15,scale=360:640', '-c:v', 'libvpx', '-deadline', 'realtime', '-threads', '1', samplePath]);
   return encodeClip(['-stream_loop', '-1', '-i', samplePath, '-f', 'lavfi', '-i', 'sine', '-t', String(seconds), '-c:v', 'copy', '-c:a', 'libopus'], 'webm');
 });
 

@@ -58,7 +58,7 @@ test.each([
   ['silent portrait HEVC in .mov', '1080x1920', HEVC, 'mov', [720, 1280], ['h264']],
   ['H.264 with PCM sound in .mov', '320x180', `${SINE_INPUT} ${H264} -c:a pcm_s16le`, 'mov', [320, 180], ['h264', 'aac']],
   ['VP9 and Opus in WebM', '320x180', `${SINE_INPUT} -c:v libvpx-vp9 -c:a libopus`, 'webm', [320, 180], ['h264', 'aac']],
-  ['WebM without a stated duration', '320x180', '-c:v libvpx -live 1', 'webm', [320, 180], ['h264']],
+  ['WebM without a stated duration', '320x180', '-c:v libvpx -threads 1 -live 1', 'webm', [320, 180], ['h264']],
 ])('%s becomes 8-bit H.264 within 720p', async (description, size, options, extension, [width, height], codecs) => {
   const {streams} = await probeClip((await publishClip(await encodePattern(size, options, extension))).output);
   expect(streams.map((stream) => stream.codec_name)).toEqual(codecs);
@@ -112,7 +112,7 @@ test('a clip deleted during processing leaves no files', async () => {
 
 test.each([
   ['stated', () => loopSampleClip(92)],
-  ['unstated', () => encodeClip('-f lavfi -i color=size=64x64:rate=1:duration=200 -c:v libvpx -live 1'.split(' '), 'webm')],
+  ['unstated', () => encodeClip('-f lavfi -i color=size=64x64:rate=1:duration=200 -c:v libvpx -threads 1 -live 1'.split(' '), 'webm')],
 ])('a clip over 90 s fails when its duration is %s', async (description, createContent) => {
   expect(await processClip(await createContent())).toMatchObject({status: 'failed', failureReason: VIDEO_TOO_LONG_MESSAGE});
 });
