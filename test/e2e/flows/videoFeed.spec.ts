@@ -1,8 +1,9 @@
 import {HOUR_MS} from '@repside/contract/time';
+import {noop} from 'es-toolkit';
 import {createAccount} from '#dev/factories/createAccount';
 import {createPublishedVideo} from '#dev/factories/createVideo';
 import {publishChange} from '#server/services/RealtimeService/publishEvents';
-import {findText, openMenuLink, tapButton, waitForCacheWrite} from '../support/actions';
+import {findText, openMenuLink, tapButton, tapTab, waitForCacheWrite} from '../support/actions';
 import {expect, test} from '../support/fixtures';
 import {listPlayingVideoIds, swipeToNextClip} from '../support/videoActions';
 
@@ -79,6 +80,15 @@ test('an expired media URL is renewed without the user noticing', async ({stack,
   const {page, videos} = await openFeed({stack, openApp});
   stack.clock.offsetMs += 3 * HOUR_MS;
   await swipeThrough(page, videos.slice(1, 3));
+});
+
+test('a clip that is still buffering asks to reconnect when the device goes offline', async ({openApp}) => {
+  const page = await openApp('athlete');
+  await page.route('**/video.mp4?*', noop);
+  await tapTab(page, /Feed/);
+  await page.getByRole('button', {name: 'Pause'}).waitFor();
+  await page.context().setOffline(true);
+  await expect(findText(page, 'Reconnect to watch')).toBeInViewport();
 });
 
 test('a sport without clips shows the empty state', async ({stack, openApp}) => {

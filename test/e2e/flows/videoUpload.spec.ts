@@ -3,6 +3,7 @@ import {MEGABYTE} from '@repside/contract/limits';
 import {MINUTE_MS} from '@repside/contract/time';
 import {NOT_A_VIDEO_MESSAGE, VIDEO_TOO_LONG_MESSAGE} from '@repside/contract/videos';
 import {createAccount, linkGuardian} from '#dev/factories/createAccount';
+import {createPublishedVideo} from '#dev/factories/createVideo';
 import {encodeWebmClip, loopSampleClip, padClip, probeClip, SAMPLE_CLIP_PATH} from '#test/support/clipFiles';
 import {findText, openMenuLink, tapButton, tapTab} from '../support/actions';
 import {expect, test} from '../support/fixtures';
@@ -92,12 +93,33 @@ test('a clip over 90 s is refused before upload', async ({openApp}) => {
   await expect(page.getByRole('alert')).toContainText(VIDEO_TOO_LONG_MESSAGE);
 });
 
-test('a file that is no video fails with a reason', async ({openApp}) => {
-  const page = await openApp('trainer', '/upload');
-  await chooseClip(page, Buffer.from('Practice is at six.'));
-  await page.locator('video').waitFor();
-  await tapButton(page, 'Post clip');
-  await expect(page.getByRole('alert')).toContainText(NOT_A_VIDEO_MESSAGE);
+test.describe('a file that is no video', () => {
+  let page;
+
+  test.beforeEach(async ({openApp}) => {
+    page = await openApp('trainer', '/upload');
+    await chooseClip(page, Buffer.from('Practice is at six.'));
+    await page.locator('video').waitFor();
+    await page.getByLabel('Caption').fill('Eyes up, ball low');
+    await tapButton(page, 'Post clip');
+  });
+
+  test('fails with a reason', async () => {
+    await expect(findText(page.getByRole('alert'), NOT_A_VIDEO_MESSAGE)).toBeVisible();
+  });
+
+  test('leaves its caption for the next attempt', async () => {
+    await tapButton(page, 'Try another clip');
+    await expect(page.getByLabel('Caption')).toHaveValue('Eyes up, ball low');
+  });
+});
+
+test('an unverified trainer is told that only they can see their published clip', async ({stack, openApp}) => {
+  const trainer = await createAccount(stack, {role: 'trainer'});
+  const video = await createPublishedVideo(stack, trainer);
+  const page = await openApp(trainer, `/upload?videoId=${video.id}`);
+  await findText(page, /^Published$/).waitFor();
+  await expect(findText(page, 'Only you can see your clips')).toBeVisible();
 });
 
 test('a child without posting consent is told to ask a parent', async ({stack, openApp}) => {

@@ -8,7 +8,7 @@ import {Callout} from '@/components/blocks/Callout/Callout';
 import {ChipField} from '@/components/blocks/ChipField/ChipField';
 import {FormPage} from '@/components/blocks/FormPage/FormPage';
 import {SelectField} from '@/components/blocks/SelectField/SelectField';
-import {type PostingAuthor} from '@/generated/types.gen';
+import {type ManagedVideo, type PostingAuthor} from '@/generated/types.gen';
 import {useMember} from '@/hooks/useAccount';
 import {bindField, useRequestForm} from '@/hooks/useRequestForm';
 import {useRuntime} from '@/hooks/useRuntime';
@@ -22,6 +22,8 @@ import {ClipField} from './ClipField';
 interface UploadFormProps {
   authors: PostingAuthor[];
   defaultAuthor: PostingAuthor;
+  /** Its details replace the defaults. */
+  failedVideo: ManagedVideo | undefined;
   onQueued(videoId: string): void;
 }
 
@@ -32,13 +34,19 @@ const KIND_OPTIONS = VIDEO_KINDS.map((kind) => ({value: kind, label: VIDEO_KIND_
 const ATHLETE_AUDIENCE = 'Everyone on Repside can watch it. Under 18, they see only a first name, an initial and a state, so keep schools and addresses out of it.';
 const PRO_AUDIENCE = `It plays in the feed within ${FEED_RADIUS_MI} miles of you. Get a parent’s permission before you show a child.`;
 
-export const UploadForm: FC<UploadFormProps> = ({authors, defaultAuthor, onQueued}) => {
+export const UploadForm: FC<UploadFormProps> = ({authors, defaultAuthor, failedVideo, onQueued}) => {
   const {uploads} = useRuntime();
   const member = useMember();
   const [compressedFraction, setCompressedFraction] = useState<number>();
   const defaultKind: VideoKind = defaultAuthor.role === 'athlete' ? 'highlight' : 'training';
   const form = useRequestForm({
-    defaultValues: {clip: null as PickedFile | null, authorId: defaultAuthor.id, kind: defaultKind, sport: defaultAuthor.defaultSport, caption: ''},
+    defaultValues: {
+      clip: null as PickedFile | null,
+      authorId: failedVideo?.authorId ?? defaultAuthor.id,
+      kind: failedVideo?.kind ?? defaultKind,
+      sport: failedVideo?.sport ?? defaultAuthor.defaultSport,
+      caption: failedVideo?.caption ?? '',
+    },
     schema: formSchema,
     sendRequest: (input) => postClip(uploads, input, setCompressedFraction).finally(() => setCompressedFraction(undefined)),
     onSuccess: onQueued,
@@ -57,7 +65,7 @@ export const UploadForm: FC<UploadFormProps> = ({authors, defaultAuthor, onQueue
       <form.Field name="kind">{(field) => <ChipField label="Kind" options={KIND_OPTIONS} {...bindField(field)} />}</form.Field>
       <form.Field name="sport">{(field) => <SelectField label="Sport" layout="chips" options={SPORT_OPTIONS} {...bindField(field)} />}</form.Field>
       <form.Field name="caption">{(field) => <CaptionField {...bindField(field)} />}</form.Field>
-      {!isRestricted(author) && <Callout text={author.role === 'athlete' ? ATHLETE_AUDIENCE : PRO_AUDIENCE} />}
+      <Callout text={author.role === 'athlete' ? ATHLETE_AUDIENCE : PRO_AUDIENCE} />
     </FormPage>
   );
 };

@@ -10,16 +10,26 @@ import {ScrollArea} from '@/components/blocks/ScrollArea/ScrollArea';
 import {Typography} from '@/components/blocks/Typography/Typography';
 import {VideoPoster} from '@/components/blocks/VideoPoster/VideoPoster';
 import {getManagedVideoOptions} from '@/generated/@tanstack/react-query.gen';
+import {type ManagedVideo, type PostingAuthor} from '@/generated/types.gen';
 import {getFeedFilters} from '@/utils/videoCache';
 import {DeleteVideoSheet} from '../../DeleteVideoSheet/DeleteVideoSheet';
+import {isRestricted, RestrictionCallout} from '../../RestrictionCallout/RestrictionCallout';
 import {UploadSteps} from './UploadSteps';
 
-export const UploadStatusPage: FC<{videoId: string; onStartOver(): void}> = ({videoId, onStartOver}) => {
+interface UploadStatusPageProps {
+  videoId: string;
+  authors: PostingAuthor[];
+  /** Returns to the form, filled in with the details of `failedVideo` if it is given. */
+  onStartOver(failedVideo?: ManagedVideo): void;
+}
+
+export const UploadStatusPage: FC<UploadStatusPageProps> = ({videoId, authors, onStartOver}) => {
   const navigation = useNavigation();
   const queryClient = useQueryClient();
   const query = useQuery(getManagedVideoOptions({path: {id: videoId}}));
   const [isCancelling, setIsCancelling] = useState(false);
   const status = query.data?.status;
+  const author = authors.find(({id}) => id === query.data?.authorId);
 
   // The author expects their video at the top of the feed when they return to it.
   useEffect(() => {
@@ -28,7 +38,7 @@ export const UploadStatusPage: FC<{videoId: string; onStartOver(): void}> = ({vi
 
   const renderFooter = (): ReactNode => {
     if (status === 'published') return <Button label="Watch it" onPress={() => navigation.dispatch(StackActions.replace('Video', {videoId}))} />;
-    if (status === 'failed') return <Button label="Try another clip" onPress={onStartOver} />;
+    if (status === 'failed') return <Button label="Try another clip" onPress={() => onStartOver(query.data)} />;
     return <Button variant="secondary" label="Go to My videos" onPress={() => navigation.dispatch(StackActions.popTo('MyVideos'))} />;
   };
   return (
@@ -42,9 +52,10 @@ export const UploadStatusPage: FC<{videoId: string; onStartOver(): void}> = ({vi
               </View>
               {video.caption ? <Typography variant="strong" className="text-center">{video.caption}</Typography> : null}
               {video.failureReason ? <Callout variant="danger" title="Not posted" text={video.failureReason} /> : <UploadSteps video={video} />}
+              {author && isRestricted(author) && <RestrictionCallout author={author} />}
               {status === 'uploading' && <Button variant="quiet" label="Cancel upload" onPress={() => setIsCancelling(true)} />}
-              {status === 'published' && <Button variant="quiet" label="Post another" onPress={onStartOver} />}
-              {isCancelling && <DeleteVideoSheet video={video} onClose={() => setIsCancelling(false)} onDeleted={onStartOver} />}
+              {status === 'published' && <Button variant="quiet" label="Post another" onPress={() => onStartOver()} />}
+              {isCancelling && <DeleteVideoSheet video={video} onClose={() => setIsCancelling(false)} onDeleted={() => onStartOver()} />}
             </>
           )}
         </QueryView>

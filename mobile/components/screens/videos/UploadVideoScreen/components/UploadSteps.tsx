@@ -41,7 +41,8 @@ export const UploadSteps: FC<{video: ManagedVideo}> = ({video}) => {
           {isProcessing && <Typography variant="caption">Getting it ready to play. This usually takes under a minute.</Typography>}
         </Step>
         <Step icon="play" title={isProcessed ? 'Published' : 'Ready to watch'} state={finalState}>
-          {!isProcessed && <Typography variant="caption">You can leave. We’ll tell you when it’s up.</Typography>}
+          {isUploading && <Typography variant="caption">Uploads run while Repside is open.</Typography>}
+          {isProcessing && <Typography variant="caption">You can leave. We’ll let you know.</Typography>}
         </Step>
       </RowGroup>
     </Card>

@@ -4,8 +4,10 @@ import {type FC, useEffect, useState} from 'react';
 import {ActivityIndicator, Pressable, View} from 'react-native';
 import {Icon} from '@/components/blocks/Icon/Icon';
 import {type Video} from '@/generated/types.gen';
+import {useIsOnline} from '@/hooks/useIsOnline';
 import {useRuntime} from '@/hooks/useRuntime';
 import {PlaybackBar} from './PlaybackBar';
+import {OFFLINE_MESSAGE, PlayerMessage} from './PlayerMessage';
 import {VideoFrame} from './VideoFrame';
 
 export interface LoopingPlayerProps {
@@ -22,6 +24,7 @@ const FILL_STYLE = {position: 'absolute', width: '100%', height: '100%'} as cons
 
 export const LoopingPlayer: FC<LoopingPlayerProps> = ({video, isActive, isSuspended, isMuted, onError}) => {
   const {apiUrl} = useRuntime();
+  const isOnline = useIsOnline();
   const player = useVideoPlayer(apiUrl + video.videoUrl, (newPlayer) => {
     newPlayer.loop = true;
     // The default on iOS stops other apps' audio even while the video is muted.
@@ -72,7 +75,7 @@ export const LoopingPlayer: FC<LoopingPlayerProps> = ({video, isActive, isSuspen
           className="absolute bottom-0 left-0 right-0 top-0 items-center justify-center"
         >
           {isPausedByUser && <View className="rounded-full bg-[#00000080] p-15"><Icon name="play" size={48} tone="white" /></View>}
-          {shouldPlay && !isReady && <ActivityIndicator aria-hidden size="large" color="white" />}
+          {shouldPlay && !isReady && (isOnline ? <ActivityIndicator aria-hidden size="large" color="white" /> : <PlayerMessage text={OFFLINE_MESSAGE} />)}
         </Pressable>
       )}
       {isActive && <PlaybackBar player={player} isPlaying={shouldPlay} />}

@@ -1,13 +1,12 @@
 import {onlineManager, useMutation, useQueryClient} from '@tanstack/react-query';
 import {type FC, useEffect, useState} from 'react';
-import {View} from 'react-native';
 import {Chip} from '@/components/blocks/Chip/Chip';
-import {Typography} from '@/components/blocks/Typography/Typography';
 import {getVideo} from '@/generated/sdk.gen';
 import {useIsOnline} from '@/hooks/useIsOnline';
 import {isAccessDenied} from '@/utils/requestErrors';
 import {updateCachedVideo} from '@/utils/videoCache';
 import {LoopingPlayer, type LoopingPlayerProps} from './LoopingPlayer';
+import {OFFLINE_MESSAGE, PlayerMessage} from './PlayerMessage';
 import {VideoFrame} from './VideoFrame';
 
 /** Plays a video and recovers from a failure: it renews an expired URL, and retries when the connection returns. */
@@ -34,10 +33,9 @@ export const SlidePlayer: FC<Omit<LoopingPlayerProps, 'onError'>> = (props) => {
   return (
     <VideoFrame video={isGone ? {...video, posterUrl: ''} : video}>
       {!renewal.isPending && (
-        <View className="absolute bottom-[60%] items-center self-center rounded-md bg-[#000000b3] px-15 py-10">
-          <Typography variant="strong" tone="white">{isOnline ? onlineMessage : 'Reconnect to watch'}</Typography>
+        <PlayerMessage text={isOnline ? onlineMessage : OFFLINE_MESSAGE}>
           {isOnline && !isGone && <Chip surface="hero" icon="refresh" label="Retry" onPress={() => setFailedUrl(undefined)} />}
-        </View>
+        </PlayerMessage>
       )}
     </VideoFrame>
   );
