@@ -4,6 +4,7 @@ import {impactAsync} from 'expo-haptics';
 import {getCurrentPositionAsync, getForegroundPermissionsAsync, requestForegroundPermissionsAsync} from 'expo-location';
 import {parseDollars} from '@/components/blocks/DollarField/parseDollars';
 import {projectToScreen, zoomCamera} from '@/components/screens/trainers/DiscoverScreen/components/TrainerMap/camera';
+import {listRingLabelPositions, PIN_SIZE, placeLabels} from '@/components/screens/trainers/DiscoverScreen/components/TrainerMap/layout';
 import {AccountContext} from '@/hooks/useAccount';
 import {useDevicePosition} from '@/hooks/useDevicePosition';
 import {listPageItems} from '@/utils/cursorPaging';
@@ -84,6 +85,13 @@ test('the editor previews an unsaved headline', async () => {
 test('an item that two pages both hold is listed once', () => {
   const pages = [{items: [{id: 'a'}, {id: 'b'}]}, {items: [{id: 'c'}, {id: 'a'}]}];
   expect(listPageItems(pages)).toEqual([{id: 'a'}, {id: 'b'}, {id: 'c'}]);
+});
+
+test('a ring’s label that a pin displaces stays on the ring', () => {
+  const candidates = listRingLabelPositions(5).map((position) => ({...position, width: 30, height: 19}));
+  const [label] = placeLabels([candidates], [{...candidates[0], ...PIN_SIZE}], 12);
+  expect(label).not.toBe(candidates[0]);
+  expect(Math.hypot(label.x, label.y)).toBeCloseTo(5);
 });
 
 test('pinching keeps the map position under the fingers in place', () => {

@@ -29,19 +29,25 @@ const NARROW_WINDOW_WIDTH = 360;
 export const TrainerCard: FC<TrainerCardProps> = ({trainer, distanceMi, hasCornerControl, onPress}) => {
   const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
   const location = distanceMi === undefined ? `${trainer.city}, ${trainer.state}` : formatDistance(distanceMi);
+  const rate = (
+    <>
+      <Typography variant="figure">{formatPrice(trainer.hourlyRateCents)}</Typography>
+      <Typography variant="caption">per hour</Typography>
+    </>
+  );
   return (
     <Card onPress={onPress}>
       <View className="flex-row items-start gap-10">
         <Avatar name={trainer.name} url={trainer.avatarUrl} size={isNarrow ? 48 : 64} />
         <View className="flex-1 gap-2">
           <Typography variant="heading">{trainer.name}&nbsp;<Icon name="check-decagram" size={16} tone="good" /></Typography>
-          <Typography variant="caption">{formatSports(trainer.sports)} · {location}</Typography>
-          <RatingLabel ratingAvg={trainer.ratingAvg} ratingCount={trainer.ratingCount} />
+          <Typography variant="caption">{[formatSports(trainer.sports), location].filter(Boolean).join(' · ')}</Typography>
+          <View className="flex-row flex-wrap items-center justify-between gap-x-10">
+            <View><RatingLabel ratingAvg={trainer.ratingAvg} ratingCount={trainer.ratingCount} /></View>
+            {isNarrow && <View className="flex-row items-baseline gap-4">{rate}</View>}
+          </View>
         </View>
-        <View className="items-end">
-          <Typography variant="figure">{formatPrice(trainer.hourlyRateCents)}</Typography>
-          <Typography variant="caption">per hour</Typography>
-        </View>
+        {!isNarrow && <View className="items-end">{rate}</View>}
       </View>
       <View className={mergeClasses('flex-row flex-wrap items-center justify-between gap-x-10 gap-y-5', hasCornerControl && 'pr-36')}>
         <View className="shrink flex-row flex-wrap gap-5">

@@ -28,11 +28,11 @@ export const PreviewSheet: FC<{profile: TrainerProfile; values: ProfileValues; o
         <Typography variant="label" tone="muted">In search</Typography>
         <TrainerCard trainer={{...trainer, nextFreeAt: trainer.nextFreeAt ?? undefined}} />
         <Typography variant="label" tone="muted" className="pt-5">Your profile</Typography>
-        <View className="overflow-hidden rounded-md bg-black p-15">
+        <View className="-mx-15 bg-black p-15">
           <Gradient colors={HERO_GRADIENT} />
           <ProfileSummary trainer={trainer} />
         </View>
-        <SpecialtiesCard trainer={trainer} />
+        {trainer.specialties.length > 0 || trainer.headline || trainer.bio ? <SpecialtiesCard trainer={trainer} /> : null}
         <ExperienceCard trainer={trainer} />
       </View>
     </Sheet>

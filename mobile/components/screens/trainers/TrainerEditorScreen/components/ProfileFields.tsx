@@ -51,13 +51,13 @@ export const SportFields: FC<{form: ProfileFormApi}> = ({form}) => {
   return (
     <Card title="What you train" className="gap-15">
       <form.Field name="sports" listeners={{onChange: ({value}) => retainSpecialties(value)}}>
-        {(field) => <MultiChipField label="Sports" hint={`Up to ${MAX_SPORT_COUNT}`} options={SPORT_OPTIONS} {...bindField(field)} />}
+        {(field) => <MultiChipField label={`Sports (up to ${MAX_SPORT_COUNT})`} options={SPORT_OPTIONS} {...bindField(field)} />}
       </form.Field>
       <form.Field name="specialties">
         {(field) => (
           <MultiChipField
-            label="Specialties"
-            hint={sports.length > 0 ? `Up to ${MAX_SPECIALTY_COUNT}. Your first two picks show in search.` : 'Choose a sport to see its specialties'}
+            label={`Specialties (up to ${MAX_SPECIALTY_COUNT})`}
+            hint={sports.length > 0 ? 'Your first two picks show in search' : 'Choose a sport to see its specialties'}
             options={buildSpecialtyOptions(listSpecialties(sports))}
             {...bindField(field)}
           />

@@ -17,12 +17,13 @@ const formatZoneName = (timeZone: string): string => tzName(timeZone, new Date()
 /** The word under the count keeps it from being read as a day of the month. */
 const DayTile: FC<TrainerProfile['week'][number]> = ({date, startCount}) => {
   const isFree = startCount > 0;
+  const unit = startCount === 1 ? 'slot' : 'slots';
   const textProps = {tone: isFree ? 'good' : 'muted', maxFontSizeMultiplier: 1.3} as const;
   return (
     <View className={mergeClasses('items-center rounded-[8px] py-6', isFree ? 'bg-good-tint' : 'bg-fill')}>
       <Typography {...textProps} variant="label" tone={isFree ? 'ink' : 'muted'}>{formatLocalDate(date, 'weekday')}</Typography>
       <Typography {...textProps} variant="figure" className="text-[20px]">{isFree ? startCount : '–'}</Typography>
-      <Typography {...textProps} variant="label" className="font-regular text-[11px]">{isFree ? 'free' : 'none'}</Typography>
+      <Typography {...textProps} variant="label" className="font-regular text-[11px]">{isFree ? unit : 'none'}</Typography>
     </View>
   );
 };

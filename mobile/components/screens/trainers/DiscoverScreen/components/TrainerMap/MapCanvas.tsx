@@ -6,7 +6,7 @@ import {type BaseMap} from '@/generated/types.gen';
 import {usePalette} from '@/hooks/usePalette';
 import {MAP_PALETTES} from '@/theme/mapPalettes';
 import {type Camera, isOnScreen, projectToScreen, type Size} from './camera';
-import {type Box, placeLabels} from './layout';
+import {type Box, listRingLabelPositions, listTownLabelPositions, placeLabels} from './layout';
 import {TownShading} from './TownShading';
 
 interface MapCanvasProps {
@@ -40,10 +40,11 @@ export const MapCanvas: FC<MapCanvasProps> = ({baseMap: {origin, paths, towns}, 
   const degreesToScreen = `translate(${centre.x} ${centre.y}) scale(${pointsPerDegree.x} ${pointsPerDegree.y}) translate(${-origin.lng} ${-origin.lat})`;
   const ringRadii = useMemo(() => RING_RADII_MI.filter((radius) => hasCentre && radius * pointsPerMile >= MIN_RING_RADIUS_POINTS), [hasCentre, pointsPerMile]);
   const labels = useMemo(() => {
-    const ringLabels = ringRadii.map((radius) => buildLabel({x: -radius * Math.SQRT1_2, y: -radius * Math.SQRT1_2}, `${radius} mi`, 11, palette.link));
+    const ringLabels = ringRadii.map((radius) => listRingLabelPositions(radius).map((position) => buildLabel(position, `${radius} mi`, 11, palette.link)));
     const townLabels = towns.map((town) => {
       const isLarge = town.population >= LARGE_TOWN_POPULATION;
-      return buildLabel(projectToMiles(origin, town), town.name, isLarge ? 14 : 11, isLarge ? palette.ink : palette.muted);
+      return listTownLabelPositions(projectToMiles(origin, town), pointsPerMile)
+        .map((position) => buildLabel(position, town.name, isLarge ? 14 : 11, isLarge ? palette.ink : palette.muted));
     });
     return placeLabels([...ringLabels, ...townLabels], hasCentre ? [CENTRE_BOX, ...pinBoxes] : pinBoxes, pointsPerMile);
   }, [ringRadii, origin, towns, hasCentre, pinBoxes, pointsPerMile, palette]);

@@ -8,8 +8,10 @@ export type Box = Point & Size;
 type Cluster<Member> = Box & {members: Member[]};
 
 export const PIN_SIZE: Size = {width: 72, height: 44};
-/** The vertical offsets, in points, that a label tries in turn. */
-const LABEL_OFFSETS = [0, 20, -20, 35, -35];
+/** The vertical offsets, in points, that a town's label tries in turn. */
+const TOWN_LABEL_OFFSETS = [0, 20, -20, 35, -35];
+/** The directions, clockwise from north, that a ring's label tries in turn. */
+const RING_LABEL_DEGREES = [315, 45, 270, 90, 225, 135];
 
 const hasOverlap = (first: Box, second: Box, pointsPerMile: number): boolean =>
   Math.abs(first.x - second.x) * pointsPerMile < (first.width + second.width) / 2
@@ -27,12 +29,20 @@ export function clusterPins<Member extends Point>(members: Member[], pointsPerMi
   return clusters;
 }
 
-/** Moves each label clear of `obstacles`, and omits it if that fails or if it then overlaps an earlier label. */
-export function placeLabels<Label extends Box>(labels: Label[], obstacles: Box[], pointsPerMile: number): Label[] {
+export const listTownLabelPositions = ({x, y}: Point, pointsPerMile: number): Point[] =>
+  TOWN_LABEL_OFFSETS.map((offset) => ({x, y: y + offset / pointsPerMile}));
+
+/** Every position is on the ring, because anywhere else the label would state a wrong distance. */
+export const listRingLabelPositions = (radiusMi: number): Point[] => RING_LABEL_DEGREES.map((degrees) => {
+  const radians = degrees * Math.PI / 180;
+  return {x: radiusMi * Math.sin(radians), y: -radiusMi * Math.cos(radians)};
+});
+
+/** Keeps each label's first candidate that is clear of `obstacles`. Omits the label if it has none, or if that one overlaps an earlier label. */
+export function placeLabels<Label extends Box>(candidatesByLabel: Label[][], obstacles: Box[], pointsPerMile: number): Label[] {
   const placedLabels: Label[] = [];
   const isClearOf = (boxes: Box[], label: Label): boolean => !boxes.some((box) => hasOverlap(box, label, pointsPerMile));
-  for (const label of labels) {
-    const candidates = LABEL_OFFSETS.map((offset) => ({...label, y: label.y + offset / pointsPerMile}));
+  for (const candidates of candidatesByLabel) {
     const placedLabel = candidates.find((candidate) => isClearOf(obstacles, candidate));
     if (placedLabel && isClearOf(placedLabels, placedLabel)) placedLabels.push(placedLabel);
   }
