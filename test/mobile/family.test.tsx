@@ -46,3 +46,13 @@ test('deletion shows its preview before it can be confirmed', async () => {
   expect(await screen.findByText('After 30 days')).toBeOnTheScreen();
   expect(screen.queryByText('Delete for good')).toBeNull();
 });
+
+test('a parent who asks for a sign-in for a child reaches the code page', async () => {
+  await renderApp('parent', '/family');
+  await pressButton(/Sam Kessler/);
+  await pressButton(/Give Sam a sign-in/);
+  fireEvent.changeText(await screen.findByLabelText('Sam’s e-mail'), `sam.${Platform.OS}@example.com`);
+  fireEvent.changeText(screen.getByLabelText('Username'), `sam_${Platform.OS}`);
+  await pressButton('Send the code');
+  expect(await screen.findByRole('heading', {name: 'Confirm the address'})).toBeOnTheScreen();
+});

@@ -1,7 +1,8 @@
 import {type LinkAnswerInput} from '@repside/contract/inputs/family';
-import {abbreviateName, ADULT_AGE} from '@repside/contract/people';
+import {abbreviateName, ADULT_AGE, getFirstName} from '@repside/contract/people';
 import {formatCount} from '@repside/contract/text';
 import {and, eq, inArray, lt, type SQL, sql} from 'drizzle-orm';
+import {type UserRow} from '#server/db/schema/accounts';
 import {type GuardianLinkRow, guardianLinks} from '#server/db/schema/families';
 import {createFieldError, RequestError} from '#server/RequestError';
 import {isMinor} from '#server/rules/accountStatus';
@@ -12,6 +13,7 @@ import {assertPlausibleAge} from '#server/services/UserService/createUser';
 import {findUserByEmail} from '#server/services/UserService/findUserByEmail';
 import {getUser} from '#server/services/UserService/getAccount';
 import {completeLink, completeLinkJob, findLinkRefusal} from './completeLink';
+import {listChildren} from './familyMembers';
 import {createExpiredLinkError, publishLinkChange, requireLinkByToken} from './linkRecords';
 
 interface LinkView {
@@ -51,6 +53,14 @@ async function verifyChildBirthDate(context: ServerContext, link: GuardianLinkRo
   throw createExpiredLinkError();
 }
 
+/** Consenting to the sign-up of a child whom the guardian already manages would split the child's sessions and teams over two profiles. */
+async function assertNoManagedProfile(context: ServerContext, guardianId: string, child: UserRow): Promise<void> {
+  const name = getFirstName(child.name);
+  const hasManagedProfile = (await listChildren(context, guardianId))
+    .some((other) => other.authId === null && other.birthDate === child.birthDate && getFirstName(other.name).toLowerCase() === name.toLowerCase());
+  if (hasManagedProfile) throw createFieldError('childBirthDate', `${name} is already in your family. Open ${name} in Family, and choose “Give ${name} a sign-in”.`);
+}
+
 /** Stores the adult's answers. They take effect when the card check passes. */
 export async function answerLink(context: ServerContext, token: string, input: LinkAnswerInput): Promise<void> {
   const now = context.clock.now();
@@ -61,6 +71,7 @@ export async function answerLink(context: ServerContext, token: string, input: L
   const account = await findUserByEmail(context, link.email);
   const refusal = await findLinkRefusal(context, link, account);
   if (refusal) throw new RequestError('conflict', refusal);
+  if (account && link.kind === 'consent') await assertNoManagedProfile(context, account.id, child);
   const adult = account ?? (input.adult && {...input.adult, timeZone: child.timeZone});
   if (!adult) throw createFieldError('adult.name', 'Enter your name');
   assertPlausibleAge(adult, now, 'adult.birthDate');

@@ -4,7 +4,7 @@ import {abbreviateName, getFirstName} from '@repside/contract/people';
 import {eq} from 'drizzle-orm';
 import {users} from '#server/db/schema/accounts';
 import {createFieldError, RequestError} from '#server/RequestError';
-import {isLocked, isMinor} from '#server/rules/accountStatus';
+import {getConsentState, isLocked, isMinor} from '#server/rules/accountStatus';
 import {runTransaction, type ServerContext} from '#server/ServerContext';
 import {consumeEmailCode, sendEmailCode} from '#server/services/AuthService/emailCodes';
 import {upsertIdentity, type Viewer} from '#server/services/AuthService/sessions';
@@ -12,7 +12,7 @@ import {consumeRateLimit, type RateLimit} from '#server/services/RateLimitServic
 import {findUserByEmail} from '#server/services/UserService/findUserByEmail';
 import {assertUsernameAvailable, rethrowUsernameConflict} from '#server/services/UserService/usernames';
 import {endGuardianships} from './birthdays';
-import {type Child, listGuardians, lockOwnChild, requireChild} from './familyMembers';
+import {type Child, listGuardians, lockChild, lockOwnChild, requireChild} from './familyMembers';
 import {sendFamilyNotice} from './sendFamilyNotice';
 
 interface GuardianRequest {
@@ -51,13 +51,24 @@ export async function sendChildSignInCode(context: ServerContext, request: Guard
   });
 }
 
+/** Throws if `email` has an account, unless that is a sign-up which never had consent. Such a sign-up holds nothing else, and is removed. */
+async function releaseEmail(transaction: ServerContext, email: string): Promise<void> {
+  const account = await findUserByEmail(transaction, email);
+  if (!account) return;
+  const signUp = await lockChild(transaction, account.id);
+  if (!signUp || getConsentState(signUp, transaction.clock.now()) !== 'missing') {
+    throw new RequestError('conflict', 'That address belongs to another Repside account. Use a different one.');
+  }
+  await transaction.db.delete(users).where(eq(users.id, signUp.id));
+}
+
 async function attachIdentity(transaction: ServerContext, {guardian, childId}: GuardianRequest, {email, username}: ChildSignInInput): Promise<void> {
   const now = transaction.clock.now();
   const child = await lockOwnChild(transaction, guardian.id, childId);
   assertCanGetSignIn(child, now);
-  // The upsert locks the identity, so a concurrent onboarding cannot take it after the check below.
+  // The upsert locks the identity, so a concurrent onboarding cannot take it after `releaseEmail`.
   const authId = await upsertIdentity(transaction, email);
-  if (await findUserByEmail(transaction, email)) throw new RequestError('conflict', 'That address belongs to another Repside account. Use a different one.');
+  await releaseEmail(transaction, email);
   await transaction.db.update(users).set({authId, username}).where(eq(users.id, childId));
 
   const childName = getFirstName(child.name);

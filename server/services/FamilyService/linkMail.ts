@@ -34,18 +34,14 @@ const buildInvitationMessage = (senderName: string, childName: string): Message 
 export async function sendLinkMail(context: ServerContext, {linkId}: {linkId: string}): Promise<void> {
   const link = await findLink(context, linkId);
   if (!link) return;
-  const {APP_URL} = context.settings;
   const childName = abbreviateName((await getUser(context, link.childId)).name);
   const senderName = abbreviateName((await getUser(context, link.senderId)).name);
   const {subject, paragraphs} = link.kind === 'consent' ? buildConsentMessage(childName) : buildInvitationMessage(senderName, childName);
   await sendMail(context, {
     to: link.email,
     subject,
-    paragraphs: [
-      ...paragraphs,
-      `To check that you’re an adult, we charge your card ${formatMoney(CARD_CHECK_CENTS)} and refund it. The link works once, for ${GUARDIAN_LINK_TTL_DAYS} days. If you don’t know ${childName}, ignore this e-mail.`,
-      `Privacy notice: ${buildAppUrl(APP_URL, '/privacy')}`,
-    ],
-    action: {label: 'Review and decide', url: buildAppUrl(APP_URL, buildLinkPath(context, link.id))},
+    paragraphs,
+    action: {label: 'Review and decide', url: buildAppUrl(context.settings.APP_URL, buildLinkPath(context, link.id))},
+    note: `To check that you’re an adult, we charge your card ${formatMoney(CARD_CHECK_CENTS)} and refund it. The link works once, for ${GUARDIAN_LINK_TTL_DAYS} days. If you don’t know ${childName}, ignore this e-mail.`,
   });
 }

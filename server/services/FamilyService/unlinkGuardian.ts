@@ -1,5 +1,5 @@
 import {getFirstName} from '@repside/contract/people';
-import {and, eq} from 'drizzle-orm';
+import {and, eq, notInArray} from 'drizzle-orm';
 import {consents, guardianships} from '#server/db/schema/accounts';
 import {guardianLinks} from '#server/db/schema/families';
 import {RequestError, requireRecord} from '#server/RequestError';
@@ -17,11 +17,12 @@ export async function unlinkGuardian(transaction: ServerContext, childId: string
   await db.delete(guardianships).where(and(eq(guardianships.childId, childId), eq(guardianships.guardianId, guardianId)));
   await db.delete(guardianLinks).where(and(eq(guardianLinks.childId, childId), eq(guardianLinks.senderId, guardianId)));
 
-  // Every guardian of a child under 13 has accepted the notice and passed the card check, so the consent passes to one who remains.
-  const [successor] = await listGuardians(transaction, childId);
   const isOwnConsent = eq(consents.childUserId, childId);
   await db.update(consents).set({revokedById: null}).where(and(isOwnConsent, eq(consents.revokedById, guardianId)));
-  await (successor ? db.update(consents).set({parentEmail: successor.email}).where(isOwnConsent) : db.delete(consents).where(isOwnConsent));
+  // Every guardian of a child under 13 has accepted the notice and passed the card check, so the leaving guardian's consent passes to one who remains.
+  const remainingEmails = (await listGuardians(transaction, childId)).map(({email}) => email);
+  if (remainingEmails.length === 0) await db.delete(consents).where(isOwnConsent);
+  else await db.update(consents).set({parentEmail: remainingEmails[0]}).where(and(isOwnConsent, notInArray(consents.parentEmail, remainingEmails)));
 }
 
 export async function previewGuardianRemoval(context: ServerContext, actorId: string, childId: string, guardianId: string): Promise<CancellationCost> {

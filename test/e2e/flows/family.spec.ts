@@ -1,9 +1,10 @@
 import {addCard, createAccount, createManagedChild} from '#dev/factories/createAccount';
 import {createSampleTeam} from '#dev/factories/createTeam';
-import {findText, openMenuLink, tapButton} from '../support/actions';
+import {readChildSignInCode} from '#test/support/readChildSignInCode';
+import {findText, openMenuLink, signInWithCode, tapButton} from '../support/actions';
 import {confirmRequest, requestSession} from '../support/bookingActions';
 import {expect, test} from '../support/bookingFixtures';
-import {agreeAsGuardian, answerGuardianLink, passCardCheck, submitNewChild, waitForLinkPath} from '../support/familyActions';
+import {agreeAsGuardian, answerGuardianLink, passCardCheck, requestChildSignInCode, submitNewChild, waitForLinkPath} from '../support/familyActions';
 import {joinTeamWithCode} from '../support/teamActions';
 
 async function createFamily(stack, role = 'parent') {
@@ -66,4 +67,28 @@ test('family: an invited second guardian is told of a booking, and does not see 
   await secondPage.getByRole('button', {name: /^Session confirmed/}).first().click();
   await findText(secondPage, 'Receipt').waitFor();
   await expect(secondPage.getByText('4242')).toHaveCount(0);
+});
+
+test('family: a parent gives a 14-year-old a sign-in, which opens the session booked for them', async ({stack, openApp, insertSession}) => {
+  const {parent, sky} = await createFamily(stack);
+  await insertSession(72, {athlete: sky, payer: parent});
+  const page = await openApp(parent, `/children/${sky.id}`);
+  await tapButton(page, /^Give Sky a sign-in/);
+  await requestChildSignInCode(page, 'sky@example.com', 'sky_l');
+  await page.getByLabel('Code digit').first().fill(readChildSignInCode(stack, 'sky@example.com'));
+  await findText(page, 'Age 14 · @sky_l').waitFor();
+
+  const childPage = await openApp(null, '/agenda');
+  await signInWithCode(childPage, stack, 'sky@example.com');
+  await expect(childPage.getByRole('button', {name: /Session with Taylor Brookhaven/})).toBeVisible();
+});
+
+test('family: revoking consent refunds the amount that its sheet states', async ({stack, openApp, insertSession, readLedger}) => {
+  const {parent, ivy} = await createFamily(stack);
+  await insertSession(10, {athlete: ivy, payer: parent});
+  const page = await openApp(parent, `/children/${ivy.id}`);
+  await tapButton(page, 'Revoke');
+  await expect(page.getByRole('dialog')).toContainText('Paid$90.00Late cancellation−$45.00Refund$45.00');
+  await tapButton(page, 'Revoke and lock');
+  await expect.poll(readLedger).toContain('refund 4500');
 });

@@ -1,8 +1,8 @@
 import {createAccount, createManagedChild, linkGuardian} from '#dev/factories/createAccount';
 import {findText, tapButton} from '../support/actions';
+import {test} from '../support/bookingFixtures';
 import {captureScreen} from '../support/captureScreen';
-import {agreeAsGuardian, answerGuardianLink, passCardCheck, submitNewChild, waitForLinkPath} from '../support/familyActions';
-import {test} from '../support/fixtures';
+import {agreeAsGuardian, answerGuardianLink, passCardCheck, requestChildSignInCode, submitNewChild, waitForLinkPath} from '../support/familyActions';
 
 const LONG_NAME = 'Maximiliana Featherstonehaugh-Cholmondeley';
 
@@ -47,15 +47,17 @@ test('family and child', async ({openApp}) => {
   await findText(page, 'Coming up').waitFor();
   await captureScreen(page, 'family-list');
   await tapButton(page, /^Riley Kessler/);
+  await findText(page, 'Parental consent').waitFor();
   await captureScreen(page, 'family-child');
   await tapButton(page, 'Invite');
   await captureScreen(page, 'family-invite-guardian');
   await tapButton(page, 'Close');
   await tapButton(page, 'Remove Owen Kessler');
+  await findText(page, 'No paid sessions to cancel').waitFor();
   await captureScreen(page, 'family-remove-guardian');
 });
 
-test('editing, revoking and deleting a child', async ({openApp}) => {
+test('editing and deleting a child', async ({openApp}) => {
   const page = await openApp('parent', '/family');
   await tapButton(page, /^Riley Kessler/);
   await tapButton(page, 'Edit profile');
@@ -63,12 +65,34 @@ test('editing, revoking and deleting a child', async ({openApp}) => {
   await tapButton(page, 'Close');
   await tapButton(page, 'Delete Riley’s account');
   await captureScreen(page, 'family-delete-child');
-  await tapButton(page, 'Back');
+});
+
+test('revoking consent', async ({stack, openApp, insertSession}) => {
+  const [parent, child] = [await createAccount(stack, {role: 'parent'}), await createAccount(stack, {name: 'Ivy Lindqvist', username: 'ivy_l', age: 10})];
+  await linkGuardian(stack, parent, child);
+  for (const hoursAhead of [10, 72]) await insertSession(hoursAhead, {athlete: child, payer: parent});
+  const page = await openApp(parent, `/children/${child.id}`);
   await tapButton(page, 'Revoke');
+  await findText(page, 'Late cancellation').waitFor();
   await captureScreen(page, 'family-revoke');
   await tapButton(page, 'Revoke and lock');
-  await findText(page, 'Give consent').waitFor();
+  await findText(page, 'Consent revoked').waitFor();
   await captureScreen(page, 'family-child-revoked');
+  const childPage = await openApp(child);
+  await findText(childPage, 'Your parent locked this account').waitFor();
+  await captureScreen(childPage, 'family-waiting-revoked');
+});
+
+test('a sign-in for a child who turned 18', async ({stack, openApp}) => {
+  const parent = await createAccount(stack, {role: 'parent'});
+  const child = await createManagedChild(stack, parent, LONG_NAME, 18);
+  const page = await openApp(parent, `/children/${child.id}`);
+  await findText(page, 'is an adult now').waitFor();
+  await captureScreen(page, 'family-child-adult');
+  await tapButton(page, 'Give Maximiliana a sign-in');
+  await captureScreen(page, 'family-sign-in-form');
+  await requestChildSignInCode(page, 'maximiliana.featherstonehaugh@example.com', 'maximiliana');
+  await captureScreen(page, 'family-sign-in-code');
 });
 
 test('adding a first child', async ({stack, openApp}) => {
@@ -92,8 +116,12 @@ test('a teenager, an approval and long names', async ({stack, openApp}) => {
   await createManagedChild(stack, parent, 'Ivy Lindqvist', 9);
   await stack.callApi(teen, 'POST', '/guardian-invites', {email: 'bartholomew.featherstonehaugh@example.com'});
   const linkPage = await openApp(null, await waitForLinkPath(stack, 'bartholomew.featherstonehaugh@example.com'));
+  await findText(linkPage, 'Notice to parents').waitFor();
+  await captureScreen(linkPage, 'family-link-teen');
   await answerGuardianLink(linkPage, teen.birthDate, 'Bartholomew Featherstonehaugh');
   await passCardCheck(linkPage);
+  await findText(linkPage, 'Nearly there').waitFor();
+  await captureScreen(linkPage, 'family-link-awaiting-approval');
   const teenPage = await openApp(teen, '/family');
   await findText(teenPage, 'Needs approval').waitFor();
   await captureScreen(teenPage, 'family-teen');

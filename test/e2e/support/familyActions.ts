@@ -37,3 +37,11 @@ export async function submitNewChild(page, name, age) {
   await page.getByLabel('Child’s birth date').fill(calculateBirthDate(age));
   await tapButton(page, 'Add child');
 }
+
+/** Starts on the form for a child's own sign-in, and ends on its code page. */
+export async function requestChildSignInCode(page, email, username) {
+  await page.getByLabel(/’s e-mail/).fill(email);
+  await page.getByLabel('Username').fill(username);
+  await tapButton(page, 'Send the code');
+  await page.getByRole('heading', {name: 'Confirm the address'}).waitFor();
+}

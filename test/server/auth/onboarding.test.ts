@@ -42,3 +42,8 @@ test.each([
 ])('%o gives status %s', async (overrides, status) => {
   expect((await onboardUser(overrides)).account.status).toBe(status);
 });
+
+test('a new parent gets a notice that opens Family', async () => {
+  const {user} = await onboardUser({role: 'parent'});
+  expect((await stack.callApi(user, 'GET', '/activities')).items).toMatchObject([{title: 'Welcome to Repside', path: '/family'}]);
+});

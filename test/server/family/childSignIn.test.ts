@@ -5,7 +5,7 @@ import {createAccount, createManagedChild, linkGuardian} from '#dev/factories/cr
 import {setUpStack} from '#test/server/support/setUpStack';
 import {readChildSignInCode} from '#test/support/readChildSignInCode';
 import {readSignInCode} from '#test/support/readSignInCode';
-import {generateEmail, getStatus, listChildIds, signInByEmail} from './familyActions';
+import {answerLink, generateEmail, getStatus, listChildIds, sendLink, signInByEmail} from './familyActions';
 
 const stack = setUpStack();
 
@@ -106,6 +106,34 @@ test('the address of another account is refused, and keeps its account', async (
   await requestCode();
   expect((await submitCode()).status).toBe(409);
   expect((await stack.callApi(member, 'GET', '/me')).user.id).toBe(member.id);
+});
+
+test('a parent cannot consent to a second profile of a child whom they manage', async () => {
+  const {parent, child} = await createFamily({age: 9});
+  const signUp = await createAccount(stack, {name: 'sky L', birthDate: child.birthDate});
+  expect((await answerLink(stack, await sendLink(stack, signUp, parent.email), signUp)).body.message).toMatch(/already in your family/);
+});
+
+test('a parent can consent to the twin of a child whom they manage', async () => {
+  const {parent, child} = await createFamily({age: 9});
+  const twin = await createAccount(stack, {name: 'Ivy Lund', birthDate: child.birthDate});
+  expect((await answerLink(stack, await sendLink(stack, twin, parent.email), twin)).status).toBe(204);
+});
+
+test('the managed profile replaces a sign-up that is waiting for consent', async () => {
+  const signUp = await createAccount(stack, {age: 9});
+  await sendLink(stack, signUp, generateEmail());
+  const {child, createSignIn} = await createFamily({age: 9, email: signUp.email});
+  await createSignIn();
+  expect(await stack.callApi(signUp, 'GET', '/me')).toMatchObject({status: 'active', user: {id: child.id}});
+});
+
+test('the account of a child whose consent was revoked is not replaced', async () => {
+  const [otherParent, revokedChild] = [await createAccount(stack, {role: 'parent'}), await createAccount(stack, {age: 9})];
+  await linkGuardian(stack, otherParent, revokedChild);
+  await stack.callApi(otherParent, 'DELETE', `/children/${revokedChild.id}/consent`);
+  await (await createFamily({email: revokedChild.email})).createSignIn();
+  expect(await getStatus(stack, revokedChild)).toBe('awaiting_consent');
 });
 
 test('the address of a guardian is refused at the field', async () => {

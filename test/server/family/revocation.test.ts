@@ -77,3 +77,14 @@ test.each([[29, 1], [30, 0]])('%i days after revoking, the parent has %i childre
   await runRetention(stack);
   expect(await listChildIds(stack, parent)).toHaveLength(expectedCount);
 });
+
+test('the consent stays with the guardian who gave it when another guardian is removed', async () => {
+  const {parent, child, childUrl} = await createFamily();
+  const [second, third] = [await createAccount(stack, {role: 'parent'}), await createAccount(stack, {role: 'parent'})];
+  await stack.advanceClock(1);
+  for (const guardian of [second, third]) await linkGuardian(stack, guardian, child);
+  await stack.callApi(second, 'DELETE', `${childUrl}/consent`);
+  await giveOwnConsent(stack, second, child.id);
+  await stack.callApi(parent, 'DELETE', `${childUrl}/guardians/${third.id}`);
+  expect((await stack.callApi(parent, 'GET', `${childUrl}/export`)).parentalConsent).toMatchObject([{parentEmail: second.email}]);
+});

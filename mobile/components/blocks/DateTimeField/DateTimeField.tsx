@@ -14,7 +14,7 @@ const MODES = {
 } as const;
 
 /** The platform's own picker: a dialog on Android, and wheels in a sheet on iOS. */
-export const DateTimeField: FC<DateTimeFieldProps> = ({mode, value, onChange, ...frame}) => {
+export const DateTimeField: FC<DateTimeFieldProps> = ({mode, startsOnYear, value, onChange, ...frame}) => {
   const {icon, isoPrefix, valuePattern, displayPattern} = MODES[mode];
   const [draft, setDraft] = useState<Date>();
   const current = value ? parseISO(isoPrefix + value) : undefined;
@@ -26,8 +26,11 @@ export const DateTimeField: FC<DateTimeFieldProps> = ({mode, value, onChange, ..
   const openPicker = (): void => {
     const initialDate = current ?? new Date();
     // On Android, the component would reset the dialog's selection on every render.
-    if (Platform.OS === 'android') DateTimePickerAndroid.open({mode, value: initialDate, onValueChange: (event, date) => commitDate(date)});
-    else setDraft(initialDate);
+    if (Platform.OS === 'android') {
+      DateTimePickerAndroid.open({mode, value: initialDate, startOnYearSelection: startsOnYear, onValueChange: (event, date) => commitDate(date)});
+    } else {
+      setDraft(initialDate);
+    }
   };
   return (
     <>

@@ -25,6 +25,10 @@ export const FAQ_TOPICS: {icon: IconName; title: string; entries: {question: str
         answer: 'Open the booking within 48 hours and report a problem. The trainer isn’t paid until they refund you or we decide.',
       },
       {
+        question: 'Can the trainer come to us?',
+        answer: 'Yes, within their travel distance. When you book, enter your address with its ZIP code. A minor without a linked guardian trains only at the trainer’s listed places.',
+      },
+      {
         question: 'Is there a booking fee?',
         answer: `No. You pay the price that you see. Repside’s ${PLATFORM_FEE_PERCENT}% comes out of the trainer’s side.`,
       },
@@ -37,6 +41,10 @@ export const FAQ_TOPICS: {icon: IconName; title: string; entries: {question: str
       {
         question: 'Does my child need an account?',
         answer: 'No. Add them in Family, and you book, pay and join teams for them. A child with an e-mail address can sign up instead, and send you a link.',
+      },
+      {
+        question: 'Can my child get a sign-in later?',
+        answer: `Yes. Open them in Family, choose to give them a sign-in, and enter the code that we send to their e-mail. They keep their sessions, teams and videos. Under ${CONSENT_AGE}, you still approve and pay for every booking.`,
       },
       {
         question: `Why a ${formatMoney(CARD_CHECK_CENTS)} card check?`,
@@ -56,7 +64,7 @@ export const FAQ_TOPICS: {icon: IconName; title: string; entries: {question: str
       },
       {
         question: `What changes at ${CONSENT_AGE} and ${ADULT_AGE}?`,
-        answer: `At ${CONSENT_AGE}, athletes no longer need consent and can book, pay and post by themselves; guardians still get every notice. At ${ADULT_AGE}, an athlete with their own sign-in is unlinked from their guardians.`,
+        answer: `At ${CONSENT_AGE}, athletes no longer need consent and can book, pay and post by themselves; guardians still get every notice. At ${ADULT_AGE}, an athlete with their own sign-in is unlinked from their guardians. If they have none, we ask you to hand the profile over.`,
       },
     ],
   },
@@ -71,6 +79,10 @@ export const FAQ_TOPICS: {icon: IconName; title: string; entries: {question: str
       {
         question: 'Can an adult message my child?',
         answer: 'No. Repside has no private chat. Team news goes to the whole team, and guardians get a copy of every notice. You’re welcome to watch any session.',
+      },
+      {
+        question: 'What does a child’s video reveal?',
+        answer: `Under ${ADULT_AGE}, we show only a first name, an initial and a state. We refuse a caption with their last name, city or ZIP code, or with a phone number, e-mail, handle or link.`,
       },
       {
         question: 'How do I report a video?',
@@ -99,6 +111,10 @@ export const FAQ_TOPICS: {icon: IconName; title: string; entries: {question: str
       {
         question: 'Repside isn’t in my state',
         answer: 'Sign up anyway to join the waitlist. We e-mail you once, when your state opens, and your account then works.',
+      },
+      {
+        question: 'I entered the wrong birth date',
+        answer: `Adults correct it in Settings, and a guardian corrects it for a child whom they manage. No correction can cross age ${CONSENT_AGE} or ${ADULT_AGE}. An account that is waiting for consent by mistake is erased after ${CONSENT_WAIT_DAYS} days, and you can then sign up again.`,
       },
       {
         question: 'How do I get or delete my data?',

@@ -1,5 +1,7 @@
 import {ADULT_AGE, CONSENT_AGE} from '@repside/contract/people';
-import {ACTIVITY_RETENTION_DAYS, CONSENT_WAIT_DAYS, ERASURE_DELAY_DAYS, GUARDIAN_LINK_TTL_DAYS, REVOKED_RETENTION_DAYS} from '@repside/contract/privacy';
+import {
+  ACTIVITY_RETENTION_DAYS, CONSENT_WAIT_DAYS, ERASURE_DELAY_DAYS, GUARDIAN_LINK_TTL_DAYS, REVOKED_RETENTION_DAYS, SUSPENSION_RETENTION_YEARS,
+} from '@repside/contract/privacy';
 import {type Fact} from '@/components/blocks/FactList/FactList';
 
 export const PRIVACY_SECTIONS: {title: string; facts: Fact[]}[] = [
@@ -12,7 +14,7 @@ export const PRIVACY_SECTIONS: {title: string; facts: Fact[]}[] = [
       {icon: 'account-group-outline', title: 'Teams and facilities', text: 'Rosters, answers, attendance and which announcements you have seen. A coach may give us a player’s name and a guardian’s contact details, to invite them.'},
       {icon: 'video-outline', title: 'What you share', text: 'Videos, reviews, likes, favourites, reports and blocks.'},
       {icon: 'card-account-details-outline', title: 'Trainers’ documents', text: 'An ID and a background-check certificate, to verify the trainer. We read them on our own server and store them encrypted.'},
-      {icon: 'speedometer', title: 'Abuse limits', text: 'A scrambled form of your IP address, to count sign-in tries.'},
+      {icon: 'speedometer', title: 'Abuse limits', text: 'A scrambled form of your IP address and e-mail, to count sign-in tries and other requests.'},
     ],
   },
   {
@@ -38,6 +40,7 @@ export const PRIVACY_SECTIONS: {title: string; facts: Fact[]}[] = [
     facts: [
       {icon: 'account-clock-outline', title: `${ERASURE_DELAY_DAYS} days after you delete`, text: 'Your account is hidden at once. We then erase your personal data and files. Payment records stay, without names.'},
       {icon: 'timer-sand', title: `${CONSENT_WAIT_DAYS} days without consent`, text: `We then erase the child’s account and the parent’s e-mail. The same goes for an unfinished sign-up. After revoked consent, the account is deleted in ${REVOKED_RETENTION_DAYS} days.`},
+      {icon: 'account-cancel-outline', title: `${SUSPENSION_RETENTION_YEARS} years for a suspended trainer`, text: 'If you are suspended when your account is erased, we keep a scrambled form of your e-mail, and of your name with your birth date. We use it only to have a person review a new trainer account that matches.'},
       {icon: 'bell-outline', title: 'Short-lived records', text: `A trainer’s replaced document lasts 90 days, activity ${ACTIVITY_RETENTION_DAYS}, unclaimed roster places 30, guardian invitations ${GUARDIAN_LINK_TTL_DAYS} and unfinished uploads 3.`},
     ],
   },

@@ -1,4 +1,4 @@
-import {getFirstName} from '@repside/contract/people';
+import {CONSENT_AGE, getFirstName} from '@repside/contract/people';
 import {ERASURE_DELAY_DAYS} from '@repside/contract/privacy';
 import {type UseQueryResult} from '@tanstack/react-query';
 import {type FC, useState} from 'react';
@@ -23,7 +23,10 @@ interface DeletionPageProps extends Pick<DataDownloadRowProps, 'fetchData'> {
 
 const CLOSING_FACT: Fact = {icon: 'eye-off-outline', text: 'The account is signed out everywhere, and its profile and content are hidden.'};
 
-const SOLE_GUARDIAN_FACT: Fact = {icon: 'account-plus-outline', text: 'To keep this account, first invite another guardian in Family.'};
+const SOLE_GUARDIAN_FACT: Fact = {
+  icon: 'account-plus-outline',
+  text: `To keep this account, first invite another guardian in Family. From age ${CONSENT_AGE}, a sign-in of their own also keeps it.`,
+};
 
 const ERASURE_FACTS: Fact[] = [
   {icon: 'eraser', text: 'The name, e-mail, photos, videos and other personal data are erased for good. Until then, the e-mail can’t sign up again.'},

@@ -2,11 +2,11 @@ import {formatLocalDate} from '@repside/contract/formatTime';
 import {ADULT_AGE} from '@repside/contract/people';
 import {type PropsWithChildren, type ReactElement} from 'react';
 import {type z} from 'zod';
-import {DateTimeField} from '@/components/blocks/DateTimeField/DateTimeField';
 import {FieldFrame} from '@/components/blocks/FieldFrame/FieldFrame';
 import {FormPage} from '@/components/blocks/FormPage/FormPage';
 import {TextField} from '@/components/blocks/TextField/TextField';
 import {Typography} from '@/components/blocks/Typography/Typography';
+import {BirthDateField} from '@/components/screens/common/BirthDateField/BirthDateField';
 import {PhotoField} from '@/components/screens/common/PhotoField/PhotoField';
 import {UsernameField} from '@/components/screens/common/UsernameField/UsernameField';
 import {ZipField} from '@/components/screens/common/ZipField/ZipField';
@@ -43,7 +43,7 @@ export const ProfileForm = <Input,>(props: PropsWithChildren<ProfileFormProps<In
       <form.Field name="name">{(field) => <TextField label="Full name" autoCapitalize="words" {...bindField(field)} />}</form.Field>
       {username !== null && <form.Field name="username">{(field) => <UsernameField {...bindField(field)} />}</form.Field>}
       {canEditBirthDate
-        ? <form.Field name="birthDate">{(field) => <DateTimeField mode="date" label="Birth date" {...bindField(field)} />}</form.Field>
+        ? <form.Field name="birthDate">{(field) => <BirthDateField label="Birth date" {...bindField(field)} />}</form.Field>
         : (
             <FieldFrame label="Birth date" hint={`You can’t change it until you’re ${ADULT_AGE}`}>
               <Typography variant="heading">{formatLocalDate(birthDate, 'date')}</Typography>

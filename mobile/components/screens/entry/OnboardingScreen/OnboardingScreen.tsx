@@ -1,9 +1,6 @@
-import {ROLE_LABELS} from '@repside/contract/roles';
 import {useStore} from '@tanstack/react-form';
 import {type FC} from 'react';
 import {View} from 'react-native';
-import {Card} from '@/components/blocks/Card/Card';
-import {DateTimeField} from '@/components/blocks/DateTimeField/DateTimeField';
 import {EmailField} from '@/components/blocks/EmailField/EmailField';
 import {FormButton} from '@/components/blocks/FormButton/FormButton';
 import {IconButton} from '@/components/blocks/IconButton/IconButton';
@@ -12,6 +9,7 @@ import {ScrollArea} from '@/components/blocks/ScrollArea/ScrollArea';
 import {TextField} from '@/components/blocks/TextField/TextField';
 import {TextLink} from '@/components/blocks/TextLink/TextLink';
 import {Typography} from '@/components/blocks/Typography/Typography';
+import {BirthDateField} from '@/components/screens/common/BirthDateField/BirthDateField';
 import {UsernameField} from '@/components/screens/common/UsernameField/UsernameField';
 import {ZipField} from '@/components/screens/common/ZipField/ZipField';
 import {completeOnboarding} from '@/generated/sdk.gen';
@@ -19,6 +17,8 @@ import {bindField, useRequestForm} from '@/hooks/useRequestForm';
 import {useSignOut} from '@/hooks/useSignOut';
 import {type ScreenProps} from '@/routes/defineScreen';
 import {RolePick} from './components/RolePick';
+import {SelectedRoleCard} from './components/SelectedRoleCard';
+import {ROLE_OPTIONS} from './roleOptions';
 import {hasGuardianField, SIGN_UP_DEFAULTS, signUpFormSchema} from './signUpForm';
 
 export const OnboardingScreen: FC<ScreenProps<'Onboarding'>> = ({navigation}) => {
@@ -29,20 +29,21 @@ export const OnboardingScreen: FC<ScreenProps<'Onboarding'>> = ({navigation}) =>
     sendRequest: (body) => completeOnboarding({body}),
   });
   const role = useStore(form.store, (state) => state.values.role);
+  const roleOption = ROLE_OPTIONS.find((option) => option.role === role);
   const showsGuardianField = useStore(form.store, (state) => hasGuardianField(state.values));
   const actions = <IconButton icon="logout" label="Sign out" tone="muted" onPress={signOut} />;
-  if (!role) {
+  if (!roleOption) {
     return <Page leading="none" title="What brings you here?" actions={actions}><RolePick onPick={(picked) => form.setFieldValue('role', picked)} /></Page>;
   }
   return (
     <Page leading="none" title="About you" actions={actions} footer={<FormButton form={form} label="Create my account" />}>
       <ScrollArea className="gap-15">
-        <Card title={`${ROLE_LABELS[role]} account`} trailing={<TextLink label="Change" onPress={() => form.setFieldValue('role', null)} />} />
+        <SelectedRoleCard option={roleOption} onChange={() => form.setFieldValue('role', null)} />
         <form.Field name="name">
           {(field) => <TextField label="Full name" autoComplete="name" hint={role === 'trainer' ? 'As printed on your ID' : undefined} {...bindField(field)} />}
         </form.Field>
         <form.Field name="username">{(field) => <UsernameField {...bindField(field)} />}</form.Field>
-        <form.Field name="birthDate">{(field) => <DateTimeField mode="date" label="Birth date" {...bindField(field)} />}</form.Field>
+        <form.Field name="birthDate">{(field) => <BirthDateField label="Birth date" {...bindField(field)} />}</form.Field>
         <form.Field name="zip">{(field) => <ZipField hint="Sets your city and state" {...bindField(field)} />}</form.Field>
         {showsGuardianField && (
           <form.Field name="guardianEmail">

@@ -3,10 +3,10 @@ import {CARD_CHECK_CENTS, formatMoney} from '@repside/contract/money';
 import {CONSENT_AGE, getFirstName} from '@repside/contract/people';
 import {type FC} from 'react';
 import {Card} from '@/components/blocks/Card/Card';
-import {DateTimeField} from '@/components/blocks/DateTimeField/DateTimeField';
 import {type Fact, FactList} from '@/components/blocks/FactList/FactList';
 import {FormPage} from '@/components/blocks/FormPage/FormPage';
 import {TextField} from '@/components/blocks/TextField/TextField';
+import {BirthDateField} from '@/components/screens/common/BirthDateField/BirthDateField';
 import {addChild} from '@/generated/sdk.gen';
 import {useGoBack} from '@/hooks/useGoBack';
 import {bindField, useRequestForm} from '@/hooks/useRequestForm';
@@ -37,7 +37,7 @@ export const AddChildScreen: FC<ScreenProps<'AddChild'>> = ({navigation}) => {
   return (
     <FormPage leading="close" title="Add a child" form={form} submitLabel="Add child">
       <form.Field name="name">{(field) => <TextField label="Child’s full name" autoCapitalize="words" autoComplete="off" {...bindField(field)} />}</form.Field>
-      <form.Field name="birthDate">{(field) => <DateTimeField mode="date" label="Child’s birth date" {...bindField(field)} />}</form.Field>
+      <form.Field name="birthDate">{(field) => <BirthDateField label="Child’s birth date" {...bindField(field)} />}</form.Field>
       <Card className="mt-5"><FactList facts={FACTS} /></Card>
     </FormPage>
   );

@@ -12,9 +12,10 @@ import {DataDownloadRow} from '@/components/screens/account/DataDownloadRow/Data
 import {DetailsCard} from '@/components/screens/account/DetailsCard/DetailsCard';
 import {getChildOptions} from '@/generated/@tanstack/react-query.gen';
 import {exportChildData} from '@/generated/sdk.gen';
-import {useAccount} from '@/hooks/useAccount';
+import {useAccount, useMember} from '@/hooks/useAccount';
 import {type ScreenProps} from '@/routes/defineScreen';
 import {isAccessDenied} from '@/utils/requestErrors';
+import {ComingUpCard} from '../ComingUpCard/ComingUpCard';
 import {GuardianInviteCard} from '../GuardianInviteCard/GuardianInviteCard';
 import {ConsentCard} from './components/ConsentCard';
 import {GuardiansCard} from './components/GuardiansCard';
@@ -23,6 +24,7 @@ import {SignInCard} from './components/SignInCard';
 export const ChildScreen: FC<ScreenProps<'Child'>> = ({navigation, route}) => {
   const {childId} = route.params;
   const isActive = useAccount()?.status === 'active';
+  const hasAgenda = useMember().role !== 'admin' && isActive;
   const query = useQuery(getChildOptions({path: {id: childId}}));
   const header = isAccessDenied(query.error) ? undefined : query.data;
   const editButton = <IconButton icon="pencil-outline" label="Edit profile" tone="white" onPress={() => navigation.navigate('EditChild', {childId})} />;
@@ -38,6 +40,7 @@ export const ChildScreen: FC<ScreenProps<'Child'>> = ({navigation, route}) => {
           {(child) => (
             <>
               <ConsentCard child={child} />
+              {hasAgenda && <ComingUpCard childIds={[childId]} />}
               {isActive && child.username === null && child.removalAt === null && <SignInCard child={child} />}
               <GuardiansCard child={child} canInvite={isActive && child.removalAt === null} />
               {isActive && child.invites.map((invite) => <GuardianInviteCard key={invite.id} invite={invite} />)}

@@ -40,7 +40,7 @@ export const GuardianInviteCard: FC<{invite: GuardianInvite}> = ({invite: {id, s
   const waitingLabel = status === 'awaiting_approval' ? 'Needs approval' : 'Sent';
   return (
     <Card title="Guardian invitation" trailing={<Badge variant={isDeclined ? 'danger' : 'waiting'} label={isDeclined ? 'Declined' : waitingLabel} />}>
-      <ListRow icon="email-outline" title={`For ${childName}`} subtitle={email} className="py-0" />
+      <ListRow icon="email-outline" title={age < ADULT_AGE ? 'Sent to' : `For ${childName}`} subtitle={email} className="py-0" />
       <SubmitButton label={isDeclined ? 'Dismiss' : 'Cancel invitation'} {...cancelProps} />
     </Card>
   );

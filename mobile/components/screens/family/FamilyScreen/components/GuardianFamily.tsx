@@ -3,11 +3,11 @@ import {type FC} from 'react';
 import {Callout} from '@/components/blocks/Callout/Callout';
 import {EmptyState} from '@/components/blocks/EmptyState/EmptyState';
 import {type QuickAction, QuickActions} from '@/components/blocks/QuickActions/QuickActions';
+import {ComingUpCard} from '@/components/screens/family/ComingUpCard/ComingUpCard';
 import {type ChildSummary} from '@/generated/types.gen';
 import {useAccount} from '@/hooks/useAccount';
 import {getAccess} from '@/routes/defineScreen';
 import {ChildCard} from './ChildCard';
-import {ComingUpCard} from './ComingUpCard';
 
 export const GuardianFamily: FC<{athletes: ChildSummary[]}> = ({athletes}) => {
   const navigation = useNavigation();
@@ -31,7 +31,7 @@ export const GuardianFamily: FC<{athletes: ChildSummary[]}> = ({athletes}) => {
           <ComingUpCard childIds={athletes.map(({id}) => id)} />
         </>
       )}
-      <Callout title="Does your child have their own account?" text="They start the link from their app, and you get it by e-mail." />
+      <Callout title="Does your child have their own account?" text="Don’t add them here. They send you a link from their app." />
     </>
   );
 };

@@ -2,13 +2,13 @@ import {linkAnswerSchema} from '@repside/contract/inputs/family';
 import {getFirstName} from '@repside/contract/people';
 import {type FC, useState} from 'react';
 import {Card} from '@/components/blocks/Card/Card';
-import {DateTimeField} from '@/components/blocks/DateTimeField/DateTimeField';
 import {FormPage} from '@/components/blocks/FormPage/FormPage';
 import {RowGroup} from '@/components/blocks/RowGroup/RowGroup';
 import {SwitchRow} from '@/components/blocks/SwitchRow/SwitchRow';
 import {TextField} from '@/components/blocks/TextField/TextField';
 import {TextLink} from '@/components/blocks/TextLink/TextLink';
 import {Typography} from '@/components/blocks/Typography/Typography';
+import {BirthDateField} from '@/components/screens/common/BirthDateField/BirthDateField';
 import {CardCheckSheet} from '@/components/screens/family/CardCheckSheet/CardCheckSheet';
 import {PostingSwitch} from '@/components/screens/family/PostingSwitch/PostingSwitch';
 import {answerGuardianLink} from '@/generated/sdk.gen';
@@ -33,7 +33,7 @@ export const InvitationForm: FC<OpenLinkProps> = (props) => {
     <FormPage leading="close" title="Confirm it’s you" form={form} submitLabel="Continue to card check">
       <Card>
         <form.Field name="childBirthDate">
-          {(field) => <DateTimeField mode="date" label={`${childName}’s birth date`} hint="It shows that this link reached the right person" {...bindField(field)} />}
+          {(field) => <BirthDateField label={`${childName}’s birth date`} hint="It shows that this link reached the right person" {...bindField(field)} />}
         </form.Field>
       </Card>
       <Card title="Your account">
@@ -46,7 +46,7 @@ export const InvitationForm: FC<OpenLinkProps> = (props) => {
               {(field) => <TextField label="Your full name" autoComplete="name" {...bindField(field)} value={field.state.value ?? ''} />}
             </form.Field>
             <form.Field name="adult.birthDate">
-              {(field) => <DateTimeField mode="date" label="Your birth date" {...bindField(field)} value={field.state.value ?? ''} />}
+              {(field) => <BirthDateField label="Your birth date" {...bindField(field)} value={field.state.value ?? ''} />}
             </form.Field>
           </>
         )}

@@ -28,7 +28,7 @@ export const InvitationNotice: FC<OpenLinkProps & {onContinue(): void}> = ({toke
     <Page leading="close" title={<Logo size={32} />} footer={footer}>
       <ScrollArea>
         <HeroBanner icon="human-male-female-child" {...headline} />
-        <ConsentNotice />
+        <ConsentNotice isForTeen={link.kind === 'teen'} />
       </ScrollArea>
       {isDeclining && (
         <ConfirmSheet

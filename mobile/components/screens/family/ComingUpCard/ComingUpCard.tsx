@@ -35,7 +35,9 @@ export const ComingUpCard: FC<{childIds: string[]}> = ({childIds}) => {
             leading={<DateTile date={getFirstDate(item)} />}
             title={item.title}
             subtitle={joinDetails(formatTimeOfDay(item), item.isPending ? 'Pending' : item.locationName)}
-            trailing={<View className="max-w-[30%] items-end gap-5">{item.people.map(({id, name}) => <Badge key={id} label={getFirstName(name)} />)}</View>}
+            trailing={childIds.length > 1 && (
+              <View className="max-w-[30%] items-end gap-5">{item.people.map(({id, name}) => <Badge key={id} label={getFirstName(name)} />)}</View>
+            )}
             onPress={() => openPath(item.path)}
           />
         ))}
