@@ -92,3 +92,15 @@ test('family: revoking consent refunds the amount that its sheet states', async 
   await tapButton(page, 'Revoke and lock');
   await expect.poll(readLedger).toContain('refund 4500');
 });
+
+test('family: a parent who left the consent unfinished completes it from the booking screen', async ({stack, openApp, trainer}) => {
+  const page = await openApp(await createAccount(stack, {role: 'parent'}), `/trainers/${trainer.id}/book`);
+  await submitNewChild(page, 'Ivy Lund', 9);
+  await findText(page, 'Notice to parents').waitFor();
+  await tapButton(page, 'Close');
+  await tapButton(page, 'Add a child');
+  await tapButton(page, /Finish adding Ivy/);
+  await agreeAsGuardian(page);
+  await passCardCheck(page);
+  await expect(page.getByRole('checkbox', {name: 'Ivy,'})).toBeVisible();
+});

@@ -105,6 +105,11 @@ test('adding a first child', async ({stack, openApp}) => {
   await submitNewChild(page, 'Ivy Lindqvist', 9);
   await findText(page, 'Notice to parents').waitFor();
   await captureScreen(page, 'family-give-consent');
+  await tapButton(page, 'Close');
+  await tapButton(page, 'Add a child');
+  await findText(page, 'Finish adding Ivy').waitFor();
+  await captureScreen(page, 'family-add-child-unfinished');
+  await tapButton(page, /Finish adding Ivy/);
   await agreeAsGuardian(page);
   await passCardCheck(page);
   await findText(page, 'Consent given').waitFor();

@@ -100,7 +100,7 @@ export const FAQ_TOPICS: {icon: IconName; title: string; entries: {question: str
       },
       {
         question: 'How do we join a team?',
-        answer: 'Enter the coach’s 8-character code in Teams. You see teammates, places and news once the coach accepts you.',
+        answer: 'Enter the coach’s 8-character code in Teams. You see teammates, places and news once the coach accepts you. A minor who is alone on a team with one coach also needs a linked guardian.',
       },
     ],
   },
