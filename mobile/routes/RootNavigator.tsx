@@ -2,7 +2,7 @@ import {BottomSheetModalProvider} from '@gorhom/bottom-sheet';
 import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useQuery} from '@tanstack/react-query';
-import {type FC, type PropsWithChildren, useMemo} from 'react';
+import {type FC, type PropsWithChildren, type ReactElement, useMemo} from 'react';
 import {PermissionSheet} from '@/components/blocks/PermissionSheet/PermissionSheet';
 import {LaunchScreen} from '@/components/screens/common/LaunchScreen/LaunchScreen';
 import {SideMenu} from '@/components/screens/common/SideMenu/SideMenu';
@@ -14,9 +14,11 @@ import {usePushMessages} from '@/hooks/usePushMessages';
 import {useRuntime} from '@/hooks/useRuntime';
 import {canOpenScreen, getAccess, type StackParams} from './defineScreen';
 import {createLinkingOptions} from './linking';
+import {ScreenErrorBoundary} from './ScreenErrorBoundary';
 import {SCREENS} from './screens';
 import {StackContainer} from './StackContainer';
 import {TabBarLayout} from './TabBarLayout';
+import {type TabName} from './TabDefinition';
 
 const Stack = createNativeStackNavigator<StackParams>();
 
@@ -26,6 +28,11 @@ const MemberOverlays: FC = () => {
   usePushMessages();
   return <SideMenu screens={SCREENS} />;
 };
+
+function renderScreenLayout(screen: ReactElement, tabName: TabName | undefined): ReactElement {
+  const content = <ScreenErrorBoundary>{screen}</ScreenErrorBoundary>;
+  return tabName ? <TabBarLayout selectedName={tabName}>{content}</TabBarLayout> : content;
+}
 
 export const RootNavigator: FC<PropsWithChildren> = ({children}) => {
   const {apiUrl} = useRuntime();
@@ -48,12 +55,7 @@ export const RootNavigator: FC<PropsWithChildren> = ({children}) => {
             {/* `lastUnhandled` opens a deep link once its screen becomes available, such as after signing in. */}
             <Stack.Navigator UNSTABLE_routeNamesChangeBehavior="lastUnhandled" screenOptions={{headerShown: false}}>
               {screens.map(({name, component, tabName}) => (
-                <Stack.Screen
-                  key={name}
-                  name={name}
-                  component={component}
-                  layout={tabName && ((screen) => <TabBarLayout selectedName={tabName}>{screen.children}</TabBarLayout>)}
-                />
+                <Stack.Screen key={name} name={name} component={component} layout={(screen) => renderScreenLayout(screen.children, tabName)} />
               ))}
             </Stack.Navigator>
           </StackContainer>

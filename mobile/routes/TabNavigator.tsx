@@ -2,6 +2,7 @@ import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import {type FC} from 'react';
 import {useMember} from '@/hooks/useAccount';
 import {listRoleTabs} from './listRoleTabs';
+import {ScreenErrorBoundary} from './ScreenErrorBoundary';
 import {TabBar} from './TabBar';
 import {type TabName} from './TabDefinition';
 
@@ -12,6 +13,7 @@ export const TabNavigator: FC = () => {
   return (
     <Tab.Navigator
       screenOptions={{headerShown: false}}
+      screenLayout={(screen) => <ScreenErrorBoundary>{screen.children}</ScreenErrorBoundary>}
       tabBar={({state, navigation}) => (
         <TabBar selectedName={state.routeNames[state.index]} onSelect={(name) => navigation.navigate(name, undefined, {merge: true})} />
       )}
