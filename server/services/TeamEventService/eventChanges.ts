@@ -25,11 +25,13 @@ interface EventChange {
   actorId: string;
   events: TeamEventRow[];
   note?: string;
+  /** True when `events` were upcoming before the change, which may have moved them into the past. */
+  wasUpcoming?: boolean;
 }
 
 /** Sends one notice for all of `events`, or only a refetch when all of them are over. */
-async function announceChange(transaction: ServerContext, team: TeamAccess, {kind, actorId, events, note}: EventChange): Promise<void> {
-  const [event, ...laterEvents] = events.filter(({endAt}) => endAt > transaction.clock.now());
+async function announceChange(transaction: ServerContext, team: TeamAccess, {kind, actorId, events, note, wasUpcoming = false}: EventChange): Promise<void> {
+  const [event, ...laterEvents] = events.filter(({endAt}) => wasUpcoming || endAt > transaction.clock.now());
   if (!event) return publishTeamChange(transaction, team.id);
   const notes = [note, laterEvents.length > 0 && `and ${formatCount(laterEvents.length, 'later week')}`].filter(Boolean).join(' · ');
   await notifyTeam(transaction, team.id, actorId, {...buildEventMessage(team, event, HEADLINES[kind], notes), type: `team_event_${kind}`});
@@ -99,7 +101,8 @@ export async function updateEvent(context: ServerContext, viewer: Viewer, eventI
     }
     const isMoved = !isEqual(event.startAt, values.startAt);
     const note = isMoved ? `was ${formatEventStart(event, team.timeZone)}` : undefined;
-    await announceChange(transaction, team, {kind: isMoved ? 'moved' : 'updated', actorId: viewer.id, events: changedEvents, note});
+    const wasUpcoming = event.endAt > transaction.clock.now();
+    await announceChange(transaction, team, {kind: isMoved ? 'moved' : 'updated', actorId: viewer.id, events: changedEvents, note, wasUpcoming});
   });
 }
 

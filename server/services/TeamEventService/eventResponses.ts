@@ -9,6 +9,7 @@ import {RequestError, requireRecord} from '#server/RequestError';
 import {type ServerContext} from '#server/ServerContext';
 import {type Viewer} from '#server/services/AuthService/sessions';
 import {consumeRateLimit, type RateLimit} from '#server/services/RateLimitService/rateLimits';
+import {findLoneMinorMember} from '#server/services/TeamService/loneMinors';
 import {listAcceptedPlayers} from '#server/services/TeamService/teamAccess';
 import {notifyStaff, publishTeamChange, sendTeamNotices} from '#server/services/TeamService/teamNotices';
 import {buildEventMessage, runEventTransaction} from './eventTransaction';
@@ -73,6 +74,8 @@ export function remindUnanswered(context: ServerContext, viewer: Viewer, eventId
     if (event.remindedAt && addHours(event.remindedAt, REMINDER_INTERVAL_HOURS) > now) {
       throw new RequestError('rate_limited', 'They were reminded less than an hour ago');
     }
+    const loneMinor = team.playerCount === 1 && await findLoneMinorMember(transaction, team.id, ['accepted']);
+    if (loneMinor) throw new RequestError('conflict', `${getFirstName(loneMinor.name)} can’t see events until a parent, another player or an assistant joins`);
     const players = (await listPlayerAnswers(transaction, event)).filter(({answer}) => !answer);
     await sendTeamNotices(transaction, team.id, players.map(({userId, name}) => ({
       ...buildEventMessage(team, event, 'Please answer', `Is ${getFirstName(name)} going?`),

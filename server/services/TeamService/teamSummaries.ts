@@ -97,5 +97,6 @@ export async function getTeamDashboard(context: ServerContext, viewer: Viewer, t
   const team = buildTeamSummary(row);
   if (row.role === 'waiting') return {team, events: [], announcement: null, loneMinorName: null};
   const loneMinor = row.isStaff && row.playerCount === 1 ? await findLoneMinorMember(context, teamId, ['accepted']) : undefined;
-  return {team, events: await listUpNextEvents(context, row), announcement: row.announcement, loneMinorName: loneMinor?.name ?? null};
+  const events = row.archivedAt ? [] : await listUpNextEvents(context, row);
+  return {team, events, announcement: row.announcement, loneMinorName: loneMinor?.name ?? null};
 }

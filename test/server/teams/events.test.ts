@@ -36,6 +36,11 @@ test('a move reaches a guardian by push and by e-mail', async () => {
   expect(stack.mail.listMessagesTo(family.guardian.email).map(({text}) => text).join()).toContain('was Tue, Mar 2, 6:00 PM');
 });
 
+test('a move into the past is announced', async () => {
+  await updateEvent(team, await createEvent(team), {date: '2026-03-02'});
+  expect(await listNoticeTitles(family.guardian)).toContain('Moved: Practice');
+});
+
 test('venues are listed once each, most used first', async () => {
   await createEvent(team, {locationName: 'Away Gym', date: '2027-04-01'});
   await createEvent(team, {locationName: 'Home Gym', repeatUntil: '2027-03-09'});

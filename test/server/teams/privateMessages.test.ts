@@ -41,7 +41,6 @@ describe('a team whose only player is a minor with no guardian', () => {
     'an event’s title': () => createEvent(team, {title: MESSAGE}),
     'an event’s notes': () => createEvent(team, {notes: MESSAGE}),
     'an event’s location': () => createEvent(team, {locationName: MESSAGE}),
-    'a reminder': async () => callAsCoach('POST', `/team-events/${(await createEvent(team, {title: MESSAGE})).id}/remind`),
     'an imported event': () => importFile(team, 'schedule', `Date,Time,Name\n3/20/2027,9:00 AM,${MESSAGE}`),
     'a position': () => callAsCoach('PUT', `/team-members/${member.id}`, {jerseyNumber: '', position: MESSAGE, contactPhone: ''}),
   }))('%s', (label, writeMessage) => {
@@ -71,6 +70,11 @@ describe('a team whose only player is a minor with no guardian', () => {
     await createEvent(team, {notes: MESSAGE});
     await callAsCoach('DELETE', `/team-members/${secondMember.id}`);
     expect(await readReachableText(teenager)).not.toContain(MESSAGE);
+  });
+
+  test('refuses a reminder', async () => {
+    const event = await createEvent(team);
+    expect((await stack.sendRequest(team.coach, 'POST', `/team-events/${event.id}/remind`)).status).toBe(409);
   });
 
   test('names the minor on the coach’s dashboard', async () => {

@@ -7,7 +7,7 @@ import {setUpStack} from '#test/server/support/setUpStack';
 import {createTeamHelpers} from './support';
 
 const stack = setUpStack();
-const {addFamily, joinTeam, getDashboard, listNoticeTitles} = createTeamHelpers(stack);
+const {addFamily, createEvent, joinTeam, getDashboard, listNoticeTitles} = createTeamHelpers(stack);
 let team;
 let assistant;
 
@@ -65,7 +65,12 @@ test('a team cannot be handed to someone outside its staff', async () => {
 
 describe('an archived team', () => {
   beforeEach(async () => {
+    await createEvent(team);
     await stack.callApi(team.coach, 'PUT', `/teams/${team.id}/archived`, {isArchived: true});
+  });
+
+  test('has no next event on its dashboard', async () => {
+    expect((await getDashboard(team)).events).toEqual([]);
   });
 
   test('refuses its code', async () => {
