@@ -23,7 +23,7 @@ export const TabBar: FC<{selectedName: string | undefined; onSelect(name: TabNam
         const isSelected = name === selectedName;
         const tone = isSelected ? 'link' : 'muted';
         return (
-          <Touchable key={name} role={TAB_ROLE} aria-label={name} aria-selected={isSelected} onPress={() => onSelect(name)} className="flex-1 items-center pt-6">
+          <Touchable key={name} role={TAB_ROLE} aria-label={name} aria-selected={isSelected} onPress={() => onSelect(name)} className="flex-1 items-center pt-8">
             <Icon name={TAB_ICONS[name][isSelected ? 'selectedIcon' : 'icon']} size={25} tone={tone} />
             <Typography variant="label" tone={tone} allowFontScaling={false} className="text-[12px]">{name}</Typography>
           </Touchable>

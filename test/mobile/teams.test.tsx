@@ -20,6 +20,22 @@ test('an invite goes to the system share sheet with its link', async () => {
   expect(share).toHaveBeenCalledWith({message: expect.stringContaining(`/app/join/${team.inviteCode}`)});
 });
 
+test('the tab bar under a team opens another tab', async () => {
+  const {team} = await findTeamItem('Hill Country Hawks');
+  await renderApp('coach', `/teams/${team.id}`);
+  fireEvent.press(await screen.findByLabelText('Home'));
+  expect(await screen.findByText('@coachmarcus')).toBeOnTheScreen();
+});
+
+test('an event’s players are filtered by their answer', async () => {
+  const {nextEvent} = await findTeamItem('Hill Country Hawks');
+  await renderApp('coach', `/events/${nextEvent.id}`);
+  await screen.findByText('Sam Kessler');
+  fireEvent.press(screen.getByRole('checkbox', {name: 'No reply'}));
+  await screen.findByText('Riley Kessler');
+  expect(screen.queryByText('Sam Kessler')).toBeNull();
+});
+
 test('an invite link shows the team before joining', async () => {
   const {team} = await findTeamItem('Hill Country Hawks');
   await renderApp('athlete', `/join/${team.inviteCode}`);

@@ -100,7 +100,9 @@ test('attendance and a jersey number show on the roster', async ({stack, openApp
   await stack.callApi(team.coach, 'POST', `${teamPath}/events`, buildEventInput(stack, {date: '2026-01-06'}));
   const page = await openApp(team.coach, `${teamPath}?section=events`);
   await tapChip(page, 'Past');
-  for (const name of [/Practice/, 'Take attendance', 'All here', 'Save · 1 of 1 here', 'Back']) await tapButton(page, name);
+  for (const name of [/Practice/, 'Take attendance']) await tapButton(page, name);
+  await tapChip(page, 'Noa Hallowell');
+  for (const name of ['Save · 1 of 1 here', 'Back']) await tapButton(page, name);
   await tapTab(page, 'Roster');
   await tapButton(page, /Noa Hallowell/);
   await expect(findText(page, 'Attended 1 of 1')).toBeVisible();

@@ -139,6 +139,18 @@ test('a lone minor', async ({stack, openApp}) => {
   }
 });
 
+test('an archived team', async ({stack, openApp}) => {
+  const team = await createSampleTeam(stack);
+  await addNumberedPlayers(stack, team, 2);
+  const page = await openApp(team.coach, `/teams/${team.id}`);
+  for (const name of ['Team settings', /^Archive the team/]) await tapButton(page, name);
+  await captureScreen(page, 'teams-archive-sheet');
+  await tapButton(page, 'Archive team');
+  await findText(page, 'Restore the team').waitFor();
+  await tapButton(page, 'Back');
+  await captureScreen(page, 'teams-archived');
+});
+
 test('a long roster', async ({stack, openApp}) => {
   const team = await createSampleTeam(stack);
   await addNumberedPlayers(stack, team, 32);

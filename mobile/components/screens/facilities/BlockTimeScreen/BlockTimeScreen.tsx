@@ -17,7 +17,7 @@ import {bindField, useRequestForm} from '@/hooks/useRequestForm';
 import {type ScreenProps} from '@/routes/defineScreen';
 import {showToast} from '@/utils/toasts';
 import {isWholeDay, type MinuteRange, WHOLE_DAY} from '@/utils/weeklyHours';
-import {FacilityPageTitle} from '../shared/FacilityPageTitle';
+import {CaptionedTitle} from '@/components/blocks/CaptionedTitle/CaptionedTitle';
 import {SettingsGate} from '../shared/SettingsGate';
 import {ClashSheet} from './components/ClashSheet';
 
@@ -61,7 +61,7 @@ const BlockForm: FC<{settings: FacilitySettings; date: LocalDate}> = ({settings,
     </FieldFrame>
   );
   return (
-    <FormPage form={form} title={<FacilityPageTitle title="Block time" facility={settings} />} submitLabel="Block this time">
+    <FormPage form={form} title={<CaptionedTitle title="Block time" caption={settings.name} />} submitLabel="Block this time">
       <form.Field name="spaceId">{(field) => <ChipField label="Where" options={spaceOptions} {...bindField(field)} />}</form.Field>
       <SwitchRow label="All day" value={isAllDay} onChange={(isOn) => setMinuteRange(isOn ? WHOLE_DAY : EVENING)} />
       <form.Field name="startDate">{(field) => <DateTimeField mode="date" label={isAllDay ? 'First day' : 'Day'} {...bindField(field)} onChange={setStartDate} />}</form.Field>

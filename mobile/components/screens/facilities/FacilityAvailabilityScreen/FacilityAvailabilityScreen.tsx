@@ -15,7 +15,7 @@ import {Typography} from '@/components/blocks/Typography/Typography';
 import {removeFacilityBlockMutation} from '@/generated/@tanstack/react-query.gen';
 import {type FacilityBlock, type FacilitySettings} from '@/generated/types.gen';
 import {type ScreenProps} from '@/routes/defineScreen';
-import {FacilityPageTitle} from '../shared/FacilityPageTitle';
+import {CaptionedTitle} from '@/components/blocks/CaptionedTitle/CaptionedTitle';
 import {formatTimeSpan} from '../shared/formatSchedule';
 import {OpeningHoursList} from '../shared/OpeningHoursList';
 import {SettingsGate} from '../shared/SettingsGate';
@@ -23,6 +23,8 @@ import {SettingsGate} from '../shared/SettingsGate';
 const AvailabilityPage: FC<{settings: FacilitySettings}> = ({settings}) => {
   const navigation = useNavigation();
   const params = {facilityId: settings.id};
+  const hasHours = settings.windows.length > 0;
+  const openHours = (): void => navigation.navigate('FacilityHours', params);
   const [blockToRemove, setBlockToRemove] = useState<FacilityBlock>();
   const remove = useMutation({...removeFacilityBlockMutation(), onSettled: () => setBlockToRemove(undefined)});
   const getScope = ({spaceId}: FacilityBlock): string => settings.spaces.find(({id}) => id === spaceId)?.name ?? 'Whole facility';
@@ -37,12 +39,14 @@ const AvailabilityPage: FC<{settings: FacilitySettings}> = ({settings}) => {
   );
   return (
     <Page
-      title={<FacilityPageTitle title="Availability" facility={settings} />}
-      footer={<Button icon="plus" label="Block time" onPress={() => navigation.navigate('BlockTime', params)} />}
+      title={<CaptionedTitle title="Availability" caption={settings.name} />}
+      footer={hasHours
+        ? <Button icon="plus" label="Block time" onPress={() => navigation.navigate('BlockTime', params)} />
+        : <Button label="Set opening hours" onPress={openHours} />}
     >
       <ScrollArea isRefreshable>
-        <Card title="Opening hours" trailing={<TextLink label="Edit hours" onPress={() => navigation.navigate('FacilityHours', params)} />} className="gap-6">
-          <OpeningHoursList windows={settings.windows} />
+        <Card title="Opening hours" trailing={<TextLink label="Edit hours" onPress={openHours} />} className="gap-6">
+          {hasHours ? <OpeningHoursList windows={settings.windows} /> : <Typography tone="muted">Not set yet, so families can’t book here.</Typography>}
         </Card>
         <Card title="Spaces" trailing={<TextLink label="Edit spaces" onPress={() => navigation.navigate('FacilitySpaces', params)} />}>
           {settings.spaces.length > 0

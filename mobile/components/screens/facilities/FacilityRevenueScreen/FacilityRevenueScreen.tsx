@@ -9,9 +9,9 @@ import {ScrollArea} from '@/components/blocks/ScrollArea/ScrollArea';
 import {getFacilityMetricsOptions, getFacilityTrainersOptions} from '@/generated/@tanstack/react-query.gen';
 import {type FacilityMetrics, type FacilitySummary} from '@/generated/types.gen';
 import {type ScreenProps} from '@/routes/defineScreen';
-import {describeBookings, describeHours, describeRevenue, hasSessions} from '../shared/describeMetrics';
+import {describeBookings, describeRevenue, hasSessions} from '../shared/describeMetrics';
 import {FacilityGate} from '../shared/FacilityGate';
-import {FacilityPageTitle} from '../shared/FacilityPageTitle';
+import {CaptionedTitle} from '@/components/blocks/CaptionedTitle/CaptionedTitle';
 import {MetricTiles} from '../shared/MetricTiles';
 import {PeriodChips} from '../shared/PeriodChips';
 import {SettledQueryView} from '../shared/SettledQueryView';
@@ -32,7 +32,7 @@ const RevenuePage: FC<{facility: FacilitySummary}> = ({facility}) => {
       return (
         <EmptyState
           icon="cash-multiple"
-          title={`No revenue in the last ${trend.days.length} days`}
+          title={`No revenue in ${trend.days.length} days`}
           text={`What families pay for sessions here will appear on this page. ${PAYOUT_NOTE}`}
           action={{label: 'See your trainers', onPress: () => navigation.navigate('FacilityTrainers', {facilityId: facility.id})}}
         />
@@ -40,7 +40,7 @@ const RevenuePage: FC<{facility: FacilitySummary}> = ({facility}) => {
     }
     return (
       <>
-        <MetricTiles dayCount={trend.days.length} metrics={[describeRevenue(trend), describeBookings(trend), describeHours(trend)]} />
+        <MetricTiles dayCount={trend.days.length} metrics={[describeRevenue(trend), describeBookings(trend)]} />
         <Callout text={PAYOUT_NOTE} />
         <TrendChart days={trend.days} initialSeries="revenueCents" />
         <SettledQueryView query={trainersQuery}>
@@ -51,7 +51,7 @@ const RevenuePage: FC<{facility: FacilitySummary}> = ({facility}) => {
   };
 
   return (
-    <Page title={<FacilityPageTitle title="Revenue" facility={facility} />}>
+    <Page title={<CaptionedTitle title="Revenue" caption={facility.name} />}>
       <ScrollArea isRefreshable>
         <PeriodChips value={dayCount} onChange={setDayCount} />
         <SettledQueryView query={metricsQuery}>{renderRevenue}</SettledQueryView>

@@ -4,8 +4,7 @@ import {Page} from '@/components/blocks/Page/Page';
 import {ScrollArea} from '@/components/blocks/ScrollArea/ScrollArea';
 import {type ScreenProps} from '@/routes/defineScreen';
 import {FacilityGate} from '../shared/FacilityGate';
-import {FacilityPageTitle} from '../shared/FacilityPageTitle';
-import {PeriodChips} from '../shared/PeriodChips';
+import {CaptionedTitle} from '@/components/blocks/CaptionedTitle/CaptionedTitle';
 import {TrainersView} from '../shared/TrainersView/TrainersView';
 
 export const FacilityTrainersScreen: FC<ScreenProps<'FacilityTrainers'>> = ({route}) => {
@@ -13,10 +12,9 @@ export const FacilityTrainersScreen: FC<ScreenProps<'FacilityTrainers'>> = ({rou
   return (
     <FacilityGate title="Trainers" facilityId={route.params.facilityId}>
       {(facility) => (
-        <Page title={<FacilityPageTitle title="Trainers" facility={facility} />}>
+        <Page title={<CaptionedTitle title="Trainers" caption={facility.name} />}>
           <ScrollArea isRefreshable>
-            <PeriodChips value={dayCount} onChange={setDayCount} />
-            <TrainersView facility={facility} dayCount={dayCount} />
+            <TrainersView facility={facility} dayCount={dayCount} onChangeDayCount={setDayCount} />
           </ScrollArea>
         </Page>
       )}

@@ -10,7 +10,7 @@ import {useGoBack} from '@/hooks/useGoBack';
 import {bindField, useRequestForm} from '@/hooks/useRequestForm';
 import {type ScreenProps} from '@/routes/defineScreen';
 import {showToast} from '@/utils/toasts';
-import {FacilityPageTitle} from '../shared/FacilityPageTitle';
+import {CaptionedTitle} from '@/components/blocks/CaptionedTitle/CaptionedTitle';
 import {SettingsGate} from '../shared/SettingsGate';
 
 const SUGGESTED_WINDOWS = range(7).map((weekday) => ({weekday, startMinute: 9 * 60, endMinute: 21 * 60}));
@@ -28,7 +28,7 @@ const HoursForm: FC<{settings: FacilitySettings}> = ({settings}) => {
     },
   });
   return (
-    <FormPage form={form} title={<FacilityPageTitle title="Opening hours" facility={settings} />} submitLabel="Save hours">
+    <FormPage form={form} title={<CaptionedTitle title="Opening hours" caption={settings.name} />} submitLabel="Save hours">
       <Callout
         text={hasHours
           ? 'New hours apply from today. Booked sessions and past figures stay as they are.'

@@ -11,7 +11,7 @@ import {Typography} from '@/components/blocks/Typography/Typography';
 import {type FacilitySettings, type FacilitySpace} from '@/generated/types.gen';
 import {type ScreenProps} from '@/routes/defineScreen';
 import {SPORT_ICONS} from '@/utils/sportIcons';
-import {FacilityPageTitle} from '../shared/FacilityPageTitle';
+import {CaptionedTitle} from '@/components/blocks/CaptionedTitle/CaptionedTitle';
 import {SettingsGate} from '../shared/SettingsGate';
 import {SpaceSheet} from './components/SpaceSheet';
 
@@ -27,7 +27,7 @@ const SpacesPage: FC<{settings: FacilitySettings}> = ({settings}) => {
     />
   );
   return (
-    <Page title={<FacilityPageTitle title="Spaces" facility={settings} />} footer={<Button icon="plus" label="Add a space" onPress={() => setEditor({})} />}>
+    <Page title={<CaptionedTitle title="Spaces" caption={settings.name} />} footer={<Button icon="plus" label="Add a space" onPress={() => setEditor({})} />}>
       <ScrollArea isRefreshable>
         {settings.spaces.length === 0
           ? <EmptyState icon="view-grid-outline" title="No spaces yet" text="Add each court, cage or field that can hold one session at a time." />

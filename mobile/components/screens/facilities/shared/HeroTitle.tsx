@@ -9,7 +9,7 @@ export const HeroTitle: FC<{name: string; imageUrl: string | null; subtitle: str
     <Avatar name={name} url={imageUrl} size={46} />
     <View className="flex-1">
       <Typography role="heading" variant="figure" tone="white" numberOfLines={2}>{name}</Typography>
-      <Typography variant="caption" tone="hero-muted" numberOfLines={2}>{subtitle}</Typography>
+      <Typography variant="caption" tone="hero-muted" numberOfLines={1}>{subtitle}</Typography>
     </View>
   </View>
 );

@@ -14,7 +14,7 @@ const PeriodFigure: FC<{label: string; value: string}> = ({label, value}) => (
   </View>
 );
 
-/** Three tiles share a row, and four make two rows. A tap opens a sheet that says how the figure is worked out. */
+/** Three tiles share a row, and an even number go in pairs. A tap opens a sheet that says how the figure is worked out. */
 export const MetricTiles: FC<{metrics: Metric[]; dayCount: number}> = ({metrics, dayCount}) => {
   const [explainedLabel, setExplainedLabel] = useState<string>();
   const explained = metrics.find(({label}) => label === explainedLabel);
@@ -24,7 +24,7 @@ export const MetricTiles: FC<{metrics: Metric[]; dayCount: number}> = ({metrics,
         <Card
           key={metric.label}
           onPress={() => setExplainedLabel(metric.label)}
-          className={mergeClasses('grow gap-0 py-12', metrics.length === 4 ? 'w-[45%]' : 'pl-10 pr-2')}
+          className={mergeClasses('grow gap-0 py-12', metrics.length % 2 === 0 ? 'w-[45%]' : 'pl-10 pr-2')}
         >
           <Typography variant="caption">{metric.label}</Typography>
           <Typography variant="title" className="text-[30px]">{metric.value}</Typography>

@@ -16,13 +16,13 @@ interface SessionCardProps {
 
 export const SessionCard: FC<SessionCardProps> = ({booking, timeZone, onPress}) => (
   <Card onPress={onPress} className="flex-row items-center py-10">
-    <View className="min-w-62">
+    <View className="min-w-68">
       <Typography variant="figure" className="text-[19px]">{formatVenueTime(booking.startAt, 'time', timeZone)}</Typography>
       <Typography variant="caption">{(Date.parse(booking.endAt) - Date.parse(booking.startAt)) / MINUTE_MS} min</Typography>
     </View>
     <View className="w-4 self-stretch rounded-full" style={{backgroundColor: getIdentityGradient(booking.trainerName)[0]}} />
     <View className="flex-1 flex-row flex-wrap items-center justify-between gap-4">
-      <View className="max-w-full">
+      <View className="min-w-125 flex-1">
         <Typography variant="strong">{booking.trainerName}</Typography>
         <Typography variant="caption">{booking.athleteName} · {booking.spaceName}</Typography>
       </View>

@@ -3,6 +3,7 @@ import {type FC} from 'react';
 import {FormPage} from '@/components/blocks/FormPage/FormPage';
 import {SwitchRow} from '@/components/blocks/SwitchRow/SwitchRow';
 import {TextField} from '@/components/blocks/TextField/TextField';
+import {TeamPageTitle} from '@/components/screens/teams/shared/TeamPageTitle';
 import {postAnnouncement} from '@/generated/sdk.gen';
 import {bindField, useRequestForm} from '@/hooks/useRequestForm';
 import {type ScreenProps} from '@/routes/defineScreen';
@@ -16,9 +17,9 @@ export const AnnouncementEditorScreen: FC<ScreenProps<'AnnouncementEditor'>> = (
     onSuccess: () => navigation.popTo('Team', {teamId, section: 'news'}),
   });
   return (
-    <FormPage leading="close" title="New announcement" form={form} submitLabel="Send to the team">
+    <FormPage leading="close" title={<TeamPageTitle title="New announcement" teamId={teamId} />} form={form} submitLabel="Send to the team">
       <form.Field name="text">
-        {(field) => <TextField multiline label="Announcement" hint="Goes to every player and guardian by push and e-mail" {...bindField(field)} />}
+        {(field) => <TextField multiline label="Announcement" hint="Players and guardians get a push and an e-mail" {...bindField(field)} />}
       </form.Field>
       <form.Field name="isPinned">{(field) => <SwitchRow label="Pin it" hint="Stays at the top of the news" {...bindField(field)} />}</form.Field>
     </FormPage>

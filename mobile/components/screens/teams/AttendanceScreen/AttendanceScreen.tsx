@@ -1,4 +1,4 @@
-import {formatEventStart, formatEventTitle, RSVP_LABELS} from '@repside/contract/teamEvents';
+import {formatEventStart, formatEventTitle} from '@repside/contract/teamEvents';
 import {useMutation, useQuery} from '@tanstack/react-query';
 import {type FC, useEffect, useState} from 'react';
 import {Card} from '@/components/blocks/Card/Card';
@@ -8,17 +8,16 @@ import {Page} from '@/components/blocks/Page/Page';
 import {RowGroup} from '@/components/blocks/RowGroup/RowGroup';
 import {ScrollArea} from '@/components/blocks/ScrollArea/ScrollArea';
 import {SubmitButton} from '@/components/blocks/SubmitButton/SubmitButton';
-import {SwitchRow} from '@/components/blocks/SwitchRow/SwitchRow';
 import {TextLink} from '@/components/blocks/TextLink/TextLink';
 import {Typography} from '@/components/blocks/Typography/Typography';
 import {ShowMoreButton} from '@/components/screens/teams/shared/ShowMoreButton';
-import {joinDetails} from '@/components/screens/teams/shared/teamText';
 import {useEventPlayers} from '@/components/screens/teams/shared/useEventPlayers';
 import {getTeamEventOptions, recordTeamAttendanceMutation} from '@/generated/@tanstack/react-query.gen';
 import {type ScreenProps} from '@/routes/defineScreen';
 import {getDeviceTimeZone} from '@/utils/displayTime';
 import {isAccessDenied} from '@/utils/requestErrors';
 import {showToast} from '@/utils/toasts';
+import {AttendanceRow} from './components/AttendanceRow';
 
 export const AttendanceScreen: FC<ScreenProps<'Attendance'>> = ({navigation, route}) => {
   const {eventId} = route.params;
@@ -56,15 +55,7 @@ export const AttendanceScreen: FC<ScreenProps<'Attendance'>> = ({navigation, rou
         <Card title={formatEventTitle(event)} trailing={<TextLink label="All here" onPress={markAllPresent} />}>
           <Typography variant="caption" className="-mt-5">{formatEventStart(event, getDeviceTimeZone())}</Typography>
           <RowGroup>
-            {players.map(({id, name, jerseyNumber, answer, isPresent}) => (
-              <SwitchRow
-                key={id}
-                label={name}
-                hint={joinDetails(jerseyNumber && `#${jerseyNumber}`, answer ? RSVP_LABELS[answer] : 'No reply')}
-                value={isPresent}
-                onChange={(value) => setEdits({...edits, [id]: value})}
-              />
-            ))}
+            {players.map((player) => <AttendanceRow key={player.id} player={player} onToggle={() => setEdits({...edits, [player.id]: !player.isPresent})} />)}
           </RowGroup>
         </Card>
         <ShowMoreButton query={playersQuery} />

@@ -6,7 +6,6 @@ import {Avatar} from '@/components/blocks/Avatar/Avatar';
 import {Badge} from '@/components/blocks/Badge/Badge';
 import {Card} from '@/components/blocks/Card/Card';
 import {EmptyState, type EmptyStateProps} from '@/components/blocks/EmptyState/EmptyState';
-import {ListRow} from '@/components/blocks/ListRow/ListRow';
 import {Page} from '@/components/blocks/Page/Page';
 import {QueryView} from '@/components/blocks/QueryView/QueryView';
 import {ScrollArea} from '@/components/blocks/ScrollArea/ScrollArea';
@@ -58,19 +57,16 @@ export const InvitesScreen: FC<ScreenProps<'Invites'>> = ({navigation}) => {
       return <Empty icon="email-fast-outline" {...EMPTY_MESSAGES[direction]} action={action} />;
     }
     return invites.map(({id, title, subtitle, status, path, createdAt}) => (
-      <Card key={id} className="py-2">
-        <ListRow
-          leading={<Avatar name={title} size={40} />}
-          title={title}
-          subtitle={subtitle}
-          onPress={() => openPath(path)}
-          trailing={(
-            <View className="items-end gap-2">
-              <Badge {...STATUS_BADGES[status]} />
-              <Typography variant="caption">{formatElapsedTime(createdAt)}</Typography>
-            </View>
-          )}
-        />
+      <Card key={id} className="flex-row gap-12" onPress={() => openPath(path)}>
+        <Avatar name={title} size={40} />
+        <View className="flex-1 items-start">
+          <View className="flex-row items-baseline gap-10 self-stretch">
+            <Typography variant="strong" className="flex-1">{title}</Typography>
+            <Typography variant="caption">{formatElapsedTime(createdAt)}</Typography>
+          </View>
+          <Typography variant="caption" className="self-stretch">{subtitle}</Typography>
+          <Badge {...STATUS_BADGES[status]} className="mt-5" />
+        </View>
       </Card>
     ));
   };

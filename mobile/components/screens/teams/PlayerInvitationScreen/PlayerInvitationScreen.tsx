@@ -5,6 +5,7 @@ import {Callout} from '@/components/blocks/Callout/Callout';
 import {EmailField} from '@/components/blocks/EmailField/EmailField';
 import {FormPage} from '@/components/blocks/FormPage/FormPage';
 import {TextField} from '@/components/blocks/TextField/TextField';
+import {TeamPageTitle} from '@/components/screens/teams/shared/TeamPageTitle';
 import {inviteTeamPlayer} from '@/generated/sdk.gen';
 import {bindField, useRequestForm} from '@/hooks/useRequestForm';
 import {type ScreenProps} from '@/routes/defineScreen';
@@ -22,7 +23,7 @@ export const PlayerInvitationScreen: FC<ScreenProps<'PlayerInvitation'>> = ({nav
     },
   });
   return (
-    <FormPage leading="close" title="Invite a player" form={form} submitLabel="Send invitation">
+    <FormPage leading="close" title={<TeamPageTitle title="Invite a player" teamId={teamId} />} form={form} submitLabel="Send invitation">
       <form.Field name="name">{(field) => <TextField label="Player’s full name" autoCapitalize="words" {...bindField(field)} />}</form.Field>
       <form.Field name="email">{(field) => <EmailField label="Guardian’s e-mail" {...bindField(field)} />}</form.Field>
       <Callout text={`We hold the place for ${INVITATION_TTL_DAYS} days. A family that joins with this address is accepted automatically.`} />

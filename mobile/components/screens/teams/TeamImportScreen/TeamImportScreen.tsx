@@ -10,6 +10,7 @@ import {Page} from '@/components/blocks/Page/Page';
 import {RowGroup} from '@/components/blocks/RowGroup/RowGroup';
 import {ScrollArea} from '@/components/blocks/ScrollArea/ScrollArea';
 import {SubmitButton} from '@/components/blocks/SubmitButton/SubmitButton';
+import {TeamPageTitle} from '@/components/screens/teams/shared/TeamPageTitle';
 import {importTeamFile, previewTeamImport} from '@/generated/sdk.gen';
 import {type ScreenProps} from '@/routes/defineScreen';
 import {buildUploadRequest} from '@/utils/device/buildUploadRequest';
@@ -63,7 +64,7 @@ export const TeamImportScreen: FC<ScreenProps<'TeamImport'>> = ({navigation, rou
     : <SubmitButton label={preview.isIdle ? 'Choose a CSV file' : 'Choose another file'} isPending={preview.isPending} onPress={chooseFile} />;
 
   return (
-    <Page leading="close" title={`Import a ${kind}`} footer={footer}>
+    <Page leading="close" title={<TeamPageTitle title={`Import a ${kind}`} teamId={teamId} />} footer={footer}>
       <ScrollArea>
         {preview.isError && <Callout variant="danger" title={preview.variables.name} text={parseRequestError(preview.error).message} />}
         {preview.isSuccess ? <ImportPreview fileName={preview.variables.name} rows={preview.data} onChangeFile={chooseFile} /> : (

@@ -56,7 +56,7 @@ export const TeamScreen: FC<ScreenProps<'Team'>> = ({navigation, route}) => {
             variant="waiting"
             className="mx-15 mt-15"
             title={`${getFirstName(loneMinorName)} can’t see the team yet`}
-            text="A minor is never your only reader. Events and news open to them once their parent, another player or an assistant joins."
+            text="Coaches can’t write to a minor alone. Events and news open once their parent, another player or an assistant joins."
           />
         )}
         {section === 'overview' && <OverviewSection dashboard={query.data} canManage={canManage} onOpenSection={openSection} />}

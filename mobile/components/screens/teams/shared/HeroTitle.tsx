@@ -19,7 +19,7 @@ export const HeroTitle: FC<HeroTitleProps> = ({title, subtitle, badge, logoUrl})
     <View className="flex-1">
       <Typography role="heading" variant="title" tone="white" className={title.length > LONG_TITLE_LENGTH ? 'text-[21px]' : undefined}>{title}</Typography>
       <View className="flex-row items-center gap-6">
-        <Typography tone="hero-muted" className="shrink">{subtitle}</Typography>
+        <Typography tone="hero-muted" numberOfLines={1} className="shrink">{subtitle}</Typography>
         <Badge variant="role" label={badge} />
       </View>
     </View>

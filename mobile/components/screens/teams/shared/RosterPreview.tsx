@@ -19,6 +19,7 @@ export const RosterPreview: FC<{team: Team; onPress(): void}> = ({team, onPress}
     // A screen lower in the stack reports a width of 0.
     if (width > 0) setSlotCount(Math.floor((width + AVATAR_GAP) / (AVATAR_SIZE + AVATAR_GAP)));
   };
+  const emptyText = team.unclaimedCount > 0 ? `${formatCount(team.unclaimedCount, 'player')} invited.` : 'No players yet.';
   const names = players.map(({name, isNew}) => (isNew ? `${name} (new)` : name));
 
   return (
@@ -28,7 +29,7 @@ export const RosterPreview: FC<{team: Team; onPress(): void}> = ({team, onPress}
         {team.waitingCount > 0 && <Badge variant="waiting" label={`${team.waitingCount} new`} />}
       </View>
       <View className="flex-row" style={{gap: AVATAR_GAP}} onLayout={({nativeEvent}) => fitSlots(nativeEvent.layout.width)}>
-        {totalCount === 0 && <Typography tone="muted" className="flex-1">No players yet. They appear here as soon as they enter the code.</Typography>}
+        {totalCount === 0 && <Typography tone="muted" className="flex-1">{emptyText} They appear here as soon as they join.</Typography>}
         {players.map(({id, name, avatarUrl, isNew}) => (
           <View key={id}>
             <Avatar name={name} url={avatarUrl} size={AVATAR_SIZE} shape="circle" />

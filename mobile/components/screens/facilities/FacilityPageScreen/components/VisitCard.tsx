@@ -26,7 +26,7 @@ export const VisitCard: FC<{facility: FacilityPage}> = ({facility: {address, des
       {closures.length > 0 && (
         <Callout
           variant="waiting"
-          title="Closed"
+          title="Closed on"
           className="mt-4"
           text={closures.slice(0, MAX_LISTED_CLOSURES).map((closure) => formatTimeSpan(closure, timeZone)).join('\n')}
         />

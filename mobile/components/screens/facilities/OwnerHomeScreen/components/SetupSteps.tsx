@@ -24,7 +24,7 @@ const EMPTY_PROGRESS = {hasHours: false, spaceCount: 0, trainerCount: 0, invitat
 
 function listSteps(overview: FacilityOverview | null): SetupStep[] {
   const {hasHours, spaceCount, trainerCount, invitationCount} = overview?.setup ?? EMPTY_PROGRESS;
-  const invitationHint = invitationCount > 0 ? `${formatCount(invitationCount, 'invitation')} waiting for an answer` : 'Invite them by @username or e-mail';
+  const invitationHint = invitationCount > 0 ? `${formatCount(invitationCount, 'invitation')} waiting for an answer` : 'By @username or e-mail';
   return [
     {title: 'Add your facility', subtitle: overview?.facility.address ?? 'Its name, address and sports', isDone: overview !== null, screen: 'FacilityDetails'},
     {title: 'Set opening hours', subtitle: 'Families can book only while you’re open', isDone: hasHours, screen: 'FacilityHours'},

@@ -10,7 +10,7 @@ import {ScrollArea} from '@/components/blocks/ScrollArea/ScrollArea';
 import {SegmentedTabs} from '@/components/blocks/SegmentedTabs/SegmentedTabs';
 import {type FacilitySummary} from '@/generated/types.gen';
 import {useNow} from '@/hooks/useNow';
-import {FacilityPageTitle} from '../../shared/FacilityPageTitle';
+import {CaptionedTitle} from '@/components/blocks/CaptionedTitle/CaptionedTitle';
 import {FacilitySwitcher} from '../../shared/FacilitySwitcher';
 import {type GridGrouping} from '../../shared/RosterGrid/buildGridLayout';
 import {SessionList} from '../../shared/SessionList';
@@ -60,7 +60,7 @@ export const RosterPage: FC<RosterPageProps> = ({facility, initialDate, canSwitc
   );
   return (
     <Page
-      title={<FacilityPageTitle title="Bookings" facility={facility} />}
+      title={<CaptionedTitle title="Bookings" caption={facility.name} />}
       actions={(
         <>
           {canSwitchFacility && <FacilitySwitcher tone="ink" />}

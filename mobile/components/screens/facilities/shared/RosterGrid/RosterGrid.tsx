@@ -41,7 +41,7 @@ export const RosterGrid: FC<RosterGridProps> = ({day, layout: {startHour, endHou
 
   return (
     <View className="flex-row">
-      <View className="max-w-84 pr-8 pt-20">
+      <View className="max-w-96 pr-8 pt-20">
         {rows.map(({id, label}) => (
           <View key={id} className="h-44 justify-center"><Typography variant="caption" numberOfLines={2} maxFontSizeMultiplier={1.2}>{label}</Typography></View>
         ))}

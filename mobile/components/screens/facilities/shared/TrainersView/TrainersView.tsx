@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {type MetricDayCount} from '@repside/contract/facilities';
+import {DEFAULT_METRIC_DAY_COUNT, type MetricDayCount} from '@repside/contract/facilities';
 import {type Sport, SPORT_LABELS} from '@repside/contract/sports';
 import {keepPreviousData, useQuery} from '@tanstack/react-query';
 import {partition} from 'es-toolkit';
@@ -14,6 +14,7 @@ import {getFacilityTrainersOptions} from '@/generated/@tanstack/react-query.gen'
 import {type FacilitySummary, type PendingFacilityLink, type TrainerRanking} from '@/generated/types.gen';
 import {EndLinkButton} from '../EndLinkButton';
 import {LinkAnswerButtons} from '../LinkAnswerButtons';
+import {PeriodChips} from '../PeriodChips';
 import {SettledQueryView} from '../SettledQueryView';
 import {InviteTrainerSheet} from './InviteTrainerSheet';
 import {RankingCard} from './RankingCard';
@@ -21,15 +22,18 @@ import {RankingCard} from './RankingCard';
 interface TrainersViewProps {
   facility: FacilitySummary;
   dayCount: MetricDayCount;
+  /** Shows the choice of period when there are trainers to rank. */
+  onChangeDayCount?(dayCount: MetricDayCount): void;
   /** Keeps the trainers of one sport. */
   sport?: Sport | null;
 }
 
 /** The ranking of a facility's trainers, with requests to answer and invitations to send. */
-export const TrainersView: FC<TrainersViewProps> = ({facility, dayCount, sport}) => {
+export const TrainersView: FC<TrainersViewProps> = ({facility, dayCount, onChangeDayCount, sport}) => {
   const navigation = useNavigation();
   const query = useQuery({...getFacilityTrainersOptions({path: {id: facility.id}, query: {dayCount}}), placeholderData: keepPreviousData});
   const [isInviting, setIsInviting] = useState(false);
+  const hasPeriodChoice = query.data?.trainers.length !== 0 || dayCount !== DEFAULT_METRIC_DAY_COUNT;
 
   const renderRequest = ({id, trainerId, name, avatarUrl}: PendingFacilityLink): ReactNode => (
     <Card key={id} className="pt-5">
@@ -75,6 +79,7 @@ export const TrainersView: FC<TrainersViewProps> = ({facility, dayCount, sport})
   };
   return (
     <>
+      {onChangeDayCount && hasPeriodChoice && <PeriodChips value={dayCount} onChange={onChangeDayCount} />}
       <SettledQueryView query={query}>{renderRanking}</SettledQueryView>
       {isInviting && <InviteTrainerSheet facility={facility} onClose={() => setIsInviting(false)} />}
     </>

@@ -7,6 +7,7 @@ import {FormPage} from '@/components/blocks/FormPage/FormPage';
 import {SegmentedTabs} from '@/components/blocks/SegmentedTabs/SegmentedTabs';
 import {TextField} from '@/components/blocks/TextField/TextField';
 import {SeriesScopeField} from '@/components/screens/teams/shared/SeriesScopeField';
+import {TeamPageTitle} from '@/components/screens/teams/shared/TeamPageTitle';
 import {bindField} from '@/hooks/useRequestForm';
 import {type EventFormOptions, useEventForm} from '../useEventForm';
 import {RecentVenues} from './RecentVenues';
@@ -25,7 +26,12 @@ export const EventForm: FC<EventFormOptions & {title: string}> = ({title, ...opt
   const titleLabel = kind === 'tournament' ? 'Tournament name' : 'Title (optional)';
 
   return (
-    <FormPage leading="close" title={title} form={form} submitLabel={editedEvent ? 'Save and tell the team' : 'Add and tell the team'}>
+    <FormPage
+      leading="close"
+      title={<TeamPageTitle title={title} teamId={options.teamId} />}
+      form={form}
+      submitLabel={editedEvent ? 'Save and tell the team' : 'Add and tell the team'}
+    >
       {canChangeKind && <form.Field name="kind">{(field) => <SegmentedTabs options={kindOptions} {...bindField(field)} />}</form.Field>}
       {editedEvent?.seriesId && <form.Field name="scope">{(field) => <SeriesScopeField {...bindField(field)} />}</form.Field>}
       {kind === 'game' && <form.Field name="opponent">{(field) => <TextField label="Opponent" autoCapitalize="words" {...bindField(field)} />}</form.Field>}

@@ -2,10 +2,11 @@ import {inviteCodeSchema, joinTeamSchema} from '@repside/contract/inputs/teams';
 import {useStore} from '@tanstack/react-form';
 import {useQuery} from '@tanstack/react-query';
 import {type FC} from 'react';
+import {View} from 'react-native';
 import {AthletePicker} from '@/components/blocks/AthletePicker/AthletePicker';
 import {Callout} from '@/components/blocks/Callout/Callout';
 import {Card} from '@/components/blocks/Card/Card';
-import {FieldFrame} from '@/components/blocks/FieldFrame/FieldFrame';
+import {FieldError} from '@/components/blocks/FieldError/FieldError';
 import {FormButton} from '@/components/blocks/FormButton/FormButton';
 import {Icon} from '@/components/blocks/Icon/Icon';
 import {Page} from '@/components/blocks/Page/Page';
@@ -51,9 +52,7 @@ export const JoinForm: FC<JoinFormProps> = ({athletes, initialCode, onJoined}) =
       <ScrollArea className="gap-15">
         {athletes.some(({id}) => id !== member.id) && (
           <form.Field name="athleteId">
-            {(field) => (
-              <FieldFrame label="Player" error={bindField(field).error}><AthletePicker athletes={athletes} {...bindField(field)} /></FieldFrame>
-            )}
+            {(field) => <View><AthletePicker athletes={athletes} {...bindField(field)} /><FieldError message={bindField(field).error} /></View>}
           </form.Field>
         )}
         <form.Field name="code">

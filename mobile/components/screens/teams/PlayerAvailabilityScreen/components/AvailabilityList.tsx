@@ -2,19 +2,17 @@ import {useNavigation} from '@react-navigation/native';
 import {useInfiniteQuery} from '@tanstack/react-query';
 import {type FC, type ReactElement} from 'react';
 import {View} from 'react-native';
-import {Card} from '@/components/blocks/Card/Card';
 import {PagedList} from '@/components/blocks/PagedList/PagedList';
 import {AnswerCounts} from '@/components/screens/teams/shared/AnswerCounts';
-import {EventRow} from '@/components/screens/teams/shared/EventRow';
+import {EventListCard} from '@/components/screens/teams/shared/EventListCard';
 import {listTeamEventsInfiniteOptions} from '@/generated/@tanstack/react-query.gen';
 import {type TeamEvent} from '@/generated/types.gen';
 import {CURSOR_PAGING} from '@/utils/cursorPaging';
 
-const renderEvent = (event: TeamEvent): ReactElement => (
-  <Card className="gap-0 py-3">
-    <EventRow event={event} />
+const renderEvent = (event: TeamEvent, index: number, events: TeamEvent[]): ReactElement => (
+  <EventListCard event={event} previousEvent={events[index - 1]}>
     {!event.isCancelled && <View className="pb-10"><AnswerCounts event={event} canRemind /></View>}
-  </Card>
+  </EventListCard>
 );
 
 export const AvailabilityList: FC<{teamId: string}> = ({teamId}) => {

@@ -1,5 +1,4 @@
 import {useNavigation} from '@react-navigation/native';
-import {formatInstant} from '@repside/contract/formatTime';
 import {formatEventStart, formatEventTitle, hasClockTime} from '@repside/contract/teamEvents';
 import {VENUE_TIME_ZONE_LABELS} from '@repside/contract/teams';
 import {type FC} from 'react';
@@ -19,7 +18,8 @@ function describeTime(event: TeamEvent): string {
   const {startAt, endAt, timeZone} = event;
   const isOtherTimeZone = isInOtherTimeZone(event);
   if (!hasClockTime(event)) return isOtherTimeZone ? `The venue is on ${VENUE_TIME_ZONE_LABELS[timeZone]} time` : '';
-  return joinDetails(`Ends ${formatInstant(endAt, 'time', timeZone)}`, isOtherTimeZone && `starts ${formatVenueTime(startAt, 'time')} your time`);
+  const endTime = formatVenueTime(endAt, 'time', timeZone);
+  return isOtherTimeZone ? joinDetails(`${formatVenueTime(startAt, 'time')} your time`, `ends ${endTime}`) : `Ends ${endTime}`;
 }
 
 export const EventFactsCard: FC<{event: TeamEvent; tournament: TeamEvent | null}> = ({event, tournament}) => {

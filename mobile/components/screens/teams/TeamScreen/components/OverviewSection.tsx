@@ -1,6 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
 import {type FC} from 'react';
-import {Button} from '@/components/blocks/Button/Button';
 import {Callout} from '@/components/blocks/Callout/Callout';
 import {Card} from '@/components/blocks/Card/Card';
 import {Icon} from '@/components/blocks/Icon/Icon';
@@ -12,6 +11,7 @@ import {EventRow} from '@/components/screens/teams/shared/EventRow';
 import {InviteCodeRow} from '@/components/screens/teams/shared/InviteCodeRow';
 import {RosterPreview} from '@/components/screens/teams/shared/RosterPreview';
 import {type TeamDashboard} from '@/generated/types.gen';
+import {EmptyScheduleCard} from './EmptyScheduleCard';
 import {NextEventCard} from './NextEventCard';
 
 interface OverviewSectionProps {
@@ -27,14 +27,9 @@ export const OverviewSection: FC<OverviewSectionProps> = ({dashboard: {team, eve
 
   return (
     <ScrollArea isRefreshable>
-      {team.isArchived && <Callout text="This team is archived. You can read it, but nothing can be changed." />}
+      {team.isArchived && <Callout text="This team is archived. Its events are off your agenda. You can read its history, but nothing can be changed." />}
       {waitingPlayers.map(({memberId, name}) => <Callout key={memberId} variant="waiting" text={`${name} is waiting for a coach to accept them.`} />)}
-      {nextEvent ? <NextEventCard event={nextEvent} canManage={canManage} /> : (
-        <Card title="Nothing scheduled">
-          <Typography tone="muted">Practices, games and tournaments will appear here.</Typography>
-          {canManage && <Button label="Add an event" onPress={() => navigation.navigate('EventEditor', {teamId: team.id})} />}
-        </Card>
-      )}
+      {nextEvent ? <NextEventCard event={nextEvent} canManage={canManage} /> : !team.isArchived && <EmptyScheduleCard team={team} canManage={canManage} />}
       {team.inviteCode && <Card><InviteCodeRow team={team} code={team.inviteCode} /></Card>}
       <Card><RosterPreview team={team} onPress={() => onOpenSection('roster')} /></Card>
       {laterEvents.length > 0 && <Card><RowGroup>{laterEvents.map((event) => <EventRow key={event.id} event={event} />)}</RowGroup></Card>}

@@ -15,7 +15,7 @@ export const PlayerRow: FC<{team: Team; player: TeamPlayer; canManage: boolean}>
   const navigation = useNavigation();
   const acceptance = useMutation(acceptTeamMemberMutation());
   const canAccept = canManage && player.status === 'waiting';
-  const trailing = (
+  const trailing = (player.jerseyNumber !== '' || player.isOverAge || canAccept) && (
     <View className="items-end">
       {player.jerseyNumber !== '' && <Typography variant="figure">#{player.jerseyNumber}</Typography>}
       {player.isOverAge && !canAccept && <Badge variant="danger" label={`Over ${team.ageGroup}`} />}
@@ -28,7 +28,7 @@ export const PlayerRow: FC<{team: Team; player: TeamPlayer; canManage: boolean}>
         className="flex-1"
         leading={<Avatar name={player.name} url={player.avatarUrl} size={40} shape="circle" />}
         title={player.name}
-        subtitle={joinDetails(player.position, player.age !== null && `Age ${player.age}`, player.isOverAge && canAccept && `over ${team.ageGroup}`)}
+        subtitle={joinDetails(player.age !== null && `Age ${player.age}`, player.isOverAge && canAccept && `over ${team.ageGroup}`, player.position)}
         trailing={trailing}
         onPress={canManage ? () => navigation.navigate('TeamPlayer', {memberId: player.id}) : undefined}
       />

@@ -11,6 +11,7 @@ import {TextField} from '@/components/blocks/TextField/TextField';
 import {TextLink} from '@/components/blocks/TextLink/TextLink';
 import {Typography} from '@/components/blocks/Typography/Typography';
 import {flattenPages} from '@/components/screens/teams/shared/flattenPages';
+import {InviteCodeRow} from '@/components/screens/teams/shared/InviteCodeRow';
 import {ShowMoreButton} from '@/components/screens/teams/shared/ShowMoreButton';
 import {listTeamPlayersInfiniteOptions} from '@/generated/@tanstack/react-query.gen';
 import {type Team, type TeamPlayer} from '@/generated/types.gen';
@@ -53,6 +54,7 @@ export const RosterSection: FC<{team: Team; canManage: boolean}> = ({team, canMa
         {team.playerCount === 0 && (
           <Card title="No players yet" trailing={importLink}>
             <Typography tone="muted">Share the invite code, invite a player or import your roster.</Typography>
+            {team.inviteCode && <InviteCodeRow team={team} code={team.inviteCode} />}
           </Card>
         )}
         {unclaimed.length > 0 && (
