@@ -28,6 +28,7 @@ export const REVIEW_FLAG_LABELS = {
   expiry_unclear: 'It isn’t clear when it expires',
   duplicate_file: 'This file needs a second look',
   earlier_concern: 'An earlier document or account raised a concern',
+  erased_suspension: 'This application needs a second look',
 } as const;
 
 export type ReviewFlag = keyof typeof REVIEW_FLAG_LABELS;

@@ -51,6 +51,7 @@ export const directoryEntrySchema = z.object({
   state: z.string(),
   verification: z.enum(VERIFICATION_STATUSES),
   isSuspended: z.boolean(),
+  isDeleted: z.boolean(),
 }).meta({id: 'TrainerDirectoryEntry'});
 
 export const trainerRecordSchema = z.object({

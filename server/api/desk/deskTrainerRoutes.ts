@@ -6,9 +6,7 @@ import {defineRoute, type Route} from '#server/api/defineRoute';
 import {buildPage} from '#server/rules/paging';
 import {reinstateTrainer, suspendTrainer} from '#server/services/DeskService/suspensions';
 import {getTrainerRecord, searchTrainerDirectory} from '#server/services/DeskService/trainerDirectory';
-import {directoryEntrySchema, trainerRecordSchema} from './deskSchemas';
-
-const PAGE_SIZE = 20;
+import {DESK_PAGE_SIZE, directoryEntrySchema, trainerRecordSchema} from './deskSchemas';
 
 export const deskTrainerRoutes: Route[] = [
   defineRoute({
@@ -24,7 +22,7 @@ export const deskTrainerRoutes: Route[] = [
     response: createPageSchema(directoryEntrySchema),
     async handle({context, query}) {
       const filter = {text: query.text, onlySuspended: query.scope === 'suspended', afterId: query.cursor?.[0]};
-      return buildPage(await searchTrainerDirectory(context, filter, PAGE_SIZE + 1), PAGE_SIZE, (trainer) => [trainer.id]);
+      return buildPage(await searchTrainerDirectory(context, filter, DESK_PAGE_SIZE + 1), DESK_PAGE_SIZE, (trainer) => [trainer.id]);
     },
   }),
   defineRoute({

@@ -5,6 +5,7 @@ import {type UserRow} from '#server/db/schema/accounts';
 import {type DocumentRow} from '#server/db/schema/verification';
 import {judgeDocument, type Verdict} from '#server/rules/documents/judgeDocument';
 import {runTransaction, type ServerContext} from '#server/ServerContext';
+import {matchesErasedSuspension} from '#server/services/AccountService/suspensionFingerprints';
 import {listAdminIds} from '#server/services/DeskService/admins';
 import {sendNotice} from '#server/services/NoticeService/sendNotice';
 import {getUser} from '#server/services/UserService/getAccount';
@@ -33,6 +34,7 @@ async function addHistoryFlags(transaction: ServerContext, trainer: UserRow, doc
   const flags: ReviewFlag[] = [...verdict.flags];
   if ((await listOtherUploaders(transaction, document)).length > 0) flags.push('duplicate_file');
   if (await hasEarlierConcern(transaction, trainer, document)) flags.push('earlier_concern');
+  if (await matchesErasedSuspension(transaction, trainer)) flags.push('erased_suspension');
   return {...verdict, flags, status: verdict.status === 'approved' && flags.length > 0 ? 'needs_review' : verdict.status};
 }
 

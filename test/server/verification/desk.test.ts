@@ -4,6 +4,7 @@ import {beforeEach, describe, expect, test} from 'vitest';
 import {createAccount} from '#dev/factories/createAccount';
 import {createPublishedVideo} from '#dev/factories/createVideo';
 import {insertPaidBooking} from '#dev/factories/insertBooking';
+import {runRetention} from '#test/server/family/familyActions';
 import {setUpStack} from '#test/server/support/setUpStack';
 import {bookSession, createApplicant, createDocumentedTrainer, getBookingOutcome, isListed, submitDocument} from './support/documentActions';
 
@@ -120,6 +121,23 @@ describe('trainers', () => {
     await callDesk('POST', `/trainers/${trainer.id}/suspend`, {reason: 'Safety concern'});
     await approveCertificate(trainer);
     expect(await isListed(stack, trainer)).toBe(false);
+  });
+
+  test('a deleted account is found by its e-mail address', async () => {
+    const trainer = await createApplicant(stack);
+    await stack.callApi(trainer, 'DELETE', '/me');
+    expect(await findNames({text: trainer.email})).toEqual([trainer.name]);
+    expect((await callDesk('GET', `/trainers/${trainer.id}`)).trainer.isDeleted).toBe(true);
+  });
+
+  test('a trainer who was suspended after deleting their account needs review on a new one', async () => {
+    const trainer = await createApplicant(stack);
+    await stack.callApi(trainer, 'DELETE', '/me');
+    await callDesk('POST', `/trainers/${trainer.id}/suspend`, {reason: 'Safety concern'});
+    await stack.advanceClock(30 * DAY_MS);
+    await runRetention(stack);
+    const newAccount = await createApplicant(stack, {name: trainer.name, birthDate: trainer.birthDate});
+    expect(await submitDocument(stack, newAccount, {kind: 'id'})).toMatchObject({status: 'needs_review', reason: 'This application needs a second look'});
   });
 
   test('reinstatement lists the trainer again', async () => {

@@ -97,6 +97,7 @@ describe('refusals', () => {
     ['a truncated JPEG', () => readSpecimen('sidewaysIdCard.jpg').subarray(0, 9000), /damaged/],
     ['a truncated HEIC', () => readSpecimen('skewedLicence.heic').subarray(0, 900), /damaged/],
     ['a corrupt PDF', () => '%PDF-1.7\nnothing else', /damaged/],
+    ['a PDF with a password', () => readSpecimen('passwordProtected.pdf'), /has a password/],
     ['a PDF of 11 pages', () => buildTextPdf(Array(11).fill(['Page'])), /more than 10 pages/],
     ['a picture of 64 megapixels', createHugePng, /too large/],
     ['a file over the size limit', () => Buffer.alloc(MAX_FILE_BYTES + 1), /over 15 MB/],

@@ -8,10 +8,10 @@ import {Page} from '@/components/blocks/Page/Page';
 import {PagedList} from '@/components/blocks/PagedList/PagedList';
 import {SegmentedTabs} from '@/components/blocks/SegmentedTabs/SegmentedTabs';
 import {TextField} from '@/components/blocks/TextField/TextField';
-import {VerificationBadge} from '@/components/blocks/VerificationBadge/VerificationBadge';
 import {searchTrainerDirectoryInfiniteOptions} from '@/generated/@tanstack/react-query.gen';
 import {type ScreenProps} from '@/routes/defineScreen';
 import {CURSOR_PAGING} from '@/utils/cursorPaging';
+import {TrainerStatusBadge} from '../TrainerStatusBadge/TrainerStatusBadge';
 
 const SCOPES = [{value: 'all', label: 'All'}, {value: 'suspended', label: 'Suspended'}] as const;
 
@@ -40,12 +40,12 @@ export const TrainerDirectoryScreen: FC<ScreenProps<'TrainerDirectory'>> = ({nav
               leading={<Avatar name={trainer.name} />}
               title={trainer.name}
               subtitle={`${trainer.city}, ${trainer.state}`}
-              trailing={<VerificationBadge status={trainer.verification} isSuspended={trainer.isSuspended} />}
+              trailing={<TrainerStatusBadge trainer={trainer} />}
             />
           </Card>
         )}
         empty={text || scope === 'all'
-          ? {icon: 'account-search-outline', title: 'No trainers found', text: 'Try part of the name, or the whole e-mail address.'}
+          ? {icon: 'account-search-outline', title: 'No trainers found', text: 'Try part of the name, or the whole e-mail address. A deleted account is found only by its address.'}
           : {icon: 'account-check-outline', title: 'Nobody is suspended', text: 'To suspend a trainer, find them under All.'}}
       />
     </Page>

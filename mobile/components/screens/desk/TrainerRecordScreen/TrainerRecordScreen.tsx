@@ -19,6 +19,7 @@ import {type ScreenProps} from '@/routes/defineScreen';
 import {formatVenueTime} from '@/utils/displayTime';
 import {DOCUMENT_ICONS} from '@/utils/documentIcons';
 import {AuditEntryRow} from '../AuditEntryRow/AuditEntryRow';
+import {TrainerStatusBadge} from '../TrainerStatusBadge/TrainerStatusBadge';
 import {SuspensionButton} from './components/SuspensionButton';
 
 const describeDocument = ({status, expiry, createdAt}: VerificationDocument): string =>
@@ -31,7 +32,7 @@ export const TrainerRecordScreen: FC<ScreenProps<'TrainerRecord'>> = ({route, na
   return (
     <Page
       isHero
-      actions={trainer && <View className="mr-10"><VerificationBadge status={trainer.verification} isSuspended={trainer.isSuspended} /></View>}
+      actions={trainer && <View className="mr-10"><TrainerStatusBadge trainer={trainer} /></View>}
       subheader={trainer && <PersonHero name={trainer.name} avatarUrl={trainer.avatarUrl} caption={`${trainer.city}, ${trainer.state}`} badge="Trainer" />}
       footer={trainer && <SuspensionButton trainer={trainer} />}
     >

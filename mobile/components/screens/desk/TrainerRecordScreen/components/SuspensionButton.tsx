@@ -9,6 +9,8 @@ import {type TrainerRecord} from '@/generated/types.gen';
 import {ReasonSheet} from '../../ReasonSheet/ReasonSheet';
 
 const SUGGESTED_REASONS = ['Safety concern', 'False documents', 'Repeated no-shows', 'Abusive content'];
+const SUSPENSION_TEXT = 'Their profile is hidden at once, and every upcoming session is cancelled with a full refund. '
+  + 'They leave every facility and team. A team they head goes to an assistant, or is archived.';
 
 export const SuspensionButton: FC<Pick<TrainerRecord, 'trainer'>> = ({trainer}) => {
   const [openSheet, setOpenSheet] = useState<'suspend' | 'reinstate'>();
@@ -24,7 +26,7 @@ export const SuspensionButton: FC<Pick<TrainerRecord, 'trainer'>> = ({trainer}) 
       {openSheet === 'suspend' && (
         <ReasonSheet
           title={`Suspend ${firstName}?`}
-          text="Their profile is hidden at once, and every upcoming session is cancelled with a full refund."
+          text={SUSPENSION_TEXT}
           suggestions={SUGGESTED_REASONS}
           submitLabel="Suspend and refund"
           sendRequest={(body) => suspendTrainer({path, body})}
