@@ -18,6 +18,7 @@ export const MAX_DOCUMENT_PAGES = 10;
 /** Why a document needs review, most important first. */
 export const REVIEW_FLAG_LABELS = {
   unreadable: 'The text couldn’t be read',
+  marked_invalid: 'It’s marked as void, revoked or otherwise not valid',
   wrong_kind: 'It doesn’t look like the right kind of document',
   result_not_passing: 'The result isn’t a clear pass',
   name_mismatch: 'The name doesn’t match the profile',
@@ -33,3 +34,6 @@ export const REVIEW_FLAG_LABELS = {
 
 export type ReviewFlag = keyof typeof REVIEW_FLAG_LABELS;
 export const REVIEW_FLAGS = Object.keys(REVIEW_FLAG_LABELS) as ReviewFlag[];
+
+/** True if the document counts against the trainer, rather than being merely unclear. */
+export const hasAdverseFlag = (flags: ReviewFlag[]): boolean => flags.includes('result_not_passing') || flags.includes('marked_invalid');

@@ -7,6 +7,7 @@ import {type Resolution, resolveField} from './facts';
 import {type DateRole} from './findDates';
 
 const CERTIFICATE_MONTHS = 12;
+const MIN_HOLDER_AGE_MONTHS = 18 * 12;
 /** An expiry further ahead than this is more likely misread than real. */
 const MAX_MONTHS_AHEAD: Record<DocumentKind, number> = {id: 13 * 12, background: 6 * 12};
 
@@ -27,9 +28,13 @@ function deriveFromCompletion(passes: DocumentFacts[], today: LocalDate): LocalD
 
   const expiry = addLocalMonths(earliest, CERTIFICATE_MONTHS);
   const isAmbiguous = expiry < today && addLocalMonths(latest, CERTIFICATE_MONTHS) >= today;
-  // A much later date without a known label may be the expiry.
-  const hasUnexplainedDate = dates.some((date) => date.role === 'unlabelled' && date.value > addLocalMonths(latest, 1));
-  return isAmbiguous || hasUnexplainedDate ? undefined : expiry;
+  const unlabelledDates = dates.filter((date) => date.role === 'unlabelled').map(({value}) => value);
+  // A much later date may be the expiry. That matters if it would revive an expired certificate or shorten a valid one.
+  const hasPossibleExpiry = unlabelledDates.some((date) => date > addLocalMonths(latest, 1) && (expiry < today ? date >= today : date < expiry));
+  // Beside a recent issue date, a date that is over a year old, and too recent for a birth date, may be the completion.
+  const hasPossibleCompletion = role === 'issue' && expiry >= today
+    && unlabelledDates.some((date) => addLocalMonths(date, CERTIFICATE_MONTHS) < today && addLocalMonths(date, MIN_HOLDER_AGE_MONTHS) > today);
+  return isAmbiguous || hasPossibleExpiry || hasPossibleCompletion ? undefined : expiry;
 }
 
 /** The document's last valid day, or undefined if that is unclear. */

@@ -1,23 +1,28 @@
-import {type DocumentKind} from '@repside/contract/verification';
+import {type DocumentKind, type ReviewFlag} from '@repside/contract/verification';
 import {type Word} from '#server/ports/FileReader';
 import {type DetectedKind, detectKinds} from './detectKind';
 import {type Fact} from './facts';
 import {type DateFact, EXPIRY_MENTION, findDates, removeIncidentalExpiries} from './findDates';
+import {findMarkFlags} from './findMarkFlags';
 import {findMrzDates} from './findMrzDates';
-import {findResults, type Result} from './findResults';
+import {findPartialBirthDates, type PartialDate} from './findPartialBirthDates';
+import {findResults} from './findResults';
 import {findSubjectNames} from './findSubjectNames';
 import {findHeadingName, findIdNameCandidates, findNumberedName} from './findUnlabelledNames';
 import {detectDateOrder} from './parseDates';
+import {type Result} from './resultVocabulary';
 import {groupCells, groupPassages} from './textLayout';
 
 /** What one reading pass found on all the pages of a document. */
 export interface DocumentFacts {
   legibleWordCount: number;
   kinds: DetectedKind[];
+  markFlags: ReviewFlag[];
   subjectNames: Fact<string>[];
   /** Used only when no pass finds a subject name. */
   unlabelledNames: Fact<string>[];
   dates: DateFact[];
+  partialBirthDates: PartialDate[];
   results: Fact<Result>[];
   /** The document has an expiry label, or a validity period under a year, so its completion date does not give its expiry. */
   statesOwnExpiry: boolean;
@@ -28,7 +33,7 @@ export interface DocumentFacts {
 const LEGIBLE_CONFIDENCE = 70;
 const MAX_LABEL_WORD_COUNT = 6;
 const BIRTH_DATE_STATEMENT = /\b(dob|birth( ?date)?)\W{0,4}(\d\W{0,2}){5}/i;
-const SHORT_VALIDITY = /\b(valid|good|expires?)\b[^.]{0,30}\b(days|weeks|(\d|1[01]|one|two|three|four|six|nine)\)? months?)\b/i;
+const SHORT_VALIDITY = /\b(valid(ity)?|good|expires?)\b[^.]{0,30}\b(days|weeks|season only|(\d|1[01]|one|two|three|four|six|nine)\)? months?)\b/i;
 const EXPIRED_STATEMENT = /\b((has|is|now) (expired|lapsed)|no longer valid|(expir\w+|until|through)( on| in)? \S*( \S+)? ?\d{4})\b/i;
 
 /** `pages` holds the words of each page. */
@@ -41,10 +46,12 @@ export function extractFacts(pages: Word[][], kind: DocumentKind): DocumentFacts
     passage.words.length <= MAX_LABEL_WORD_COUNT && EXPIRY_MENTION.test(removeIncidentalExpiries(passage.text)));
   return {
     legibleWordCount: pages.flat().filter((word) => word.confidence >= LEGIBLE_CONFIDENCE && word.text.length > 2).length,
-    kinds: detectKinds(allPassages, pages.flat().filter(({isStamp}) => isStamp)),
+    kinds: detectKinds(allPassages),
+    markFlags: findMarkFlags(allPassages, pages.flat().filter(({isStamp}) => isStamp)),
     subjectNames: layouts.flatMap(({cells, passages}) => [...findSubjectNames(cells, passages), ...kind === 'id' ? findNumberedName(cells) : []]),
     unlabelledNames: layouts.flatMap(({cells}) => (kind === 'id' ? findIdNameCandidates(cells) : findHeadingName(cells))),
     dates: layouts.flatMap(({cells, passages}) => [...findDates(passages, dateOrder), ...findMrzDates(cells)]),
+    partialBirthDates: findPartialBirthDates(text),
     results: kind === 'background' ? layouts.flatMap(({cells, passages}) => findResults(cells, passages)) : [],
     statesBirthDate: BIRTH_DATE_STATEMENT.test(text),
     statesOwnExpiry: hasExpiryLabel || SHORT_VALIDITY.test(text) || EXPIRED_STATEMENT.test(removeIncidentalExpiries(text)),

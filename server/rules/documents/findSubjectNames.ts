@@ -3,15 +3,18 @@ import {type Fact} from './facts';
 import {createLabelPattern, findLabelledFields, type LabelledField} from './labelledValues';
 import {readFullName, readName} from './readName';
 import {type Cell, findNeighbour, sliceWords} from './textLayout';
-import {joinAlternatives, THIRD_PARTY} from './vocabulary';
+import {joinAlternatives, SALUTATION, THIRD_PARTY} from './vocabulary';
 
-const SUBJECT_ROLE = joinAlternatives('candidate|applicant|subject|volunteer|employee|individual|person|party|consumer|(?:card ?|certificate )?holder|coach|trainer|staff member|worker|bearer|licensee|participant|registrant');
+const SUBJECT_ROLE = joinAlternatives(
+  'candidate|applicant|subject|volunteer|employee|individual|person(?: of interest)?|party|consumer|(?:card ?|certificate |credential )?holder',
+  'coach|trainer|(?:staff )?member|worker|bearer|licensee|participant|registrant|examinee',
+);
 
 const FULL_NAME_LABEL = createLabelPattern(joinAlternatives(
   `name of (?:the )?${SUBJECT_ROLE}(?: screened| checked)?`,
-  `(?:(?:screened|report|record|search) )?${SUBJECT_ROLE}(?:'s)?(?: full| legal)*(?: name| screened| checked| searched| of (?:this |the )?(?:report|check|search|record))?`,
-  '(?:full |legal )*name(?: searched| checked| on (?:file|record|report))?',
-  '(?:issued|awarded|presented|granted) to|(?:re|regarding|screened)(?=:)',
+  `(?:(?:screened|screening|checked|cleared|report|record|search) )?${SUBJECT_ROLE}(?:'s)?(?: full| legal)*(?: name| screened| checked| searched| of (?:this |the )?(?:report|check|search|record))?`,
+  '(?:full |legal |searched |inquiry )*name(?: searched| checked| screened| submitted| o[nf] (?:file|record|report))?',
+  '(?:issued|awarded|presented|granted) to|(?:re|regarding|about|screened|record of|in the matter of)(?=:)',
 ));
 const FAMILY_NAME_LABEL = createLabelPattern(`(?:${SUBJECT_ROLE} )?${joinAlternatives('(?:last|family) ?name|surname|last(?=:|$)|ln')}`);
 const GIVEN_NAME_LABEL = createLabelPattern(`(?:${SUBJECT_ROLE} )?${joinAlternatives('(?:first|given|fore)(?: (?:and|&) middle)? ?names?|first(?=:|$)|fn')}`);
@@ -21,7 +24,7 @@ const SECTION_HEADING = /\b(details|information|info)\W*$/i;
 const SECTION_ROW_COUNT = 4;
 
 const SUBJECT_INTRODUCTION = new RegExp(joinAlternatives(
-  '(?:certif(?:y|ies|ied)|confirms?|verif(?:y|ies)|attests?|acknowledges?|inform you|advised?) that:? ',
+  '(?:certif(?:y|ies|ied)|confirms?|verif(?:y|ies)|attests?|acknowledges?|(?:inform|notify) you|advised?|known|report|declares?) that:? ',
   '(?:awarded|presented|issued|granted) to:? ',
   '(?<!requested |ordered )in the name of |^(?:re|subject): .*(?:check|screening|results?) - ',
   '(?:we|has|have) (?:screened|checked|vetted|cleared) ',
@@ -86,15 +89,23 @@ function findNamesInProse(passage: Cell): Fact<string>[] {
 
 /** "THIS CERTIFIES THAT" on a line of its own, with the name on the next. */
 function findNamesBelowIntroduction(passages: Cell[]): Fact<string>[] {
-  return passages.filter(({text}) => /\b((certif(y|ies)|confirms?|verif(y|ies)) that|(awarded|presented|issued|granted) to|following (individual|person))\W*$/i.test(text))
+  return passages.filter(({text}) => /\b(certifies|(certif(y|ies)|confirms?|verif(y|ies)|attests?|known) that|(awarded|presented|issued|granted) to|following (individual|person))\W*$/i.test(text))
     .flatMap((passage) => readFullName(findNeighbour(passages, passage, 'below')?.words ?? [], 'prose') ?? []);
+}
+
+/** "Hi Ann," and "Dear Ms. Lee:" are completed by the name in the address above them. */
+function readSalutationName(passages: Cell[], salutation: Cell): Fact<string> | undefined {
+  const words = salutation.words.slice(1).map((word) => ({...word, text: word.text.replace(/:$/, ',')}));
+  const partialName = readName(words, 'prose')?.value.split(' ').at(-1) ?? '';
+  const addressNames = passages.filter(({top}) => top < salutation.top)
+    .flatMap((passage) => readFullName(passage.words.filter(({text}) => !/^to:?$/i.test(text)), 'field') ?? []);
+  return readFullName(words, 'prose') ?? addressNames.findLast(({value}) => value.split(' ').includes(partialName));
 }
 
 /** The addressee is the subject only of a letter about "your" check. */
 function findAddressee(passages: Cell[]): Fact<string>[] {
   if (!passages.some(({text}) => /\byour (criminal |history |fingerprint-based |national |annual |volunteer |recent )*(background|screening|clearance)\b(?! (check |screening )?(request|order|(on|for|of) (?!this )))/i.test(text))) return [];
-  return passages.filter(({text}) => /^(dear|hello|hi) /i.test(text))
-    .flatMap(({words}) => readFullName(words.slice(1).map((word) => ({...word, text: word.text.replace(/:$/, ',')})), 'prose') ?? []);
+  return passages.filter(({text}) => SALUTATION.test(text)).flatMap((salutation) => readSalutationName(passages, salutation) ?? []);
 }
 
 /** The names that a page gives as its subject, by a label or in a sentence. */

@@ -5,6 +5,7 @@ import {isExpectedKind} from './detectKind';
 import {determineExpiry, resolveDate} from './determineExpiry';
 import {type DocumentFacts} from './extractFacts';
 import {resolveField} from './facts';
+import {matchesPartialDate} from './findPartialBirthDates';
 
 /** What the document is supposed to prove. */
 export interface Claim {
@@ -36,7 +37,7 @@ const MIN_LEGIBLE_WORD_COUNT = 6;
 /** A failing result counts at a confidence far below that needed to trust a passing one. */
 const FAILING_RESULT_CONFIDENCE = 30;
 /** Another reading pass cannot remove these flags. */
-const FINAL_FLAGS: ReviewFlag[] = ['name_mismatch', 'birth_date_mismatch', 'result_not_passing'];
+const FINAL_FLAGS: ReviewFlag[] = ['marked_invalid', 'name_mismatch', 'birth_date_mismatch', 'result_not_passing'];
 
 function checkName(passes: DocumentFacts[], claim: Claim): FieldCheck {
   const isClaimant = (name: string): boolean => isSamePerson(name, claim.name);
@@ -56,6 +57,8 @@ function checkBirthDate(passes: DocumentFacts[], claim: Claim): FieldCheck {
   const {trustedValues, agreedValue} = resolveDate(passes, 'birth');
   const otherDate = trustedValues.find((date) => date !== claim.birthDate);
   if (otherDate) return {value: otherDate, flag: 'birth_date_mismatch'};
+  const partialDates = passes.flatMap(({partialBirthDates}) => partialBirthDates);
+  if (!partialDates.every((date) => matchesPartialDate(claim.birthDate, date))) return {value: undefined, flag: 'birth_date_mismatch'};
   // The tiny label is often illegible, and no other date on a valid ID is as old as an adult's birth date.
   const value = agreedValue ?? resolveDate(passes, 'unlabelled').trustedValues.find((date) => date === claim.birthDate);
   const isRequired = claim.kind === 'id' || passes.some(({statesBirthDate, dates}) => statesBirthDate || dates.some(({role}) => role === 'birth'));
@@ -81,7 +84,8 @@ export function judgeDocument(passes: DocumentFacts[], claim: Claim, today: Loca
   if (passes.every((pass) => pass.legibleWordCount < MIN_LEGIBLE_WORD_COUNT)) return {status: 'needs_review', flags: ['unreadable'], fields};
 
   const isRightKind = isExpectedKind(passes.flatMap((pass) => pass.kinds), claim.kind);
-  const raisedFlags = [name.flag, birthDate.flag, result.flag, !isRightKind && 'wrong_kind', !expiry && 'expiry_unclear'];
+  const markFlags = passes.flatMap((pass) => pass.markFlags);
+  const raisedFlags = [...markFlags, name.flag, birthDate.flag, result.flag, !isRightKind && 'wrong_kind', !expiry && 'expiry_unclear'];
   const flags = REVIEW_FLAGS.filter((flag) => raisedFlags.includes(flag));
   if (expiry && expiry < today) return {status: 'rejected', flags, fields};
   return {status: flags.length > 0 ? 'needs_review' : 'approved', flags, fields};

@@ -79,6 +79,13 @@ function isInDirection(cell: Cell, other: Cell, direction: Direction): boolean {
 export const findNeighbour = (cells: Cell[], cell: Cell, direction: Direction): Cell | undefined =>
   minBy(cells.filter((other) => isInDirection(cell, other, direction)), (other) => measureGap(cell, other, direction));
 
+/** The chain of neighbours in one direction: the rest of a row or column, nearest first. */
+export function listNeighbours(cells: Cell[], cell: Cell, direction: Direction): Cell[] {
+  const otherCells = cells.filter((other) => other !== cell);
+  const neighbour = findNeighbour(otherCells, cell, direction);
+  return neighbour ? [neighbour, ...listNeighbours(otherCells, neighbour, direction)] : [];
+}
+
 /** The words that overlap the characters of `cell.text` from `startIndex` up to `endIndex`. */
 export function sliceWords(cell: Cell, startIndex: number, endIndex: number = cell.text.length): Word[] {
   let wordStart = 0;

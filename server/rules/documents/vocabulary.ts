@@ -1,13 +1,16 @@
 /** Joins regular expression sources into one non-capturing group. */
 export const joinAlternatives = (...sources: string[]): string => `(?:${sources.join('|')})`;
 
+/** Matches any of `sources` as whole words, ignoring case. */
+export const createWordPattern = (...sources: string[]): RegExp => new RegExp(`\\b${joinAlternatives(...sources)}\\b`, 'i');
+
 /** Roles of people who are named on a document without being its subject. */
-export const THIRD_PARTY = new RegExp(`\\b${joinAlternatives(
+export const THIRD_PARTY = createWordPattern(
   'by|request(?:er|or|ing)|client|employer|organi[sz]ation|account|attn|attention|cc|contact|recipient|prepared for|sent to|bill(?:ed)? to',
   'sign(?:ed|er|atory|ature)|sincerely|regards|witness|notary|authori[sz]\\w+|review(?:er|ing)|issuer|issuing|logged in|welcome',
   'director|officer|manager|administrator|admin|registrar|president|supervisor|coordinator|commissioner|secretary|analyst|specialist|agent',
   'investigator|chief|sheriff|clerk|official|representative|parent|guardian|spouse|title',
-)}\\b`, 'i');
+);
 
 export const ORGANISATION_WORD = new RegExp(`^${joinAlternatives(
   'llc|inc|co|corp|ltd|company|league|club|association|academy|school|district|department|dept|bureau|agency|office|council|services?|solutions',
@@ -30,3 +33,5 @@ export const FAMILY_NAME_HOMOGRAPH = /^(born|card|case|council|service|to)$/i;
 
 /** Names a single search within a background check, whose result is not the overall one. */
 export const SEARCH_NAME = /\b(search(es)?|registry|trace|watch ?list|county|national|federal|statewide|offender|ssn|database|drug|vehicle|identity|component|source|service)\b/i;
+
+export const SALUTATION = /^(dear|hello|hi|to whom) /i;

@@ -1,5 +1,6 @@
 import {type ApprovalInput} from '@repside/contract/inputs/desk';
 import {getLocalDate} from '@repside/contract/time';
+import {hasAdverseFlag} from '@repside/contract/verification';
 import {and, eq, isNull, lt} from 'drizzle-orm';
 import {type UserRow} from '#server/db/schema/accounts';
 import {type DocumentRow, verificationDocuments} from '#server/db/schema/verification';
@@ -72,11 +73,11 @@ async function replaceEarlierDocuments({db, clock}: ServerContext, document: Doc
     .where(and(eq(trainerId, document.trainerId), eq(kind, document.kind), lt(sequenceNumber, document.sequenceNumber), isNull(replacedAt)));
 }
 
-/** Rejecting a failing result also ends the approval of earlier certificates, which that result supersedes. */
+/** Rejecting a document with an adverse flag also ends the approval of the earlier ones of its kind, which it supersedes. */
 export function rejectDocument(context: ServerContext, adminId: string, documentId: string, reason: string): Promise<void> {
   return runTransaction(context, async (transaction) => {
     const [trainer, document] = await lockCase(transaction, documentId, canReject);
-    if (document.flags.includes('result_not_passing')) await replaceEarlierDocuments(transaction, document);
+    if (hasAdverseFlag(document.flags)) await replaceEarlierDocuments(transaction, document);
     const status = await recordDecision(transaction, trainer, document, {status: 'rejected', reason, expiry: null, decidedById: adminId});
     await cancelUncoveredBookings(transaction, trainer.id, status);
   });

@@ -1,3 +1,4 @@
+import {hasAdverseFlag} from '@repside/contract/verification';
 import {and, desc, eq, inArray, lt, ne, or, sql} from 'drizzle-orm';
 import {takeWhile} from 'es-toolkit';
 import {cacheStatement} from '#server/db/queries';
@@ -27,7 +28,7 @@ async function listOtherAccounts({db}: ServerContext, trainer: UserRow): Promise
 }
 
 /**
- * True while another account of the same person is suspended. Also true after an admin's rejection or a failing result on any of
+ * True while another account of the same person is suspended. Also true after an admin's rejection or an adverse flag on any of
  * their accounts, until an admin approves a document of that kind.
  */
 export async function hasEarlierConcern(context: ServerContext, trainer: UserRow, document: DocumentRow): Promise<boolean> {
@@ -39,5 +40,5 @@ export async function hasEarlierConcern(context: ServerContext, trainer: UserRow
     .where(and(inArray(trainerId, accountIds), eq(kind, document.kind), lt(sequenceNumber, document.sequenceNumber)))
     .orderBy(desc(sequenceNumber));
   return takeWhile(earlierDocuments, ({status, decidedById}) => !(decidedById && status === 'approved'))
-    .some(({status, decidedById, flags}) => (decidedById && status === 'rejected') || flags.includes('result_not_passing'));
+    .some(({status, decidedById, flags}) => (decidedById && status === 'rejected') || hasAdverseFlag(flags));
 }

@@ -1,5 +1,5 @@
 import {hash, randomUUID} from 'node:crypto';
-import {type DocumentKind} from '@repside/contract/verification';
+import {type DocumentKind, hasAdverseFlag} from '@repside/contract/verification';
 import {inArray} from 'drizzle-orm';
 import {type DocumentRow, verificationDocuments} from '#server/db/schema/verification';
 import {runTransaction, type ServerContext} from '#server/ServerContext';
@@ -15,8 +15,8 @@ export const DOCUMENT_FORMATS: AcceptedFormats = {
 
 const UPLOAD_LIMIT: RateLimit = {name: 'document-upload', maxCount: 12, windowMinutes: 60};
 
-/** An approved document covers the trainer during a renewal, and a failing result stays in the queue until an admin has seen it. */
-const isReplaceable = ({status, flags}: DocumentRow): boolean => status === 'rejected' || (status !== 'approved' && !flags.includes('result_not_passing'));
+/** An approved document covers the trainer during a renewal, and an adverse one stays in the queue until an admin has seen it. */
+const isReplaceable = ({status, flags}: DocumentRow): boolean => status === 'rejected' || (status !== 'approved' && !hasAdverseFlag(flags));
 
 /** Stores `file` and enqueues its reading. Sending a document again has no effect unless it was rejected. */
 export async function uploadDocument(context: ServerContext, trainerId: string, kind: DocumentKind, file: Buffer): Promise<void> {

@@ -1,9 +1,7 @@
 import {describe, expect, test} from 'vitest';
 import {extractFacts} from '#server/rules/documents/extractFacts';
-import {buildCertificate, judgePasses, judgeText} from './support/judgeText';
+import {buildCertificate, judgeCertificate, judgePasses} from './support/judgeText';
 import {layOutWords} from './support/layOutWords';
-
-const judgeCertificate = (overrides) => judgeText('background', buildCertificate(overrides));
 
 describe('subject', () => {
   test.each([
@@ -13,6 +11,11 @@ describe('subject', () => {
     'Volunteer: Mr. Eric Moss',
     'Name: Eric Moss DOB: 06/09/1990',
     'Name: Eric Moss\nDOB: 06/09/XXXX',
+    'Name: Eric Moss\nYear of birth: 1990',
+    'Credential holder\nEric Moss',
+    'Be it known that\nEric Moss\nhas met all our standards',
+    'To: Eric Moss\n\nHi Eric,\n\nYour background check is complete.',
+    'Eric Moss\n12 Oak Street\n\nDear Mr. Moss:\n\nYour background check is complete.',
     'Name (Last, First): Moss, Eric',
     'Name of individual screened     Eric Moss',
     'Person checked     Eric Moss',
@@ -72,6 +75,11 @@ describe('subject', () => {
     'Dear Eric Moss,\n\nWe have finished your background check on Ann Lee.',
     'Dear Eric Moss,\n\nWe have finished your background check for assistant Ann Lee.',
     'Dear Eric Moss,\n\nThe check that you ordered is finished.',
+    'To: Eric Moss\n\nHi Ann,\n\nYour background check is complete.',
+    'Report for: Eric Moss\nAbout: Ann Lee',
+    'Name: Eric Moss\nYear of birth: 1961',
+    'Name: Eric Moss\nDOB: XX/XX/1961',
+    'Name: Eric Moss\nDOB: 03/22/XXXX',
     'Sincerely,\nEric Moss\nDirector of Screening',
     'Candidate: Eric Moss\nDate of birth: 06/09/1962',
     'Candidate: Eric Moss\nDate of birth: 62/03/1961',
@@ -83,73 +91,6 @@ describe('subject', () => {
     const words = layOutWords(`My Background Check\n\nEric Moss\n\n\n\n\n\n${line}`)
       .map((word) => (/Eric|Moss/.test(word.text) ? {...word, bottom: word.bottom + 10} : word));
     expect(extractFacts([words], 'background').unlabelledNames.map(({value}) => value)).toEqual(expected);
-  });
-});
-
-describe('result', () => {
-  test.each([
-    'Result: Clear', 'Status: CLEARED', 'Overall result     Green Light', 'Determination\nEligible', 'Outcome: No Record', 'Findings: No records found',
-    'Adjudication: Pass', 'Eligibility: Eligible to volunteer', 'Result: Clear - no records found', 'Status: Complete - Clear', 'Decision: Meets criteria',
-    'Status: Complete\nResult: Clear', 'CLEAR', 'Result: Clear\nRecords found: None', 'Result: Clear\nPending charges     None', 'Result: No disqualifying records',
-    'No disqualifying records were found in any search that we ran.',
-    'The applicant has passed the screening and is eligible to coach.',
-    'Result: Clear\n\nThe candidate may dispute any incomplete item. Pending charges are reported where allowed.',
-    'The screening was finished last week with a result of "Clear".',
-    'The result of the background check is: No records found.',
-    'The search of state and national files found no disqualifying records.',
-    'Result: Clear\n\nA result of Consider does not mean that the candidate is ineligible.',
-    'Result: Clear\n\nThis result is valid for the league named above only.',
-    'Result: Clear\n\nVoid if altered',
-    'Result: Clear\n\nRecords are reported as provided by the source and may not be complete.',
-    'Result       Completed     Package\nEligible     4/9/2026      Basic',
-    'Overall result     Clear\n\n\nSearch                    Status\nIdentity trace            Verified\nNational criminal         Complete',
-    'Overall result     Clear\n\n\nSearch                    Result\nSex offender registry     Not listed',
-    'Result: Clear\n\nThis certificate is void if altered in any way.',
-    'Result: Clear\n\nCounty felony and misdemeanor search     Clear',
-    'Result: Clear\n\nThis report is not a guarantee of future conduct.',
-    'Overall result: Clear\n\n\nSearch                    Result\nSex offender registry     No match\nSSN trace                 Complete',
-  ])('approves %j', (result) => {
-    expect(judgeCertificate({result})).toMatchObject({status: 'approved', flags: []});
-  });
-
-  test.each([
-    'Consider', 'Pending', 'Suspended', 'Canceled', 'Red Light', 'Record', 'Record found', 'Under Review', 'Ineligible', 'Not eligible', 'NOT CLEARED', 'Not clear',
-    'Unclear', 'Did not pass', 'Failed', 'Complete', 'Clear with conditions', 'Provisionally cleared', 'Clear except county search', 'Escalated', 'No', 'Non-eligible',
-    'Eligible for appeal', 'Does not meet criteria', 'No pass', 'Pre-approved', 'Not\ncleared', 'No information',
-  ])('sends the result %j to review', (value) => {
-    expect(judgeCertificate({result: `Result: ${value}`}).status).toBe('needs_review');
-  });
-
-  test.each([
-    '',
-    'Status: Complete\n\nSex offender registry     Clear',
-    'Status: Complete\n\nSex offender registry: no records were found',
-    'Status: Escalated\n\nNo records were found in the national database.',
-    'Search                    Result\nSex offender registry     Clear',
-    'Result: Clear\n\nCounty criminal search     Pending',
-    'Result: Clear\n\nCounty criminal search     2 records found',
-    'Result: Clear\nAdjudication: Escalated',
-    'Result: Clear\n\nREVOKED',
-    'No records were found nationally. However, one county needs more time.',
-    'No records were found in the registry. The overall result was Escalated.',
-    'Result: Clear\n\nThis clearance has been revoked and may not be used for coaching.',
-    'Result: Clear\n\nCounty criminal search     1 record',
-    'Result: Clear\n\nCounty criminal search     Needs attention',
-    'Result: Clear\n\nCounty criminal search     Escalated',
-    'CLEAR\n\n\n\nResult       Completed     Package\nReferred     4/9/2026      Basic',
-    'Eligible     No',
-    'Eligible: No',
-    'NOT\nCLEARED',
-    'The applicant is not\neligible to coach and may appeal this decision.',
-    'We cannot confirm that the applicant is eligible to coach.',
-    'We are unable to say that the applicant is cleared to coach.',
-    'We will write again once the applicant is cleared to coach.',
-    'If no records are found, the applicant is eligible to coach.',
-    'No records were found nationally, but the county search revealed a conviction.',
-    'No records were found so far, and the search of county files is still pending.',
-    'No records were found nationally. One record was found, including a charge that may disqualify.',
-  ])('sends %j to review', (result) => {
-    expect(judgeCertificate({result}).status).toBe('needs_review');
   });
 });
 
@@ -178,7 +119,15 @@ describe('expiry', () => {
     ['Completed: 03/01/2024\nMy commission expires 08/01/2029', 'rejected', '2025-03-01'],
     ['Completed: 03/01/2026\nMy commission expires 08/01/2029', 'approved', '2027-03-01'],
     ['Disseminated on: 07/21/2026', 'approved', '2027-07-21'],
+    ['Decision date: 10/12/2026', 'approved', '2027-10-12'],
+    ['It must be renewed on or before Fri, June 30, 2028.', 'approved', '2028-06-30'],
+    ['December 20, 2026\n\nDear Sir:\n\nCompleted: 10/12/2026', 'approved', '2027-10-12'],
+    ['Completed: 06/30/2026\nNext review: 06/30/2028', 'approved', '2027-06-30'],
+    ['Completed: 10/12/2025\nDate: 01/05/2027', 'rejected', '2026-10-12'],
     ['', 'needs_review', null],
+    ['Completed: 03/01/2026\nHorizon: 09/01/2026', 'needs_review', null],
+    ['Issued: 12/12/2026\nLookup: 02/12/2024', 'needs_review', null],
+    ['Completed: 02/12/2026\nValidity: 180 days', 'needs_review', null],
     ['06/03/2028', 'needs_review', null],
     ['Printed: 01/05/2027', 'needs_review', null],
     ['Completed: 03/01/2027', 'needs_review', null],
@@ -198,9 +147,18 @@ describe('expiry', () => {
 
 test.each([
   'CPR / AED Certificate', 'Coaching Diploma of the Sample League', 'Background Check Consent Form', 'Receipt\nBackground check', 'Background Check Awareness Training',
-  'Youth Coaching Diploma\n\nHolders must also pass a background check before they coach.',
+  'Youth Coaching Diploma\n\nHolders must also pass a background check before they coach.', 'Coaching License\nBackground check required',
+  'Drug Screening Report', 'Medical Clearance Letter', 'Tenant Screening Report', 'Background Check Request',
+  'Background Check Basics\n\nThe holder has passed the online course with full marks.',
 ])('%j is the wrong kind', (title) => {
   expect(judgeCertificate({title}).flags).toEqual(['wrong_kind']);
+});
+
+test.each([
+  'Certificate of Clearance', 'Volunteer Screening', 'Criminal Offender Record Information', 'Background-Check Certificate', 'BACKGROUND\nCHECK\nCERTIFICATE',
+  'Background Check Report\nDepartment of Health',
+])('%j is the right kind', (title) => {
+  expect(judgeCertificate({title}).flags).toEqual([]);
 });
 
 describe('reading passes', () => {

@@ -82,8 +82,8 @@ describe('status', () => {
     expect((await submitFile(stack, await createApplicant(stack, {name: 'Sam Twinning'}), 'background', copy)).reason).toBe('This file needs a second look');
   });
 
-  test('a clear certificate after a failing one needs review', async () => {
-    const trainer = await createDocumentedTrainer(stack, {result: 'Consider', flags: ['result_not_passing']}, {name: 'Rex Dunmore'});
+  test.each([['result_not_passing', 'Rex Dunmore'], ['marked_invalid', 'Ivo Stanwick']])('a clear certificate after one flagged %s needs review', async (flag, name) => {
+    const trainer = await createDocumentedTrainer(stack, {flags: [flag]}, {name});
     expect((await submitDocument(stack, trainer, {kind: 'background'})).reason).toBe('An earlier document or account raised a concern');
   });
 });

@@ -20,3 +20,5 @@ export const buildCertificate = (overrides = {}) =>
 /** A valid ID for PROFILE, with `overrides` in place of its parts. */
 export const buildId = (overrides = {}) =>
   joinParts({title: 'STATE OF EXAMPLE     DRIVER LICENSE', subject: 'LN MOSS\nFN ERIC', birth: 'DOB 06/09/1990', dates: 'EXP 06/30/2028', ...overrides});
+
+export const judgeCertificate = (overrides) => judgeText('background', buildCertificate(overrides));

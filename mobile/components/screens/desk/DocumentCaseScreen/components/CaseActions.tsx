@@ -1,5 +1,5 @@
 import {getFirstName} from '@repside/contract/people';
-import {type DocumentKind, EXPIRED_REASON} from '@repside/contract/verification';
+import {DOCUMENT_KIND_NOUNS, type DocumentKind, EXPIRED_REASON, hasAdverseFlag} from '@repside/contract/verification';
 import {type FC, useState} from 'react';
 import {View} from 'react-native';
 import {Button} from '@/components/blocks/Button/Button';
@@ -10,13 +10,13 @@ import {ReasonSheet} from '../../ReasonSheet/ReasonSheet';
 import {ApprovalSheet} from './ApprovalSheet';
 
 const SUGGESTED_REASONS: Record<DocumentKind, string[]> = {
-  id: ['Too hard to read', 'Name doesn’t match', 'Birth date doesn’t match', 'Not a government ID', EXPIRED_REASON],
-  background: ['Too hard to read', 'Name doesn’t match', 'Result isn’t a pass', 'Not a background check', EXPIRED_REASON],
+  id: ['Too hard to read', 'Name doesn’t match', 'Birth date doesn’t match', 'Not a government ID', 'Marked as void', EXPIRED_REASON],
+  background: ['Too hard to read', 'Name doesn’t match', 'Result isn’t a pass', 'Not a background check', 'Marked as void', EXPIRED_REASON],
 };
 
 export const CaseActions: FC<{documentCase: DocumentCase; onDecided(): void}> = ({documentCase, onDecided}) => {
   const {document, trainer, flags, canApprove, canReject} = documentCase;
-  const rejectionPrefix = flags.includes('result_not_passing') ? 'This result also ends any earlier background check.' : 'Without another approved one,';
+  const rejectionPrefix = hasAdverseFlag(flags) ? `This also ends any earlier ${DOCUMENT_KIND_NOUNS[document.kind]}.` : 'Without another approved one,';
   const [openSheet, setOpenSheet] = useState<'approve' | 'reject'>();
   const closeSheet = (): void => setOpenSheet(undefined);
   const finishDecision = (title: string): void => {
