@@ -5,7 +5,7 @@ import {drawSampleDocument} from '#dev/samples/documents/drawSampleDocument';
 import {resolveSpecimenPath} from '#test/specimens/specimenFiles';
 import {completeOnboarding, findText, openMenuLink, signInWithCode, tapButton} from '../support/actions';
 import {expect, test} from '../support/fixtures';
-import {findDocumentCard, pauseReading, sendDocument} from '../support/verificationActions';
+import {expectVerdict, findDocumentCard, pauseReading, sendDocument} from '../support/verificationActions';
 
 // Lubbock, where no sample trainer works.
 const ZIP = '79401';
@@ -33,7 +33,7 @@ test('check 3: a trainer whose verification is pending is not listed in their ZI
     resumeReading();
   }
 
-  await expect(findDocumentCard(trainerPage, 'Background check')).toContainText('Approved');
+  await expectVerdict(trainerPage, 'Background check', 'Approved');
   await searchZip(athletePage);
   await expect(findText(athletePage, 'Perry Pendleton')).toBeVisible();
 });
@@ -41,9 +41,8 @@ test('check 3: a trainer whose verification is pending is not listed in their ZI
 test('check 12: an expired certificate is rejected with the reason "Document expired"', async ({stack, openApp}) => {
   const page = await openApp(await createAccount(stack, {role: 'trainer', name: 'Felix Norrowby', birthDate: '1998-11-16'}), '/verification');
   await sendDocument(page, 'Background check', resolveSpecimenPath('expiredCertificate.pdf'));
-  const card = findDocumentCard(page, 'Background check');
-  await expect(card.getByText('Rejected', {exact: true})).toBeVisible();
-  await expect(card.getByText('Document expired', {exact: true})).toBeVisible();
+  await expectVerdict(page, 'Background check', 'Rejected');
+  await expect(findDocumentCard(page, 'Background check').getByText('Document expired', {exact: true})).toBeVisible();
 });
 
 test('a new trainer goes from sign-up to being found', async ({stack, openApp}) => {
@@ -54,8 +53,9 @@ test('a new trainer goes from sign-up to being found', async ({stack, openApp}) 
 
   await openMenuLink(page, 'Verification');
   await sendDocument(page, 'Government ID', await drawFile(stack, trainer, {kind: 'id'}), /^Choose a photo/);
-  await expect(findDocumentCard(page, 'Government ID')).toContainText('Approved');
+  await expectVerdict(page, 'Government ID', 'Approved');
   await sendDocument(page, 'Background check', await drawFile(stack, trainer, {kind: 'background'}));
+  await expectVerdict(page, 'Background check', 'Approved');
 
   await tapButton(page, 'Finish your profile');
   await page.getByLabel('Headline').fill('Confident shooters');

@@ -6,7 +6,7 @@ import {resolveSpecimenPath} from '#test/specimens/specimenFiles';
 import {findText, tapButton, tapTab} from '../support/actions';
 import {captureScreen} from '../support/captureScreen';
 import {expect, test} from '../support/fixtures';
-import {findDocumentCard, pauseReading, sendDocument} from '../support/verificationActions';
+import {expectVerdict, findDocumentCard, pauseReading, sendDocument} from '../support/verificationActions';
 
 const LONG_NAME = 'Maximiliana Featherstonehaugh-Villalobos';
 
@@ -29,7 +29,8 @@ test('a new trainer’s documents', async ({stack, openApp}) => {
   } finally {
     resumeReading();
   }
-  await findText(page, 'Action needed').waitFor({timeout: 120_000});
+  await expectVerdict(page, 'Government ID', 'Needs review');
+  await expectVerdict(page, 'Background check', 'Rejected');
   await page.reload();
   await findText(page, 'Action needed').waitFor();
   await captureScreen(page, 'verification-rejected');
@@ -95,4 +96,19 @@ test('the desk’s trainers', async ({stack, openApp}) => {
   await tapButton(page.getByRole('dialog'), 'Close');
   await tapButton(page, /^Background check/);
   await captureScreen(page, 'desk-case-long-name');
+});
+
+test('a suspended trainer', async ({stack, openApp}) => {
+  const trainer = await createTrainer(stack, {name: 'Quentin Zabriskie'});
+  await insertDocument(stack, trainer, {kind: 'id'});
+  await insertDocument(stack, trainer, {kind: 'background', flags: ['marked_invalid']});
+  const page = await openApp('admin', `/desk/trainers/${trainer.id}`);
+  await tapButton(page, 'Suspend');
+  await page.getByLabel('Reason').fill('False documents');
+  await tapButton(page, 'Suspend and refund');
+  await tapButton(page, 'Reinstate');
+  await captureScreen(page, 'desk-reinstate-sheet');
+  const trainerPage = await openApp(trainer, '/verification');
+  await findText(trainerPage, 'Account suspended').waitFor();
+  await captureScreen(trainerPage, 'verification-suspended');
 });

@@ -1,6 +1,13 @@
 import {tapButton} from './actions';
+import {expect} from './fixtures';
+
+const READING_TIMEOUT_MS = 90_000;
 
 export const findDocumentCard = (page, title) => page.getByRole('group', {name: title});
+
+/** Waits until the document of the card with `title` has been read and shows `status`. */
+export const expectVerdict = (page, title, status) =>
+  expect(findDocumentCard(page, title).getByText(status, {exact: true})).toBeVisible({timeout: READING_TIMEOUT_MS});
 
 /** On the Verification screen, sends `file` (a path, or `{name, mimeType, buffer}`) from the card with `title`. */
 export async function sendDocument(page, title, file, sourceLabel = /^Choose a file/) {

@@ -22,7 +22,6 @@ export const ProblemReportsScreen: FC<ScreenProps<'ProblemReports'>> = ({navigat
         <ReportCard
           name={report.trainerName}
           subtitle={`With ${report.athleteName}\n${formatVenueTime(report.startAt, 'dayTime', report.timeZone)}`}
-          trailing={<Typography variant="figure">{formatMoney(report.paidCents)}</Typography>}
           onOpenPerson={() => navigation.navigate('TrainerRecord', {trainerId: report.trainerId})}
           sendDecision={(decision) => decideProblemReport({path: {id: report.bookingId}, body: {decision}})}
           options={[
@@ -45,6 +44,10 @@ export const ProblemReportsScreen: FC<ScreenProps<'ProblemReports'>> = ({navigat
           <View className="gap-5 rounded-md bg-page p-12">
             <Typography variant="label" tone="muted">{report.payerName} · {formatVenueTime(report.reportedAt, 'monthDay')}</Typography>
             <Typography>{report.description}</Typography>
+          </View>
+          <View className="flex-row items-center justify-between">
+            <Typography variant="strong">Payment on hold</Typography>
+            <Typography variant="figure">{formatMoney(report.paidCents)}</Typography>
           </View>
         </ReportCard>
       )}

@@ -26,7 +26,16 @@ export const TrainerDirectoryScreen: FC<ScreenProps<'TrainerDirectory'>> = ({nav
   });
   const filters = (
     <View className="gap-10">
-      <TextField label="Name, username or e-mail" value={text} onChange={setText} maxLength={100} autoCapitalize="none" autoCorrect={false} returnKeyType="search" />
+      <TextField
+        label="Name, username or e-mail"
+        placeholder="Search trainers"
+        value={text}
+        onChange={setText}
+        maxLength={100}
+        autoCapitalize="none"
+        autoCorrect={false}
+        returnKeyType="search"
+      />
       <SegmentedTabs options={SCOPES} value={scope} onChange={setScope} />
     </View>
   );
@@ -46,7 +55,7 @@ export const TrainerDirectoryScreen: FC<ScreenProps<'TrainerDirectory'>> = ({nav
         )}
         empty={text || scope === 'all'
           ? {icon: 'account-search-outline', title: 'No trainers found', text: 'Try part of the name, or the whole e-mail address. A deleted account is found only by its address.'}
-          : {icon: 'account-check-outline', title: 'Nobody is suspended', text: 'To suspend a trainer, find them under All.'}}
+          : {icon: 'account-check-outline', title: 'Nobody is suspended', text: 'To suspend a trainer, find them under All and open their record.'}}
       />
     </Page>
   );

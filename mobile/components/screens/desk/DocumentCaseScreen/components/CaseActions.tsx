@@ -10,13 +10,15 @@ import {ReasonSheet} from '../../ReasonSheet/ReasonSheet';
 import {ApprovalSheet} from './ApprovalSheet';
 
 const SUGGESTED_REASONS: Record<DocumentKind, string[]> = {
-  id: ['Too hard to read', 'Name doesn’t match', 'Birth date doesn’t match', 'Not a government ID', 'Marked as void', EXPIRED_REASON],
-  background: ['Too hard to read', 'Name doesn’t match', 'Result isn’t a pass', 'Not a background check', 'Marked as void', EXPIRED_REASON],
+  id: ['Too hard to read', 'Name differs', 'Birth date differs', 'Not a government ID', 'Marked as void', EXPIRED_REASON],
+  background: ['Too hard to read', 'Name differs', 'Result isn’t a pass', 'Not a background check', 'Marked as void', EXPIRED_REASON],
 };
 
 export const CaseActions: FC<{documentCase: DocumentCase; onDecided(): void}> = ({documentCase, onDecided}) => {
   const {document, trainer, flags, canApprove, canReject} = documentCase;
-  const rejectionPrefix = hasAdverseFlag(flags) ? `This also ends any earlier ${DOCUMENT_KIND_NOUNS[document.kind]}.` : 'Without another approved one,';
+  const isAdverse = hasAdverseFlag(flags);
+  const approvalLabel = document.status === 'approved' ? 'Confirm' : 'Approve';
+  const rejectionPrefix = isAdverse ? `This also ends any earlier ${DOCUMENT_KIND_NOUNS[document.kind]}.` : 'Without another approved one,';
   const [openSheet, setOpenSheet] = useState<'approve' | 'reject'>();
   const closeSheet = (): void => setOpenSheet(undefined);
   const finishDecision = (title: string): void => {
@@ -26,8 +28,8 @@ export const CaseActions: FC<{documentCase: DocumentCase; onDecided(): void}> = 
   };
   return (
     <View className="flex-row gap-10">
-      {canReject && <Button variant="secondary" label="Reject" className="flex-1" onPress={() => setOpenSheet('reject')} />}
-      {canApprove && <Button label={document.status === 'approved' ? 'Confirm' : 'Approve'} className="flex-1" onPress={() => setOpenSheet('approve')} />}
+      {canReject && <Button variant={isAdverse && canApprove ? 'primary' : 'secondary'} label="Reject" className="flex-1" onPress={() => setOpenSheet('reject')} />}
+      {canApprove && <Button variant={isAdverse ? 'secondary' : 'primary'} label={approvalLabel} className="flex-1" onPress={() => setOpenSheet('approve')} />}
       {openSheet === 'approve' && <ApprovalSheet documentCase={documentCase} onSuccess={() => finishDecision('Document approved')} onClose={closeSheet} />}
       {openSheet === 'reject' && (
         <ReasonSheet

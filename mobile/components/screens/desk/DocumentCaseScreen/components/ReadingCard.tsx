@@ -50,7 +50,9 @@ export const ReadingCard: FC<{documentCase: DocumentCase}> = ({documentCase: {do
           hasProblem={flags.includes('birth_date_mismatch')}
         />
       )}
-      {document.kind === 'background' && <ReadingRow label="Result" value={extracted.result} hasProblem={flags.includes('result_not_passing')} />}
+      {document.kind === 'background' && (
+        <ReadingRow label="Result" value={extracted.result} hasProblem={flags.includes('result_not_passing') || flags.includes('result_unrecognised')} />
+      )}
       <ReadingRow label="Valid to" value={formatDate(extracted.expiry)} hasProblem={document.reason === EXPIRED_REASON} />
     </RowGroup>
   </Card>

@@ -15,8 +15,8 @@ import {FramingGuide} from './FramingGuide';
 
 const SOURCES: {source: DocumentSource; icon: IconName; title: string; subtitle: string}[] = [
   {source: 'camera', icon: 'camera-outline', title: 'Take a photo', subtitle: 'Hold the phone straight above it'},
-  {source: 'library', icon: 'image-outline', title: 'Choose a photo', subtitle: 'A photo or screenshot you already have'},
-  {source: 'files', icon: 'file-document-outline', title: 'Choose a file', subtitle: `PDF or picture, up to ${MAX_DOCUMENT_PAGES} pages and ${MAX_FILE_BYTES / MEGABYTE} MB`},
+  {source: 'library', icon: 'image-outline', title: 'Choose a photo', subtitle: 'A saved photo or screenshot'},
+  {source: 'files', icon: 'file-document-outline', title: 'Choose a file', subtitle: `PDF, up to ${MAX_DOCUMENT_PAGES} pages and ${MAX_FILE_BYTES / MEGABYTE} MB`},
 ];
 
 const PHOTO_TIP = 'Lay it flat in even light, with all four corners in view and no glare.';

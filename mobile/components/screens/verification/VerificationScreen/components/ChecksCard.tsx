@@ -5,7 +5,7 @@ import {type Fact, FactList} from '@/components/blocks/FactList/FactList';
 
 const FACTS: Fact[] = [
   {icon: 'text-search', title: 'We read both documents', text: 'Your name, birth date, result and expiry. We don’t contact the issuers.'},
-  {icon: 'lock-outline', title: 'Families never see them', text: 'They’re encrypted. Only you and Repside admins can open them, and every look is logged.'},
+  {icon: 'lock-outline', title: 'Families never see them', text: 'They’re encrypted, for you and our admins only. Every look is logged.'},
   {
     icon: 'calendar-refresh-outline',
     title: 'We remind you to renew',

@@ -20,10 +20,10 @@ export const DocumentStatusNote: FC<{requirement: VerificationRequirement}> = ({
       </View>
     );
   }
-  if (status === 'needs_review') return <Callout variant="waiting" title={reason} text="You can wait for our team, or send a better copy." />;
+  if (status === 'needs_review') return <Callout variant="waiting" title={reason} text="Wait for our team, or send another." />;
   if (status === 'rejected') {
     const text = reason === EXPIRED_REASON && expiry ? `It was valid through ${formatLocalDate(expiry, 'date')}. Send a current one.` : 'Send a new one to try again.';
     return <Callout variant="danger" title={reason} text={text} />;
   }
-  return isRenewalDue && <Callout variant="waiting" title="Expires soon" text="Send a new one now to stay listed with no gap." />;
+  return isRenewalDue && <Callout variant="waiting" title="Expires soon" text="Send a new one now to stay listed." />;
 };

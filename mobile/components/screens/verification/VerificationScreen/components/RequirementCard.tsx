@@ -38,8 +38,8 @@ export const RequirementCard: FC<RequirementCardProps> = ({requirement, upload: 
   return (
     <View role="group" aria-label={DOCUMENT_KIND_LABELS[kind]}>
       <Card className="gap-12">
-        <View className="flex-row items-center gap-12">
-          <View className="h-48 w-48 items-center justify-center rounded-md bg-fill"><Icon name={DOCUMENT_ICONS[kind]} size={26} /></View>
+        <View className="flex-row items-center gap-10">
+          <View className="h-40 w-40 items-center justify-center rounded-md bg-fill"><Icon name={DOCUMENT_ICONS[kind]} size={24} /></View>
           <View className="flex-1 gap-2">
             <View className="flex-row flex-wrap items-center justify-between gap-3">
               <Typography role="heading" aria-level={2} variant="heading">{DOCUMENT_KIND_LABELS[kind]}</Typography>
