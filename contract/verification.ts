@@ -25,6 +25,7 @@ export const REVIEW_FLAG_LABELS = {
   birth_date_mismatch: 'The birth date doesn’t match the profile',
   name_not_found: 'It isn’t clear whose document this is',
   birth_date_not_found: 'No birth date could be read',
+  result_unrecognised: 'A result on it needs a person to read it',
   result_not_found: 'No result could be read',
   expiry_unclear: 'It isn’t clear when it expires',
   duplicate_file: 'This file needs a second look',

@@ -45,7 +45,7 @@ const OTHER_TITLE = createWordPattern(
   '(?:check|screening) (?:request|order|invitation)(?: received)?$',
   'disclosure and authori[sz]ation|course|training certificate|vehicle registration|temporary (?:permit|licen[cs]e|driver)',
 );
-const COURSE_COMPLETION = createWordPattern('(?:passed|completed|attended) (?:the|an?|our) (?:(?!and )[\\w-]+ ){0,4}(?:course|training|workshop|exam)');
+const COURSE_COMPLETION = createWordPattern('(?<!also |and )(?:passed|completed|attended) (?:the|an?|our) (?:(?!and )[\\w-]+ ){0,4}(?:course|training|workshop|exam)');
 
 const MAX_TITLE_WORD_COUNT = 8;
 const HEADER_CELL_COUNT = 3;

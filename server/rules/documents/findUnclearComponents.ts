@@ -2,7 +2,7 @@ import {STATE_NAMES} from '#server/data/stateNames';
 import {parseDates} from './parseDates';
 import {classifyValue, MAX_VALUE_WORD_COUNT} from './resultVocabulary';
 import {type Cell, createCell, findNeighbour, listNeighbours, sliceWords} from './textLayout';
-import {createWordPattern, SEARCH_NAME} from './vocabulary';
+import {createWordPattern, joinAlternatives, SEARCH_NAME, THIRD_PARTY} from './vocabulary';
 
 /** A component is one search of a report, or a field that lists its findings. */
 const COMPONENT_LABEL = createWordPattern(
@@ -12,13 +12,16 @@ const COMPONENT_LABEL = createWordPattern(
 );
 /** Titles, issuers and other fields share words with component labels. */
 const OTHER_LABEL = createWordPattern(
-  'background|certificate|bureau|division|department|unit|office|agency|services|inc|llc|(?:id|no|number|type|date|by|name|scope|period|fee)$',
+  'background|certificate|bureau|division|department|section|center|unit|office|agency|services|inc|llc|(?:id|no|number|type|date|by|name|scope|period|fee)$',
 );
-const HARMLESS_VALUE = /^(no|[0O]|n\/?a|ok|done|negative|confirmed|validated|included|searched|checked|performed|not (requested|required|applicable|registered))$/i;
+const HARMLESS_VALUE = new RegExp(`^${joinAlternatives(
+  '(?:no|[0O])(?: (?:\\w+ )?(?:records|reports|results|cases|entries|listings?|violations|warrants|restrictions)(?: found)?)?',
+  'n/?a|ok|done|negative|acceptable|confirmed|validated|valid \\w+|included|searched|checked|performed|not (?:requested|required|applicable|registered)',
+)}$`, 'i');
 /** Where or how far back a search looked, or its reference number. */
 const SEARCH_DETAIL = createWordPattern(
   'years?|yrs?|states?|us|usa|nationwide|multi-\\w+|global|worldwide|international|jurisdictions?|count(?:y|ies)|districts?|courts?|territories',
-  'names?|fingerprints?|lists?|page|(?<!\\()[a-z]*\\d{3,}',
+  'names?|fingerprints?|lists?|package|page|^results?$|^status$|(?<!\\()[a-z]*\\d{3,}',
   ...Object.values(STATE_NAMES),
 );
 const INLINE_SEPARATOR = /: | - |\.{3,} ?/;
@@ -37,9 +40,11 @@ const isPossibleResult = ({text, words}: Cell): boolean => words.length <= MAX_V
 function listComponentValues(cells: Cell[], cell: Cell): Cell[] {
   const separator = INLINE_SEPARATOR.exec(cell.text);
   const label = cell.text.slice(0, separator?.index).trim();
-  if (label.split(' ').length > MAX_LABEL_WORD_COUNT || !COMPONENT_LABEL.test(label) || OTHER_LABEL.test(label)) return [];
+  if (label.split(' ').length > MAX_LABEL_WORD_COUNT || !COMPONENT_LABEL.test(label) || OTHER_LABEL.test(label) || THIRD_PARTY.test(label)) return [];
   const inlineWords = separator ? sliceWords(cell, separator.index + separator[0].length) : [];
-  return inlineWords.length > 0 ? [createCell(inlineWords)] : [cell, ...listNeighbours(cells, cell, 'right')];
+  if (inlineWords.length > 0) return [createCell(inlineWords)];
+  const isFieldValue = /\b(scope|type|package)\b/i.test(findNeighbour(cells, cell, 'left')?.text ?? '');
+  return isFieldValue ? [] : [cell, ...listNeighbours(cells, cell, 'right')];
 }
 
 /** The values below `heading`, if it heads a table's column with several passing results. */
@@ -47,7 +52,10 @@ function listColumnValues(cells: Cell[], heading: Cell): Cell[] {
   const column = RESULT_COLUMN_HEADING.test(heading.text) ? listNeighbours(cells, heading, 'below') : [];
   const pitches = column.map((cell, index) => cell.top - (column[index - 1] ?? heading).top);
   const maxPitch = MAX_ROW_PITCH_RATIO * Math.max(...pitches.slice(0, 2));
-  const endIndex = column.findIndex((cell, index) => !findNeighbour(cells, cell, 'left') || (pitches[index] ?? 0) > maxPitch);
+  const endIndex = column.findIndex((cell, index) => {
+    const left = findNeighbour(cells, cell, 'left');
+    return !left || THIRD_PARTY.test(left.text) || (pitches[index] ?? 0) > maxPitch;
+  });
   const values = endIndex < 0 ? column : column.slice(0, endIndex);
   return values.filter(({text}) => classifyValue(text) === 'passing').length > 1 ? values : [];
 }

@@ -70,7 +70,9 @@ function checkResult(passes: DocumentFacts[], claim: Claim): FieldCheck {
   const results = passes.map((pass) => pass.results);
   const failure = results.flat().find(({value, confidence}) => value.outcome === 'failing' && confidence >= FAILING_RESULT_CONFIDENCE);
   if (failure) return {value: failure.value.text, flag: 'result_not_passing'};
-  const {agreedValue} = resolveField(results, ({outcome}) => outcome);
+  const {trustedValues, agreedValue} = resolveField(results, ({outcome}) => outcome);
+  const unknownResult = trustedValues.find(({outcome}) => outcome === 'unknown');
+  if (unknownResult) return {value: unknownResult.text, flag: 'result_unrecognised'};
   return agreedValue?.outcome === 'passing' ? {value: agreedValue.text} : {value: undefined, flag: 'result_not_found'};
 }
 

@@ -80,6 +80,10 @@ describe('components under an overall "Clear"', () => {
     expect(judgeComponents(`County criminal search     Clear\nSex offender registry      ${value}`).status).toBe('needs_review');
   });
 
+  test('the admin is shown the unrecognised result', () => {
+    expect(judgeComponents('County criminal search     Decisional')).toMatchObject({flags: ['result_unrecognised'], fields: {result: 'Decisional'}});
+  });
+
   test.each([
     'Sex offender registry: Registered',
     'County criminal search - Delayed',

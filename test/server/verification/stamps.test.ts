@@ -15,10 +15,12 @@ async function judgeStampedCertificate({text, angleDegrees, color, fontSize, y})
 }
 
 test.each([
-  {text: 'REVOKED', angleDegrees: -25, color: '#d44', fontSize: 120, y: 650, expected: 'needs_review'},
-  {text: 'CANCELLED', angleDegrees: 35, color: '#33a', fontSize: 70, y: 650, expected: 'needs_review'},
-  {text: 'VOID', angleDegrees: -45, color: '#ccc', fontSize: 240, y: 400, expected: 'needs_review'},
-  {text: 'COPY', angleDegrees: -25, color: '#d44', fontSize: 120, y: 650, expected: 'approved'},
-])('a certificate stamped $text at $angleDegrees degrees is $expected', async ({expected, ...stamp}) => {
-  expect((await judgeStampedCertificate(stamp)).status).toBe(expected);
+  {text: 'REVOKED', angleDegrees: -25, color: '#d44', fontSize: 120, y: 650, expected: ['marked_invalid']},
+  {text: 'CANCELLED', angleDegrees: 35, color: '#33a', fontSize: 70, y: 650, expected: ['marked_invalid']},
+  {text: 'VOID', angleDegrees: -45, color: '#ccc', fontSize: 240, y: 400, expected: ['marked_invalid']},
+  {text: 'REVOKED', angleDegrees: -12, color: '#eee', fontSize: 180, y: 330, expected: ['marked_invalid']},
+  {text: 'VOID', angleDegrees: -25, color: '#e99', fontSize: 34, y: 650, expected: ['marked_invalid']},
+  {text: 'COPY', angleDegrees: -25, color: '#d44', fontSize: 120, y: 650, expected: []},
+])('a certificate stamped $text in $color at $fontSize pixels raises $expected', async ({expected, ...stamp}) => {
+  expect((await judgeStampedCertificate(stamp)).flags).toEqual(expected);
 });

@@ -22,6 +22,9 @@ export const getWidth = (box: Box): number => box.right - box.left + 1;
 export const getHeight = (box: Box): number => box.bottom - box.top + 1;
 export const getLongerSide = (box: Box): number => Math.max(getWidth(box), getHeight(box));
 
+/** Letters are strokes that leave much of their box empty. Counters and the cells of a pattern are compact. */
+export const isStroke = (component: Component): boolean => component.runCount > 1.25 * getHeight(component);
+
 /** A scanline flood fill from `seedIndex`. */
 function fillComponent(mask: Uint8Array, labels: Int32Array, width: number, seedIndex: number, label: number): Component {
   const value = mask[seedIndex];

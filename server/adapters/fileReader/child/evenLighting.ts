@@ -1,6 +1,6 @@
 import {groupBy} from 'es-toolkit';
 import {type Box} from '#server/ports/FileReader';
-import {type Component, getHeight, getLongerSide, getWidth, labelComponents} from './components';
+import {type Component, getHeight, getLongerSide, getWidth, isStroke, labelComponents} from './components';
 import {type GrayImage, WHITE} from './GrayImage';
 
 /** The background is estimated on a grid of cells of this many pixels a side. */
@@ -30,8 +30,8 @@ function filterAxis(grid: GrayImage, axis: 'x' | 'y', select: (a: number, b: num
 const filterWindow = (grid: GrayImage, select: (a: number, b: number) => number, radius: number = WINDOW_RADIUS): GrayImage =>
   filterAxis(filterAxis(grid, 'x', select, radius), 'y', select, radius);
 
-/** A morphological closing that removes dark strokes under 3 pixels wide. */
-export const removeThinStrokes = (image: GrayImage): GrayImage => filterWindow(filterWindow(image, Math.max, 1), Math.min, 1);
+/** A morphological closing that removes dark strokes up to `2 * radius` pixels wide. */
+export const removeThinStrokes = (image: GrayImage, radius: number): GrayImage => filterWindow(filterWindow(image, Math.max, radius), Math.min, radius);
 
 /** The mean of each cell, which suppresses sensor noise. */
 function averageCells({pixels, width, height}: GrayImage): GrayImage {
@@ -60,9 +60,6 @@ function divideByGrid({pixels, width, height}: GrayImage, grid: GrayImage): Gray
   }
   return {pixels: result, width, height};
 }
-
-/** Letters are strokes that leave much of their box empty. Counters and the cells of a pattern are compact. */
-const isStroke = (component: Component): boolean => component.runCount > 1.25 * getHeight(component);
 
 function isPanel(panel: Component, holes: Component[]): boolean {
   if (holes.length < LIGHT_GLYPH.minCountPerPanel || holes.filter(isStroke).length < holes.length / 3) return false;
@@ -102,11 +99,17 @@ function invertLightText(source: GrayImage, target: GrayImage, brightestGrid: Gr
   for (const mark of marks.filter(({parentIndex}) => isPanelByIndex[parentIndex])) paintInvertedMark(source, target, mark);
 }
 
+const findBrightestLevels = (image: GrayImage): GrayImage => filterWindow(averageCells(image), Math.max);
+
+/** Divides out everything wider than a stroke. The background is a morphological closing, which keeps the edges of larger shapes. */
+export function removeBackground(image: GrayImage, brightestGrid: GrayImage = findBrightestLevels(image)): GrayImage {
+  return divideByGrid(image, filterWindow(brightestGrid, Math.min));
+}
+
 /** Returns `image` as dark text on white: shadows, tinted paper and the table around the document are divided out. */
 export function evenLighting(image: GrayImage): GrayImage {
-  const brightestGrid = filterWindow(averageCells(image), Math.max);
-  // A morphological closing, which removes strokes and keeps the edges of larger shapes.
-  const evened = divideByGrid(image, filterWindow(brightestGrid, Math.min));
+  const brightestGrid = findBrightestLevels(image);
+  const evened = removeBackground(image, brightestGrid);
   invertLightText(image, evened, brightestGrid);
   return evened;
 }

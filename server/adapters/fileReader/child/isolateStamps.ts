@@ -1,9 +1,10 @@
-import {maxBy, meanBy, minBy, partition, sortBy} from 'es-toolkit';
-import {type Component, getHeight, getLongerSide, getWidth, labelComponents} from './components';
-import {evenLighting, removeThinStrokes} from './evenLighting';
+import {maxBy, meanBy, partition, sortBy, sumBy} from 'es-toolkit';
+import {type Component, getHeight, getLongerSide, getWidth, isStroke, labelComponents} from './components';
 import {createPipeline, type GrayImage, renderGrayImage, WHITE} from './GrayImage';
+import {type InkLayer, separateInks} from './separateInks';
+import {type TextGeometry} from './textGeometry';
 
-interface Letter {
+interface Letter extends Component {
   /** The index of its component. */
   label: number;
   x: number;
@@ -11,59 +12,104 @@ interface Letter {
   size: number;
 }
 
-/** The page is scaled so that its median letter has this size, in pixels. Strokes of body text are then thin enough to remove. */
-const BODY_GLYPH_SIZE = 9;
-/** The first separates a dark stamp from the text under it. The second finds a pale watermark. */
-const INK_THRESHOLDS = [0.7 * WHITE, 0.9 * WHITE];
-const LETTER = {minSide: 2 * BODY_GLYPH_SIZE, minFill: 0.15, maxSizeRatio: 1.8, maxPitch: 1.4};
+/** Adjacent letters on one straight line. */
+interface LetterRun {
+  letters: Letter[];
+  letterSize: number;
+  angleDegrees: number;
+  /** The component index of each pixel of the page. */
+  labels: Int32Array;
+  pageWidth: number;
+}
+
+const LETTER = {minFill: 0.12, maxAspectRatio: 2.5, maxSizeRatio: 1.8, maxPitch: 1.5, maxLineDistance: 0.3, maxCount: 200};
 const MIN_LETTER_COUNT = 3;
-const MAX_STAMPS_PER_THRESHOLD = 2;
+const MIN_TILT_DEGREES = 4;
+const MAX_STAMP_COUNT = {tilted: 5, level: 2};
 const OCR_LETTER_SIZE = 36;
 const OCR_MARGIN = 12;
 
-const isLargeLetter = (component: Component): boolean =>
-  component.isInk && getLongerSide(component) >= LETTER.minSide && component.pixelCount >= LETTER.minFill * getWidth(component) * getHeight(component);
+const isLetter = (component: Component, minSize: number): boolean =>
+  component.isInk && getLongerSide(component) >= minSize && component.pixelCount >= LETTER.minFill * getWidth(component) * getHeight(component);
+
+/** Unlike most letters, an I cannot be told from a rule, an edge or wood grain. */
+const isWideLetter = (letter: Letter): boolean =>
+  isStroke(letter) && getLongerSide(letter) <= LETTER.maxAspectRatio * Math.min(getWidth(letter), getHeight(letter));
 
 function areAdjacent(a: Letter, b: Letter): boolean {
   const size = Math.max(a.size, b.size);
   return size < LETTER.maxSizeRatio * Math.min(a.size, b.size) && Math.hypot(a.x - b.x, a.y - b.y) < LETTER.maxPitch * size;
 }
 
-const calculateMeanSize = (letters: Letter[]): number => meanBy(letters, ({size}) => size);
-
-/** Groups adjacent letters, and returns the groups with the largest ones. */
-function groupLetters(letters: Letter[]): Letter[][] {
+function groupAdjacentLetters(letters: Letter[]): Letter[][] {
   let groups: Letter[][] = [];
   for (const letter of letters) {
     const [adjacentGroups, otherGroups] = partition(groups, (group) => group.some((other) => areAdjacent(letter, other)));
     groups = [...otherGroups, [...adjacentGroups.flat(), letter]];
   }
-  return sortBy(groups.filter((group) => group.length >= MIN_LETTER_COUNT), [calculateMeanSize]).slice(-MAX_STAMPS_PER_THRESHOLD);
+  return groups;
 }
 
-async function drawHorizontally(letters: Letter[], labels: Int32Array, {width, height}: GrayImage): Promise<GrayImage> {
+function isOnLine(letter: Letter, a: Letter, b: Letter): boolean {
+  const distance = Math.abs((b.x - a.x) * (letter.y - a.y) - (b.y - a.y) * (letter.x - a.x)) / Math.hypot(b.x - a.x, b.y - a.y);
+  return distance < LETTER.maxLineDistance * letter.size;
+}
+
+const sumAreas = (letters: Letter[]): number => sumBy(letters, ({size}) => size * size);
+
+/** Drops the pictures and headings that a stamp touches. */
+function selectCollinearLetters(group: Letter[]): Letter[] {
+  const lines = group.flatMap((a, index) => group.slice(index + 1).map((b) => group.filter((letter) => isOnLine(letter, a, b))));
+  return maxBy(lines, sumAreas) ?? [];
+}
+
+/** The angle of the principal axis of the letters' centres, in degrees. */
+function fitLineAngle(letters: Letter[]): number {
+  const [meanX, meanY] = [meanBy(letters, ({x}) => x), meanBy(letters, ({y}) => y)];
+  const covariance = meanBy(letters, ({x, y}) => (x - meanX) * (y - meanY));
+  const varianceDifference = meanBy(letters, ({x, y}) => (x - meanX) ** 2 - (y - meanY) ** 2);
+  return (Math.atan2(2 * covariance, varianceDifference) * 90) / Math.PI;
+}
+
+function findLetterRuns({image, threshold, minLetterSize}: InkLayer): LetterRun[] {
+  const {components, labels} = labelComponents(image.pixels, image.width, threshold);
+  const allLetters = components.flatMap((box, label) =>
+    (isLetter(box, minLetterSize) ? [{...box, label, x: (box.left + box.right) / 2, y: (box.top + box.bottom) / 2, size: getLongerSide(box)}] : []));
+  const lines = groupAdjacentLetters(sortBy(allLetters, ['size']).slice(-LETTER.maxCount)).map(selectCollinearLetters);
+  return lines.filter((letters) => letters.length >= MIN_LETTER_COUNT && letters.filter(isWideLetter).length >= letters.length / 2)
+    .map((letters) => ({letters, letterSize: meanBy(letters, ({size}) => size), angleDegrees: fitLineAngle(letters), labels, pageWidth: image.width}));
+}
+
+function drawLetters({letters, labels, pageWidth}: LetterRun): GrayImage {
+  const [left, top] = [Math.min(...letters.map((letter) => letter.left)), Math.min(...letters.map((letter) => letter.top))];
+  const [width, height] = [Math.max(...letters.map(({right}) => right)) - left + 1, Math.max(...letters.map(({bottom}) => bottom)) - top + 1];
   const letterLabels = new Set(letters.map(({label}) => label));
-  const pixels = new Uint8Array(labels.length);
-  for (let index = 0; index < labels.length; index++) pixels[index] = letterLabels.has(labels[index]!) ? 0 : WHITE;
-  const [first, last] = [minBy(letters, ({x}) => x)!, maxBy(letters, ({x}) => x)!];
-  const angleDegrees = (Math.atan2(last.y - first.y, last.x - first.x) * 180) / Math.PI;
-  const cropped = await renderGrayImage(createPipeline({pixels, width, height}).trim({background: 'white'}));
-  const scaled = await renderGrayImage(createPipeline(cropped).resize(Math.ceil((cropped.width * OCR_LETTER_SIZE) / calculateMeanSize(letters))));
-  return renderGrayImage(createPipeline(scaled).rotate(-angleDegrees, {background: 'white'})
+  const pixels = new Uint8Array(width * height);
+  for (let y = 0; y < height; y++) {
+    for (let x = 0; x < width; x++) pixels[y * width + x] = letterLabels.has(labels[(top + y) * pageWidth + left + x]!) ? 0 : WHITE;
+  }
+  return {pixels, width, height};
+}
+
+async function drawHorizontally(run: LetterRun): Promise<GrayImage> {
+  const image = drawLetters(run);
+  const scaled = await renderGrayImage(createPipeline(image).resize(Math.ceil((image.width * OCR_LETTER_SIZE) / run.letterSize)));
+  return renderGrayImage(createPipeline(scaled).rotate(-run.angleDegrees, {background: 'white'})
     .extend({top: OCR_MARGIN, bottom: OCR_MARGIN, left: OCR_MARGIN, right: OCR_MARGIN, background: 'white'}));
 }
 
+const selectLargestRuns = (runs: LetterRun[], count: number): LetterRun[] => sortBy(runs, [({letters}) => sumAreas(letters)]).slice(-count);
+
 /**
  * Returns the page's largest runs of lettering, each alone and horizontal, but possibly upside down.
- * OCR of the whole page skips lettering that is diagonal or overlaps other text. `glyphSize` is the median letter size of `page`.
+ * OCR of the whole page skips lettering that is tilted, pale or overlaps other text.
  */
-export async function isolateStamps(page: GrayImage, glyphSize: number): Promise<GrayImage[]> {
-  const scaled = await renderGrayImage(createPipeline(page).resize(Math.ceil(page.width * Math.min(1, BODY_GLYPH_SIZE / glyphSize))));
-  const image = evenLighting(removeThinStrokes(scaled));
-  return Promise.all(INK_THRESHOLDS.flatMap((inkThreshold) => {
-    const {components, labels} = labelComponents(image.pixels, image.width, inkThreshold);
-    const letters = components.flatMap((box, label) =>
-      (isLargeLetter(box) ? [{label, x: (box.left + box.right) / 2, y: (box.top + box.bottom) / 2, size: getLongerSide(box)}] : []));
-    return groupLetters(letters).map((group) => drawHorizontally(group, labels, image));
-  }));
+export async function isolateStamps(page: Buffer, text: TextGeometry): Promise<GrayImage[]> {
+  const runs = (await separateInks(page, text.glyphSize)).flatMap(findLetterRuns);
+  const [tiltedRuns, levelRuns] = partition(runs, ({angleDegrees}) => {
+    const difference = Math.abs(angleDegrees - text.angleDegrees) % 180;
+    return Math.min(difference, 180 - difference) >= MIN_TILT_DEGREES;
+  });
+  const stamps = [...selectLargestRuns(tiltedRuns, MAX_STAMP_COUNT.tilted), ...selectLargestRuns(levelRuns, MAX_STAMP_COUNT.level)];
+  return Promise.all(stamps.map(drawHorizontally));
 }

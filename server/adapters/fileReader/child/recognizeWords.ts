@@ -112,8 +112,7 @@ async function readStamps(stamps: GrayImage[]): Promise<Word[]> {
 
 export async function recognizeWords(page: Buffer, pass: ReadingPass): Promise<Word[]> {
   const settings = PASS_SETTINGS[pass];
-  const original = await renderGrayImage(sharp(page));
-  const evened = evenLighting(original);
+  const evened = evenLighting(await renderGrayImage(sharp(page)));
   const geometry = measureText(evened);
   if (!geometry) return [];
 
@@ -121,7 +120,7 @@ export async function recognizeWords(page: Buffer, pass: ReadingPass): Promise<W
   const [{image, words}, stamps] = await Promise.all([
     readUpright(straightened, settings.segmentation),
     // Stamps do not depend on `settings`, so only one pass reads them.
-    pass === 'standard' ? isolateStamps(original, geometry.glyphSize) : [],
+    pass === 'standard' ? isolateStamps(page, geometry) : [],
   ]);
   return [...await rereadSmallLabels(image, words), ...await readStamps(stamps)];
 }
