@@ -13,7 +13,7 @@ interface Mark {
 const MARKS: Mark[] = [
   {
     flag: 'marked_invalid',
-    cellPattern: /^(status:? )?(void(ed)?|revoked|rescinded|cancell?ed|supendedd|superseded|surrendered|invalid|not valid|draft)$/i,
+    cellPattern: /^(status:? )?(void(ed)?|revoked|rescinded|cancell?ed|suspended|superseded|surrendered|invalid|not valid|draft)$/i,
     stampPattern: /v[o0][il1]+[dbp]|rev[o0]k|v[o0]ked|cancel|ncelle|suspen|pended|(in|not)valid|withdraw|rescind|supersed|surrender|draft/i,
   },
   {flag: 'result_not_passing', stampPattern: /denied|reject|fail|pending|ineligib|disqualif|underreview|not(clear|approv|eligib)/i},

@@ -16,6 +16,8 @@ interface Letter extends Component {
 interface LetterRun {
   letters: Letter[];
   letterSize: number;
+  /** The size of the page's median letter, at the same scale. */
+  glyphSize: number;
   angleDegrees: number;
   /** The component index of each pixel of the page. */
   labels: Int32Array;
@@ -25,6 +27,8 @@ interface LetterRun {
 const LETTER = {minFill: 0.12, maxAspectRatio: 2.5, maxSizeRatio: 1.8, maxPitch: 1.5, maxLineDistance: 0.3, maxCount: 200};
 const MIN_LETTER_COUNT = 3;
 const MIN_TILT_DEGREES = 4;
+/** Level lettering below this multiple of the median letter size is ordinary text. */
+const MIN_LEVEL_STAMP_SCALE = 2;
 const MAX_STAMP_COUNT = {tilted: 5, level: 2};
 const OCR_LETTER_SIZE = 36;
 const OCR_MARGIN = 12;
@@ -55,6 +59,7 @@ function isOnLine(letter: Letter, a: Letter, b: Letter): boolean {
   return distance < LETTER.maxLineDistance * letter.size;
 }
 
+const calculateMeanSize = (letters: Letter[]): number => meanBy(letters, ({size}) => size);
 const sumAreas = (letters: Letter[]): number => sumBy(letters, ({size}) => size * size);
 
 /** Drops the pictures and headings that a stamp touches. */
@@ -71,13 +76,13 @@ function fitLineAngle(letters: Letter[]): number {
   return (Math.atan2(2 * covariance, varianceDifference) * 90) / Math.PI;
 }
 
-function findLetterRuns({image, threshold, minLetterSize}: InkLayer): LetterRun[] {
+function findLetterRuns({image, threshold, glyphSize, minLetterSize}: InkLayer): LetterRun[] {
   const {components, labels} = labelComponents(image.pixels, image.width, threshold);
   const allLetters = components.flatMap((box, label) =>
     (isLetter(box, minLetterSize) ? [{...box, label, x: (box.left + box.right) / 2, y: (box.top + box.bottom) / 2, size: getLongerSide(box)}] : []));
   const lines = groupAdjacentLetters(sortBy(allLetters, ['size']).slice(-LETTER.maxCount)).map(selectCollinearLetters);
   return lines.filter((letters) => letters.length >= MIN_LETTER_COUNT && letters.filter(isWideLetter).length >= letters.length / 2)
-    .map((letters) => ({letters, letterSize: meanBy(letters, ({size}) => size), angleDegrees: fitLineAngle(letters), labels, pageWidth: image.width}));
+    .map((letters) => ({letters, letterSize: calculateMeanSize(letters), glyphSize, angleDegrees: fitLineAngle(letters), labels, pageWidth: image.width}));
 }
 
 function drawLetters({letters, labels, pageWidth}: LetterRun): GrayImage {
@@ -98,7 +103,8 @@ async function drawHorizontally(run: LetterRun): Promise<GrayImage> {
     .extend({top: OCR_MARGIN, bottom: OCR_MARGIN, left: OCR_MARGIN, right: OCR_MARGIN, background: 'white'}));
 }
 
-const selectLargestRuns = (runs: LetterRun[], count: number): LetterRun[] => sortBy(runs, [({letters}) => sumAreas(letters)]).slice(-count);
+const selectLargestRuns = (runs: LetterRun[], count: number): LetterRun[] =>
+  sortBy(runs, [({letters, glyphSize}) => sumAreas(letters) / glyphSize ** 2]).slice(-count);
 
 /**
  * Returns the page's largest runs of lettering, each alone and horizontal, but possibly upside down.
@@ -110,6 +116,7 @@ export async function isolateStamps(page: Buffer, text: TextGeometry): Promise<G
     const difference = Math.abs(angleDegrees - text.angleDegrees) % 180;
     return Math.min(difference, 180 - difference) >= MIN_TILT_DEGREES;
   });
-  const stamps = [...selectLargestRuns(tiltedRuns, MAX_STAMP_COUNT.tilted), ...selectLargestRuns(levelRuns, MAX_STAMP_COUNT.level)];
+  const largeLevelRuns = levelRuns.filter(({letterSize, glyphSize}) => letterSize >= MIN_LEVEL_STAMP_SCALE * glyphSize);
+  const stamps = [...selectLargestRuns(tiltedRuns, MAX_STAMP_COUNT.tilted), ...selectLargestRuns(largeLevelRuns, MAX_STAMP_COUNT.level)];
   return Promise.all(stamps.map(drawHorizontally));
 }

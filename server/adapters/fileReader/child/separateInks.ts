@@ -6,6 +6,8 @@ import {type GrayImage, renderGrayImage, WHITE} from './GrayImage';
 export interface InkLayer {
   image: GrayImage;
   threshold: number;
+  /** The median letter size at the scale of `image`. */
+  glyphSize: number;
   minLetterSize: number;
 }
 
@@ -52,8 +54,8 @@ async function separateThickInks(page: Buffer, glyphSize: number): Promise<InkLa
   const watermarkImage = removeBackground(removeThinStrokes(gray, WATERMARK.closingRadius));
   const palePixels = watermarkImage.pixels.map((level) => (level < WATERMARK.minLevel ? WHITE : level));
   return [
-    ...GRAY.thresholds.map((threshold) => ({image: stampImage, threshold, minLetterSize: GRAY.minLetterSize})),
-    {image: {...watermarkImage, pixels: palePixels}, threshold: WATERMARK.threshold, minLetterSize: WATERMARK.minLetterSize},
+    ...GRAY.thresholds.map((threshold) => ({...GRAY, image: stampImage, threshold})),
+    {...WATERMARK, image: {...watermarkImage, pixels: palePixels}, glyphSize: GRAY.glyphSize},
   ];
 }
 
@@ -61,7 +63,7 @@ async function separateColoredInks(page: Buffer, glyphSize: number, settings: In
   const scaled = await scalePage(page, settings.glyphSize / glyphSize);
   const {data: rgb, info: {width, height}} = await scaled.toColourspace('srgb').raw().toBuffer({resolveWithObject: true});
   return [divideChannels(rgb, GREEN, RED), divideChannels(rgb, RED, BLUE)].map((pixels) => removeBackground({pixels, width, height}))
-    .flatMap((image) => settings.thresholds.map((threshold) => ({image, threshold, minLetterSize: settings.minLetterSize})));
+    .flatMap((image) => settings.thresholds.map((threshold) => ({...settings, image, threshold})));
 }
 
 /** Separates stamps from body text by their thick strokes, and by their red or blue colour. `glyphSize` is the median letter size of `page`. */
