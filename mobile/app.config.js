@@ -1,5 +1,3 @@
-const {hash} = require('node:crypto');
-const {readFileSync} = require('node:fs');
 const {withPodfileProperties} = require('expo/config-plugins');
 
 const BRAND_BACKGROUND = '#171717';
@@ -36,7 +34,7 @@ module.exports = {
     )),
   },
   web: {favicon: resolveAsset('icon.png'), output: 'single', themeColor: BRAND_BACKGROUND},
-  extra: {apiUrl: process.env.PUBLIC_URL, contractHash: hash('sha1', readFileSync(require.resolve('../contract/openapi.json')))},
+  extra: {apiUrl: process.env.PUBLIC_URL},
   plugins: [
     withModularImagePod,
     'expo-font',

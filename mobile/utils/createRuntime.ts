@@ -1,7 +1,7 @@
 import {type QueryClient} from '@tanstack/react-query';
 import {throttle} from 'es-toolkit';
-import Constants from 'expo-constants';
 import {openDeviceDatabase} from '@/db/openDeviceDatabase';
+import {CONTRACT_HASH} from '@/generated/contractHash';
 import {type PushGateway} from '@/types/PushGateway';
 import {CacheService} from './CacheService/CacheService';
 import {configureHttpClient} from './configureHttpClient';
@@ -33,7 +33,7 @@ export function createRuntime({apiUrl, createPushGateway}: RuntimeOptions): Runt
   const queryClient = createQueryClient();
   const database = openDeviceDatabase();
   const session = new SessionService();
-  const cache = new CacheService(database, queryClient, Constants.expoConfig?.extra?.contractHash);
+  const cache = new CacheService(database, queryClient, CONTRACT_HASH);
   const realtime = new RealtimeService(apiUrl);
   const uploads = new UploadService(apiUrl, new UploadStore(database));
 

@@ -7,7 +7,6 @@ jest.mock('@react-native-community/netinfo', () => require('@react-native-commun
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
 jest.mock('@react-native-community/datetimepicker', () => ({__esModule: true, default: 'DateTimePicker', DateTimePickerAndroid: {open: jest.fn()}}));
 jest.mock('expo-sqlite', () => require('../support/memorySqlite'));
-jest.mock('expo-constants', () => ({expoConfig: {version: '1.0.0', extra: {contractHash: 'test'}}}));
 jest.mock('expo-crypto', () => require('node:crypto'));
 jest.mock('expo-font', () => ({useFonts: () => [true, null], isLoaded: () => true, loadAsync: async () => {}}));
 jest.mock('expo-localization', () => ({getCalendars: () => [{timeZone: 'America/Chicago'}]}));

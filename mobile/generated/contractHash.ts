@@ -1,0 +1,1 @@
+export const CONTRACT_HASH = '8446952f04d462ecaa19045d26f3d06a87b366d7';
