@@ -1,8 +1,8 @@
-import createCalendar from 'ical-generator';
+import {formatCalendar} from '@repside/contract/formatCalendar';
 import {type CalendarEntry} from '@/types/CalendarEntry';
 import {exportTextFile} from './sharing';
 
 export async function addToCalendar({id, title, startAt, endAt, location}: CalendarEntry): Promise<void> {
   const event = {id, summary: title, start: new Date(startAt), end: new Date(endAt), location};
-  await exportTextFile('repside-session.ics', createCalendar({prodId: '//Repside//Sessions//EN', events: [event]}).toString(), 'text/calendar');
+  await exportTextFile('repside-session.ics', formatCalendar([event], new Date(), {isSubscription: false}), 'text/calendar');
 }

@@ -1,10 +1,10 @@
+import {type CalendarEvent, formatCalendar} from '@repside/contract/formatCalendar';
 import {buildAppUrl} from '@repside/contract/links';
 import {getFirstName} from '@repside/contract/people';
 import {getFirstDate, getLastDate, hasClockTime} from '@repside/contract/teamEvents';
 import {addLocalDays} from '@repside/contract/time';
 import {subDays} from 'date-fns/subDays';
 import {and, eq} from 'drizzle-orm';
-import createCalendar, {type ICalEventData, ICalEventStatus} from 'ical-generator';
 import {users} from '#server/db/schema/accounts';
 import {calendarFeeds} from '#server/db/schema/teams';
 import {requireRecord} from '#server/RequestError';
@@ -16,7 +16,6 @@ import {type AgendaItem, listAgendaItems} from './agendaItems';
 
 const HISTORY_DAYS = 30;
 const MAX_EVENT_COUNT = 1000;
-const REFRESH_SECONDS = 3600;
 const FETCH_LIMIT: RateLimit = {name: 'calendar-feed', maxCount: 120, windowMinutes: 60};
 
 const deriveToken = (context: ServerContext, nonce: string): string => signValue(context, 'calendar-feed', nonce);
@@ -40,27 +39,26 @@ export async function revokeFeedUrl({db}: ServerContext, userId: string): Promis
   await db.delete(calendarFeeds).where(eq(calendarFeeds.userId, userId));
 }
 
-function getEventStatus({isCancelled, isPending}: AgendaItem): ICalEventStatus {
-  if (isCancelled) return ICalEventStatus.CANCELLED;
-  return isPending ? ICalEventStatus.TENTATIVE : ICalEventStatus.CONFIRMED;
+function getEventStatus({isCancelled, isPending}: AgendaItem): CalendarEvent['status'] {
+  if (isCancelled) return 'CANCELLED';
+  return isPending ? 'TENTATIVE' : 'CONFIRMED';
 }
 
-function buildCalendarEvent({clock, settings}: ServerContext, userId: string, item: AgendaItem): ICalEventData {
+function buildCalendarEvent({settings}: ServerContext, userId: string, item: AgendaItem): CalendarEvent {
   const childNames = item.people.filter(({id}) => id !== userId).map(({name}) => getFirstName(name));
   const remarks = [...childNames, item.isTimeTbd && 'time TBD', item.isPending && 'pending', item.isCancelled && 'cancelled'].filter(Boolean).join(', ');
   const details = [item.arrivalMinutes > 0 && `Arrive ${item.arrivalMinutes} minutes early`, item.uniform && `Uniform: ${item.uniform}`, item.notes];
   const interval = hasClockTime(item)
     ? {start: item.startAt, end: item.endAt}
-    : {allDay: true, start: new Date(getFirstDate(item)), end: new Date(addLocalDays(getLastDate(item), 1))};
+    : {start: getFirstDate(item), end: addLocalDays(getLastDate(item), 1)};
   return {
     ...interval,
     id: item.id,
     sequence: item.sequence,
-    stamp: clock.now(),
     status: getEventStatus(item),
     summary: [item.teamName && `${item.teamName}:`, item.title, remarks && `(${remarks})`].filter(Boolean).join(' '),
-    location: [item.locationName, item.locationAddress].filter(Boolean).join(', ') || null,
-    description: details.filter(Boolean).join('\n') || null,
+    location: [item.locationName, item.locationAddress].filter(Boolean).join(', '),
+    description: details.filter(Boolean).join('\n'),
     url: buildAppUrl(settings.APP_URL, item.path),
   };
 }
@@ -75,5 +73,5 @@ export async function renderFeed(context: ServerContext, token: string): Promise
   await consumeRateLimit(context, FETCH_LIMIT, token);
   const items = await listAgendaItems(context, user, {from: subDays(now, HISTORY_DAYS), to: 'infinity', limit: MAX_EVENT_COUNT});
   const events = items.map((item) => buildCalendarEvent(context, user.id, item));
-  return createCalendar({name: 'Repside', prodId: {company: 'Repside', product: 'Agenda'}, ttl: REFRESH_SECONDS, events}).toString();
+  return formatCalendar(events, now, {isSubscription: true});
 }

@@ -106,6 +106,15 @@ describe('the calendar feed', () => {
     expect([await readProperty('DTSTART;VALUE=DATE'), await readProperty('DTEND;VALUE=DATE')]).toEqual(['20270306', '20270307']);
   });
 
+  test('names the calendar and asks for an hourly refresh', async () => {
+    expect([await readProperty('X-WR-CALNAME'), await readProperty('REFRESH-INTERVAL;VALUE=DURATION')]).toEqual(['Repside', 'PT1H']);
+  });
+
+  test('escapes separators and line breaks in notes', async () => {
+    await updateEvent(team, game, {...GAME, notes: 'Gate 2; lot A, B\rEND:VEVENT\r\nBring water'});
+    expect(await readProperty('DESCRIPTION')).toBe(String.raw`Gate 2\; lot A\, B\nEND:VEVENT\nBring water`);
+  });
+
   test('marks a cancelled event', async () => {
     await stack.callApi(team.coach, 'POST', `/team-events/${game.id}/cancel`, {scope: 'one'});
     expect(await readProperty('STATUS')).toBe('CANCELLED');
