@@ -41,9 +41,13 @@ async function previewChildren(context: ServerContext, guardianId: string): Prom
 }
 
 export async function previewDeletion(context: ServerContext, userId: string): Promise<DeletionPreview> {
-  const [children, {name}, effects] = await Promise.all([previewChildren(context, userId), getUser(context, userId), listDeletionEffects(context, userId)]);
+  const children = await previewChildren(context, userId);
   const deletedIds = [userId, ...children.filter(({isDeleted}) => isDeleted).map(({id}) => id)];
-  const cost = await calculateCancellationCost(context, deletedIds.map((id) => ({userId: id, cause: 'account_deleted'})));
+  const [{name}, effects, cost] = await Promise.all([
+    getUser(context, userId),
+    listDeletionEffects(context, userId),
+    calculateCancellationCost(context, deletedIds.map((id) => ({userId: id, cause: 'account_deleted'}))),
+  ]);
   return {name, effects, children, cost};
 }
 

@@ -46,12 +46,14 @@ interface AgendaRange {
 const PENDING_STATES: BookingState[] = ['pending', 'capturing'];
 const HIDDEN_LOCATION = {locationName: HIDDEN_ADDRESS, locationAddress: ''};
 
+// The index yields each team's first events in order, so the rest of its schedule is neither read nor sorted.
 const getEventsStatement = cacheStatement((db) => db.select().from(teamEvents)
-  .where(and(
-    sql`team_id = any(${sql.placeholder('teamIds')})`,
-    buildEndsAfterCondition(sql`${sql.placeholder('from')}::timestamptz`),
-    lt(teamEvents.startAt, sql`${sql.placeholder('to')}`),
-  ))
+  .where(sql`id = any(array(
+    select earliest.id from unnest(${sql.placeholder('teamIds')}::uuid[]) agenda_team_id, lateral (
+      select id from team_events
+      where team_id = agenda_team_id and ${buildEndsAfterCondition(sql`${sql.placeholder('from')}::timestamptz`)} and start_at < ${sql.placeholder('to')}
+      order by start_at, id limit ${sql.placeholder('limit')}
+    ) earliest))`)
   .orderBy(teamEvents.startAt, teamEvents.id)
   .limit(sql.placeholder('limit'))
   .prepare('list_agenda_events'));

@@ -1,7 +1,7 @@
 import {type FacilityInput} from '@repside/contract/inputs/facilities';
 import {formatSports} from '@repside/contract/sports';
 import {getLocalDate} from '@repside/contract/time';
-import {and, eq, gt, inArray, ne, or} from 'drizzle-orm';
+import {and, eq, getTableColumns, gt, inArray} from 'drizzle-orm';
 import {difference, pick, uniq} from 'es-toolkit';
 import {getOnlyRow} from '#server/db/queries';
 import {users} from '#server/db/schema/accounts';
@@ -62,15 +62,15 @@ export async function updateFacility(transaction: ServerContext, ownerId: string
   const updated = {...facility, ...details};
   const address = formatAddress(updated);
 
-  const isOutdated = or(ne(bookings.locationName, updated.name), ne(bookings.locationAddress, address));
   // An UPDATE alone would lock the rows in scan order, and could deadlock with a bulk cancellation.
   const lockedIds = db.select({id: bookings.id}).from(bookings)
-    .where(and(eq(bookings.facilityId, facilityId), bookings.isLive, gt(bookings.startAt, clock.now()), isOutdated))
+    .where(and(eq(bookings.facilityId, facilityId), bookings.isLive, gt(bookings.startAt, clock.now())))
     .orderBy(bookings.id)
     .for('no key update');
-  const upcomingBookings = await db.update(bookings).set({locationName: updated.name, locationAddress: address})
+  const isPlaceUnchanged = updated.name === facility.name && address === formatAddress(facility);
+  const upcomingBookings = isPlaceUnchanged ? [] : await db.update(bookings).set({locationName: updated.name, locationAddress: address})
     .where(inArray(bookings.id, lockedIds))
-    .returning();
+    .returning(pick(getTableColumns(bookings), ['athleteId', 'bookedById', 'trainerId', 'status']));
   await assertDetailsAllowed(transaction, await lockOwnedFacility(transaction, ownerId, facilityId), details);
   await db.update(facilities).set(details).where(eq(facilities.id, facilityId));
   await db.update(trainingLocations).set({name: updated.name, address}).where(eq(trainingLocations.facilityId, facilityId));

@@ -30,6 +30,8 @@ export async function createClaimOnboardingUrl(context: ServerContext, trainerId
   if (!isSameSecret(signature, signClaim(context, trainerId))) throw new RequestError('not_found', 'We couldn’t find that link');
   await consumeRateLimit(context, PAYOUT_REQUEST_LIMIT, trainerId);
   const {accountId} = await ensurePayoutAccount(context, trainerId);
-  if ((await context.cards.getPayoutAccount(accountId)).isReady) throw new RequestError('expired', 'Payouts are already set up');
-  return context.cards.createOnboardingUrl(accountId, getProcessorReturnUrl(context));
+  const {cards} = context;
+  const [{isReady}, url] = await Promise.all([cards.getPayoutAccount(accountId), cards.createOnboardingUrl(accountId, getProcessorReturnUrl(context))]);
+  if (isReady) throw new RequestError('expired', 'Payouts are already set up');
+  return url;
 }
