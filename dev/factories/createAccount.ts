@@ -35,7 +35,7 @@ export async function createAccount(stack: LocalStack, options: AccountOptions =
 
 /** Makes `guardian` a guardian of `child`, with verified consent. */
 export async function linkGuardian({context: {db}, clock}: LocalStack, guardian: SampleUser, child: SampleUser): Promise<void> {
-  await db.insert(guardianships).values({guardianId: guardian.id, childId: child.id, createdAt: clock.now()});
+  await db.insert(guardianships).values({guardianId: guardian.id, childId: child.id, isCardChecked: true, createdAt: clock.now()});
   await db.insert(consents).values({childUserId: child.id, parentEmail: guardian.email, status: 'verified', verifiedAt: clock.now()}).onConflictDoNothing();
 }
 

@@ -1,1 +1,1 @@
-export const CONTRACT_HASH = '8446952f04d462ecaa19045d26f3d06a87b366d7';
+export const CONTRACT_HASH = '5de96473e2b27bea9bb5485e19bb4a18c9fa76ef';

@@ -42,6 +42,7 @@ export const childDetailSchema = z.object({
   verifiedAt: instantSchema.nullable(),
   isDependent: z.boolean(),
   canGiveConsent: z.boolean(),
+  needsCardCheck: z.boolean(),
   guardians: z.array(z.object({...guardianFields, canRemove: z.boolean()}).meta({id: 'ChildGuardian'})),
   invites: z.array(guardianInviteItemSchema),
 }).meta({id: 'ChildDetail'});

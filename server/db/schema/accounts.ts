@@ -60,6 +60,8 @@ export const guardianships = pgTable('guardianships', {
   childId: uuid().notNull(),
   /** The guardian has been told that the child, who has no sign-in, turned 18. */
   isOutgrown: boolean().notNull().default(false),
+  /** False for a guardian who added the child and has not passed a card check for them. */
+  isCardChecked: boolean().notNull().default(false),
   createdAt: timestamptz().notNull(),
 });
 
@@ -74,6 +76,8 @@ export const consents = pgTable('consents', {
   revokedById: uuid(),
   /** The family has been told that the child turned 13. */
   isOutgrown: boolean().notNull().default(false),
+  /** False for a guardian who added the child and has not passed a card check for them. */
+  isCardChecked: boolean().notNull().default(false),
 });
 
 export const activities = pgTable('activities', {

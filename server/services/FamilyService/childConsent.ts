@@ -10,7 +10,7 @@ import {deactivateUsers} from '#server/services/AccountService/deactivateUsers';
 import {type Viewer} from '#server/services/AuthService/sessions';
 import {calculateCancellationCost, type CancellationCost} from '#server/services/BookingService/cancellationCost';
 import {publishChange} from '#server/services/RealtimeService/publishEvents';
-import {type Child, lockOwnChild, requireChild} from './familyMembers';
+import {type Child, hasPassedCardCheck, lockOwnChild, requireChild} from './familyMembers';
 import {buildLinkToken, insertLink} from './linkRecords';
 import {sendFamilyNotice} from './sendFamilyNotice';
 
@@ -18,13 +18,16 @@ import {sendFamilyNotice} from './sendFamilyNotice';
 export const canGiveConsent = (child: Child, guardianId: string, now: Date): boolean =>
   isLocked(child, now) && (child.revokedById ?? guardianId) === guardianId;
 
-/** Returns the token of a link whose card check gives the consent. */
+/** Returns the token of a link whose card check unlocks a locked child, or lets the guardian give a teenager a sign-in. */
 export function startOwnConsent(context: ServerContext, viewer: Viewer, childId: string, allowsPosting: boolean): Promise<string> {
   return runTransaction(context, async (transaction) => {
     const now = context.clock.now();
     const child = await lockOwnChild(transaction, viewer.id, childId);
-    if (!isLocked(child, now)) throw new RequestError('conflict', `${getFirstName(child.name)} can already use Repside`);
-    if (!canGiveConsent(child, viewer.id, now)) throw new RequestError('forbidden', 'Only the guardian who revoked consent can give it again');
+    if (isLocked(child, now)) {
+      if (!canGiveConsent(child, viewer.id, now)) throw new RequestError('forbidden', 'Only the guardian who revoked consent can give it again');
+    } else if (await hasPassedCardCheck(transaction, viewer.id, childId)) {
+      throw new RequestError('conflict', `${getFirstName(child.name)} can already use Repside`);
+    }
     await transaction.db.delete(guardianLinks).where(and(eq(guardianLinks.childId, childId), eq(guardianLinks.senderId, viewer.id)));
     const link = await insertLink(transaction, {kind: 'own_consent', status: 'answered', childId, senderId: viewer.id, email: viewer.email, allowsPosting});
     return buildLinkToken(context, link.id);

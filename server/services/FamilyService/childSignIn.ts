@@ -12,7 +12,7 @@ import {consumeRateLimit, type RateLimit} from '#server/services/RateLimitServic
 import {findUserByEmail} from '#server/services/UserService/findUserByEmail';
 import {assertUsernameAvailable, rethrowUsernameConflict} from '#server/services/UserService/usernames';
 import {endGuardianships} from './birthdays';
-import {type Child, listGuardians, lockChild, lockOwnChild, requireChild} from './familyMembers';
+import {type Child, hasPassedCardCheck, listGuardians, lockChild, lockOwnChild, requireChild} from './familyMembers';
 import {sendFamilyNotice} from './sendFamilyNotice';
 
 interface GuardianRequest {
@@ -25,16 +25,21 @@ const CODE_LIMIT: RateLimit = {name: 'child-sign-in-code', maxCount: 10, windowM
 
 const buildCodePurpose = (childId: string): string => `child-sign-in:${childId}`;
 
-function assertCanGetSignIn(child: Child, now: Date): void {
+async function assertCanGiveSignIn(context: ServerContext, guardianId: string, child: Child): Promise<void> {
+  const now = context.clock.now();
   if (child.authId) throw new RequestError('conflict', `${getFirstName(child.name)} already has a sign-in`);
   if (isLocked(child, now)) throw new RequestError('conflict', `Give consent for ${getFirstName(child.name)} first`);
+  // Otherwise an adult could become a teenager's guardian with no card check, by adding a profile and handing it to them.
+  if (isMinor(child, now) && !await hasPassedCardCheck(context, guardianId, child.id)) {
+    throw new RequestError('conflict', `Start from ${getFirstName(child.name)}’s page in Family, where you’ll pass a card check first`);
+  }
 }
 
 /** E-mails the code that the guardian enters in `createChildSignIn`. A stranger who receives it by a typing error cannot use it. */
 export async function sendChildSignInCode(context: ServerContext, request: GuardianRequest, {email, username}: ChildSignInInput): Promise<void> {
   const {guardian, childId, ipAddress} = request;
   const child = await requireChild(context, guardian.id, childId);
-  assertCanGetSignIn(child, context.clock.now());
+  await assertCanGiveSignIn(context, guardian.id, child);
   const isGuardianEmail = (await listGuardians(context, childId)).some((other) => other.email === email);
   if (isGuardianEmail) throw createFieldError('email', `That’s a guardian’s address. ${getFirstName(child.name)} needs their own.`);
   await assertUsernameAvailable(context, username);
@@ -65,7 +70,7 @@ async function releaseEmail(transaction: ServerContext, email: string): Promise<
 async function attachIdentity(transaction: ServerContext, {guardian, childId}: GuardianRequest, {email, username}: ChildSignInInput): Promise<void> {
   const now = transaction.clock.now();
   const child = await lockOwnChild(transaction, guardian.id, childId);
-  assertCanGetSignIn(child, now);
+  await assertCanGiveSignIn(transaction, guardian.id, child);
   // The upsert locks the identity, so a concurrent onboarding cannot take it after `releaseEmail`.
   const authId = await upsertIdentity(transaction, email);
   await releaseEmail(transaction, email);

@@ -64,12 +64,14 @@ async function acceptLink(transaction: ServerContext, lockedLink: LockedLink): P
   const now = clock.now();
   const childName = getFirstName(child.name);
   const adult = lockedLink.account ?? await createParentAccount(transaction, lockedLink);
-  await db.insert(guardianships).values({guardianId: adult.id, childId: child.id, createdAt: now}).onConflictDoNothing();
+  await db.insert(guardianships).values({guardianId: adult.id, childId: child.id, isCardChecked: true, createdAt: now})
+    .onConflictDoUpdate({target: [guardianships.guardianId, guardianships.childId], set: {isCardChecked: true}});
   await db.update(guardianLinks).set({status: 'accepted', adultName: null, adultBirthDate: null}).where(eq(guardianLinks.id, link.id));
   // A spare link would let the adult return after being removed.
   await db.delete(guardianLinks).where(and(eq(guardianLinks.childId, child.id), eq(guardianLinks.email, link.email), ne(guardianLinks.id, link.id)));
 
   if (!isLocked(child, now)) {
+    if (link.kind === 'own_consent') return;
     return sendFamilyNotice(transaction, child.id, {type: 'guardian_linked', title: 'Guardian added', text: `${adult.name} is now ${childName}’s guardian.`});
   }
   const consent = {parentEmail: link.email, status: 'verified', allowsPosting: link.allowsPosting, verifiedAt: now, revokedAt: null, revokedById: null} as const;

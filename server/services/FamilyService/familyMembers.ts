@@ -14,7 +14,7 @@ export interface Child extends UserRow, ConsentSubject {
   revokedById: string | null;
 }
 
-export type Guardian = Pick<UserRow, 'id' | 'name' | 'avatarImageId'> & {email: string; linkedAt: Date};
+export type Guardian = Pick<UserRow, 'id' | 'name' | 'avatarImageId'> & {email: string; linkedAt: Date; isCardChecked: boolean};
 
 const {status: consentStatus, allowsPosting, verifiedAt, revokedAt, revokedById} = consents;
 const CHILD_COLUMNS = {...getTableColumns(users), consentStatus, allowsPosting, verifiedAt, revokedAt, revokedById};
@@ -26,8 +26,9 @@ const getChildrenStatement = cacheStatement((db) => db.select(CHILD_COLUMNS).fro
   .orderBy(users.birthDate, users.id)
   .prepare('list_family_children'));
 
+const {createdAt: linkedAt, isCardChecked} = guardianships;
 const getGuardiansStatement = cacheStatement((db) => db
-  .select({id: users.id, name: users.name, avatarImageId: users.avatarImageId, email: identities.email, linkedAt: guardianships.createdAt})
+  .select({id: users.id, name: users.name, avatarImageId: users.avatarImageId, email: identities.email, linkedAt, isCardChecked})
   .from(guardianships)
   .innerJoin(users, eq(users.id, guardianships.guardianId))
   .innerJoin(identities, eq(identities.id, users.authId))
@@ -40,6 +41,9 @@ export const listChildren = ({db}: ServerContext, guardianId: string): Promise<C
 
 /** In the order in which they were linked. */
 export const listGuardians = ({db}: ServerContext, childId: string): Promise<Guardian[]> => getGuardiansStatement(db).execute({childId});
+
+export const hasPassedCardCheck = async (context: ServerContext, guardianId: string, childId: string): Promise<boolean> =>
+  (await listGuardians(context, childId)).some((guardian) => guardian.id === guardianId && guardian.isCardChecked);
 
 export async function requireChild(context: ServerContext, guardianId: string, childId: string): Promise<Child> {
   return requireRecord((await listChildren(context, guardianId)).find(({id}) => id === childId), 'child');

@@ -27,6 +27,8 @@ interface ChildDetail extends ChildSummary {
   allowsPosting: boolean;
   isDependent: boolean;
   canGiveConsent: boolean;
+  /** The viewer must pass a card check before giving a minor a sign-in. */
+  needsCardCheck: boolean;
   guardians: (GuardianSummary & {canRemove: boolean})[];
   invites: GuardianInvite[];
 }
@@ -66,6 +68,7 @@ export async function getChildDetail(context: ServerContext, viewer: Viewer, chi
     allowsPosting: child.allowsPosting ?? false,
     isDependent: isDependent(child, now),
     canGiveConsent: canGiveConsent(child, viewer.id, now),
+    needsCardCheck: !actor.isCardChecked,
     guardians: guardians.map((guardian) => ({...summarizeGuardian(guardian), canRemove: canRemoveGuardian(child, guardians.length, actor, guardian, now)})),
     invites: invites.filter((invite) => invite.childId === childId),
   };

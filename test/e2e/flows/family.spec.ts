@@ -83,6 +83,16 @@ test('family: a parent gives a 14-year-old a sign-in, which opens the session bo
   await expect(childPage.getByRole('button', {name: /Session with Taylor Brookhaven/})).toBeVisible();
 });
 
+test('family: a parent who added a teenager passes a card check before giving them a sign-in', async ({stack, openApp}) => {
+  const page = await openApp(await createAccount(stack, {role: 'parent'}), '/family');
+  await submitNewChild(page, 'Sky Lund', 14);
+  await tapButton(page, /^Sky Lund/);
+  await tapButton(page, /^Give Sky a sign-in/);
+  await passCardCheck(page);
+  await requestChildSignInCode(page, 'sky@example.com', 'sky_l');
+  await expect(page.getByLabel('Code digit').first()).toBeVisible();
+});
+
 test('family: revoking consent refunds the amount that its sheet states', async ({stack, openApp, insertSession, readLedger}) => {
   const {parent, ivy} = await createFamily(stack);
   await insertSession(10, {athlete: ivy, payer: parent});

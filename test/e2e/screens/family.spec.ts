@@ -95,6 +95,15 @@ test('a sign-in for a child who turned 18', async ({stack, openApp}) => {
   await captureScreen(page, 'family-sign-in-code');
 });
 
+test('the card check before a teenager’s sign-in', async ({stack, openApp}) => {
+  const page = await openApp(await createAccount(stack, {role: 'parent'}), '/family');
+  await submitNewChild(page, 'Sky Lund', 14);
+  await tapButton(page, /^Sky Lund/);
+  await tapButton(page, /^Give Sky a sign-in/);
+  await findText(page, 'First, a card check').waitFor();
+  await captureScreen(page, 'family-sign-in-card-check');
+});
+
 test('adding a first child', async ({stack, openApp}) => {
   const page = await openApp(await createAccount(stack, {role: 'parent'}), '/family');
   await findText(page, 'No children yet').waitFor();

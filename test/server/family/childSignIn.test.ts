@@ -1,11 +1,11 @@
 import {randomBytes} from 'node:crypto';
 import {DAY_MS, MINUTE_MS} from '@repside/contract/time';
-import {expect, test} from 'vitest';
+import {describe, expect, test} from 'vitest';
 import {createAccount, createManagedChild, linkGuardian} from '#dev/factories/createAccount';
 import {setUpStack} from '#test/server/support/setUpStack';
 import {readChildSignInCode} from '#test/support/readChildSignInCode';
 import {readSignInCode} from '#test/support/readSignInCode';
-import {answerLink, generateEmail, getStatus, listChildIds, sendLink, signInByEmail} from './familyActions';
+import {answerLink, generateEmail, getStatus, listChildIds, runCardCheck, sendLink, signInByEmail} from './familyActions';
 
 const stack = setUpStack();
 
@@ -187,4 +187,25 @@ test('an adult without a sign-in keeps their guardian', async () => {
   const {parent, child} = await createFamily({age: 18});
   await stack.runScheduledJob('process_birthdays');
   expect(await listChildIds(stack, parent)).toEqual([child.id]);
+});
+
+describe('a guardian who added a teenager', () => {
+  async function addTeenager() {
+    const parent = await createAccount(stack, {role: 'parent'});
+    const {id} = await stack.callApi(parent, 'POST', '/children', {name: 'Sky Lund', birthDate: '2012-01-15'});
+    const requestCode = () => stack.sendRequest(parent, 'POST', `/children/${id}/sign-in/code`, {email: generateEmail(), username: 'sky_lund'});
+    return {parent, id, requestCode};
+  }
+
+  test('cannot give them a sign-in without a card check', async () => {
+    const {requestCode} = await addTeenager();
+    expect((await requestCode()).body).toMatchObject({code: 'conflict', message: expect.stringContaining('card check')});
+  });
+
+  test('can give them a sign-in after a card check', async () => {
+    const {parent, id, requestCode} = await addTeenager();
+    const {token} = await stack.callApi(parent, 'POST', `/children/${id}/consent`, {isGuardian: true});
+    await runCardCheck(stack, `/guardian-links/${token}`);
+    expect((await requestCode()).status).toBe(204);
+  });
 });

@@ -14,8 +14,15 @@ const FACTS: Fact[] = [
   {icon: 'lock-outline', text: 'You enter the card on our payment provider’s page. Repside never sees the number.'},
 ];
 
+interface CardCheckSheetProps {
+  title?: string;
+  token: string;
+  onPassed(): void;
+  onClose(): void;
+}
+
 /** Runs the card check of the guardian link `token`. */
-export const CardCheckSheet: FC<{token: string; onPassed(): void; onClose(): void}> = ({token, onPassed, onClose}) => {
+export const CardCheckSheet: FC<CardCheckSheetProps> = ({title = 'Last step: a card check', token, onPassed, onClose}) => {
   const check = useMutation({
     async mutationFn() {
       await openProcessorPage(async () => (await startGuardianCardCheck({path: {token}})).data.url);
@@ -25,7 +32,7 @@ export const CardCheckSheet: FC<{token: string; onPassed(): void; onClose(): voi
   });
   return (
     <ConfirmSheet
-      title="Last step: a card check"
+      title={title}
       text="It shows that an adult is saying yes."
       confirmLabel={`Check my card · ${AMOUNT}`}
       isPending={check.isPending}
