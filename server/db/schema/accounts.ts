@@ -76,8 +76,6 @@ export const consents = pgTable('consents', {
   revokedById: uuid(),
   /** The family has been told that the child turned 13. */
   isOutgrown: boolean().notNull().default(false),
-  /** False for a guardian who added the child and has not passed a card check for them. */
-  isCardChecked: boolean().notNull().default(false),
 });
 
 export const activities = pgTable('activities', {
