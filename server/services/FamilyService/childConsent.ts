@@ -28,7 +28,8 @@ export function startOwnConsent(context: ServerContext, viewer: Viewer, childId:
     } else if (await hasPassedCardCheck(transaction, viewer.id, childId)) {
       throw new RequestError('conflict', `${getFirstName(child.name)} can already use Repside`);
     }
-    await transaction.db.delete(guardianLinks).where(and(eq(guardianLinks.childId, childId), eq(guardianLinks.senderId, viewer.id)));
+    await transaction.db.delete(guardianLinks)
+      .where(and(eq(guardianLinks.childId, childId), eq(guardianLinks.senderId, viewer.id), eq(guardianLinks.kind, 'own_consent')));
     const link = await insertLink(transaction, {kind: 'own_consent', status: 'answered', childId, senderId: viewer.id, email: viewer.email, allowsPosting});
     return buildLinkToken(context, link.id);
   });

@@ -202,6 +202,13 @@ describe('a guardian who added a teenager', () => {
     expect((await requestCode()).body).toMatchObject({code: 'conflict', message: expect.stringContaining('card check')});
   });
 
+  test('keeps their invitation to a second guardian when starting the card check', async () => {
+    const {parent, id} = await addTeenager();
+    await stack.callApi(parent, 'POST', `/children/${id}/guardians`, {email: generateEmail()});
+    await stack.callApi(parent, 'POST', `/children/${id}/consent`, {isGuardian: true});
+    expect((await stack.callApi(parent, 'GET', `/children/${id}`)).invites).toHaveLength(1);
+  });
+
   test('can give them a sign-in after a card check', async () => {
     const {parent, id, requestCode} = await addTeenager();
     const {token} = await stack.callApi(parent, 'POST', `/children/${id}/consent`, {isGuardian: true});
