@@ -15,10 +15,10 @@ const HANDLE_OR_EMAIL = /@[a-z_]/i;
 const LINK = /https?:\/\/|\bwww\.|\.com\b/i;
 const PHONE_NUMBER = /\d{3}\)?[ .-]?\d{3}[ .-]?\d{4}/;
 
-/** Compares whole words, ignoring case, accents and punctuation. */
+/** Compares whole words, ignoring case, accents and punctuation. `phrase` may also be written without its spaces, as in a hashtag. */
 function includesPhrase(text: string, phrase: string): boolean {
-  const normalizeWords = (value: string): string => ` ${words(deburr(value).toLowerCase()).join(' ')} `;
-  return normalizeWords(text).includes(normalizeWords(phrase));
+  const joinWords = (value: string, separator: string): string => ` ${words(deburr(value).toLowerCase()).join(separator)} `;
+  return [' ', ''].some((separator) => joinWords(text, ' ').includes(joinWords(phrase, separator)));
 }
 
 /** Names, in the user's words, the first detail in a minor's caption with which a stranger could find or contact them. */
@@ -30,9 +30,9 @@ export function findPrivateDetail(caption: string, author: CaptionAuthor, now: D
 
   // The second copy separates the words of a hashtag such as #RoundRock.
   const text = `${caption} ${words(caption).join(' ')}`;
-  const lastName = getLastName(author.name);
-  if (redactName(text, lastName) !== text) return `a last name (${lastName})`;
+  const [firstName, lastName] = [getFirstName(author.name), getLastName(author.name)];
+  if (redactName(text, lastName) !== text || (lastName && includesPhrase(text, `${firstName} ${lastName}`))) return `a last name (${lastName})`;
   if (includesPhrase(text, author.zip)) return 'a ZIP code';
-  if (author.city !== getFirstName(author.name) && includesPhrase(text, author.city)) return `a home town (${author.city})`;
+  if (author.city !== firstName && includesPhrase(text, author.city)) return `a home town (${author.city})`;
   return undefined;
 }

@@ -14,6 +14,8 @@ test.each([
   ['#NoaNunez', 'a last name (Núñez)'],
   ['Best guard in ROUND ROCK!', 'a home town (Round Rock)'],
   ['#RoundRock', 'a home town (Round Rock)'],
+  ['#roundrock', 'a home town (Round Rock)'],
+  ['#noanunez', 'a last name (Núñez)'],
   ['Repping the 78664', 'a ZIP code'],
   ['Text me (512) 555-0142', 'a phone number'],
   ['5125550142', 'a phone number'],
@@ -34,6 +36,10 @@ test.each([
   ['First start', {name: 'Noa'}],
 ])('a minor’s caption "%s" is accepted for %o', (caption, overrides) => {
   expect(findPrivateDetail(caption, {...MINOR, ...overrides}, NOW)).toBeUndefined();
+});
+
+test('a last name that is a common word is found after the first name', () => {
+  expect(findPrivateDetail('noa ball highlights', {...MINOR, name: 'Noa Ball'}, NOW)).toBe('a last name (Ball)');
 });
 
 test('a home town with an inner capital is found in lower case', () => {
