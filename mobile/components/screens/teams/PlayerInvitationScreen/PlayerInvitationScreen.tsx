@@ -26,7 +26,7 @@ export const PlayerInvitationScreen: FC<ScreenProps<'PlayerInvitation'>> = ({nav
     <FormPage leading="close" title={<TeamPageTitle title="Invite a player" teamId={teamId} />} form={form} submitLabel="Send invitation">
       <form.Field name="name">{(field) => <TextField label="Player’s full name" autoCapitalize="words" {...bindField(field)} />}</form.Field>
       <form.Field name="email">{(field) => <EmailField label="Guardian’s e-mail" {...bindField(field)} />}</form.Field>
-      <Callout text={`We hold the place for ${INVITATION_TTL_DAYS} days. A family that joins with this address is accepted automatically.`} />
+      <Callout text={`We hold the place for ${INVITATION_TTL_DAYS} days. A family that joins with this address is accepted automatically. A minor’s own address may not get the invitation.`} />
     </FormPage>
   );
 };

@@ -65,7 +65,7 @@ export const UploadForm: FC<UploadFormProps> = ({authors, defaultAuthor, failedV
       <form.Field name="kind">{(field) => <ChipField label="Kind" options={KIND_OPTIONS} {...bindField(field)} />}</form.Field>
       <form.Field name="sport">{(field) => <SelectField label="Sport" layout="chips" options={SPORT_OPTIONS} {...bindField(field)} />}</form.Field>
       <form.Field name="caption">{(field) => <CaptionField {...bindField(field)} />}</form.Field>
-      <Callout text={author.role === 'athlete' ? ATHLETE_AUDIENCE : PRO_AUDIENCE} />
+      {!isRestricted(author) && <Callout text={author.role === 'athlete' ? ATHLETE_AUDIENCE : PRO_AUDIENCE} />}
     </FormPage>
   );
 };
