@@ -7,5 +7,5 @@ export const CURSOR_PAGING = {
 };
 
 /** Joins the loaded pages. An item whose sort key changed between two requests can be in both, and is kept once. */
-export const listPageItems = <Item extends {id: string | number}>(pages: {items: Item[]}[] = []): Item[] =>
-  uniqBy(pages.flatMap((page) => page.items), (item) => item.id);
+export const listPageItems = <Item extends {id: string | number}>(data: {pages: {items: Item[]}[]} | undefined): Item[] =>
+  uniqBy(data?.pages.flatMap((page) => page.items) ?? [], (item) => item.id);

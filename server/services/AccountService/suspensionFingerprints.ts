@@ -1,12 +1,12 @@
 import {SUSPENSION_RETENTION_YEARS} from '@repside/contract/privacy';
 import {addYears} from 'date-fns/addYears';
-import {and, eq, inArray, isNotNull} from 'drizzle-orm';
+import {eq, inArray} from 'drizzle-orm';
 import {identities, type UserRow} from '#server/db/schema/accounts';
 import {suspensionFingerprints} from '#server/db/schema/suspensions';
-import {trainerProfiles} from '#server/db/schema/trainers';
 import {listNameKeys} from '#server/rules/nameKeys';
 import {type ServerContext} from '#server/ServerContext';
 import {signValue} from '#server/services/SecretService/secrets';
+import {isTrainerSuspended} from '#server/services/TrainerService/isTrainerSuspended';
 
 /** Keyed hashes of the trainer's e-mail address, and of their name combined with their birth date. */
 async function listFingerprints(context: ServerContext, {authId, name, formerName, birthDate}: UserRow): Promise<string[]> {
@@ -20,8 +20,7 @@ async function listFingerprints(context: ServerContext, {authId, name, formerNam
 /** Stores the fingerprints of `user` if they are a suspended trainer. Call it before their identity, name and birth date are erased. */
 export async function retainSuspension(context: ServerContext, user: UserRow): Promise<void> {
   const {db, clock} = context;
-  const isSuspended = await db.$count(trainerProfiles, and(eq(trainerProfiles.userId, user.id), isNotNull(trainerProfiles.suspendedAt))) > 0;
-  if (!isSuspended) return;
+  if (!await isTrainerSuspended(context, user.id)) return;
   const expiresAt = addYears(clock.now(), SUSPENSION_RETENTION_YEARS);
   for (const fingerprint of await listFingerprints(context, user)) {
     await db.insert(suspensionFingerprints).values({fingerprint, expiresAt}).onConflictDoUpdate({target: suspensionFingerprints.fingerprint, set: {expiresAt}});

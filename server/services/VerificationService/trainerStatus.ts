@@ -1,4 +1,4 @@
-import {and, eq, isNotNull, isNull, ne, sql} from 'drizzle-orm';
+import {and, eq, isNull, ne, sql} from 'drizzle-orm';
 import {z} from 'zod';
 import {cacheStatement} from '#server/db/queries';
 import {type UserRow, users} from '#server/db/schema/accounts';
@@ -9,6 +9,7 @@ import {deriveVerification, type TrainerVerification} from '#server/rules/verifi
 import {type ServerContext} from '#server/ServerContext';
 import {defineJobType, enqueueJob} from '#server/services/JobService/jobQueue';
 import {publishChange} from '#server/services/RealtimeService/publishEvents';
+import {isTrainerSuspended} from '#server/services/TrainerService/isTrainerSuspended';
 
 export const readDocumentJob = defineJobType('read_document', z.object({documentId: z.uuid()}));
 
@@ -44,8 +45,7 @@ export async function updateTrainerStatus(transaction: ServerContext, trainerId:
 export async function restartVerification(transaction: ServerContext, trainerId: string): Promise<void> {
   await lockTrainer(transaction, trainerId);
   // `hasEarlierConcern` recognises a suspended trainer's new account by the name and birth date of this one.
-  const isSuspended = await transaction.db.$count(trainerProfiles, and(eq(trainerProfiles.userId, trainerId), isNotNull(trainerProfiles.suspendedAt))) > 0;
-  if (isSuspended) throw new RequestError('forbidden', 'You can’t change your name or birth date while your account is suspended');
+  if (await isTrainerSuspended(transaction, trainerId)) throw new RequestError('forbidden', 'You can’t change your name or birth date while your account is suspended');
 
   const documents = await transaction.db.update(verificationDocuments)
     .set({status: 'pending', reason: null, decidedById: null, decidedAt: null})

@@ -24,8 +24,8 @@ const SCROLL_ANCHORING = {disabled: true};
 
 /** The body of a `Page` for a cursor-paged list, with its skeleton, empty and error states, paging and pull-to-refresh. */
 export const PagedList = <Item extends {id: string | number}>({query, renderItem, empty, header}: PagedListProps<Item>): ReactElement => {
-  const pages = isAccessDenied(query.error) ? undefined : query.data?.pages;
-  const items = useMemo(() => listPageItems(pages), [pages]);
+  const data = isAccessDenied(query.error) ? undefined : query.data;
+  const items = useMemo(() => listPageItems(data), [data]);
   const fetchNextPage = (): void => {
     if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
   };

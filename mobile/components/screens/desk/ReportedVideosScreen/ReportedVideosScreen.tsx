@@ -5,7 +5,7 @@ import {Badge} from '@/components/blocks/Badge/Badge';
 import {Typography} from '@/components/blocks/Typography/Typography';
 import {listReportedVideosInfiniteOptions} from '@/generated/@tanstack/react-query.gen';
 import {decideVideoReport} from '@/generated/sdk.gen';
-import {CURSOR_PAGING} from '@/utils/cursorPaging';
+import {CURSOR_PAGING, listPageItems} from '@/utils/cursorPaging';
 import {ReportCard} from '../ReportCard/ReportCard';
 import {QueuePage} from '../QueuePage/QueuePage';
 import {ReportReasons} from '../ReportReasons/ReportReasons';
@@ -14,7 +14,7 @@ import {ClipPreview} from './components/ClipPreview';
 export const ReportedVideosScreen: FC = () => {
   const query = useInfiniteQuery({...listReportedVideosInfiniteOptions(), ...CURSOR_PAGING});
   const [selectedId, setSelectedId] = useState<string>();
-  const videos = query.data?.pages.flatMap((page) => page.items) ?? [];
+  const videos = listPageItems(query.data);
   const openVideo = videos.find(({id}) => id === selectedId) ?? videos[0];
   return (
     <QueuePage

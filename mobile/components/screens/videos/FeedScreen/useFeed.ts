@@ -41,7 +41,7 @@ export function useFeed(sport: Sport | undefined): Feed {
   });
 
   const {data} = query;
-  const videos = useMemo(() => listPageItems(data?.pages), [data]);
+  const videos = useMemo(() => listPageItems(data), [data]);
   const reloadFeed = useCallback(() => {
     const queryKey = listFeedInfiniteQueryKey({query: {sport}});
     queryClient.setQueryData<InfiniteData<unknown>>(queryKey, (feed) => feed && {pages: feed.pages.slice(0, 1), pageParams: feed.pageParams.slice(0, 1)});

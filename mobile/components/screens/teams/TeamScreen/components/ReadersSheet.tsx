@@ -9,18 +9,17 @@ import {RowGroup} from '@/components/blocks/RowGroup/RowGroup';
 import {SegmentedTabs} from '@/components/blocks/SegmentedTabs/SegmentedTabs';
 import {Sheet} from '@/components/blocks/Sheet/Sheet';
 import {Typography} from '@/components/blocks/Typography/Typography';
-import {flattenPages} from '@/components/screens/teams/shared/flattenPages';
 import {ShowMoreButton} from '@/components/screens/teams/shared/ShowMoreButton';
 import {listAnnouncementReadersInfiniteOptions} from '@/generated/@tanstack/react-query.gen';
 import {type AnnouncementReader} from '@/generated/types.gen';
-import {CURSOR_PAGING} from '@/utils/cursorPaging';
+import {CURSOR_PAGING, listPageItems} from '@/utils/cursorPaging';
 
 const SCOPES = [{value: 'all', label: 'Everyone'}, {value: 'unseen', label: 'Not yet'}] as const;
 
 export const ReadersSheet: FC<{announcementId: string; onClose(): void}> = ({announcementId, onClose}) => {
   const [scope, setScope] = useState<'all' | 'unseen'>('all');
   const options = listAnnouncementReadersInfiniteOptions({path: {id: announcementId}, query: {scope}});
-  const query = useInfiniteQuery({...options, ...CURSOR_PAGING, select: flattenPages});
+  const query = useInfiniteQuery({...options, ...CURSOR_PAGING, select: listPageItems});
 
   const renderReaders = (readers: AnnouncementReader[]): ReactElement => {
     if (readers.length === 0) return <Callout text={scope === 'all' ? 'No player has joined yet.' : 'Nobody has missed it.'} />;

@@ -10,12 +10,11 @@ import {ScrollArea} from '@/components/blocks/ScrollArea/ScrollArea';
 import {TextField} from '@/components/blocks/TextField/TextField';
 import {TextLink} from '@/components/blocks/TextLink/TextLink';
 import {Typography} from '@/components/blocks/Typography/Typography';
-import {flattenPages} from '@/components/screens/teams/shared/flattenPages';
 import {InviteCodeRow} from '@/components/screens/teams/shared/InviteCodeRow';
 import {ShowMoreButton} from '@/components/screens/teams/shared/ShowMoreButton';
 import {listTeamPlayersInfiniteOptions} from '@/generated/@tanstack/react-query.gen';
 import {type Team, type TeamPlayer} from '@/generated/types.gen';
-import {CURSOR_PAGING} from '@/utils/cursorPaging';
+import {CURSOR_PAGING, listPageItems} from '@/utils/cursorPaging';
 import {PlayerRow} from './PlayerRow';
 import {StaffCard} from './StaffCard';
 
@@ -26,7 +25,7 @@ export const RosterSection: FC<{team: Team; canManage: boolean}> = ({team, canMa
   const query = useInfiniteQuery({
     ...listTeamPlayersInfiniteOptions({path: {id: team.id}, query: {text}}),
     ...CURSOR_PAGING,
-    select: flattenPages,
+    select: listPageItems,
     placeholderData: keepPreviousData,
     meta: {skipPersistence: text !== ''},
   });

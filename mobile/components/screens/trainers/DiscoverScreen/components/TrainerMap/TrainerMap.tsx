@@ -22,8 +22,7 @@ interface TrainerMapProps {
 export const TrainerMap: FC<TrainerMapProps> = ({area, results, empty, renderTrainer}) => {
   const [size, setSize] = useState<Size>();
   const baseMapQuery = useQuery({...getBaseMapOptions({query: area}), meta: {skipRefresh: true}});
-  const pages = results.data?.pages;
-  const trainers = useMemo(() => listPageItems(pages), [pages]);
+  const trainers = useMemo(() => listPageItems(results.data), [results.data]);
 
   if (trainers.length === 0 || !baseMapQuery.data) {
     return (
@@ -40,7 +39,7 @@ export const TrainerMap: FC<TrainerMapProps> = ({area, results, empty, renderTra
           key={JSON.stringify(baseMapQuery.data.origin)}
           size={size}
           baseMap={baseMapQuery.data}
-          hasCentre={Boolean(pages?.[0]?.place.centre)}
+          hasCentre={Boolean(results.data?.pages[0]?.place.centre)}
           trainers={trainers}
           renderTrainer={renderTrainer}
         />
