@@ -1,1 +1,1 @@
-export const CONTRACT_HASH = '5de96473e2b27bea9bb5485e19bb4a18c9fa76ef';
+export const CONTRACT_HASH = 'e31fcaaf41fb011bd175ecce07ba9e5f7f47138f';

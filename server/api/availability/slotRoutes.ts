@@ -53,7 +53,8 @@ export const slotRoutes: Route[] = [
     url: '/bookings/:id/slots',
     audience: ROLES,
     params: idParamsSchema,
+    query: slotQuerySchema.pick({dayCount: true}),
     response: slotDaysSchema,
-    handle: ({context, viewer, params}) => listMoveSlots(context, viewer, params.id),
+    handle: ({context, viewer, params, query}) => listMoveSlots(context, viewer, params.id, query.dayCount),
   }),
 ];

@@ -66,6 +66,15 @@ test('an accepted proposal moves the session with no second charge', async ({ope
   expect(await readLedger()).toEqual(['hold 9000', 'capture 9000']);
 });
 
+test('a time beyond two weeks can be proposed', async ({openApp, athlete, insertSession}) => {
+  const page = await openApp(athlete, `/bookings/${(await insertSession(72)).id}`);
+  await tapButton(page, 'Propose another time');
+  await tapButton(page, 'Later dates');
+  await selectSlot(page, getFutureDate(30), '4:00 PM');
+  await tapButton(page, /^Propose .*4:00 PM/);
+  await expect(findText(page, 'You proposed a new time')).toBeVisible();
+});
+
 test('"Book again" offers the same time and length a week later', async ({stack, openApp, trainer, athlete, sendRequest}) => {
   const {id} = await sendRequest();
   await stack.callApi(trainer, 'POST', `/bookings/${id}/confirm`);

@@ -1,7 +1,8 @@
+import {DEFAULT_SLOT_DAY_COUNT, MAX_SLOT_DAY_COUNT} from '@repside/contract/availability';
 import {formatLocalDate} from '@repside/contract/formatTime';
 import {FULL_REFUND_HOURS} from '@repside/contract/money';
 import {getLocalDate} from '@repside/contract/time';
-import {useMutation, useQuery} from '@tanstack/react-query';
+import {keepPreviousData, useMutation, useQuery} from '@tanstack/react-query';
 import {type FC, useState} from 'react';
 import {Card} from '@/components/blocks/Card/Card';
 import {DateTile} from '@/components/blocks/DateTile/DateTile';
@@ -17,6 +18,7 @@ import {type BookingDetail} from '@/generated/types.gen';
 import {type ScreenProps} from '@/routes/defineScreen';
 import {getCounterpartFirstName} from '@/utils/bookingText';
 import {formatVenueTime} from '@/utils/displayTime';
+import {getInitialDayCount} from '../SlotPicker/getInitialDayCount';
 import {isStartOffered, SlotPicker} from '../SlotPicker/SlotPicker';
 
 function describeTerms(booking: BookingDetail): string {
@@ -26,11 +28,16 @@ function describeTerms(booking: BookingDetail): string {
     : `The session moves only if ${name} accepts, with no second charge. The full refund then lasts until ${FULL_REFUND_HOURS} hours before the new time, unless it has already ended.`;
 }
 
+const getBookingDate = (booking: BookingDetail): string => getLocalDate(new Date(booking.startAt), booking.timeZone);
+
 export const MoveBookingScreen: FC<ScreenProps<'MoveBooking'>> = ({navigation, route: {params: {bookingId}}}) => {
   const path = {id: bookingId};
   const [startAt, setStartAt] = useState('');
   const bookingQuery = useQuery(getBookingOptions({path}));
-  const slotsQuery = useQuery(listMoveSlotsOptions({path}));
+  const [isExtended, setIsExtended] = useState(false);
+  const initialDayCount = bookingQuery.data ? getInitialDayCount(getBookingDate(bookingQuery.data), bookingQuery.data.timeZone) : DEFAULT_SLOT_DAY_COUNT;
+  const dayCount = isExtended ? MAX_SLOT_DAY_COUNT : initialDayCount;
+  const slotsQuery = useQuery({...listMoveSlotsOptions({path, query: {dayCount}}), placeholderData: keepPreviousData});
   const proposal = useMutation({...proposeMoveMutation(), onSuccess: () => navigation.popTo('BookingDetail', {bookingId})});
 
   const hasStart = isStartOffered(slotsQuery.data, startAt);
@@ -51,7 +58,7 @@ export const MoveBookingScreen: FC<ScreenProps<'MoveBooking'>> = ({navigation, r
       <ScrollArea>
         <QueryView query={bookingQuery}>
           {(booking) => {
-            const date = getLocalDate(new Date(booking.startAt), booking.timeZone);
+            const date = getBookingDate(booking);
             return (
               <>
                 <Card className="gap-0 pt-5">
@@ -63,7 +70,16 @@ export const MoveBookingScreen: FC<ScreenProps<'MoveBooking'>> = ({navigation, r
                   <Typography variant="caption" className="border-t border-fill pt-10">{describeTerms(booking)}</Typography>
                 </Card>
                 <QueryView query={slotsQuery} skeletonRowCount={2}>
-                  {(days) => <SlotPicker days={days} timeZone={booking.timeZone} initialDate={date} value={startAt} onChange={setStartAt} />}
+                  {(days) => (
+                    <SlotPicker
+                      days={days}
+                      timeZone={booking.timeZone}
+                      initialDate={date}
+                      value={startAt}
+                      onChange={setStartAt}
+                      onLoadMore={() => setIsExtended(true)}
+                    />
+                  )}
                 </QueryView>
               </>
             );

@@ -1,8 +1,7 @@
-import {DEFAULT_SLOT_DAY_COUNT, MAX_SLOT_DAY_COUNT, omitOverlappingStarts} from '@repside/contract/availability';
+import {MAX_SLOT_DAY_COUNT, omitOverlappingStarts} from '@repside/contract/availability';
 import {type BookingRequest, bookingRequestSchema} from '@repside/contract/inputs/bookings';
 import {calculatePriceCents, formatMoney, formatPrice, SESSION_MINUTES} from '@repside/contract/money';
 import {getFirstName} from '@repside/contract/people';
-import {addLocalDays, getLocalDate} from '@repside/contract/time';
 import {revalidateLogic, useForm, useStore} from '@tanstack/react-form';
 import {keepPreviousData, useQuery} from '@tanstack/react-query';
 import {type FC, useState} from 'react';
@@ -21,6 +20,7 @@ import {type BookingAthlete, type BookingForm} from '@/generated/types.gen';
 import {usePaymentChoice} from '@/hooks/usePaymentChoice';
 import {bindField} from '@/hooks/useRequestForm';
 import {PaymentRow} from '../../PaymentRow/PaymentRow';
+import {getInitialDayCount} from '../../SlotPicker/getInitialDayCount';
 import {isStartOffered, SlotPicker} from '../../SlotPicker/SlotPicker';
 import {type BookingPreset, buildDefaultRequest} from '../buildDefaultRequest';
 import {useBookingRequest} from '../useBookingRequest';
@@ -37,11 +37,6 @@ interface BookSessionFormProps {
   firstAthlete: BookingAthlete;
   preset: BookingPreset;
   onRequested(): void;
-}
-
-function getInitialDayCount(date: string | undefined, timeZone: string): number {
-  const isLaterDate = date !== undefined && date >= addLocalDays(getLocalDate(new Date(), timeZone), DEFAULT_SLOT_DAY_COUNT);
-  return isLaterDate ? MAX_SLOT_DAY_COUNT : DEFAULT_SLOT_DAY_COUNT;
 }
 
 export const BookSessionForm: FC<BookSessionFormProps> = ({options, firstAthlete, preset, onRequested}) => {
