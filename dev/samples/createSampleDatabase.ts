@@ -12,7 +12,11 @@ export async function createSampleDatabase(databaseName: string, dataDirectory: 
   const {pool} = stack.context;
   try {
     const world = await createSampleWorld(stack);
-    for (const runStep of sampleSteps) await runStep(world);
+    for (const [index, runStep] of sampleSteps.entries()) {
+      // The number of values that a step draws depends on the time of day, which must not change the people of the later steps.
+      world.faker.seed(index);
+      await runStep(world);
+    }
     // Mail enqueued by the samples links to this temporary server's port.
     await pool.query('select graphile_worker.complete_jobs(array_agg(id)) from graphile_worker.jobs where task_identifier = $1', [sendMailJob.name]);
     await pool.query('truncate rate_limits; analyze');
