@@ -84,7 +84,7 @@ test('the editor previews an unsaved headline', async () => {
 
 test('an item that two pages both hold is listed once', () => {
   const pages = [{items: [{id: 'a'}, {id: 'b'}]}, {items: [{id: 'c'}, {id: 'a'}]}];
-  expect(listPageItems(pages)).toEqual([{id: 'a'}, {id: 'b'}, {id: 'c'}]);
+  expect(listPageItems({pages})).toEqual([{id: 'a'}, {id: 'b'}, {id: 'c'}]);
 });
 
 test('a ring’s label that a pin displaces stays on the ring', () => {
