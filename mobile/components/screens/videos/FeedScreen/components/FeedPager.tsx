@@ -44,6 +44,8 @@ export const FeedPager: FC<FeedPagerProps> = ({videos, fetchNextPage}) => {
   }, [topPosition]);
 
   const handleScroll = ({nativeEvent}: NativeSyntheticEvent<NativeScrollEvent>): void => {
+    // A scroll's last event can arrive after the screen has been covered, and then reports a height and an offset of 0.
+    if (nativeEvent.layoutMeasurement.height === 0) return;
     const index = Math.round(nativeEvent.contentOffset.y / slideHeight);
     const video = videos[index];
     if (video && index !== anchor.index) setAnchor(index === 0 ? TOP_ANCHOR : {index, feedPosition: video.feedPosition});
