@@ -33,10 +33,13 @@ interface PlayerQuery {
 const FROM_RESPONSE = sql`from team_event_responses where event_id = ${sql.placeholder('eventId')} and member_id = team_members.id`;
 const ANSWER = sql<RsvpAnswer | null>`(select answer ${FROM_RESPONSE})`;
 const IS_PRESENT = sql<boolean | null>`(select is_present ${FROM_RESPONSE} and ${sql.placeholder('isStaff')})`;
+const FILTER = sql`${sql.placeholder('answer')}::text`;
+// Written with IN, the planner expects one match, and sorts the whole roster instead of reading the index in order.
+const MATCHES_FILTER = sql`case ${FILTER} when 'all' then true else ${FILTER} = coalesce(${ANSWER}, 'noReply') end`;
 
 const getPlayersStatement = cacheStatement((db) => db.select({...PLAYER_COLUMNS, answer: ANSWER, isPresent: IS_PRESENT}).from(teamMembers)
-  .innerJoin(users, eq(users.id, teamMembers.userId))
-  .where(and(IS_PLAYER_AFTER_CURSOR, sql`${teamMembers.status} = 'accepted' and ${sql.placeholder('answer')}::text in ('all', coalesce(${ANSWER}, 'noReply'))`))
+  .leftJoin(users, eq(users.id, teamMembers.userId))
+  .where(and(IS_PLAYER_AFTER_CURSOR, sql`${teamMembers.status} = 'accepted' and ${MATCHES_FILTER}`))
   .orderBy(PLAYER_PAGE_ORDER)
   .prepare('list_event_players'));
 

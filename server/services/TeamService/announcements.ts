@@ -36,7 +36,7 @@ const HAS_SEEN = sql<boolean>`(
   select true from team_announcement_reads where announcement_id = ${sql.placeholder('announcementId')} and member_id = team_members.id) is not null`;
 
 const getReadersStatement = cacheStatement((db) => db.select({...PLAYER_COLUMNS, hasSeen: HAS_SEEN}).from(teamMembers)
-  .innerJoin(users, eq(users.id, teamMembers.userId))
+  .leftJoin(users, eq(users.id, teamMembers.userId))
   .where(and(IS_PLAYER_AFTER_CURSOR, sql`${teamMembers.status} = 'accepted' and (${sql.placeholder('scope')} = 'all' or not ${HAS_SEEN})`))
   .orderBy(PLAYER_PAGE_ORDER)
   .prepare('list_announcement_readers'));
