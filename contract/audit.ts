@@ -10,6 +10,7 @@ export const AUDIT_ACTIONS = [
   'review_reply_removed',
   'booking_refunded',
   'booking_released',
+  'refund_repaid',
   'video_restored',
   'video_removed',
   'admin_granted',

@@ -28,7 +28,7 @@ async function createSteps({clock, processor: {state}}: LocalStack, booking: Boo
   if (booking.status === 'completed') steps.push({transition: 'complete', createdAt: getCompletionAt(booking)});
   if (refundCents > 0) {
     const isCancelled = booking.status === 'cancelled';
-    const refund = addObject(state.refunds, 're', {payment_intent: intent.id, amount: refundCents, metadata: {}});
+    const refund = addObject(state.refunds, 're', {payment_intent: intent.id, amount: refundCents, status: 'succeeded', metadata: {}});
     steps.push({
       transition: isCancelled ? 'family_cancel' : 'external_refund',
       createdAt: getEarliest([clock.now(), isCancelled ? subHours(booking.startAt, refundCents < priceCents ? 10 : 30) : getCompletionAt(booking)]),

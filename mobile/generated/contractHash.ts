@@ -1,1 +1,1 @@
-export const CONTRACT_HASH = 'e31fcaaf41fb011bd175ecce07ba9e5f7f47138f';
+export const CONTRACT_HASH = 'd607892d4676377455a5b37f8bed12f6d73b92bc';

@@ -27,13 +27,13 @@ export const getCounterpartName = (booking: Booking): string => (booking.side ==
 export const getCounterpartFirstName = (booking: Booking): string => getFirstName(getCounterpartName(booking));
 
 /** The one figure that says where a booking's money stands for the viewer. */
-export function summarizeAmount({side, status, priceCents, paidCents, refundCents, earningsCents}: Booking): {cents: number; label: string} {
+export function summarizeAmount({side, status, priceCents, paidCents, refundCents, owedRefundCents, earningsCents}: Booking): {cents: number; label: string} {
   if (side === 'trainer') {
     return {cents: earningsCents ?? 0, label: status === 'pending' || status === 'confirmed' ? 'to earn' : 'earned'};
   }
   if (status === 'pending') return {cents: priceCents, label: 'on hold'};
   if (status === 'awaiting_approval' || status === 'authorizing') return {cents: priceCents, label: 'not held yet'};
-  return {cents: paidCents, label: paidCents + refundCents > 0 ? 'paid' : 'charged'};
+  return {cents: paidCents + owedRefundCents, label: paidCents + refundCents > 0 ? 'paid' : 'charged'};
 }
 
 /** `Today`, `Tomorrow` or `Sat, Jan 9`. */

@@ -7,6 +7,7 @@ import {slotRoutes} from './availability/slotRoutes';
 import {bookingActionRoutes} from './bookings/bookingActionRoutes';
 import {bookingRoutes} from './bookings/bookingRoutes';
 import {cardRoutes} from './cards/cardRoutes';
+import {deskRefundRoutes} from './desk/deskRefundRoutes';
 import {deskReportRoutes} from './desk/deskReportRoutes';
 import {deskRoutes} from './desk/deskRoutes';
 import {deskTrainerRoutes} from './desk/deskTrainerRoutes';
@@ -56,6 +57,7 @@ export const routes: Route[] = [
   ...bookingRoutes,
   ...cardRoutes,
   ...childRoutes,
+  ...deskRefundRoutes,
   ...deskReportRoutes,
   ...deskRoutes,
   ...deskTrainerRoutes,

@@ -28,7 +28,7 @@ export interface Movement {
 }
 
 export interface Refund extends Movement {
-  /** The money did not reach the cardholder, and can be refunded again. */
+  /** The money did not reach the cardholder, and is back in Repside's balance. False while the refund is pending. */
   hasFailed: boolean;
 }
 
@@ -82,8 +82,7 @@ export type WebhookEndpoint = 'platform' | 'accounts';
 /** Events repeat and arrive out of order, so they only name the object to refetch. */
 export type ProcessorEvent = {id: string} & (
   | {subject: 'hold'; operationId: string; paymentId: string}
-  | {subject: 'refunds'; paymentId: string}
-  | {subject: 'failed_refund' | 'new_dispute' | 'changed_dispute'; paymentId: string}
+  | {subject: 'refunds' | 'new_dispute' | 'changed_dispute'; paymentId: string}
   | {subject: 'cards'; customerId: string}
   | {subject: 'hosted_charge'; sessionId: string}
   | {subject: 'payout_account'; accountId: string}

@@ -39,6 +39,7 @@ const UNSENT: BookingState[] = ['awaiting_approval', 'authorizing'];
 const MOVABLE: BookingState[] = ['pending', 'confirmed'];
 const PAID: BookingState[] = ['confirmed', 'completed'];
 const PAYABLE: BookingState[] = ['completed', 'cancelled'];
+const REFUNDABLE: BookingState[] = [...PAID, 'cancelled', 'declined', 'expired'];
 
 const isBeforeStart = (booking: ActionFacts, now: Date): boolean => now < booking.startAt;
 const markAnswered: Transition['getChanges'] = (booking, now) => ({answeredAt: now});
@@ -154,6 +155,11 @@ const transitionTable = {
   admin_release: {from: PAID, getChanges: () => ({problemStatus: 'released'})},
   // An operator refunded on the processor's own dashboard.
   external_refund: {from: [...PAID, 'cancelled']},
+
+  // A refund that did not reach the card
+  refund_failed: {from: REFUNDABLE},
+  refund_repaid: {from: REFUNDABLE},
+  refund_repaid_manually: {from: REFUNDABLE},
 
   // The cardholder's dispute with their bank
   dispute_open: {from: [...PAID, 'cancelled']},

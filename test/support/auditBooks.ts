@@ -1,4 +1,5 @@
 import {groupBy, sumBy} from 'es-toolkit';
+import {isRefundReturned} from '#dev/standIns/processor/ProcessorState';
 
 const sumLedger = (kind) => `coalesce(sum(amount_cents) filter (where kind = '${kind}'), 0)::integer`;
 
@@ -6,7 +7,8 @@ const BOOKINGS_QUERY = `
   select bookings.*, ${sumLedger('hold')} as hold, ${sumLedger('capture')} as capture, ${sumLedger('release')} as release,
     ${sumLedger('refund')} as refund, ${sumLedger('transfer')} as transfer, ${sumLedger('reversal')} as reversal,
     ${sumLedger('dispute_withdrawal')} - ${sumLedger('dispute_reinstatement')} - ${sumLedger('dispute_offset')} as disputed,
-    ${sumLedger('dispute_fee')} - ${sumLedger('dispute_fee_refund')} as dispute_fee
+    ${sumLedger('dispute_fee')} - ${sumLedger('dispute_fee_refund')} as dispute_fee,
+    ${sumLedger('refund_failure')} - ${sumLedger('repayment')} as returned, ${sumLedger('manual_repayment')} as manual_repayment
   from bookings left join ledger_entries on booking_id = bookings.id
   group by bookings.id`;
 
@@ -30,12 +32,13 @@ function listComparisons(booking, {intents, refunds, disputeTransactions, transf
   return [
     [booking.hold - booking.release - booking.capture, sumAmounts(intents.filter(({status}) => status === 'requires_capture'))],
     [booking.capture, sumBy(intents, (intent) => intent.amount_received)],
-    [booking.refund + booking.disputed, sumAmounts(refunds) - sumAmounts(disputeTransactions)],
+    [booking.refund - booking.returned + booking.disputed, sumAmounts(refunds) - sumAmounts(disputeTransactions)],
     [booking.dispute_fee, sumBy(disputeTransactions, ({fee}) => fee)],
     [booking.transfer, sumAmounts(transfers)],
     [booking.reversal, sumBy(transfers, (transfer) => transfer.amount_reversed)],
     [booking.capture, wasPaid ? booking.price_cents : 0],
     [booking.refund, booking.refund_cents],
+    [booking.returned - booking.manual_repayment, booking.owed_refund_cents],
     [booking.transfer - booking.reversal, booking.payout_status === 'transferred' ? booking.earnings_cents : 0],
   ];
 }
@@ -48,7 +51,7 @@ export async function auditBooks({context: {pool}, processor: {state}}, {expects
   const {rows: bookings} = await pool.query(BOOKINGS_QUERY);
   const bookingsById = new Map(bookings.map((booking) => [booking.id, booking]));
   const intentsByBooking = groupBy(Object.values(state.paymentIntents), (intent) => intent.transfer_group);
-  const refundsByIntent = groupBy(Object.values(state.refunds), (refund) => refund.payment_intent);
+  const refundsByIntent = groupBy(Object.values(state.refunds).filter((refund) => !isRefundReturned(refund)), (refund) => refund.payment_intent);
   const disputesByIntent = groupBy(Object.values(state.disputes), (dispute) => dispute.payment_intent);
   const transfersByBooking = groupBy(Object.values(state.transfers), (transfer) => transfer.transfer_group);
 

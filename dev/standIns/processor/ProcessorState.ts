@@ -40,6 +40,8 @@ export interface Refund {
   id: string;
   payment_intent: string;
   amount: number;
+  status: 'pending' | 'succeeded' | 'failed' | 'canceled';
+  failure_reason?: 'expired_or_canceled_card' | 'merchant_request';
   metadata: Metadata;
 }
 
@@ -104,8 +106,6 @@ export interface ProcessorState {
   paymentMethods: Record<string, PaymentMethod>;
   paymentIntents: Record<string, PaymentIntent>;
   refunds: Record<string, Refund>;
-  /** Returned by the bank, so they no longer count against their payment. */
-  failedRefunds: Record<string, Refund & {status: 'failed'}>;
   disputes: Record<string, Dispute>;
   accounts: Record<string, Account>;
   accountLinks: Record<string, {account: string; return_url: string; refresh_url: string; isVisited: boolean}>;
@@ -121,7 +121,6 @@ export const createEmptyState = (): ProcessorState => ({
   paymentMethods: {},
   paymentIntents: {},
   refunds: {},
-  failedRefunds: {},
   disputes: {},
   accounts: {},
   accountLinks: {},
@@ -131,6 +130,9 @@ export const createEmptyState = (): ProcessorState => ({
   repliesByKey: {},
   undeliveredEvents: [],
 });
+
+/** The money of a failed or cancelled refund is back in the platform's balance, and can be refunded again. */
+export const isRefundReturned = ({status}: Refund): boolean => status === 'failed' || status === 'canceled';
 
 export const generateId = (prefix: string): string => `${prefix}_${randomUUID().replaceAll('-', '')}`;
 

@@ -2,7 +2,9 @@ import {sumBy} from 'es-toolkit';
 import {type FastifyInstance} from 'fastify';
 import {renderAuthenticationPage, renderFinishedPage, sendPage} from './hostedPages';
 import {addPaymentIntent, addRefund, completeAuthentication, placeHold, refusePayment} from './processorActions';
-import {buildList, createInvalidRequestError, type Metadata, parseAmount, type PaymentIntent, ProcessorError, type ProcessorState, requireObject} from './ProcessorState';
+import {
+  buildList, createInvalidRequestError, isRefundReturned, type Metadata, parseAmount, type PaymentIntent, ProcessorError, type ProcessorState, requireObject,
+} from './ProcessorState';
 import {findRefusalMessage, needsAuthentication} from './testCards';
 
 interface IntentForm {
@@ -61,12 +63,13 @@ export function registerPaymentIntentRoutes(app: FastifyInstance, state: Process
     const intent = requireObject(state.paymentIntents, body.payment_intent);
     const isDisputed = Object.values(state.disputes).some((dispute) => dispute.payment_intent === intent.id && dispute.status !== 'won');
     if (isDisputed) throw createInvalidRequestError('charge_disputed', `PaymentIntent ${intent.id} has been charged back`);
-    const refundedAmount = sumBy(buildList(state.refunds, (refund) => refund.payment_intent === intent.id).data, ({amount}) => amount);
+    const refunds = Object.values(state.refunds).filter((refund) => refund.payment_intent === intent.id && !isRefundReturned(refund));
+    const refundedAmount = sumBy(refunds, ({amount}) => amount);
     return addRefund(state, intent.id, parseAmount(body.amount, 1, intent.amount_received - refundedAmount), body.metadata);
   });
 
   app.get<{Querystring: {payment_intent: string}}>('/v1/refunds', ({query}) =>
-    buildList({...state.failedRefunds, ...state.refunds}, (refund) => refund.payment_intent === query.payment_intent));
+    buildList(state.refunds, (refund) => refund.payment_intent === query.payment_intent));
 
   app.get<{Querystring: {payment_intent: string}}>('/v1/disputes', ({query}) =>
     buildList(state.disputes, (dispute) => dispute.payment_intent === query.payment_intent));

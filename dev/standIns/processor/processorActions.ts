@@ -38,16 +38,22 @@ export function completeAuthentication(state: ProcessorState, intent: PaymentInt
 
 /** Without `metadata`, this is an operator's refund on the processor's dashboard. */
 export function addRefund(state: ProcessorState, paymentIntentId: string, amount: number, metadata: Metadata = {}): Refund {
-  const refund = addObject(state.refunds, 're', {payment_intent: paymentIntentId, amount, metadata});
+  const refund = addObject(state.refunds, 're', {payment_intent: paymentIntentId, amount, status: 'succeeded', metadata});
   emitEvent(state, 'refund.created', refund);
   return refund;
 }
 
-/** The cardholder's bank returns a refund. */
+/** The cardholder's bank returns a refund, which can happen after it has succeeded. */
 export function failRefund(state: ProcessorState, refund: Refund): void {
-  delete state.refunds[refund.id];
-  state.failedRefunds[refund.id] = {...refund, status: 'failed'};
+  Object.assign(refund, {status: 'failed', failure_reason: 'expired_or_canceled_card'});
+  emitEvent(state, 'refund.updated', refund);
   emitEvent(state, 'refund.failed', refund);
+}
+
+/** An operator cancels a pending refund on the processor's dashboard. */
+export function cancelRefund(state: ProcessorState, refund: Refund): void {
+  Object.assign(refund, {status: 'canceled', failure_reason: 'merchant_request'});
+  emitEvent(state, 'refund.updated', refund);
 }
 
 function addDisputeTransaction(state: ProcessorState, dispute: Dispute, eventType: string, amount: number, fee: number): void {

@@ -1,6 +1,7 @@
 import {AuditLogScreen} from '@/components/screens/desk/AuditLogScreen/AuditLogScreen';
 import {DocumentCaseScreen} from '@/components/screens/desk/DocumentCaseScreen/DocumentCaseScreen';
 import {AutomaticApprovalsScreen, FlaggedDocumentsScreen} from '@/components/screens/desk/DocumentQueueScreen/DocumentQueueScreen';
+import {OwedRefundsScreen} from '@/components/screens/desk/OwedRefundsScreen/OwedRefundsScreen';
 import {ProblemReportsScreen} from '@/components/screens/desk/ProblemReportsScreen/ProblemReportsScreen';
 import {ReportedReviewsScreen} from '@/components/screens/desk/ReportedReviewsScreen/ReportedReviewsScreen';
 import {ReportedVideosScreen} from '@/components/screens/desk/ReportedVideosScreen/ReportedVideosScreen';
@@ -14,6 +15,7 @@ declare module '../defineScreen' {
     AutomaticApprovals: undefined;
     DocumentCase: {documentId: string};
     ProblemReports: undefined;
+    OwedRefunds: undefined;
     ReportedReviews: undefined;
     ReportedVideos: undefined;
     TrainerDirectory: undefined;
@@ -29,6 +31,7 @@ export const deskScreens = [
   defineScreen({name: 'AutomaticApprovals', component: AutomaticApprovalsScreen, path: 'desk/approvals', audience}),
   defineScreen({name: 'DocumentCase', component: DocumentCaseScreen, path: 'desk/documents/:documentId', audience}),
   defineScreen({name: 'ProblemReports', component: ProblemReportsScreen, path: 'desk/problems', audience}),
+  defineScreen({name: 'OwedRefunds', component: OwedRefundsScreen, path: 'desk/refunds', audience}),
   defineScreen({name: 'ReportedReviews', component: ReportedReviewsScreen, path: 'desk/reviews', audience}),
   defineScreen({name: 'ReportedVideos', component: ReportedVideosScreen, path: 'desk/videos', audience}),
   defineScreen({name: 'TrainerDirectory', component: TrainerDirectoryScreen, path: 'desk/trainers', audience, menu: {label: 'Trainers', icon: 'account-search-outline'}}),

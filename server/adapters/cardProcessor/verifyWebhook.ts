@@ -5,7 +5,8 @@ import {getObjectId} from './conversions';
 
 const PAYMENT_SUBJECTS = {
   'refund.created': 'refunds',
-  'refund.failed': 'failed_refund',
+  'refund.updated': 'refunds',
+  'refund.failed': 'refunds',
   'charge.dispute.created': 'new_dispute',
   'charge.dispute.updated': 'changed_dispute',
   'charge.dispute.funds_withdrawn': 'changed_dispute',
@@ -23,6 +24,7 @@ function convertEvent(event: Stripe.Event): ProcessorEvent | undefined {
       return operationId ? {id, subject: 'hold', operationId, paymentId: event.data.object.id} : undefined;
     }
     case 'refund.created':
+    case 'refund.updated':
     case 'refund.failed':
     case 'charge.dispute.created':
     case 'charge.dispute.updated':

@@ -20,7 +20,7 @@ export const queuedDocumentSchema = z.object({
 }).meta({id: 'QueuedDocument'});
 
 export const deskOverviewSchema = z.object({
-  counts: z.object({flagged: z.number(), automatic: z.number(), problems: z.number(), reviews: z.number(), videos: z.number()}),
+  counts: z.object({flagged: z.number(), automatic: z.number(), problems: z.number(), refunds: z.number(), reviews: z.number(), videos: z.number()}),
   oldestDocument: queuedDocumentSchema.nullable(),
 }).meta({id: 'DeskOverview'});
 
@@ -73,6 +73,17 @@ export const problemReportSchema = z.object({
   description: z.string(),
   reportedAt: instantSchema,
 }).meta({id: 'ProblemReport'});
+
+export const owedRefundSchema = z.object({
+  id: z.string(),
+  startAt: instantSchema,
+  timeZone: z.string(),
+  amountCents: z.number(),
+  payerName: z.string(),
+  payerEmail: z.string().nullable(),
+  paymentId: z.string().nullable(),
+  isDisputed: z.boolean(),
+}).meta({id: 'OwedRefund'});
 
 export const reportedReviewSchema = z.object({
   id: z.string(),

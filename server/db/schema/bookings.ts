@@ -30,6 +30,8 @@ export const bookings = pgTable('bookings', {
   /** The fee on `priceCents - refundCents`. */
   feeCents: integer().notNull(),
   refundCents: integer().notNull().default(0),
+  /** The part of `refundCents` that did not reach the card and has not been repaid. A copy of the ledger's sum. */
+  owedRefundCents: integer().notNull().default(0),
   earningsCents: integer().notNull()
     .generatedAlwaysAs(sql`case when status in ('confirmed', 'completed') or refund_cents > 0 then price_cents - refund_cents - fee_cents else 0 end`),
   status: text().$type<BookingState>().notNull(),

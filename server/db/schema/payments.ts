@@ -33,12 +33,14 @@ export type PaymentOperationRow = typeof paymentOperations.$inferSelect;
 
 const DISPUTE_ENTRY_KINDS = ['dispute_withdrawal', 'dispute_reinstatement', 'dispute_offset', 'dispute_fee', 'dispute_fee_refund'] as const;
 
-/** What the processor has done, for a booking or a card check. A trigger makes the table append-only. */
+const OWED_REFUND_ENTRY_KINDS = ['refund_failure', 'repayment', 'manual_repayment'] as const;
+
+/** The money that has moved, for a booking or a card check. A trigger makes the table append-only. */
 export const ledgerEntries = pgTable('ledger_entries', {
   id: bigint({mode: 'number'}).primaryKey().generatedAlwaysAsIdentity(),
   bookingId: uuid(),
   cardCheckId: uuid(),
-  kind: text({enum: [...PAYMENT_KINDS, ...DISPUTE_ENTRY_KINDS]}).notNull(),
+  kind: text({enum: [...PAYMENT_KINDS, ...DISPUTE_ENTRY_KINDS, ...OWED_REFUND_ENTRY_KINDS]}).notNull(),
   amountCents: integer().notNull(),
   processorObjectId: text().notNull(),
   createdAt: timestamptz().notNull(),

@@ -13,7 +13,7 @@ import {calculateCancellationCost} from './cancellationCost';
 
 const EXPORT_COLUMNS = pick(getTableColumns(bookings), [
   'id', 'trainerId', 'status', 'sport', 'startAt', 'minutes', 'priceCents', 'refundCents', 'earningsCents', 'locationName', 'locationAddress',
-  'isOwnAddress', 'note',
+  'isOwnAddress', 'note', 'owedRefundCents',
 ]);
 
 async function exportData({db, clock}: ServerContext, userId: string): Promise<Record<string, unknown>> {
@@ -26,7 +26,8 @@ async function exportData({db, clock}: ServerContext, userId: string): Promise<R
   const exportedBookings = rows.flatMap(({booking, ...people}): object[] => {
     const shared = {...pick(booking, ['id', 'sport', 'startAt', 'minutes', 'priceCents', 'refundCents']), status: getVisibleStatus(booking.status)};
     if (booking.trainerId !== userId) {
-      return [{...shared, ...pick(booking, ['locationName', 'locationAddress', 'note']), athlete: people.athleteName, trainer: people.trainerName}];
+      const familyFields = pick(booking, ['locationName', 'locationAddress', 'note', 'owedRefundCents']);
+      return [{...shared, ...familyFields, athlete: people.athleteName, trainer: people.trainerName}];
     }
     if (FAMILY_ONLY_STATES.includes(booking.status)) return [];
     const locationName = booking.isOwnAddress ? HIDDEN_ADDRESS : booking.locationName;

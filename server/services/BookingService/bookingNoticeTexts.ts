@@ -16,6 +16,7 @@ export interface NoticeLabels {
   earnings: string;
   /** A sentence that starts with a space, or an empty string when the full refund has ended. */
   refundHint: string;
+  supportEmail: string;
 }
 
 type NoticeText = [title: string, text: string];
@@ -153,6 +154,16 @@ export const NOTICE_BUILDERS: Partial<Record<TransitionName, NoticeBuilder>> = {
     family: ['Refund issued', `Repside issued a refund for ${formatSession(labels)}. ${formatRefund(labels)}`],
     trainer: ['Refund issued', `Repside refunded ${labels.refund} for ${labels.time}. You earn ${labels.earnings}.`],
   }),
+  refund_failed: (labels) => ({
+    // Cannot be muted.
+    category: 'account',
+    family: [
+      'Refund didn’t reach the card',
+      `Repside still owes ${labels.refund} for ${formatSession(labels)}. Whoever paid can write to ${labels.supportEmail} to get it another way.`,
+    ],
+  }),
+  refund_repaid: (labels) => ({family: ['Refund on its way', `${labels.refund} that Repside owed for ${formatSession(labels)} is going back to the card.`]}),
+  refund_repaid_manually: (labels) => ({family: ['Refund paid', `Repside paid the ${labels.refund} that it owed for ${formatSession(labels)}.`]}),
 
   dispute_open: ({time}) => ({
     trainer: ['Payment disputed', `The charge for ${time} was disputed with the card’s bank. Earnings for it that you haven’t received are on hold until the bank decides.`],

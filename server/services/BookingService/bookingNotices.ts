@@ -28,7 +28,7 @@ export async function publishBookingChange(transaction: ServerContext, booking: 
   await notifyFacilityOwner(transaction, booking);
 }
 
-async function buildLabels({db, clock}: ServerContext, booking: BookingRow, event: BookingEventRow): Promise<Record<BookingSide, NoticeLabels>> {
+async function buildLabels({db, clock, settings}: ServerContext, booking: BookingRow, event: BookingEventRow): Promise<Record<BookingSide, NoticeLabels>> {
   const now = clock.now();
   const people = getOnlyRow(await db.select({
     athleteName: athletes.name,
@@ -53,6 +53,7 @@ async function buildLabels({db, clock}: ServerContext, booking: BookingRow, even
       refund: formatMoney(event.amountCents),
       earnings: formatMoney(booking.earningsCents),
       refundHint: now < refundDeadline ? ` You can cancel with a full refund until ${formatTime(refundDeadline)}.` : '',
+      supportEmail: settings.SUPPORT_EMAIL,
     };
   }
   return {

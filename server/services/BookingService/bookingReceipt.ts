@@ -12,6 +12,8 @@ export interface Receipt {
   paidCents: number;
   /** The processor has yet to carry out part of `refundCents`. */
   isRefundPending: boolean;
+  /** A refund that did not reach the card was paid another way. Always false for the trainer. */
+  isRepaidManually: boolean;
   /** For the payer only. */
   cardLabel: string | null;
   /** For the family only, when someone other than the viewer pays. */
@@ -39,6 +41,7 @@ export function buildReceipt(booking: ReceiptRow, summary: BookingSummary, entri
     refundCents: booking.refundCents,
     paidCents: summary.paidCents,
     isRefundPending: sumAmounts(entries, 'refund') < booking.refundCents,
+    isRepaidManually: !isTrainer && sumAmounts(entries, 'manual_repayment') > 0,
     cardLabel: hasPayment && isPayer ? booking.cardLabel : null,
     payerName: hasPayment && !isPayer && !isTrainer ? booking.payerName : null,
     feeCents: isTrainer ? feeCents : null,

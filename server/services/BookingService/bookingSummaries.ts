@@ -21,7 +21,7 @@ const HIDDEN_ATHLETE_NAME = 'Former member';
 
 const BOOKING_KEYS = [
   'id', 'status', 'isLive', 'athleteId', 'bookedById', 'trainerId', 'sport', 'startAt', 'minutes', 'timeZone', 'locationName', 'isOwnAddress',
-  'priceCents', 'feeCents', 'refundCents', 'earningsCents', 'expiresAt', 'proposedStartAt', 'proposedBy', 'problemStatus',
+  'priceCents', 'feeCents', 'refundCents', 'owedRefundCents', 'earningsCents', 'expiresAt', 'proposedStartAt', 'proposedBy', 'problemStatus',
 ] as const;
 
 /** The query must join `athletes` and `trainers`, and fill the placeholders `viewerId` and `now`. */
@@ -53,8 +53,10 @@ export interface BookingSummary extends Pick<BookingRow, CopiedKey> {
   /** The other side's photo. */
   avatarUrl: string | null;
   locationName: string;
-  /** Captured minus refunded. */
+  /** Captured minus `refundCents`. */
   paidCents: number;
+  /** The part of `refundCents` that did not reach the card. Always 0 for the trainer. */
+  owedRefundCents: number;
   /** For the trainer only: what the booking earns, or would earn once confirmed. */
   earningsCents: number | null;
   expiresAt: Date | null;
@@ -93,6 +95,7 @@ export function buildBookingSummary(row: SummaryRow, participant: Participant, n
     priceCents: row.priceCents,
     paidCents: row.earningsCents > 0 ? row.priceCents - row.refundCents : 0,
     refundCents: row.refundCents,
+    owedRefundCents: isTrainer ? 0 : row.owedRefundCents,
     earningsCents: isTrainer ? earningsCents : null,
     expiresAt: isAwaitingAnswer(row) ? row.expiresAt : null,
     proposal: proposingSide && row.proposedStartAt && {startAt: row.proposedStartAt, side: proposingSide},

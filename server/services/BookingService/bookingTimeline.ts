@@ -22,7 +22,7 @@ interface TimelineView {
   includesReasons: boolean;
 }
 
-type Detail = 'held' | 'released' | 'charged' | 'refunded' | 'time';
+type Detail = 'held' | 'released' | 'charged' | 'refunded' | 'owed' | 'time';
 
 interface EntryDefinition {
   title: string;
@@ -73,6 +73,9 @@ const ENTRY_DEFINITIONS: Partial<Record<TransitionName, EntryDefinition>> = {
   admin_refund: {title: 'Refunded by Repside', detail: 'refunded'},
   admin_release: {title: 'Report closed with no refund'},
   external_refund: {title: 'Refunded by Repside', detail: 'refunded'},
+  refund_failed: {title: 'The refund didn’t reach the card', detail: 'owed', side: 'family'},
+  refund_repaid: {title: 'Owed refund sent to the card', detail: 'refunded', side: 'family'},
+  refund_repaid_manually: {title: 'Refund paid another way', detail: 'refunded', side: 'family'},
   dispute_open: {title: 'Charge disputed with the bank'},
   dispute_won: {title: 'Dispute closed, and the charge stands'},
   dispute_lost: {title: 'The bank returned the disputed money'},
@@ -89,6 +92,7 @@ function formatDetail(detail: Detail, booking: BookingRow, event: BookingEventRo
     case 'released': return `${formatMoney(booking.priceCents)} hold released`;
     case 'charged': return `${formatMoney(booking.priceCents)} charged`;
     case 'refunded': return `${formatMoney(event.amountCents)} refunded`;
+    case 'owed': return `${formatMoney(event.amountCents)} owed by Repside`;
     case 'time': return formatInstant(event.startAt, 'dayTime', booking.timeZone, viewerTimeZone);
   }
 }

@@ -1,5 +1,5 @@
 import {ledgerEntries} from '#server/db/schema/payments';
-import {type Dispute, type DisputeTransaction, type Refund} from '#server/ports/CardProcessor';
+import {type Dispute, type DisputeTransaction} from '#server/ports/CardProcessor';
 import {type ServerContext} from '#server/ServerContext';
 import {type LedgerEntry, type LedgerSubject} from './ledger';
 
@@ -8,13 +8,9 @@ const convertTransaction = ({id: processorObjectId, amountCents, feeCents}: Disp
   {kind: feeCents < 0 ? 'dispute_fee_refund' : 'dispute_fee', amountCents: Math.abs(feeCents), processorObjectId},
 ];
 
-/**
- * Appends the funds and fees that `disputes` have moved, skipping the entries that exist. `chargebacks` are the withdrawn amounts
- * that the ledger also holds as refunds; each gets an offset, so that the money counts once.
- */
-export async function appendDisputeEntries({db, clock}: ServerContext, subject: LedgerSubject, disputes: Dispute[], chargebacks: Refund[] = []): Promise<void> {
-  const offsets = chargebacks.map(({id, amountCents}): LedgerEntry => ({kind: 'dispute_offset', amountCents, processorObjectId: id}));
-  const entries = [...disputes.flatMap(({transactions}) => transactions).flatMap(convertTransaction), ...offsets].filter(({amountCents}) => amountCents > 0);
+/** Appends the funds and fees that `disputes` have moved, skipping the entries that exist. */
+export async function appendDisputeEntries({db, clock}: ServerContext, subject: LedgerSubject, disputes: Dispute[]): Promise<void> {
+  const entries = disputes.flatMap(({transactions}) => transactions).flatMap(convertTransaction).filter(({amountCents}) => amountCents > 0);
   if (entries.length === 0) return;
   await db.insert(ledgerEntries).values(entries.map((entry) => ({...entry, ...subject, createdAt: clock.now()}))).onConflictDoNothing();
 }

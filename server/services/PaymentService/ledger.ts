@@ -2,7 +2,6 @@ import {eq, sql} from 'drizzle-orm';
 import {sumBy} from 'es-toolkit';
 import {cacheStatement} from '#server/db/queries';
 import {ledgerEntries, type LedgerEntryRow} from '#server/db/schema/payments';
-import {type PaymentKind} from '#server/rules/bookingFacts';
 import {type ServerContext} from '#server/ServerContext';
 
 export type LedgerEntry = Pick<LedgerEntryRow, 'kind' | 'amountCents' | 'processorObjectId'>;
@@ -19,7 +18,11 @@ export async function appendLedgerEntry({db, clock}: ServerContext, entry: Ledge
   await db.insert(ledgerEntries).values({...entry, createdAt: clock.now()});
 }
 
+export async function appendLedgerEntries(context: ServerContext, subject: LedgerSubject, entries: LedgerEntry[]): Promise<void> {
+  for (const entry of entries) await appendLedgerEntry(context, {...entry, ...subject});
+}
+
 export const listLedgerEntries = ({db}: ServerContext, bookingId: string): Promise<LedgerEntry[]> => getEntriesStatement(db).execute({bookingId});
 
-export const sumAmounts = (entries: Pick<LedgerEntry, 'kind' | 'amountCents'>[], kind: PaymentKind): number =>
-  sumBy(entries, (entry) => (entry.kind === kind ? entry.amountCents : 0));
+export const sumAmounts = (entries: Pick<LedgerEntry, 'kind' | 'amountCents'>[], ...kinds: LedgerEntry['kind'][]): number =>
+  sumBy(entries, (entry) => (kinds.includes(entry.kind) ? entry.amountCents : 0));

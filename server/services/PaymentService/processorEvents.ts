@@ -12,8 +12,8 @@ import {defineJobType, enqueueJob} from '#server/services/JobService/jobQueue';
 import {syncPayoutAccount} from '#server/services/PayoutService/syncPayoutAccount';
 import {alertOperator} from './alertOperator';
 import {enqueueDisputeSync} from './disputeQueue';
-import {syncExternalRefunds} from './externalRefunds';
 import {findOperation} from './paymentOperations';
+import {syncRefunds} from './syncRefunds';
 
 export const processorEventJob = defineJobType('handle_processor_event', z.custom<ProcessorEvent>());
 
@@ -43,8 +43,7 @@ async function handleNewDispute(context: ServerContext, paymentId: string): Prom
 export function handleProcessorEvent(context: ServerContext, event: ProcessorEvent): Promise<void> {
   switch (event.subject) {
     case 'hold': return syncHold(context, event.operationId, event.paymentId);
-    case 'refunds': return syncExternalRefunds(context, event.paymentId);
-    case 'failed_refund': return alertOperator(context, 'A refund failed', event.paymentId);
+    case 'refunds': return syncRefunds(context, event);
     case 'new_dispute': return handleNewDispute(context, event.paymentId);
     case 'changed_dispute': return enqueueDisputeSync(context, event.paymentId);
     case 'cards': return invalidateCardCache(context, event.customerId);

@@ -1,4 +1,3 @@
-import {formatMoney} from '@repside/contract/money';
 import {eq} from 'drizzle-orm';
 import {type BookingRow, bookings} from '#server/db/schema/bookings';
 import {type PaymentOperationRow} from '#server/db/schema/payments';
@@ -11,9 +10,9 @@ import {publishBookingChange} from '#server/services/BookingService/bookingNotic
 import {findSpace} from '#server/services/BookingService/claimSlot';
 import {scheduleBooking} from '#server/services/BookingService/scheduleBooking';
 import {adjustAvailableBalance} from '#server/services/PayoutService/payoutAccounts';
-import {alertOperator} from './alertOperator';
 import {isHoldNeeded, type Outcome} from './attemptOperation';
 import {appendLedgerEntry, listLedgerEntries} from './ledger';
+import {updateOwedRefund} from './owedRefunds';
 import {closeOperation, insertOperation} from './paymentOperations';
 
 type FinalOutcome = Extract<Outcome, {status: 'succeeded' | 'failed'}>;
@@ -40,6 +39,13 @@ async function refundExternalCapture(transaction: ServerContext, booking: Bookin
   else await insertOperation(transaction, {bookingId, kind: 'refund', amountCents, targetId});
 }
 
+/** A refund that the processor rejects for good is recorded as one that failed at once, so that the payer is owed it. */
+async function recordRejectedRefund(transaction: ServerContext, {bookingId, amountCents, targetId}: PaymentOperationRow): Promise<void> {
+  await appendLedgerEntry(transaction, {bookingId, kind: 'refund', amountCents, processorObjectId: targetId});
+  await appendLedgerEntry(transaction, {bookingId, kind: 'refund_failure', amountCents, processorObjectId: targetId});
+  await updateOwedRefund(transaction, bookingId);
+}
+
 /** What happens to the booking when an operation of each kind closes. */
 const FOLLOW_UPS: Record<PaymentKind, FollowUp> = {
   async hold(transaction, booking, operation, outcome) {
@@ -56,10 +62,8 @@ const FOLLOW_UPS: Record<PaymentKind, FollowUp> = {
     applyTransition(transaction, booking, booking.status === 'capturing' ? `capture_${status}` : `late_capture_${status}`),
   release: (transaction, booking, operation, {status}) =>
     (status === 'succeeded' ? publishBookingChange(transaction, booking) : refundExternalCapture(transaction, booking, operation)),
-  async refund(transaction, booking, {amountCents, targetId}, outcome) {
-    if (outcome.status === 'failed') await alertOperator(transaction, `A refund of ${formatMoney(amountCents)} was rejected after a lost dispute`, targetId);
-    await publishBookingChange(transaction, booking);
-  },
+  refund: (transaction, booking, operation, {status}) =>
+    (status === 'succeeded' ? publishBookingChange(transaction, booking) : recordRejectedRefund(transaction, operation)),
   async transfer(transaction, booking, operation, outcome) {
     if (outcome.status === 'succeeded') await adjustAvailableBalance(transaction, booking.trainerId, outcome.amountCents);
     else transaction.logger.error({operationId: operation.id}, 'transfer was rejected');

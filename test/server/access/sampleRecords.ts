@@ -15,6 +15,7 @@ const RECORD_QUERIES = {
   '/children/': 'select child_id as id, guardian_id as "guardianId", guardian_id as owner from guardianships',
   '/desk/documents/': `select id from verification_documents where status = 'needs_review'`,
   '/desk/problems/': 'select id from bookings',
+  '/desk/refunds/': 'select id from bookings',
   '/desk/reviews/': 'select review_id as id from review_reports',
   '/desk/trainers/': 'select user_id as id from trainer_profiles order by rating_count',
   '/desk/videos/': `select id from videos where status = 'hidden'`,

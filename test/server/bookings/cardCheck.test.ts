@@ -1,5 +1,5 @@
 import {beforeEach, expect, test} from 'vitest';
-import {openDispute} from '#dev/standIns/processor/processorActions';
+import {failRefund, openDispute} from '#dev/standIns/processor/processorActions';
 import {TEST_CARDS} from '#dev/standIns/processor/testCards';
 import {resolveCardCheck, startCardCheck} from '#server/services/CardCheckService/cardChecks';
 import {sendMailJob} from '#server/services/MailService/mailDelivery';
@@ -66,4 +66,14 @@ test('a dispute of a check is recorded with its fee', async () => {
   await stack.processor.webhooks.deliverEvents();
   await stack.runDueJobs();
   expect((await listLedger()).slice(2)).toEqual(['dispute_withdrawal 50', 'dispute_fee 1500']);
+});
+
+test('a failed refund of a check is recorded, and mailed to support once', async () => {
+  await payCheck();
+  await resolveCheck();
+  failRefund(stack.processor.state, Object.values(stack.processor.state.refunds).at(-1));
+  await stack.processor.webhooks.deliverEvents();
+  await stack.runDueJobs();
+  expect(await listLedger()).toEqual(['capture 50', 'refund 50', 'refund_failure 50']);
+  expect(stack.mail.listMessagesTo(stack.context.settings.SUPPORT_EMAIL)).toMatchObject([{subject: 'A card check’s refund of $0.50 failed'}]);
 });

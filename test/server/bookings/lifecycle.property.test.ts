@@ -5,7 +5,7 @@ import {expect, test} from 'vitest';
 import {addCard, createAccount, linkGuardian} from '#dev/factories/createAccount';
 import {createTrainer} from '#dev/factories/createTrainer';
 import {onboardTrainer} from '#dev/factories/onboardTrainer';
-import {closeDispute, completeAuthentication, openDispute} from '#dev/standIns/processor/processorActions';
+import {closeDispute, completeAuthentication, failRefund, openDispute} from '#dev/standIns/processor/processorActions';
 import {TEST_CARDS} from '#dev/standIns/processor/testCards';
 import {runTransaction} from '#server/ServerContext';
 import {cancelFutureBookings} from '#server/services/BookingService/cancelFutureBookings';
@@ -62,6 +62,13 @@ function decideDisputes(decision) {
   for (const dispute of Object.values(state.disputes).filter(({status}) => status === 'needs_response')) closeDispute(state, dispute, decision);
 }
 
+function failRandomRefund(world, pick) {
+  const {state} = stack.processor;
+  const refunds = Object.values(state.refunds)
+    .filter((refund) => refund.status === 'succeeded' && world.bookings.some(({id}) => id === state.paymentIntents[refund.payment_intent].transfer_group));
+  if (refunds.length > 0) failRefund(state, pick(refunds));
+}
+
 /** Each command has a weight, and draws its parameters with `pick`. */
 const COMMANDS = {
   request: [6, async (world, pick) => {
@@ -94,6 +101,7 @@ const COMMANDS = {
     for (const intent of Object.values(stack.processor.state.paymentIntents)) completeAuthentication(stack.processor.state, intent, pick([true, true, false]));
   }],
   decideReports: [1, (world, pick) => decideReports(pick(['refund', 'release']))],
+  failRefund: [2, failRandomRefund],
   dispute: [1, disputeCharge],
   decideDisputes: [1, (world, pick) => decideDisputes(pick(['won', 'lost']))],
   leave: [1, (world, pick) => runTransaction(stack.context, (transaction) =>
@@ -116,7 +124,7 @@ async function createWorld() {
   return {guardian, athletes, trainers, cardIds, bookings: []};
 }
 
-test('random actions, clock moves, disputes and processor faults leave no overlap, no stray hold and no cent off', async () => {
+test('random actions, clock moves, failed refunds, disputes and processor faults leave no overlap, no stray hold and no cent off', async () => {
   await fc.assert(fc.asyncProperty(fc.array(commandArbitrary, {minLength: 60, maxLength: 60}), async (commands) => {
     stack.clock.offsetMs = 0;
     const world = await createWorld();

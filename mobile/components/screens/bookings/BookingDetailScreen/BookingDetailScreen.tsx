@@ -10,6 +10,7 @@ import {isAccessDenied} from '@/utils/requestErrors';
 import {BookingHero} from './components/BookingHero';
 import {ChangeActions} from './components/ChangeActions';
 import {CounterpartCard} from './components/CounterpartCard';
+import {FailedRefundCard} from './components/FailedRefundCard';
 import {renderMainAction} from './components/mainActions';
 import {ProposalCard} from './components/ProposalCard';
 import {ReceiptCard} from './components/ReceiptCard';
@@ -27,6 +28,7 @@ export const BookingDetailScreen: FC<ScreenProps<'BookingDetail'>> = ({route}) =
           {(booking) => (
             <>
               <StatusCallout booking={booking} />
+              {booking.owedRefundCents > 0 && <FailedRefundCard booking={booking} />}
               {booking.proposal && <ProposalCard booking={booking} proposal={booking.proposal} />}
               {booking.status === 'completed' && <BookingReviewCard bookingId={booking.id} />}
               <CounterpartCard booking={booking} />

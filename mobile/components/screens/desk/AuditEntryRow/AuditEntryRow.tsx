@@ -22,6 +22,7 @@ const ACTIONS: Record<AuditAction, {title: string; icon: IconName; tone: keyof t
   review_reply_removed: {title: 'Reply removed', icon: 'comment-off-outline', tone: 'link'},
   booking_refunded: {title: 'Session refunded', icon: 'cash-refund', tone: 'link'},
   booking_released: {title: 'Payment released', icon: 'cash-check', tone: 'good'},
+  refund_repaid: {title: 'Failed refund paid', icon: 'cash-check', tone: 'good'},
   video_restored: {title: 'Clip kept', icon: 'video-outline', tone: 'good'},
   video_removed: {title: 'Clip removed', icon: 'video-off-outline', tone: 'link'},
   admin_granted: {title: 'Admin added', icon: 'shield-account-outline', tone: 'ink'},

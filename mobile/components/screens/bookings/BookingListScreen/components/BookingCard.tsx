@@ -21,6 +21,7 @@ export const BookingCard: FC<{booking: Booking; timeStyle: TimeStyle}> = ({booki
   const member = useMember();
   const name = getCounterpartName(booking);
   const amount = summarizeAmount(booking);
+  const refundedCents = booking.refundCents - booking.owedRefundCents;
   const isForChild = booking.side !== 'trainer' && booking.athleteId !== member.id;
   return (
     <Card>
@@ -40,7 +41,8 @@ export const BookingCard: FC<{booking: Booking; timeStyle: TimeStyle}> = ({booki
             {booking.expiresAt !== null && <TimeLeftBadge expiresAt={booking.expiresAt} variant="neutral" />}
             {booking.proposal && <Badge variant="waiting" label="New time proposed" />}
             {booking.problemStatus === 'open' && <Badge variant="waiting" label="Problem reported" />}
-            {booking.refundCents > 0 && <Badge label={`${formatMoney(booking.refundCents)} refunded`} />}
+            {refundedCents > 0 && <Badge label={`${formatMoney(refundedCents)} refunded`} />}
+            {booking.owedRefundCents > 0 && <Badge variant="waiting" label={`${formatMoney(booking.owedRefundCents)} refund owed`} />}
           </View>
           <Typography variant="label" tone="muted" className="font-regular">
             <Typography variant="figure" className="text-[21px]">{formatMoney(amount.cents)}</Typography> {amount.label}

@@ -11,6 +11,7 @@ import {type DeskOverview} from '@/generated/types.gen';
 const QUEUES = [
   {name: 'flagged', screen: 'FlaggedDocuments', icon: 'file-search-outline', title: 'Documents to review', subtitle: 'Approve or reject'},
   {name: 'problems', screen: 'ProblemReports', icon: 'calendar-alert-outline', title: 'Problem reports', subtitle: 'Refund or release'},
+  {name: 'refunds', screen: 'OwedRefunds', icon: 'cash-refund', title: 'Failed refunds', subtitle: 'Pay another way'},
   {name: 'videos', screen: 'ReportedVideos', icon: 'video-outline', title: 'Reported videos', subtitle: 'Keep or remove'},
   {name: 'reviews', screen: 'ReportedReviews', icon: 'star-outline', title: 'Reported reviews', subtitle: 'Keep or hide'},
   {name: 'automatic', screen: 'AutomaticApprovals', icon: 'check-decagram-outline', title: 'Automatic approvals', subtitle: 'Confirm or overturn'},
