@@ -2,7 +2,8 @@ import {and, eq, inArray, isNull, ne} from 'drizzle-orm';
 import {users} from '#server/db/schema/accounts';
 import {type TeamRow, teams, teamStaff, teamStaffInvitations, teamTrainers} from '#server/db/schema/teams';
 import {type ServerContext} from '#server/ServerContext';
-import {buildTeamPath, notifyTeam, notifyUser, publishTeamChange} from './teamNotices';
+import {writeArchivedState} from './teamLifecycle';
+import {buildTeamPath, notifyUser, publishTeamChange} from './teamNotices';
 import {transferTeam} from './teamStaff';
 
 /** The assistant who has been on the team longest. */
@@ -18,15 +19,8 @@ export async function findSuccessor({db}: ServerContext, team: TeamRow): Promise
 export async function replaceHeadCoach(transaction: ServerContext, team: TeamRow): Promise<void> {
   const successor = await findSuccessor(transaction, team);
   if (successor) return transferTeam(transaction, team, successor.id);
-  if (team.archivedAt) return;
-  await transaction.db.update(teams).set({archivedAt: transaction.clock.now()}).where(eq(teams.id, team.id));
-  await notifyTeam(transaction, team.id, team.coachId, {
-    type: 'team_archived',
-    refId: team.id,
-    title: `${team.name} was archived`,
-    text: 'It no longer has a coach, so its events have left your agenda. You can still read its history. A new coach can start a team and send you its code.',
-    path: buildTeamPath(team.id),
-  });
+  const text = 'It no longer has a coach, so its events have left your agenda. You can still read its history. A new coach can start a team and send you its code.';
+  await writeArchivedState(transaction, team, true, text);
 }
 
 /** Takes a suspended trainer off every team's staff and recommendations. Call it holding the lock on their `users` row. */

@@ -62,15 +62,16 @@ export function regenerateInviteCode(context: ServerContext, viewer: Viewer, tea
   });
 }
 
-async function writeArchivedState(transaction: ServerContext, team: TeamRow, isArchived: boolean): Promise<void> {
+/** Archives or restores the locked `team`, and sends `text` to its families. Does nothing if it is already in that state. */
+export async function writeArchivedState(transaction: ServerContext, team: TeamRow, isArchived: boolean, text: string): Promise<void> {
   if (isArchived === (team.archivedAt !== null)) return;
   await transaction.db.update(teams).set({archivedAt: isArchived ? transaction.clock.now() : null}).where(eq(teams.id, team.id));
-  const message = isArchived
-    ? {type: 'team_archived', title: `${team.name} was archived`, text: 'Its events have left your agenda. You can still read its history.'}
-    : {type: 'team_restored', title: `${team.name} is active again`, text: 'Its events are back on your agenda.'};
-  await notifyTeam(transaction, team.id, team.coachId, {...message, refId: team.id, path: buildTeamPath(team.id)});
+  const message = isArchived ? {type: 'team_archived', title: `${team.name} was archived`} : {type: 'team_restored', title: `${team.name} is active again`};
+  await notifyTeam(transaction, team.id, team.coachId, {...message, text, refId: team.id, path: buildTeamPath(team.id)});
 }
 
-export const setTeamArchived = (context: ServerContext, viewer: Viewer, teamId: string, isArchived: boolean): Promise<void> =>
-  runTeamTransaction(context, {viewer, teamId, minimumRole: 'head', allowArchived: true}, (transaction, team) =>
-    writeArchivedState(transaction, team, isArchived));
+export function setTeamArchived(context: ServerContext, viewer: Viewer, teamId: string, isArchived: boolean): Promise<void> {
+  const text = isArchived ? 'Its events have left your agenda. You can still read its history.' : 'Its events are back on your agenda.';
+  return runTeamTransaction(context, {viewer, teamId, minimumRole: 'head', allowArchived: true}, (transaction, team) =>
+    writeArchivedState(transaction, team, isArchived, text));
+}
