@@ -11,9 +11,10 @@ import {requireAccountHolder} from '#server/services/AccountService/accountAcces
 import {deleteChild, previewDeletion} from '#server/services/AccountService/deleteAccount';
 import {exportAccount} from '#server/services/AccountService/exportAccount';
 import {type Session} from '#server/services/AuthService/sessions';
-import {previewRevocation, revokeConsent, setPostingConsent, startOwnConsent} from '#server/services/FamilyService/childConsent';
+import {previewRevocation, revokeConsent, setPostingConsent} from '#server/services/FamilyService/childConsent';
 import {addChild, updateChild} from '#server/services/FamilyService/childProfiles';
 import {createChildSignIn, sendChildSignInCode} from '#server/services/FamilyService/childSignIn';
+import {createCardCheckLink} from '#server/services/FamilyService/createCardCheckLink';
 import {requireDependent} from '#server/services/FamilyService/familyMembers';
 import {getChildDetail} from '#server/services/FamilyService/familyViews';
 import {inviteSecondGuardian} from '#server/services/FamilyService/sendLinks';
@@ -82,7 +83,7 @@ export const childRoutes: Route[] = [
     body: consentChoicesSchema,
     response: z.object({token: z.string()}),
     async handle({context, session, params, body}) {
-      return {token: await startOwnConsent(context, requireAccountHolder(context, session), params.id, body.allowsPosting)};
+      return {token: await createCardCheckLink(context, requireAccountHolder(context, session), params.id, body.allowsPosting)};
     },
   }),
   defineRoute({

@@ -1,6 +1,6 @@
 import {getFirstName} from '@repside/contract/people';
 import {REVOKED_RETENTION_DAYS} from '@repside/contract/privacy';
-import {and, eq} from 'drizzle-orm';
+import {eq} from 'drizzle-orm';
 import {consents} from '#server/db/schema/accounts';
 import {guardianLinks} from '#server/db/schema/families';
 import {RequestError} from '#server/RequestError';
@@ -10,30 +10,12 @@ import {deactivateUsers} from '#server/services/AccountService/deactivateUsers';
 import {type Viewer} from '#server/services/AuthService/sessions';
 import {calculateCancellationCost, type CancellationCost} from '#server/services/BookingService/cancellationCost';
 import {publishChange} from '#server/services/RealtimeService/publishEvents';
-import {type Child, hasPassedCardCheck, lockOwnChild, requireChild} from './familyMembers';
-import {buildLinkToken, insertLink} from './linkRecords';
+import {type Child, lockOwnChild, requireChild} from './familyMembers';
 import {sendFamilyNotice} from './sendFamilyNotice';
 
 /** One guardian cannot overrule another's revocation. */
 export const canGiveConsent = (child: Child, guardianId: string, now: Date): boolean =>
   isLocked(child, now) && (child.revokedById ?? guardianId) === guardianId;
-
-/** Returns the token of a link whose card check unlocks a locked child, or lets the guardian give a teenager a sign-in. */
-export function startOwnConsent(context: ServerContext, viewer: Viewer, childId: string, allowsPosting: boolean): Promise<string> {
-  return runTransaction(context, async (transaction) => {
-    const now = context.clock.now();
-    const child = await lockOwnChild(transaction, viewer.id, childId);
-    if (isLocked(child, now)) {
-      if (!canGiveConsent(child, viewer.id, now)) throw new RequestError('forbidden', 'Only the guardian who revoked consent can give it again');
-    } else if (await hasPassedCardCheck(transaction, viewer.id, childId)) {
-      throw new RequestError('conflict', `${getFirstName(child.name)} can already use Repside`);
-    }
-    await transaction.db.delete(guardianLinks)
-      .where(and(eq(guardianLinks.childId, childId), eq(guardianLinks.senderId, viewer.id), eq(guardianLinks.kind, 'own_consent')));
-    const link = await insertLink(transaction, {kind: 'own_consent', status: 'answered', childId, senderId: viewer.id, email: viewer.email, allowsPosting});
-    return buildLinkToken(context, link.id);
-  });
-}
 
 async function lockConsentedChild(transaction: ServerContext, guardianId: string, childId: string): Promise<Child> {
   const child = await lockOwnChild(transaction, guardianId, childId);

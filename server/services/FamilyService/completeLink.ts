@@ -58,26 +58,42 @@ async function createParentAccount(transaction: ServerContext, {link, child}: Lo
   return createUser(transaction, {authId: await upsertIdentity(transaction, link.email), role: 'parent', name, username, birthDate, zip: child.zip});
 }
 
-async function acceptLink(transaction: ServerContext, lockedLink: LockedLink): Promise<void> {
+/** Records the link's adult as a guardian who has passed the card check, marks the link as accepted, and returns the adult. */
+async function saveGuardianship(transaction: ServerContext, lockedLink: LockedLink): Promise<UserRow> {
   const {db, clock} = transaction;
   const {link, child} = lockedLink;
-  const now = clock.now();
-  const childName = getFirstName(child.name);
   const adult = lockedLink.account ?? await createParentAccount(transaction, lockedLink);
-  await db.insert(guardianships).values({guardianId: adult.id, childId: child.id, isCardChecked: true, createdAt: now})
+  await db.insert(guardianships).values({guardianId: adult.id, childId: child.id, isCardChecked: true, createdAt: clock.now()})
     .onConflictDoUpdate({target: [guardianships.guardianId, guardianships.childId], set: {isCardChecked: true}});
   await db.update(guardianLinks).set({status: 'accepted', adultName: null, adultBirthDate: null}).where(eq(guardianLinks.id, link.id));
   // A spare link would let the adult return after being removed.
   await db.delete(guardianLinks).where(and(eq(guardianLinks.childId, child.id), eq(guardianLinks.email, link.email), ne(guardianLinks.id, link.id)));
+  return adult;
+}
 
-  if (!isLocked(child, now)) {
-    if (link.kind === 'own_consent') return;
-    return sendFamilyNotice(transaction, child.id, {type: 'guardian_linked', title: 'Guardian added', text: `${adult.name} is now ${childName}’s guardian.`});
-  }
-  const consent = {parentEmail: link.email, status: 'verified', allowsPosting: link.allowsPosting, verifiedAt: now, revokedAt: null, revokedById: null} as const;
+async function grantConsent(transaction: ServerContext, {link, child}: LockedLink, guardian: UserRow): Promise<void> {
+  const {db, clock} = transaction;
+  const {email: parentEmail, allowsPosting} = link;
+  const consent = {parentEmail, status: 'verified', allowsPosting, verifiedAt: clock.now(), revokedAt: null, revokedById: null} as const;
   await db.insert(consents).values({childUserId: child.id, ...consent}).onConflictDoUpdate({target: consents.childUserId, set: consent});
-  const text = `${adult.name} gave consent for ${childName}. Posting videos is ${link.allowsPosting ? 'on' : 'off'}. A guardian can change either in Family.`;
+  const childName = getFirstName(child.name);
+  const text = `${guardian.name} gave consent for ${childName}. Posting videos is ${allowsPosting ? 'on' : 'off'}. A guardian can change either in Family.`;
   await sendFamilyNotice(transaction, child.id, {type: 'consent_given', title: `${childName} can use Repside`, text});
+}
+
+/** For a link that a guardian made with `createCardCheckLink`. */
+async function acceptCardCheck(transaction: ServerContext, lockedLink: LockedLink): Promise<void> {
+  const guardian = await saveGuardianship(transaction, lockedLink);
+  if (isLocked(lockedLink.child, transaction.clock.now())) await grantConsent(transaction, lockedLink, guardian);
+}
+
+/** For a link that was e-mailed to a new guardian. */
+async function acceptInvitation(transaction: ServerContext, lockedLink: LockedLink): Promise<void> {
+  const {child} = lockedLink;
+  const guardian = await saveGuardianship(transaction, lockedLink);
+  if (isLocked(child, transaction.clock.now())) return grantConsent(transaction, lockedLink, guardian);
+  const text = `${guardian.name} is now ${getFirstName(child.name)}’s guardian.`;
+  await sendFamilyNotice(transaction, child.id, {type: 'guardian_linked', title: 'Guardian added', text});
 }
 
 /** Call it only after the link's card check has passed. A link that the child sent waits for an existing guardian's approval. */
@@ -89,7 +105,8 @@ export const completeLink = (context: ServerContext, {linkId}: {linkId: string})
     await transaction.db.delete(guardianLinks).where(eq(guardianLinks.id, linkId));
     return;
   }
-  if (link.senderId !== child.id || (await listGuardians(transaction, child.id)).length === 0) return acceptLink(transaction, lockedLink);
+  if (link.kind === 'own_consent') return acceptCardCheck(transaction, lockedLink);
+  if (link.senderId !== child.id || (await listGuardians(transaction, child.id)).length === 0) return acceptInvitation(transaction, lockedLink);
 
   await transaction.db.update(guardianLinks).set({status: 'awaiting_approval', expiresAt: getLinkExpiry(transaction)}).where(eq(guardianLinks.id, linkId));
   const text = `${getFirstName(child.name)} invited ${link.adultName} to be a guardian. Nothing changes unless a current guardian approves.`;
@@ -101,5 +118,5 @@ export const approveLink = (context: ServerContext, guardianId: string, linkId: 
   await requireChild(transaction, guardianId, lockedLink.child.id);
   const refusal = await findLinkRefusal(transaction, lockedLink.link, lockedLink.account);
   if (refusal) throw new RequestError('conflict', refusal);
-  await acceptLink(transaction, lockedLink);
+  await acceptInvitation(transaction, lockedLink);
 });
