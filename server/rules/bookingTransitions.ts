@@ -154,7 +154,7 @@ const transitionTable = {
   admin_refund: {from: PAID, getRefundCents: getRefundableCents},
   admin_release: {from: PAID, getChanges: () => ({problemStatus: 'released'})},
   // An operator refunded on the processor's own dashboard.
-  external_refund: {from: [...PAID, 'cancelled']},
+  external_refund: {from: REFUNDABLE},
 
   // A refund that did not reach the card
   refund_failed: {from: REFUNDABLE},

@@ -102,6 +102,15 @@ test.each([
   expect(await listLedger(booking)).toEqual(['hold 9000', 'capture 9000', 'refund 9000']);
 });
 
+test('a hold that was captured and refunded on the dashboard is not refunded again when its request is declined', async () => {
+  const booking = await scenario.requestBooking();
+  Object.assign(scenario.listIntents()[0], {status: 'succeeded', amount_received: 9000});
+  refundOnDashboard(9000);
+  await scenario.performAction(scenario.trainer, booking, 'decline', NO_EXPLANATION);
+  await deliverWebhooks();
+  expect((await scenario.getBooking(booking)).receipt).toMatchObject({refundCents: 9000, isRefundPending: false});
+});
+
 test('a dispute is mailed to support', async () => {
   emitEvent(stack.processor.state, 'charge.dispute.created', {payment_intent: 'pi_1'});
   await deliverWebhooks();
