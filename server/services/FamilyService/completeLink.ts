@@ -13,6 +13,7 @@ import {upsertIdentity} from '#server/services/AuthService/sessions';
 import {defineJobType} from '#server/services/JobService/jobQueue';
 import {createUser} from '#server/services/UserService/createUser';
 import {findUserByEmail} from '#server/services/UserService/findUserByEmail';
+import {getUser} from '#server/services/UserService/getAccount';
 import {lockUser} from '#server/services/UserService/lockUser';
 import {type Child, listChildren, listGuardians, lockChild, requireChild} from './familyMembers';
 import {findLink, getLinkExpiry} from './linkRecords';
@@ -30,6 +31,8 @@ export const completeLinkJob = defineJobType('complete_guardian_link', z.object(
 export async function findLinkRefusal(context: ServerContext, link: GuardianLinkRow, account: UserRow | undefined): Promise<string | undefined> {
   const guardians = await listGuardians(context, link.childId);
   if (guardians.some(({id}) => id === account?.id)) return undefined;
+  const child = await getUser(context, link.childId);
+  if (child.authId && !isMinor(child, context.clock.now())) return 'Adults don’t have guardians on Repside';
   if (guardians.length >= MAX_GUARDIANS_PER_CHILD) return `An athlete can have at most ${MAX_GUARDIANS_PER_CHILD} guardians`;
   if (!account) return undefined;
   if (account.deletedAt) return 'The account with this address was deleted. The link has to go to another address.';

@@ -1,8 +1,10 @@
-import {MINUTE_MS} from '@repside/contract/time';
+import {DAY_MS, MINUTE_MS} from '@repside/contract/time';
 import {expect, test} from 'vitest';
 import {createAccount, createManagedChild, linkGuardian} from '#dev/factories/createAccount';
 import {setUpStack} from '#test/server/support/setUpStack';
-import {acceptLink, createChildAccount, generateEmail, giveOwnConsent, listChildIds, sendLink, signInByEmail} from './familyActions';
+import {
+  acceptLink, answerLink, createChildAccount, generateEmail, giveOwnConsent, listChildIds, sendLink, signInByEmail, startCardCheck, submitCardPage,
+} from './familyActions';
 
 const stack = setUpStack();
 
@@ -157,4 +159,14 @@ test('when both guardians of a 9-year-old step down at once, one remains', async
   const {first, second, child} = await createTwoGuardianFamily();
   const responses = await Promise.all([first, second].map((guardian) => stack.sendRequest(guardian, 'DELETE', `/children/${child.id}/guardians/${guardian.id}`)));
   expect(responses.map(({status}) => status).sort()).toEqual([204, 403]);
+});
+
+test('a teenager’s link makes no guardian once they have turned 18', async () => {
+  const [parent, teen] = [await createParent(), await createAccount(stack, {birthDate: '2009-03-02'})];
+  const linkUrl = await sendLink(stack, teen, parent.email);
+  await answerLink(stack, linkUrl, teen);
+  await submitCardPage(await startCardCheck(stack, linkUrl));
+  await stack.advanceClock(DAY_MS);
+  await stack.sendRequest(null, 'POST', `${linkUrl}/finish`);
+  expect(await listChildIds(stack, parent)).toEqual([]);
 });
