@@ -16,3 +16,6 @@ create index ledger_entries_refunds on ledger_entries (created_at) where kind in
 
 alter table bookings add column owed_refund_cents integer not null default 0 check (owed_refund_cents >= 0);
 create index bookings_owed_refunds on bookings (start_at, id) where owed_refund_cents > 0;
+
+-- For downloading and erasing what a user wrote.
+create index booking_events_actor on booking_events (actor_id) where actor_id is not null;

@@ -34,8 +34,7 @@ async function exportData({db, clock}: ServerContext, userId: string): Promise<R
     return [{...shared, locationName, athlete: formatAthleteForTrainer(people), earningsCents: booking.earningsCents}];
   });
   const events = await db.select(pick(getTableColumns(bookingEvents), ['bookingId', 'transition', 'reason', 'createdAt'])).from(bookingEvents)
-    .innerJoin(bookings, eq(bookings.id, bookingEvents.bookingId))
-    .where(and(buildParticipantCondition(userId), eq(bookingEvents.actorId, userId)))
+    .where(eq(bookingEvents.actorId, userId))
     .orderBy(bookingEvents.id);
   return {bookings: exportedBookings, bookingActions: events};
 }
@@ -63,6 +62,8 @@ async function eraseData({db}: ServerContext, userId: string): Promise<void> {
   await db.update(bookings).set({cardId: null, cardLabel: null}).where(eq(bookings.bookedById, userId));
   await db.update(bookingEvents).set({reason: null})
     .where(inArray(bookingEvents.bookingId, db.select({id: bookings.id}).from(bookings).where(buildParticipantCondition(userId))));
+  // A guardian can also write on a booking that someone else paid for.
+  await db.update(bookingEvents).set({reason: null}).where(eq(bookingEvents.actorId, userId));
 }
 
 export const bookingAccountData: AccountDataHandler = {

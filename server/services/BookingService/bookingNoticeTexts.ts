@@ -17,6 +17,8 @@ export interface NoticeLabels {
   /** A sentence that starts with a space, or an empty string when the full refund has ended. */
   refundHint: string;
   supportEmail: string;
+  /** Appended to the notice's text. */
+  reason: string | null;
 }
 
 type NoticeText = [title: string, text: string];

@@ -39,7 +39,7 @@ async function buildLabels({db, clock, settings}: ServerContext, booking: Bookin
   }).from(athletes).innerJoin(trainers, eq(trainers.id, booking.trainerId)).where(eq(athletes.id, booking.athleteId)));
   const refundDeadline = getFullRefundDeadline(booking);
 
-  function buildSideLabels(athlete: string, readerTimeZone: string): NoticeLabels {
+  function buildSideLabels(athlete: string, readerTimeZone: string, reason: string | null): NoticeLabels {
     const formatTime = (instant: Date): string => formatInstant(instant, 'dayTime', booking.timeZone, readerTimeZone);
     return {
       athlete,
@@ -54,11 +54,13 @@ async function buildLabels({db, clock, settings}: ServerContext, booking: Bookin
       earnings: formatMoney(booking.earningsCents),
       refundHint: now < refundDeadline ? ` You can cancel with a full refund until ${formatTime(refundDeadline)}.` : '',
       supportEmail: settings.SUPPORT_EMAIL,
+      reason,
     };
   }
   return {
-    family: buildSideLabels(people.isAthleteVisible ? getFirstName(people.athleteName) : people.athleteName, people.athleteTimeZone),
-    trainer: buildSideLabels(formatAthleteForTrainer(people), booking.timeZone),
+    family: buildSideLabels(people.isAthleteVisible ? getFirstName(people.athleteName) : people.athleteName, people.athleteTimeZone, event.reason),
+    // A reason can be free text that names the athlete.
+    trainer: buildSideLabels(formatAthleteForTrainer(people), booking.timeZone, people.isAthleteVisible ? event.reason : null),
   };
 }
 
@@ -75,13 +77,14 @@ export async function sendBookingNotices(transaction: ServerContext, booking: Bo
       continue;
     }
     const [title, text] = notice;
+    const {reason} = labels[side];
     await sendNotice(transaction, {
       userIds: listSideIds(booking, side),
       category,
       type: `booking_${event.transition}`,
       refId: booking.id,
       title,
-      text: event.reason ? `${text} Reason: ${event.reason}` : text,
+      text: reason ? `${text} Reason: ${reason}` : text,
       path: category === 'payouts' ? '/payouts' : `/bookings/${booking.id}`,
     });
   }

@@ -57,12 +57,19 @@ async function applyAction(transaction: ServerContext, viewer: Viewer, participa
   return 'applied';
 }
 
+/** Approving makes `viewer` the payer. Their access is read again under their calendar's lock, which their removal or deletion also takes. */
+async function lockApprover(transaction: ServerContext, viewer: Viewer, bookingId: string): Promise<Participant> {
+  await lockCalendars(transaction, [viewer.id]);
+  return (await requireBookingAccess(transaction, viewer, bookingId)).participant;
+}
+
 /** Applies the transition that `action` means for `viewer`, then attempts its payments. A double tap succeeds and changes nothing more. */
 export async function performAction(context: ServerContext, viewer: Viewer, request: ActionRequest): Promise<ActionResult> {
   const {booking, participant} = await requireBookingAccess(context, viewer, request.bookingId);
   const result = await runTransaction(context, async (transaction) => {
     if (request.action === 'accept_move') await lockCalendars(transaction, [booking.trainerId, booking.athleteId]);
-    return applyAction(transaction, viewer, participant, request);
+    const currentParticipant = request.action === 'approve' ? await lockApprover(transaction, viewer, booking.id) : participant;
+    return applyAction(transaction, viewer, currentParticipant, request);
   });
   await settlePayments(context, booking.id);
   if (result instanceof RequestError) throw result;
