@@ -37,7 +37,9 @@ export async function startLocalStack(options: LocalStackOptions): Promise<Local
   await mkdir(dataDirectory, {recursive: true});
   const clock = new AdjustableClock(options.frozenAt);
   const mail = new MailServer();
-  const processor = new LocalProcessor(path.join(dataDirectory, 'processor.json'));
+  // A stack without a worker does nothing in the background: its owner runs the jobs and delivers the events.
+  const hasWorker = environment?.PROCESS_ROLE !== 'api';
+  const processor = new LocalProcessor(path.join(dataDirectory, 'processor.json'), {savesInBackground: hasWorker});
   const [smtpPort, processorPort] = await Promise.all([mail.start(), processor.start(options.processorPort ?? 0)]);
 
   const databaseUrl = buildDatabaseUrl(databaseName);
@@ -51,8 +53,7 @@ export async function startLocalStack(options: LocalStackOptions): Promise<Local
 
   const secrets = {platform: settings.CARD_PROCESSOR_WEBHOOK_SECRET, accounts: settings.CARD_PROCESSOR_ACCOUNT_WEBHOOK_SECRET};
   processor.webhooks.target = {origin: `http://${LOOPBACK_HOST}:${port}`, secrets};
-  // A stack without a worker does nothing in the background: its owner runs the jobs and delivers the events.
-  if (settings.PROCESS_ROLE !== 'api') processor.webhooks.startDelivery();
+  if (hasWorker) processor.webhooks.startDelivery();
 
   return {
     server,

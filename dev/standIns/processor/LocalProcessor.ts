@@ -43,7 +43,8 @@ export class LocalProcessor {
   private readonly stopController = new AbortController();
   private readonly scheduleSave = debounce(() => this.saveState(), SAVE_DELAY_MS, {signal: this.stopController.signal});
 
-  constructor(private readonly stateFile: string) {
+  /** The state is saved by `stop` and, with `savesInBackground`, soon after each request. A save blocks the event loop in proportion to the state's size. */
+  constructor(private readonly stateFile: string, private readonly options: {savesInBackground: boolean}) {
     this.state = {...createEmptyState(), ...(existsSync(stateFile) && JSON.parse(readFileSync(stateFile, 'utf8')))};
     this.webhooks = new WebhookSender(this.state);
   }
@@ -93,7 +94,7 @@ export class LocalProcessor {
       if (this.hasFault(request, 'fail_before')) throw new ProcessorError(500, INTERNAL_ERROR);
     });
     app.addHook('onSend', async (request) => {
-      this.scheduleSave();
+      if (this.options.savesInBackground) this.scheduleSave();
       if (this.hasFault(request, 'lose_reply')) request.socket.destroy();
     });
   }
