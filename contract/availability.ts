@@ -10,17 +10,25 @@ export const MAX_SLOT_DAY_COUNT = MAX_LEAD_DAYS + 1;
 
 interface StartsOnDate<Instant> {
   date: string;
+  /** In ascending order. */
   starts: Instant[];
 }
+
+const getEpochMs = (instant: Date | string): number => (typeof instant === 'string' ? Date.parse(instant) : instant.getTime());
 
 /** `days` without the starts at which a `minutes`-long session would overlap one of the athlete's `sessions`. */
 export function omitOverlappingStarts<Instant extends Date | string>(
   days: StartsOnDate<Instant>[], minutes: number, sessions: {startAt: Instant; endAt: Instant}[],
 ): StartsOnDate<Instant>[] {
-  const intervals = sessions.map(({startAt, endAt}) => ({start: new Date(startAt).getTime(), end: new Date(endAt).getTime()}));
-  const isFree = (startAt: Instant): boolean => {
-    const start = new Date(startAt).getTime();
-    return intervals.every((interval) => interval.end <= start || start + minutes * MINUTE_MS <= interval.start);
-  };
-  return days.map(({date, starts}) => ({date, starts: starts.filter(isFree)}));
+  const durationMs = minutes * MINUTE_MS;
+  // A start is taken when it lies strictly inside one of these ranges.
+  const takenRanges = sessions.map(({startAt, endAt}) => ({from: getEpochMs(startAt) - durationMs, to: getEpochMs(endAt)}));
+  return days.map(({date, starts}) => {
+    const [firstStart, lastStart] = [starts[0], starts.at(-1)];
+    if (!firstStart || !lastStart) return {date, starts};
+    const [firstMs, lastMs] = [getEpochMs(firstStart), getEpochMs(lastStart)];
+    const dayRanges = takenRanges.filter(({from, to}) => from < lastMs && firstMs < to);
+    const isFree = (startMs: number): boolean => dayRanges.every(({from, to}) => startMs <= from || to <= startMs);
+    return {date, starts: starts.filter((start) => isFree(getEpochMs(start)))};
+  });
 }

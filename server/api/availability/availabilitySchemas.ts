@@ -1,7 +1,17 @@
+import {memoize} from 'es-toolkit';
 import {z} from 'zod';
 import {instantSchema} from '#server/api/commonSchemas';
 
-export const slotDaysSchema = z.array(z.object({date: z.string(), starts: z.array(instantSchema)}).meta({id: 'SlotDay'}));
+// Sessions start and end on the half hour, so the cache grows by only 48 entries a day.
+const formatSessionInstant = memoize((epochMs: number) => new Date(epochMs).toISOString());
+
+/** `instantSchema` for the start or end of a session. It caches the text, because one reply can hold over a thousand. */
+export const sessionInstantSchema = z.codec(instantSchema.in, instantSchema.out, {
+  decode: (text) => new Date(text),
+  encode: (date) => formatSessionInstant(date.getTime()),
+});
+
+export const slotDaysSchema = z.array(z.object({date: z.string(), starts: z.array(sessionInstantSchema)}).meta({id: 'SlotDay'}));
 
 export const locationSchema = z.object({
   id: z.string(),

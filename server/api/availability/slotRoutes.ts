@@ -4,13 +4,13 @@ import {SESSION_MINUTES} from '@repside/contract/money';
 import {ROLES} from '@repside/contract/roles';
 import {z} from 'zod';
 import {bookingAthleteSchema} from '#server/api/bookings/bookingSchemas';
-import {idParamsSchema, instantSchema} from '#server/api/commonSchemas';
+import {idParamsSchema} from '#server/api/commonSchemas';
 import {defineRoute, type Route} from '#server/api/defineRoute';
 import {trainerSummarySchema} from '#server/api/trainers/trainerSchemas';
 import {listMoveSlots} from '#server/services/AvailabilityService/listMoveSlots';
 import {listSlotDays} from '#server/services/AvailabilityService/openSlots';
 import {getBookingForm} from '#server/services/BookingService/getBookingForm';
-import {locationSchema, slotDaysSchema} from './availabilitySchemas';
+import {locationSchema, sessionInstantSchema, slotDaysSchema} from './availabilitySchemas';
 
 const slotQuerySchema = z.object({
   minutes: z.coerce.number().pipe(z.literal(SESSION_MINUTES)),
@@ -24,7 +24,7 @@ const bookingFormSchema = z.object({
     .extend({city: z.string(), travelRadiusMi: z.number()}),
   athletes: z.array(bookingAthleteSchema),
   locations: z.array(locationSchema),
-  otherSessions: z.array(z.object({athleteId: z.string(), startAt: instantSchema, endAt: instantSchema})),
+  otherSessions: z.array(z.object({athleteId: z.string(), startAt: sessionInstantSchema, endAt: sessionInstantSchema})),
 }).meta({id: 'BookingForm'});
 
 export const slotRoutes: Route[] = [

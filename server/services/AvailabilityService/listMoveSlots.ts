@@ -14,8 +14,8 @@ export async function listMoveSlots(context: ServerContext, viewer: Viewer, book
   const {trainerId, athleteId, minutes, facilityId, startAt} = booking;
   const [days, sessions] = await Promise.all([
     listSlotDays(context, {trainerId, minutes, facilityId, ignoreBookingId: bookingId, dayCount}),
-    isInAthleteHousehold(booking, viewer, participant) ? listAthleteSessions(context, [athleteId]) : [],
+    isInAthleteHousehold(booking, viewer, participant) ? listAthleteSessions(context, [athleteId], {ignoreBookingId: bookingId}) : [],
   ]);
-  return omitOverlappingStarts(days, minutes, sessions.filter(({id}) => id !== booking.id))
+  return omitOverlappingStarts(days, minutes, sessions)
     .map(({date, starts}) => ({date, starts: starts.filter((start) => start.getTime() !== startAt.getTime())}));
 }

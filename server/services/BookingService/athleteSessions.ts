@@ -1,22 +1,28 @@
 import {and, eq, gt, lt, sql} from 'drizzle-orm';
-import {pick} from 'es-toolkit';
-import {cacheStatement} from '#server/db/queries';
+import {cacheStatement, getOnlyRow} from '#server/db/queries';
 import {type BookingRow, bookings} from '#server/db/schema/bookings';
 import {getEndAt} from '#server/rules/bookingDeadlines';
 import {type ServerContext} from '#server/ServerContext';
 
-const SESSION_KEYS = ['id', 'athleteId', 'trainerId', 'startAt', 'endAt'] as const;
-
-export type AthleteSession = Pick<BookingRow, (typeof SESSION_KEYS)[number]>;
+export type AthleteSession = Pick<BookingRow, 'athleteId' | 'startAt' | 'endAt'>;
 type AthleteSlot = Pick<BookingRow, 'athleteId' | 'startAt' | 'minutes'>;
+type SessionExclusion = {ignoreTrainerId: string} | {ignoreBookingId: string};
 
-const getSessionsStatement = cacheStatement((db) => db.select(pick(bookings, SESSION_KEYS)).from(bookings)
-  .where(and(sql`${bookings.athleteId} = any(${sql.placeholder('athleteIds')}::uuid[])`, bookings.isLive))
-  .orderBy(bookings.startAt)
+// One JSON value is decoded faster than a row for each session.
+const SESSION_TUPLES = sql<[athleteId: string, startMs: number, endMs: number][]>`coalesce(json_agg(
+  json_build_array(athlete_id, (date_part('epoch', start_at) * 1000)::bigint, (date_part('epoch', end_at) * 1000)::bigint) order by start_at), '[]')`;
+
+// The subquery hides the array's length, so that PostgreSQL reuses one plan.
+const getSessionsStatement = cacheStatement((db) => db.select({sessions: SESSION_TUPLES}).from(bookings)
+  .where(sql`athlete_id = any((select ${sql.placeholder('athleteIds')}::uuid[])::uuid[]) and is_live
+    and trainer_id is distinct from ${sql.placeholder('ignoreTrainerId')} and id is distinct from ${sql.placeholder('ignoreBookingId')}`)
   .prepare('list_athlete_sessions'));
 
-/** The athletes' live bookings with any trainer, soonest first. Only an athlete's own household may see them. */
-export const listAthleteSessions = ({db}: ServerContext, athleteIds: string[]): Promise<AthleteSession[]> => getSessionsStatement(db).execute({athleteIds});
+/** The athletes' live bookings other than those of `exclusion`, soonest first. Only an athlete's own household may see them. */
+export async function listAthleteSessions({db}: ServerContext, athleteIds: string[], exclusion: SessionExclusion): Promise<AthleteSession[]> {
+  const {sessions} = getOnlyRow(await getSessionsStatement(db).execute({athleteIds, ignoreTrainerId: null, ignoreBookingId: null, ...exclusion}));
+  return sessions.map(([athleteId, startMs, endMs]) => ({athleteId, startAt: new Date(startMs), endAt: new Date(endMs)}));
+}
 
 export const listAthleteOverlaps = ({db}: ServerContext, slot: AthleteSlot): Promise<BookingRow[]> =>
   db.select().from(bookings)

@@ -20,6 +20,6 @@ export async function getBookingForm(context: ServerContext, viewer: Viewer, tra
     listBookingAthletes(context, viewer),
     listTrainingLocations(context, trainerId),
   ]);
-  const sessions = await listAthleteSessions(context, athletes.map(({id}) => id));
-  return {trainer, athletes, locations, otherSessions: sessions.filter((session) => session.trainerId !== trainer.id)};
+  const otherSessions = await listAthleteSessions(context, athletes.map(({id}) => id), {ignoreTrainerId: trainer.id});
+  return {trainer, athletes, locations, otherSessions};
 }
