@@ -1,8 +1,11 @@
+import {deliverEventReminders, deliverEventRemindersJob} from '#server/services/TeamEventService/eventReminders';
 import {eraseExpiredInvitations} from '#server/services/TeamService/invitationExpiry';
-import {deliverTeamChange, publishTeamChangeJob} from '#server/services/TeamService/teamNotices';
+import {deliverTeamChange, deliverTeamNotices, deliverTeamNoticesJob, publishTeamChangeJob} from '#server/services/TeamService/teamNotices';
 import {handleJob, type JobHandler, scheduleJob} from './JobHandler';
 
 export const teamJobs: JobHandler[] = [
+  handleJob(deliverTeamNoticesJob, deliverTeamNotices),
+  handleJob(deliverEventRemindersJob, deliverEventReminders),
   handleJob(publishTeamChangeJob, deliverTeamChange),
   scheduleJob('erase_expired_team_invitations', '20 * * * *', eraseExpiredInvitations),
 ];

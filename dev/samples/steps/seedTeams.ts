@@ -6,6 +6,7 @@ import {createSampleRoster} from '#dev/samples/teams/createSampleRoster';
 import {seedHawks} from '#dev/samples/teams/seedHawks';
 import {createEvent} from '#server/services/TeamEventService/eventChanges';
 import {postAnnouncement} from '#server/services/TeamService/announcements';
+import {deliverTeamNotices} from '#server/services/TeamService/teamNotices';
 
 /** Gives the sample coach three teams. The sample athlete plays on one, and the sample parent's children on the other two. */
 export async function seedTeams(world: SampleWorld): Promise<void> {
@@ -31,4 +32,6 @@ export async function seedTeams(world: SampleWorld): Promise<void> {
   await addEvent(blaze, {...blazeVenue, ...buildWeeklyDates(4), startTime: '17:00', endTime: '18:15'});
   // Overlaps the Hawks' game, so that the agenda shows a clash.
   await addEvent(blaze, {...blazeVenue, title: 'Serving clinic', startTime: '10:00', endTime: '11:30'});
+
+  for (const {id} of [elite, blaze]) await deliverTeamNotices(stack.context, {teamId: id});
 }

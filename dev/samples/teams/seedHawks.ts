@@ -10,6 +10,7 @@ import {answerEvent} from '#server/services/TeamEventService/eventResponses';
 import {postAnnouncement} from '#server/services/TeamService/announcements';
 import {joinTeam} from '#server/services/TeamService/joinTeam';
 import {invitePlayer} from '#server/services/TeamService/playerInvitations';
+import {deliverTeamNotices} from '#server/services/TeamService/teamNotices';
 import {createSampleFamily, createSampleRoster} from './createSampleRoster';
 
 const PHOENIX_VENUE = {timeZone: 'America/Phoenix', locationName: 'Phoenix Arena', locationAddress: '400 Sample Ave, Phoenix, AZ'} as const;
@@ -60,6 +61,7 @@ export async function seedHawks(world: SampleWorld): Promise<void> {
   const pinned = await postAnnouncement(context, coach, team.id, {text: pinnedText, isPinned: true});
   await context.db.insert(teamAnnouncementReads).values(members.slice(0, 9).map(({id}) => ({announcementId: pinned.id, memberId: id, readAt: now})));
   await postAnnouncement(context, assistant, team.id, {text: 'Great energy at practice. Homework: 50 free throws before the next game.', isPinned: false});
+  await deliverTeamNotices(context, {teamId: team.id});
 
   const overAgeFamily = await createSampleFamily(world, 15);
   const overAgeMember = await addTeamPlayer(stack, team, overAgeFamily.child, {jerseyNumber: '44', position: 'Center'});

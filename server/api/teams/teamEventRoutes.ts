@@ -6,7 +6,8 @@ import {createCursorSchema, createPageSchema, idParamsSchema} from '#server/api/
 import {defineRoute, type Route} from '#server/api/defineRoute';
 import {cancelEvent, createEvent, deleteEvent, restoreEvent, updateEvent} from '#server/services/TeamEventService/eventChanges';
 import {getEventDetail, listEventPlayers} from '#server/services/TeamEventService/eventDetail';
-import {answerEvent, recordAttendance, remindUnanswered} from '#server/services/TeamEventService/eventResponses';
+import {remindUnanswered} from '#server/services/TeamEventService/eventReminders';
+import {answerEvent, recordAttendance} from '#server/services/TeamEventService/eventResponses';
 import {listEventPage} from '#server/services/TeamEventService/eventViews';
 import {listTeamVenues} from '#server/services/TeamEventService/teamVenues';
 import {personSchema, playerCursorSchema, teamEventSchema} from './teamSchemas';

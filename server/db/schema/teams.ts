@@ -79,6 +79,8 @@ export const teamEvents = pgTable('team_events', {
   maybeCount: integer().notNull().default(0),
   outCount: integer().notNull().default(0),
   remindedAt: timestamptz(),
+  /** True from a coach's request for reminders until a job has sent them. */
+  isReminderPending: boolean().notNull().default(false),
   cancelledAt: timestamptz(),
 });
 export type TeamEventRow = typeof teamEvents.$inferSelect;
@@ -109,6 +111,19 @@ export const teamAnnouncementReads = pgTable('team_announcement_reads', {
   announcementId: uuid().notNull(),
   memberId: uuid().notNull(),
   readAt: timestamptz().notNull(),
+});
+
+/** A notice to a whole team that a job has yet to deliver. */
+export const pendingTeamNotices = pgTable('pending_team_notices', {
+  id: bigint({mode: 'number'}).primaryKey().generatedAlwaysAsIdentity(),
+  teamId: uuid().notNull(),
+  /** The user who made the change, and is not notified. */
+  actorId: uuid().notNull(),
+  type: text().notNull(),
+  refId: uuid().notNull(),
+  title: text().notNull(),
+  text: text().notNull(),
+  path: text().notNull(),
 });
 
 export const teamTrainers = pgTable('team_trainers', {

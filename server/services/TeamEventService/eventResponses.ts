@@ -1,4 +1,3 @@
-import {getFirstName} from '@repside/contract/people';
 import {type RsvpAnswer} from '@repside/contract/teamEvents';
 import {addHours} from 'date-fns/addHours';
 import {and, eq, gt, inArray, or, sql} from 'drizzle-orm';
@@ -9,14 +8,12 @@ import {RequestError, requireRecord} from '#server/RequestError';
 import {type ServerContext} from '#server/ServerContext';
 import {type Viewer} from '#server/services/AuthService/sessions';
 import {consumeRateLimit, type RateLimit} from '#server/services/RateLimitService/rateLimits';
-import {findLoneMinorMember} from '#server/services/TeamService/loneMinors';
 import {listAcceptedPlayers} from '#server/services/TeamService/teamAccess';
-import {notifyStaff, publishTeamChange, sendTeamNotices} from '#server/services/TeamService/teamNotices';
+import {notifyStaff, publishTeamChange} from '#server/services/TeamService/teamNotices';
 import {buildEventMessage, runEventTransaction} from './eventTransaction';
 
 const ANSWER_LIMIT: RateLimit = {name: 'team-event-answer', maxCount: 300, windowMinutes: 60};
 const ATTENDANCE_LEAD_HOURS = 4;
-const REMINDER_INTERVAL_HOURS = 1;
 const RESPONSE_KEY = [teamEventResponses.eventId, teamEventResponses.memberId];
 
 interface Rsvp {
@@ -33,13 +30,13 @@ type PlayerAnswer = {memberId: string; userId: string; name: string; answer: Rsv
 
 export const isAttendanceOpen = (event: TeamEventRow, now: Date): boolean => !event.cancelledAt && event.startAt <= addHours(now, ATTENDANCE_LEAD_HOURS);
 
-function assertEventOpen(event: TeamEventRow, now: Date): void {
+export function assertEventOpen(event: TeamEventRow, now: Date): void {
   if (event.cancelledAt) throw new RequestError('conflict', 'This event was cancelled');
   if (event.endAt <= now) throw new RequestError('conflict', 'This event is over');
 }
 
 /** The team's accepted players, or those of them in `memberIds`, with their answers to `event`. */
-function listPlayerAnswers({db}: ServerContext, event: TeamEventRow, memberIds?: string[]): Promise<PlayerAnswer[]> {
+export function listPlayerAnswers({db}: ServerContext, event: TeamEventRow, memberIds?: string[]): Promise<PlayerAnswer[]> {
   return db.select({memberId: teamMembers.id, userId: users.id, name: users.name, answer: teamEventResponses.answer}).from(teamMembers)
     .innerJoin(users, eq(users.id, teamMembers.userId))
     .leftJoin(teamEventResponses, and(eq(teamEventResponses.memberId, teamMembers.id), eq(teamEventResponses.eventId, event.id)))
@@ -67,34 +64,14 @@ export async function answerEvent(context: ServerContext, viewer: Viewer, eventI
   });
 }
 
-export function remindUnanswered(context: ServerContext, viewer: Viewer, eventId: string): Promise<{remindedCount: number}> {
-  return runEventTransaction(context, {viewer, eventId}, async (transaction, team, event) => {
-    const now = transaction.clock.now();
-    assertEventOpen(event, now);
-    if (event.remindedAt && addHours(event.remindedAt, REMINDER_INTERVAL_HOURS) > now) {
-      throw new RequestError('rate_limited', 'They were reminded less than an hour ago');
-    }
-    const loneMinor = team.playerCount === 1 && await findLoneMinorMember(transaction, team.id, ['accepted']);
-    if (loneMinor) throw new RequestError('conflict', `${getFirstName(loneMinor.name)} can’t see events until a parent, another player or an assistant joins`);
-    const players = (await listPlayerAnswers(transaction, event)).filter(({answer}) => !answer);
-    await sendTeamNotices(transaction, team.id, players.map(({userId, name}) => ({
-      ...buildEventMessage(team, event, 'Please answer', `Is ${getFirstName(name)} going?`),
-      type: 'team_event_reminder',
-      refId: userId,
-      userIds: [userId],
-    })));
-    await transaction.db.update(teamEvents).set({remindedAt: now}).where(eq(teamEvents.id, eventId));
-    return {remindedCount: players.length};
-  });
-}
-
 /** Entries for players who are no longer on the team are ignored. */
 export function recordAttendance(context: ServerContext, viewer: Viewer, eventId: string, entries: AttendanceEntry[]): Promise<void> {
   return runEventTransaction(context, {viewer, eventId}, async (transaction, team, event) => {
     if (!isAttendanceOpen(event, transaction.clock.now())) {
       throw new RequestError('conflict', event.cancelledAt ? 'This event was cancelled' : `Attendance opens ${ATTENDANCE_LEAD_HOURS} hours before the start`);
     }
-    const memberIds = new Set((await listPlayerAnswers(transaction, event)).map(({memberId}) => memberId));
+    const players = await listPlayerAnswers(transaction, event, entries.map(({memberId}) => memberId));
+    const memberIds = new Set(players.map(({memberId}) => memberId));
     const rows = uniqBy(entries, ({memberId}) => memberId).filter(({memberId}) => memberIds.has(memberId)).map((entry) => ({...entry, eventId}));
     if (rows.length === 0) return;
     await transaction.db.insert(teamEventResponses).values(rows).onConflictDoUpdate({target: RESPONSE_KEY, set: {isPresent: sql`excluded.is_present`}});

@@ -50,6 +50,8 @@ const VIEW_COLUMNS = {
     where event_id = team_events.id and member_id = any((select ${sql.placeholder('memberIds')}::uuid[])::uuid[]))`,
 };
 
+export const countUnanswered = (event: TeamEventRow, team: TeamAccess): number => team.playerCount - event.goingCount - event.maybeCount - event.outCount;
+
 type EventLoader = (context: ServerContext, teams: TeamAccess[], parameters: Record<string, unknown>) => Promise<EventView[]>;
 
 /** Returns a function that loads the events matching `condition`, as seen by the viewer of `teams`. Events of other teams are dropped. */
@@ -66,7 +68,7 @@ function createEventLoader(statementName: string, condition: SQL, {limit, isDesc
       ...row,
       isCancelled: row.cancelledAt !== null,
       isOpen: !row.cancelledAt && !team.archivedAt && row.endAt > now,
-      counts: {going: row.goingCount, maybe: row.maybeCount, out: row.outCount, noReply: team.playerCount - row.goingCount - row.maybeCount - row.outCount},
+      counts: {going: row.goingCount, maybe: row.maybeCount, out: row.outCount, noReply: countUnanswered(row, team)},
       householdAnswers: listAcceptedPlayers(team).map((player) => ({...player, age: getAge(player, now), answer: row.answers?.[player.memberId] ?? null})),
     })));
   };

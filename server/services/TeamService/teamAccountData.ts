@@ -2,8 +2,8 @@ import {and, eq, inArray, isNull, type Placeholder, type SQL, sql} from 'drizzle
 import {cacheStatement} from '#server/db/queries';
 import {activities, identities, users} from '#server/db/schema/accounts';
 import {
-  calendarFeeds, teamAnnouncementReads, teamAnnouncements, teamEventResponses, teamEvents, teamMembers, type TeamRow, teams, teamStaff,
-  teamStaffInvitations, teamTrainers,
+  calendarFeeds, pendingTeamNotices, teamAnnouncementReads, teamAnnouncements, teamEventResponses, teamEvents, teamMembers, type TeamRow, teams,
+  teamStaff, teamStaffInvitations, teamTrainers,
 } from '#server/db/schema/teams';
 import {runTransaction, type ServerContext} from '#server/ServerContext';
 import {type AccountDataHandler} from '#server/services/AccountService/AccountDataHandler';
@@ -66,7 +66,10 @@ async function removeUserFromTeams(transaction: ServerContext, userId: string): 
   await db.delete(teamTrainers).where(eq(teamTrainers.trainerId, userId));
   await db.delete(calendarFeeds).where(eq(calendarFeeds.userId, userId));
   // A team notice that names a person has their id as its `refId`.
-  await db.delete(activities).where(and(eq(activities.category, 'teams'), inArray(activities.refId, [userId, ...announcements.map(({id}) => id)])));
+  const refIds = [userId, ...announcements.map(({id}) => id)];
+  // Pending notices go first: this waits for a delivery in progress, whose activities the next statement then sees.
+  await db.delete(pendingTeamNotices).where(inArray(pendingTeamNotices.refId, refIds));
+  await db.delete(activities).where(and(eq(activities.category, 'teams'), inArray(activities.refId, refIds)));
 
   const emails = db.select({email: identities.email}).from(identities).innerJoin(users, eq(users.authId, identities.id)).where(eq(users.id, userId));
   await db.delete(teamStaffInvitations).where(inArray(teamStaffInvitations.email, emails));

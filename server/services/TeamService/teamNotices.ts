@@ -1,15 +1,17 @@
 import {and, eq, sql} from 'drizzle-orm';
-import {compact, difference} from 'es-toolkit';
+import {compact, difference, sortBy, without} from 'es-toolkit';
 import {z} from 'zod';
-import {teamMembers, teamStaff} from '#server/db/schema/teams';
-import {type ServerContext} from '#server/ServerContext';
+import {pendingTeamNotices, teamMembers, teamStaff} from '#server/db/schema/teams';
+import {runTransaction, type ServerContext} from '#server/ServerContext';
 import {defineJobType, enqueueJob} from '#server/services/JobService/jobQueue';
 import {type Notice, sendNotice, sendNotices} from '#server/services/NoticeService/sendNotice';
 import {publishChange} from '#server/services/RealtimeService/publishEvents';
 import {listLoneMinors} from './loneMinors';
+import {lockTeam} from './teamAccess';
 
 type TeamNotice = Omit<Notice, 'userIds' | 'category'>;
 
+export const deliverTeamNoticesJob = defineJobType('deliver_team_notices', z.object({teamId: z.uuid()}));
 export const publishTeamChangeJob = defineJobType('publish_team_change', z.object({teamId: z.uuid()}));
 
 export const buildTeamPath = (teamId: string, section?: 'roster' | 'events' | 'news'): string => `/teams/${teamId}${section ? `?section=${section}` : ''}`;
@@ -35,13 +37,28 @@ export async function notifyStaff(transaction: ServerContext, teamId: string, ac
   await sendNotice(transaction, {...notice, category: 'teams', userIds: (await listStaffIds(transaction, teamId)).filter((id) => id !== actorId)});
 }
 
-/** Notifies accepted players, their guardians and the coaches other than `actorId`. */
-export async function notifyTeam(transaction: ServerContext, teamId: string, actorId: string, notice: TeamNotice): Promise<void> {
-  const players = await transaction.db.select({userId: teamMembers.userId}).from(teamMembers)
-    .where(and(eq(teamMembers.teamId, teamId), eq(teamMembers.status, 'accepted')));
-  const userIds = [...compact(players.map(({userId}) => userId)), ...await listStaffIds(transaction, teamId)];
-  await sendTeamNotices(transaction, teamId, [{...notice, userIds: userIds.filter((id) => id !== actorId)}]);
+async function listPlayerIds({db}: ServerContext, teamId: string): Promise<string[]> {
+  const rows = await db.select({userId: teamMembers.userId}).from(teamMembers).where(and(eq(teamMembers.teamId, teamId), eq(teamMembers.status, 'accepted')));
+  return compact(rows.map(({userId}) => userId));
 }
+
+/** Notifies accepted players, their guardians and the coaches other than `actorId`. A job does it, so the cost here is independent of the roster's size. */
+export async function notifyTeam(transaction: ServerContext, teamId: string, actorId: string, notice: TeamNotice): Promise<void> {
+  await transaction.db.insert(pendingTeamNotices).values({...notice, teamId, actorId});
+  await enqueueJob(transaction, deliverTeamNoticesJob, {teamId}, {isUrgent: true});
+}
+
+/**
+ * Sends the team's pending notices, oldest first, to those who are on the team now. The transaction that sends a notice also deletes it,
+ * so a repeated job sends nothing twice. The team's lock orders concurrent jobs, and excludes a concurrent removal.
+ */
+export const deliverTeamNotices = (context: ServerContext, {teamId}: {teamId: string}): Promise<void> => runTransaction(context, async (transaction) => {
+  await lockTeam(transaction, teamId);
+  const rows = await transaction.db.delete(pendingTeamNotices).where(eq(pendingTeamNotices.teamId, teamId)).returning();
+  if (rows.length === 0) return;
+  const userIds = [...await listPlayerIds(transaction, teamId), ...await listStaffIds(transaction, teamId)];
+  await sendTeamNotices(transaction, teamId, sortBy(rows, ['id']).map((row) => ({...row, userIds: without(userIds, row.actorId)})));
+});
 
 /** Makes the open apps of the team's coaches, players and guardians refetch, without a notice. A job does it, outside the team's lock. */
 export const publishTeamChange = (transaction: ServerContext, teamId: string): Promise<void> =>

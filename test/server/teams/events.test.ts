@@ -184,6 +184,7 @@ describe('answers', () => {
   });
 
   test('a reminder goes only to families who have not answered', async () => {
+    await stack.runDueJobs();
     const silentFamily = await addFamily(team);
     await answerEvent(event, 'going');
     await postAction(event, 'remind');

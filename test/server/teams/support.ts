@@ -25,6 +25,10 @@ export const createTeamHelpers = (stack) => ({
   listPlayers: async (team, user = team.coach) => (await stack.callApi(user, 'GET', `/teams/${team.id}/roster`)).items,
   listEventPlayers: async (event, user) => (await stack.callApi(user, 'GET', `/team-events/${event.id}/players`)).items,
   listEvents: async (team) => (await stack.callApi(team.coach, 'GET', `/teams/${team.id}/events`)).items,
-  listNoticeTitles: async (user) => (await stack.callApi(user, 'GET', '/activities')).items.map(({title}) => title),
+  /** Runs the due jobs first, because a job delivers the notices to a whole team. */
+  async listNoticeTitles(user) {
+    await stack.runDueJobs();
+    return (await stack.callApi(user, 'GET', '/activities')).items.map(({title}) => title);
+  },
   importFile: (team, kind, content) => stack.callApi(team.coach, 'POST', `/teams/${team.id}/imports/${kind}`, buildFileForm(content)),
 });
