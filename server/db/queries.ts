@@ -1,4 +1,4 @@
-import {DrizzleQueryError} from 'drizzle-orm';
+import {DrizzleQueryError, type SQL, sql} from 'drizzle-orm';
 import pg from 'pg';
 import {type Database} from './connection';
 
@@ -11,6 +11,9 @@ export function cacheStatement<T extends object, Key extends object = Database>(
     return statement;
   };
 }
+
+/** The placeholder `name` as an array of UUIDs. The subquery hides the array's length, so that PostgreSQL reuses one plan. */
+export const buildIdArray = (name: string): SQL => sql`(select ${sql.placeholder(name)}::uuid[])::uuid[]`;
 
 /** For statements that always return a row, such as a plain `insert ... returning`. */
 export function getOnlyRow<T>(rows: T[]): T {

@@ -17,6 +17,8 @@ export const teams = pgTable('teams', {
   inviteCode: text().notNull(),
   createdAt: timestamptz().notNull(),
   archivedAt: timestamptz(),
+  /** Removed members whose answers and reads a job has yet to delete. The stored counts of events and announcements still include them. */
+  removedMemberIds: uuid().array().notNull().default([]),
 });
 export type TeamRow = typeof teams.$inferSelect;
 

@@ -1,5 +1,5 @@
 import {and, eq, gt, lt, sql} from 'drizzle-orm';
-import {cacheStatement, getOnlyRow} from '#server/db/queries';
+import {buildIdArray, cacheStatement, getOnlyRow} from '#server/db/queries';
 import {type BookingRow, bookings} from '#server/db/schema/bookings';
 import {getEndAt} from '#server/rules/bookingDeadlines';
 import {type ServerContext} from '#server/ServerContext';
@@ -12,9 +12,8 @@ type SessionExclusion = {ignoreTrainerId: string} | {ignoreBookingId: string};
 const SESSION_TUPLES = sql<[athleteId: string, startMs: number, endMs: number][]>`coalesce(json_agg(
   json_build_array(athlete_id, (date_part('epoch', start_at) * 1000)::bigint, (date_part('epoch', end_at) * 1000)::bigint) order by start_at), '[]')`;
 
-// The subquery hides the array's length, so that PostgreSQL reuses one plan.
 const getSessionsStatement = cacheStatement((db) => db.select({sessions: SESSION_TUPLES}).from(bookings)
-  .where(sql`athlete_id = any((select ${sql.placeholder('athleteIds')}::uuid[])::uuid[]) and is_live
+  .where(sql`athlete_id = any(${buildIdArray('athleteIds')}) and is_live
     and trainer_id is distinct from ${sql.placeholder('ignoreTrainerId')} and id is distinct from ${sql.placeholder('ignoreBookingId')}`)
   .prepare('list_athlete_sessions'));
 

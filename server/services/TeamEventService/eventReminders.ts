@@ -2,6 +2,7 @@ import {getFirstName} from '@repside/contract/people';
 import {addHours} from 'date-fns/addHours';
 import {and, eq} from 'drizzle-orm';
 import {z} from 'zod';
+import {getOnlyRow} from '#server/db/queries';
 import {teamEvents} from '#server/db/schema/teams';
 import {RequestError} from '#server/RequestError';
 import {runTransaction, type ServerContext} from '#server/ServerContext';
@@ -12,7 +13,7 @@ import {lockTeam} from '#server/services/TeamService/teamAccess';
 import {sendTeamNotices} from '#server/services/TeamService/teamNotices';
 import {assertEventOpen, listPlayerAnswers} from './eventResponses';
 import {buildEventMessage, runEventTransaction} from './eventTransaction';
-import {countUnanswered} from './eventViews';
+import {listEventsByIds} from './eventViews';
 
 const REMINDER_INTERVAL_HOURS = 1;
 
@@ -30,7 +31,8 @@ export function remindUnanswered(context: ServerContext, viewer: Viewer, eventId
     if (loneMinor) throw new RequestError('conflict', `${getFirstName(loneMinor.name)} can’t see events until a parent, another player or an assistant joins`);
     await transaction.db.update(teamEvents).set({remindedAt: now, isReminderPending: true}).where(eq(teamEvents.id, eventId));
     await enqueueJob(transaction, deliverEventRemindersJob, {teamId: team.id, eventId}, {isUrgent: true});
-    return {remindedCount: countUnanswered(event, team)};
+    const {counts} = getOnlyRow(await listEventsByIds(transaction, [team], [eventId]));
+    return {remindedCount: counts.noReply};
   });
 }
 

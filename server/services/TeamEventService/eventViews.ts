@@ -1,6 +1,6 @@
 import {MAX_TOURNAMENT_DAYS, type RsvpAnswer} from '@repside/contract/teamEvents';
 import {eq, getTableColumns, type SQL, sql} from 'drizzle-orm';
-import {cacheStatement} from '#server/db/queries';
+import {buildIdArray, cacheStatement} from '#server/db/queries';
 import {type TeamEventRow, teamEvents} from '#server/db/schema/teams';
 import {requireRecord} from '#server/RequestError';
 import {getAge} from '#server/rules/accountStatus';
@@ -18,6 +18,8 @@ export type EventView = TeamEventRow & {
   /** True while answers can be changed. */
   isOpen: boolean;
 };
+
+type AnswersByMember = Record<string, RsvpAnswer | null> | null;
 
 interface EventPageQuery {
   period: 'upcoming' | 'past';
@@ -45,12 +47,21 @@ export const IS_UP_NEXT = sql`${buildEndsAfterCondition(NOW)} and team_events.ca
 const VIEW_COLUMNS = {
   ...getTableColumns(teamEvents),
   gameCount: sql<number>`(select count(*)::int from team_events game where game.tournament_id = team_events.id and game.cancelled_at is null)`,
-  answers: sql<Record<string, RsvpAnswer | null> | null>`(
-    select json_object_agg(member_id, answer) from team_event_responses
-    where event_id = team_events.id and member_id = any((select ${sql.placeholder('memberIds')}::uuid[])::uuid[]))`,
+  // Each member is looked up by key; `member_id = any(…)` would scan the answers of the whole roster.
+  answers: sql<AnswersByMember>`(
+    select json_object_agg(listed_id, (select answer from team_event_responses where event_id = team_events.id and member_id = listed_id))
+    from unnest(${buildIdArray('memberIds')}) listed_id)`,
 };
 
-export const countUnanswered = (event: TeamEventRow, team: TeamAccess): number => team.playerCount - event.goingCount - event.maybeCount - event.outCount;
+/** `event.answers` must hold the answers of the team's removed members, which the stored counts include. */
+function countAnswers(event: TeamEventRow & {answers: AnswersByMember}, team: TeamAccess): EventView['counts'] {
+  const counts = {going: event.goingCount, maybe: event.maybeCount, out: event.outCount};
+  for (const memberId of team.removedMemberIds) {
+    const answer = event.answers?.[memberId];
+    if (answer) counts[answer] -= 1;
+  }
+  return {...counts, noReply: team.playerCount - counts.going - counts.maybe - counts.out};
+}
 
 type EventLoader = (context: ServerContext, teams: TeamAccess[], parameters: Record<string, unknown>) => Promise<EventView[]>;
 
@@ -62,20 +73,20 @@ function createEventLoader(statementName: string, condition: SQL, {limit, isDesc
 
   return async ({db, clock}, teams, parameters) => {
     const now = clock.now();
-    const memberIds = teams.flatMap(listAcceptedPlayers).map(({memberId}) => memberId);
+    const memberIds = teams.flatMap((team) => [...listAcceptedPlayers(team).map(({memberId}) => memberId), ...team.removedMemberIds]);
     const rows = await getStatement(db).execute({...parameters, now, memberIds});
     return rows.flatMap((row) => teams.filter(({id}) => id === row.teamId).map((team) => ({
       ...row,
       isCancelled: row.cancelledAt !== null,
       isOpen: !row.cancelledAt && !team.archivedAt && row.endAt > now,
-      counts: {going: row.goingCount, maybe: row.maybeCount, out: row.outCount, noReply: countUnanswered(row, team)},
+      counts: countAnswers(row, team),
       householdAnswers: listAcceptedPlayers(team).map((player) => ({...player, age: getAge(player, now), answer: row.answers?.[player.memberId] ?? null})),
     })));
   };
 }
 
 const loadUpNext = createEventLoader('list_up_next_events', sql`${IS_TEAM_EVENT} and ${IS_UP_NEXT}`, {limit: UP_NEXT_COUNT});
-const loadByIds = createEventLoader('list_events_by_ids', sql`id = any((select ${sql.placeholder('eventIds')}::uuid[])::uuid[])`);
+const loadByIds = createEventLoader('list_events_by_ids', sql`id = any(${buildIdArray('eventIds')})`);
 const loadWithGames = createEventLoader('list_event_with_games', sql`${sql.placeholder('eventId')}::uuid in (id, tournament_id)`);
 
 const PAGE_LOADERS = {

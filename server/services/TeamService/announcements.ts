@@ -1,6 +1,6 @@
 import {type AnnouncementInput} from '@repside/contract/inputs/teams';
-import {and, desc, eq, getTableColumns, inArray, sql} from 'drizzle-orm';
-import {cacheStatement, getOnlyRow} from '#server/db/queries';
+import {and, desc, eq, getTableColumns, inArray, type SQL, sql} from 'drizzle-orm';
+import {buildIdArray, cacheStatement, getOnlyRow} from '#server/db/queries';
 import {users} from '#server/db/schema/accounts';
 import {teamAnnouncementReads, type TeamAnnouncementRow, teamAnnouncements, teamMembers} from '#server/db/schema/teams';
 import {requireRecord} from '#server/RequestError';
@@ -45,12 +45,20 @@ const getAnnouncementStatement = cacheStatement((db) => db.select({teamId: teamA
   .where(eq(teamAnnouncements.id, sql.placeholder('announcementId')))
   .prepare('get_announcement_team'));
 
+/**
+ * Counts an announcement's reads by the members whose ids are in the placeholder `placeholderName`.
+ * Each member is looked up by key; `member_id = any(…)` would scan the reads of the whole roster.
+ */
+const buildReadCount = (placeholderName: string): SQL<number> => sql`(
+  select count((select true from team_announcement_reads where announcement_id = team_announcements.id and member_id = listed_id))::int
+  from unnest(${buildIdArray(placeholderName)}) listed_id)`;
+
 const getPageStatement = cacheStatement((db) => db.select({
   ...getTableColumns(teamAnnouncements),
   authorName: users.name,
   authorImageId: users.avatarImageId,
-  householdSeenCount: sql<number>`(
-    select count(*)::int from team_announcement_reads where announcement_id = team_announcements.id and member_id = any(${sql.placeholder('memberIds')}))`,
+  householdSeenCount: buildReadCount('memberIds'),
+  removedSeenCount: buildReadCount('removedMemberIds'),
 }).from(teamAnnouncements)
   .innerJoin(users, eq(users.id, teamAnnouncements.authorId))
   .where(sql`team_id = ${sql.placeholder('teamId')} and (is_pinned, serial) < (${sql.placeholder('isPinned')}, ${sql.placeholder('serial')})`)
@@ -68,11 +76,11 @@ export async function listAnnouncements(context: ServerContext, viewer: Viewer, 
   const team = await requireTeamRole(context, viewer, teamId, 'member');
   const memberIds = listAcceptedPlayers(team).map(({memberId}) => memberId);
   const [isPinned, serial] = cursor ?? [true, Number.MAX_SAFE_INTEGER];
-  const rows = await getPageStatement(context.db).execute({teamId, memberIds, isPinned, serial});
+  const rows = await getPageStatement(context.db).execute({teamId, memberIds, removedMemberIds: team.removedMemberIds, isPinned, serial});
   const views = rows.map((row) => ({
     ...row,
     authorAvatarUrl: buildImageUrl(row.authorImageId),
-    seenCount: team.isStaff ? row.seenCount : null,
+    seenCount: team.isStaff ? row.seenCount - row.removedSeenCount : null,
     isUnread: row.householdSeenCount < memberIds.length,
   }));
   return buildPage(views, PAGE_SIZE, (view) => [String(view.isPinned), view.serial]);

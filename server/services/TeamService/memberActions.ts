@@ -9,6 +9,7 @@ import {type Viewer} from '#server/services/AuthService/sessions';
 import {publishChange} from '#server/services/RealtimeService/publishEvents';
 import {getUser} from '#server/services/UserService/getAccount';
 import {listGuardianIds} from '#server/services/UserService/household';
+import {scheduleHistoryDeletion} from './memberHistory';
 import {listUnclaimedMembers} from './playerInvitations';
 import {runTeamTransaction} from './teamAccess';
 import {buildTeamPath, notifyStaff, notifyUser, publishTeamChange} from './teamNotices';
@@ -57,6 +58,7 @@ export async function removeMember(context: ServerContext, viewer: Viewer, membe
     await publishTeamChange(transaction, teamId);
     const [member] = await transaction.db.delete(teamMembers).where(eq(teamMembers.id, memberId)).returning();
     if (!member?.userId) return;
+    await scheduleHistoryDeletion(transaction, team, memberId);
 
     const {id, name} = await getUser(transaction, member.userId);
     await publishChange(transaction, [id, ...await listGuardianIds(transaction, id)]);

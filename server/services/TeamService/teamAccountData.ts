@@ -7,6 +7,7 @@ import {
 } from '#server/db/schema/teams';
 import {runTransaction, type ServerContext} from '#server/ServerContext';
 import {type AccountDataHandler} from '#server/services/AccountService/AccountDataHandler';
+import {deleteMemberHistory} from './memberHistory';
 import {findSuccessor, replaceHeadCoach} from './staffRemoval';
 import {publishTeamChange} from './teamNotices';
 
@@ -62,7 +63,8 @@ async function removeUserFromTeams(transaction: ServerContext, userId: string): 
   for (const team of lockedTeams.filter(({coachId}) => coachId === userId)) await replaceHeadCoach(transaction, team);
   const announcements = await db.delete(teamAnnouncements).where(eq(teamAnnouncements.authorId, userId)).returning();
   await db.delete(teamStaff).where(eq(teamStaff.userId, userId));
-  await db.delete(teamMembers).where(eq(teamMembers.userId, userId));
+  const members = await db.delete(teamMembers).where(eq(teamMembers.userId, userId)).returning();
+  await deleteMemberHistory(transaction, members.map(({id}) => id));
   await db.delete(teamTrainers).where(eq(teamTrainers.trainerId, userId));
   await db.delete(calendarFeeds).where(eq(calendarFeeds.userId, userId));
   // A team notice that names a person has their id as its `refId`.
