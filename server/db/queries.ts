@@ -12,8 +12,9 @@ export function cacheStatement<T extends object, Key extends object = Database>(
   };
 }
 
-/** The placeholder `name` as an array of UUIDs. The subquery hides the array's length, so that PostgreSQL reuses one plan. */
-export const buildIdArray = (name: string): SQL => sql`(select ${sql.placeholder(name)}::uuid[])::uuid[]`;
+/** The placeholder `name` inside a subquery. That hides its value from the planner, which then reuses one plan instead of planning each execution. */
+export const buildOpaqueParameter = (name: string, type: 'uuid' | 'uuid[]' | 'text' | 'boolean' | 'timestamptz'): SQL =>
+  sql`(select ${sql.placeholder(name)}::${sql.raw(type)})::${sql.raw(type)}`;
 
 /** For statements that always return a row, such as a plain `insert ... returning`. */
 export function getOnlyRow<T>(rows: T[]): T {

@@ -17,6 +17,8 @@ export const teams = pgTable('teams', {
   inviteCode: text().notNull(),
   createdAt: timestamptz().notNull(),
   archivedAt: timestamptz(),
+  /** Accepted players. Maintained by triggers on `team_members`. */
+  playerCount: integer().notNull().default(0),
   /** Removed members whose answers and reads a job has yet to delete. The stored counts of events and announcements still include them. */
   removedMemberIds: uuid().array().notNull().default([]),
 });

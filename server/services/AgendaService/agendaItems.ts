@@ -50,10 +50,11 @@ const HIDDEN_LOCATION = {locationName: HIDDEN_ADDRESS, locationAddress: ''};
 const getEventsStatement = cacheStatement((db) => db.select().from(teamEvents)
   .where(sql`id = any(array(
     select earliest.id from unnest(${sql.placeholder('teamIds')}::uuid[]) agenda_team_id, lateral (
-      select id from team_events
+      select id, start_at from team_events
       where team_id = agenda_team_id and ${buildEndsAfterCondition(sql`${sql.placeholder('from')}::timestamptz`)} and start_at < ${sql.placeholder('to')}
       order by start_at, id limit ${sql.placeholder('limit')}
-    ) earliest))`)
+    ) earliest
+    order by earliest.start_at, earliest.id limit ${sql.placeholder('limit')}))`)
   .orderBy(teamEvents.startAt, teamEvents.id)
   .limit(sql.placeholder('limit'))
   .prepare('list_agenda_events'));

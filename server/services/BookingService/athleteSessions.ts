@@ -1,5 +1,5 @@
 import {and, eq, gt, lt, sql} from 'drizzle-orm';
-import {buildIdArray, cacheStatement, getOnlyRow} from '#server/db/queries';
+import {buildOpaqueParameter, cacheStatement, getOnlyRow} from '#server/db/queries';
 import {type BookingRow, bookings} from '#server/db/schema/bookings';
 import {getEndAt} from '#server/rules/bookingDeadlines';
 import {type ServerContext} from '#server/ServerContext';
@@ -13,7 +13,7 @@ const SESSION_TUPLES = sql<[athleteId: string, startMs: number, endMs: number][]
   json_build_array(athlete_id, (date_part('epoch', start_at) * 1000)::bigint, (date_part('epoch', end_at) * 1000)::bigint) order by start_at), '[]')`;
 
 const getSessionsStatement = cacheStatement((db) => db.select({sessions: SESSION_TUPLES}).from(bookings)
-  .where(sql`athlete_id = any(${buildIdArray('athleteIds')}) and is_live
+  .where(sql`athlete_id = any(${buildOpaqueParameter('athleteIds', 'uuid[]')}) and is_live
     and trainer_id is distinct from ${sql.placeholder('ignoreTrainerId')} and id is distinct from ${sql.placeholder('ignoreBookingId')}`)
   .prepare('list_athlete_sessions'));
 

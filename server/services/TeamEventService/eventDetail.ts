@@ -1,6 +1,6 @@
 import {type AnswerFilter, type RsvpAnswer} from '@repside/contract/teamEvents';
 import {and, eq, sql} from 'drizzle-orm';
-import {cacheStatement} from '#server/db/queries';
+import {buildOpaqueParameter, cacheStatement} from '#server/db/queries';
 import {users} from '#server/db/schema/accounts';
 import {teamMembers} from '#server/db/schema/teams';
 import {requireRecord} from '#server/RequestError';
@@ -33,8 +33,7 @@ interface PlayerQuery {
 const FROM_RESPONSE = sql`from team_event_responses where event_id = ${sql.placeholder('eventId')} and member_id = team_members.id`;
 const ANSWER = sql<RsvpAnswer | null>`(select answer ${FROM_RESPONSE})`;
 const IS_PRESENT = sql<boolean | null>`(select is_present ${FROM_RESPONSE} and ${sql.placeholder('isStaff')})`;
-const FILTER = sql`${sql.placeholder('answer')}::text`;
-// Written with IN, the planner expects one match, and sorts the whole roster instead of reading the index in order.
+const FILTER = buildOpaqueParameter('answer', 'text');
 const MATCHES_FILTER = sql`case ${FILTER} when 'all' then true else ${FILTER} = coalesce(${ANSWER}, 'noReply') end`;
 
 const getPlayersStatement = cacheStatement((db) => db.select({...PLAYER_COLUMNS, answer: ANSWER, isPresent: IS_PRESENT}).from(teamMembers)

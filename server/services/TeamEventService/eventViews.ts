@@ -1,6 +1,6 @@
 import {MAX_TOURNAMENT_DAYS, type RsvpAnswer} from '@repside/contract/teamEvents';
 import {eq, getTableColumns, type SQL, sql} from 'drizzle-orm';
-import {buildIdArray, cacheStatement} from '#server/db/queries';
+import {buildOpaqueParameter, cacheStatement} from '#server/db/queries';
 import {type TeamEventRow, teamEvents} from '#server/db/schema/teams';
 import {requireRecord} from '#server/RequestError';
 import {getAge} from '#server/rules/accountStatus';
@@ -29,7 +29,7 @@ interface EventPageQuery {
 const PAGE_SIZE = 20;
 const UP_NEXT_COUNT = 4;
 const NIL_UUID = '00000000-0000-0000-0000-000000000000';
-const NOW = sql`${sql.placeholder('now')}::timestamptz`;
+const NOW = buildOpaqueParameter('now', 'timestamptz');
 const IS_TEAM_EVENT = eq(teamEvents.teamId, sql.placeholder('teamId'));
 const CURSOR = sql`(${sql.placeholder('cursorStart')}::timestamptz, ${sql.placeholder('cursorId')}::uuid)`;
 
@@ -50,7 +50,7 @@ const VIEW_COLUMNS = {
   // Each member is looked up by key; `member_id = any(…)` would scan the answers of the whole roster.
   answers: sql<AnswersByMember>`(
     select json_object_agg(listed_id, (select answer from team_event_responses where event_id = team_events.id and member_id = listed_id))
-    from unnest(${buildIdArray('memberIds')}) listed_id)`,
+    from unnest(${buildOpaqueParameter('memberIds', 'uuid[]')}) listed_id)`,
 };
 
 /** `event.answers` must hold the answers of the team's removed members, which the stored counts include. */
@@ -86,7 +86,7 @@ function createEventLoader(statementName: string, condition: SQL, {limit, isDesc
 }
 
 const loadUpNext = createEventLoader('list_up_next_events', sql`${IS_TEAM_EVENT} and ${IS_UP_NEXT}`, {limit: UP_NEXT_COUNT});
-const loadByIds = createEventLoader('list_events_by_ids', sql`id = any(${buildIdArray('eventIds')})`);
+const loadByIds = createEventLoader('list_events_by_ids', sql`id = any(${buildOpaqueParameter('eventIds', 'uuid[]')})`);
 const loadWithGames = createEventLoader('list_event_with_games', sql`${sql.placeholder('eventId')}::uuid in (id, tournament_id)`);
 
 const PAGE_LOADERS = {

@@ -1,6 +1,6 @@
 import {type AnnouncementInput} from '@repside/contract/inputs/teams';
 import {and, desc, eq, getTableColumns, inArray, type SQL, sql} from 'drizzle-orm';
-import {buildIdArray, cacheStatement, getOnlyRow} from '#server/db/queries';
+import {buildOpaqueParameter, cacheStatement, getOnlyRow} from '#server/db/queries';
 import {users} from '#server/db/schema/accounts';
 import {teamAnnouncementReads, type TeamAnnouncementRow, teamAnnouncements, teamMembers} from '#server/db/schema/teams';
 import {requireRecord} from '#server/RequestError';
@@ -37,7 +37,7 @@ const HAS_SEEN = sql<boolean>`(
 
 const getReadersStatement = cacheStatement((db) => db.select({...PLAYER_COLUMNS, hasSeen: HAS_SEEN}).from(teamMembers)
   .leftJoin(users, eq(users.id, teamMembers.userId))
-  .where(and(IS_PLAYER_AFTER_CURSOR, sql`${teamMembers.status} = 'accepted' and (${sql.placeholder('scope')} = 'all' or not ${HAS_SEEN})`))
+  .where(and(IS_PLAYER_AFTER_CURSOR, sql`${teamMembers.status} = 'accepted' and (${buildOpaqueParameter('scope', 'text')} = 'all' or not ${HAS_SEEN})`))
   .orderBy(PLAYER_PAGE_ORDER)
   .prepare('list_announcement_readers'));
 
@@ -51,7 +51,7 @@ const getAnnouncementStatement = cacheStatement((db) => db.select({teamId: teamA
  */
 const buildReadCount = (placeholderName: string): SQL<number> => sql`(
   select count((select true from team_announcement_reads where announcement_id = team_announcements.id and member_id = listed_id))::int
-  from unnest(${buildIdArray(placeholderName)}) listed_id)`;
+  from unnest(${buildOpaqueParameter(placeholderName, 'uuid[]')}) listed_id)`;
 
 const getPageStatement = cacheStatement((db) => db.select({
   ...getTableColumns(teamAnnouncements),

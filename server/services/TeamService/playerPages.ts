@@ -1,5 +1,6 @@
 import {type MemberStatus, PLAYER_PAGE_SIZE} from '@repside/contract/teams';
 import {sql} from 'drizzle-orm';
+import {buildOpaqueParameter} from '#server/db/queries';
 import {users} from '#server/db/schema/accounts';
 import {teamMembers} from '#server/db/schema/teams';
 import {buildPage, type Page} from '#server/rules/paging';
@@ -18,7 +19,7 @@ export interface PlayerRow {
 
 export type Player = PlayerRow & {avatarUrl: string | null};
 
-const TEAM_ID = sql.placeholder('teamId');
+const TEAM_ID = buildOpaqueParameter('teamId', 'uuid');
 const AFTER_ID = sql`${sql.placeholder('afterId')}::uuid`;
 
 export const PLAYER_COLUMNS = {
@@ -32,8 +33,11 @@ export const PLAYER_COLUMNS = {
 /** Needs the placeholder `now`. */
 export const IS_VISIBLE_PLAYER = sql`(${teamMembers.userId} is null or ${buildVisibleUserCondition(sql.placeholder('now'))})`;
 
-/** Needs the placeholders `teamId`, `now` and `afterId`, which is null for the first page. The cursor is an id so that no name appears in a URL. */
-export const IS_PLAYER_AFTER_CURSOR = sql`${teamMembers.teamId} = ${TEAM_ID} and ${IS_VISIBLE_PLAYER} and (team_members.sort_key, team_members.id) > (
+/**
+ * Needs the placeholders `teamId`, `now` and `afterId`, which is null for the first page. The cursor is an id so that no name appears in a URL.
+ * The cast to text leaves the planner one index, `team_members_order`, which yields a page without reading the rest of the roster.
+ */
+export const IS_PLAYER_AFTER_CURSOR = sql`team_members.team_id::text = ${TEAM_ID}::text and ${IS_VISIBLE_PLAYER} and (team_members.sort_key, team_members.id) > (
   coalesce((select sort_key from team_members previous where previous.id = ${AFTER_ID} and previous.team_id = ${TEAM_ID}), ''), ${AFTER_ID})`;
 
 /** Waiting joiners, accepted players, then unclaimed members; each group by name. */

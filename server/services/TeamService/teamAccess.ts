@@ -18,9 +18,9 @@ interface HouseholdPlayer {
   isLoneMinor: boolean;
 }
 
-type TeamAccessRow = TeamRow & {isStaff: boolean; householdPlayers: HouseholdPlayer[]; playerCount: number};
+type TeamAccessRow = TeamRow & {isStaff: boolean; householdPlayers: HouseholdPlayer[]};
 
-/** A team with the viewer's relation to it. `playerCount` counts accepted players. */
+/** A team with the viewer's relation to it. */
 export type TeamAccess = TeamAccessRow & {role: TeamRole};
 
 type ViewerId = {id: string};
@@ -29,6 +29,10 @@ const VIEWER_ID = sql`${sql.placeholder('viewerId')}::uuid`;
 
 /** The ids of the `viewerId` placeholder and of their children. */
 export const HOUSEHOLD_IDS = sql`array(select child_id from guardianships where guardian_id = ${VIEWER_ID} union all select ${VIEWER_ID})`;
+
+// Each person is looked up by key; `user_id = any(…)` could scan the whole roster.
+const HOUSEHOLD_MEMBER_IDS = sql`array(
+  select (select id from team_members where user_id = household_id and team_id = teams.id) from unnest(${HOUSEHOLD_IDS}) household_id)`;
 
 /** Needs the placeholders `viewerId` and `now`. */
 export const TEAM_ACCESS_COLUMNS = {
@@ -39,8 +43,7 @@ export const TEAM_ACCESS_COLUMNS = {
       'memberId', member.id, 'athleteId', users.id, 'name', users.name, 'birthDate', users.birth_date, 'timeZone', users.time_zone,
       'isAccepted', member.status = 'accepted', 'isLoneMinor', ${buildLoneMinorCondition(sql.placeholder('now'))}) order by users.name), '[]')
     from team_members member join users on users.id = member.user_id
-    where member.team_id = teams.id and member.user_id = any(${HOUSEHOLD_IDS}) and ${buildVisibleUserCondition(sql.placeholder('now'))})`,
-  playerCount: sql<number>`(select count(*)::int from team_members where team_id = teams.id and status = 'accepted')`,
+    where member.id = any(${HOUSEHOLD_MEMBER_IDS}) and ${buildVisibleUserCondition(sql.placeholder('now'))})`,
 };
 
 export const IS_VIEWER_TEAM = sql`teams.id = any(array(
