@@ -30,11 +30,11 @@ const buildTimeProperty = (name: string, value: Date | LocalDate): Property =>
 // ical.js escapes line feeds but not carriage returns, which some parsers take as the end of a property.
 const buildTextProperty = (name: string, text: string = ''): Property => [name, {}, 'text', text.replace(/\r\n?/g, '\n')];
 
-function listEventProperties(event: CalendarEvent, now: Date): Property[] {
+function listEventProperties(event: CalendarEvent, timestamp: Property): Property[] {
   const properties: Property[] = [
     buildTextProperty('uid', event.id),
     ['sequence', {}, 'integer', event.sequence ?? 0],
-    buildTimeProperty('dtstamp', now),
+    timestamp,
     buildTimeProperty('dtstart', event.start),
     buildTimeProperty('dtend', event.end),
     buildTextProperty('summary', event.summary),
@@ -47,8 +47,11 @@ function listEventProperties(event: CalendarEvent, now: Date): Property[] {
 }
 
 /** An iCalendar file. With `isSubscription` it has a name, and asks to be fetched again every hour. */
-export const formatCalendar = (events: CalendarEvent[], now: Date, {isSubscription}: {isSubscription: boolean}): string => ICAL.stringify([
-  'vcalendar',
-  [buildTextProperty('version', '2.0'), buildTextProperty('prodid', '-//Repside//Agenda//EN'), ...(isSubscription ? SUBSCRIPTION_PROPERTIES : [])],
-  events.map((event) => ['vevent', listEventProperties(event, now), []]),
-]);
+export function formatCalendar(events: CalendarEvent[], now: Date, {isSubscription}: {isSubscription: boolean}): string {
+  const timestamp = buildTimeProperty('dtstamp', now);
+  return ICAL.stringify([
+    'vcalendar',
+    [buildTextProperty('version', '2.0'), buildTextProperty('prodid', '-//Repside//Agenda//EN'), ...(isSubscription ? SUBSCRIPTION_PROPERTIES : [])],
+    events.map((event) => ['vevent', listEventProperties(event, timestamp), []]),
+  ]);
+}

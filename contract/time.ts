@@ -8,11 +8,23 @@ export const MINUTES_PER_DAY = 24 * 60;
 /** A calendar date without a time zone, as `YYYY-MM-DD`. */
 export type LocalDate = string;
 
-const formatUtcDate = (epochMs: number): LocalDate => new Date(epochMs).toISOString().slice(0, 10);
 const lookUpOffsetMs = (epochMs: number, timeZone: string): number => tzOffset(timeZone, new Date(epochMs)) * MINUTE_MS;
 
-const MAX_CACHED_DAYS_PER_ZONE = 4096;
+const MAX_CACHED_DAYS = 4096;
 const midnightOffsetsByZone = new Map<string, Map<number, number>>();
+const datesByEpochDay = new Map<number, LocalDate>();
+
+/** Cached, because `toISOString` is slow and schedules, metrics and exports format the same dates many times. */
+function formatUtcDate(epochMs: number): LocalDate {
+  const epochDay = Math.floor(epochMs / DAY_MS);
+  const cachedDate = datesByEpochDay.get(epochDay);
+  if (cachedDate !== undefined) return cachedDate;
+
+  const date = new Date(epochMs).toISOString().slice(0, 10);
+  if (datesByEpochDay.size >= MAX_CACHED_DAYS) datesByEpochDay.clear();
+  datesByEpochDay.set(epochDay, date);
+  return date;
+}
 
 /** The offset at 00:00 UTC of `epochDay`. Cached, because each lookup formats a date through `Intl`. */
 function getMidnightOffsetMs(epochDay: number, timeZone: string): number {
@@ -21,7 +33,7 @@ function getMidnightOffsetMs(epochDay: number, timeZone: string): number {
   if (cachedOffsetMs !== undefined) return cachedOffsetMs;
 
   const offsetMs = lookUpOffsetMs(epochDay * DAY_MS, timeZone);
-  if (offsets.size >= MAX_CACHED_DAYS_PER_ZONE) offsets.clear();
+  if (offsets.size >= MAX_CACHED_DAYS) offsets.clear();
   midnightOffsetsByZone.set(timeZone, offsets.set(epochDay, offsetMs));
   return offsetMs;
 }

@@ -5,8 +5,8 @@ import {instantSchema} from '#server/api/commonSchemas';
 // Sessions start and end on the half hour, so the cache grows by only 48 entries a day.
 const formatSessionInstant = memoize((epochMs: number) => new Date(epochMs).toISOString());
 
-/** `instantSchema` for the start or end of a session. It caches the text, because one reply can hold over a thousand. */
-export const sessionInstantSchema = z.codec(instantSchema.in, instantSchema.out, {
+/** The start or end of a session in a reply, which can hold over a thousand. Unlike `instantSchema`, it caches the text and does not check its format. */
+export const sessionInstantSchema = z.codec(z.string().meta({format: 'date-time'}), z.date(), {
   decode: (text) => new Date(text),
   encode: (date) => formatSessionInstant(date.getTime()),
 });

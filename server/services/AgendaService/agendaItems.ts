@@ -87,8 +87,8 @@ export async function listTeamEventItems(context: ServerContext, viewer: Person,
   return teams.flatMap((team) => {
     const players = listAcceptedPlayers(team).map(({athleteId, name}) => ({id: athleteId, name}));
     const people = team.isStaff ? [{id: viewer.id, name: viewer.name}, ...players.filter(({id}) => id !== viewer.id)] : players;
-    return events.filter(({teamId}) => teamId === team.id).map((event) => ({
-      ...event,
+    // Extends each row in place, because copying a row this wide is slow and a calendar feed has up to 1,000.
+    return events.filter(({teamId}) => teamId === team.id).map((event) => Object.assign(event, {
       title: formatEventTitle(event),
       teamName: team.name,
       people,

@@ -48,11 +48,10 @@ function buildCalendarEvent({settings}: ServerContext, userId: string, item: Age
   const childNames = item.people.filter(({id}) => id !== userId).map(({name}) => getFirstName(name));
   const remarks = [...childNames, item.isTimeTbd && 'time TBD', item.isPending && 'pending', item.isCancelled && 'cancelled'].filter(Boolean).join(', ');
   const details = [item.arrivalMinutes > 0 && `Arrive ${item.arrivalMinutes} minutes early`, item.uniform && `Uniform: ${item.uniform}`, item.notes];
-  const interval = hasClockTime(item)
-    ? {start: item.startAt, end: item.endAt}
-    : {start: getFirstDate(item), end: addLocalDays(getLastDate(item), 1)};
+  const [start, end] = hasClockTime(item) ? [item.startAt, item.endAt] : [getFirstDate(item), addLocalDays(getLastDate(item), 1)];
   return {
-    ...interval,
+    start,
+    end,
     id: item.id,
     sequence: item.sequence,
     status: getEventStatus(item),

@@ -75,8 +75,8 @@ function createEventLoader(statementName: string, condition: SQL, {limit, isDesc
     const now = clock.now();
     const memberIds = teams.flatMap((team) => [...listAcceptedPlayers(team).map(({memberId}) => memberId), ...team.removedMemberIds]);
     const rows = await getStatement(db).execute({...parameters, now, memberIds});
-    return rows.flatMap((row) => teams.filter(({id}) => id === row.teamId).map((team) => ({
-      ...row,
+    // Extends each row in place, because copying a row this wide is slow.
+    return rows.flatMap((row) => teams.filter(({id}) => id === row.teamId).map((team) => Object.assign(row, {
       isCancelled: row.cancelledAt !== null,
       isOpen: !row.cancelledAt && !team.archivedAt && row.endAt > now,
       counts: countAnswers(row, team),
