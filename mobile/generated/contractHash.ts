@@ -1,1 +1,1 @@
-export const CONTRACT_HASH = 'd607892d4676377455a5b37f8bed12f6d73b92bc';
+export const CONTRACT_HASH = '826a6d628f30060f7fe5ea8ca1704b51cedc94e1';
