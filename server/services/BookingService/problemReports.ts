@@ -3,6 +3,7 @@ import {and, eq, gt, sql} from 'drizzle-orm';
 import {compact} from 'es-toolkit';
 import {bookingEvents, bookings} from '#server/db/schema/bookings';
 import {RequestError, requireRecord} from '#server/RequestError';
+import {getRefundableCents} from '#server/rules/bookingRefunds';
 import {type ServerContext} from '#server/ServerContext';
 import {type Viewer} from '#server/services/AuthService/sessions';
 import {applyTransition} from './applyTransition';
@@ -24,6 +25,8 @@ export interface ProblemReport {
   description: string;
   reportedAt: Date;
 }
+
+type DecidedReport = Pick<ProblemReport, 'trainerId' | 'paidCents'>;
 
 // A literal, so that prepared statements can use the partial index.
 const isOpen = sql`${bookings.problemStatus} = 'open'`;
@@ -63,10 +66,11 @@ export const listOpenProblemReports = ({db}: ServerContext, limit: number, after
 export const countOpenProblemReports = async ({db}: ServerContext): Promise<number> => db.$count(bookings, isOpen);
 
 /** `refund` returns the payer's money in full; `release` lets the trainer's earnings go ahead. A job moves the money after the commit. */
-export async function decideProblemReport(transaction: ServerContext, bookingId: string, decision: 'refund' | 'release'): Promise<void> {
+export async function decideProblemReport(transaction: ServerContext, bookingId: string, decision: 'refund' | 'release'): Promise<DecidedReport> {
   const [row] = await transaction.db.select().from(bookings).where(eq(bookings.id, bookingId)).for('no key update');
   const booking = requireRecord(row?.problemStatus ? row : undefined, 'report');
   if (booking.problemStatus !== 'open') throw new RequestError('conflict', 'This report has already been settled');
   await applyTransition(transaction, booking, `admin_${decision}`);
   await enqueueAdvance(transaction, bookingId);
+  return {trainerId: booking.trainerId, paidCents: getRefundableCents(booking)};
 }

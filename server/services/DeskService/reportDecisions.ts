@@ -2,7 +2,6 @@ import {type ReviewDecision} from '@repside/contract/inputs/reviews';
 import {formatMoney} from '@repside/contract/money';
 import {runTransaction, type ServerContext} from '#server/ServerContext';
 import {recordAuditEntry} from '#server/services/AuditService/auditLog';
-import {getBookingRow} from '#server/services/BookingService/bookingAccess';
 import {decideProblemReport} from '#server/services/BookingService/problemReports';
 import {decideReviewReport} from '#server/services/ReviewService/reviewReports';
 import {decideVideoReport} from '#server/services/VideoService/videoModeration';
@@ -20,10 +19,9 @@ export function settleReviewReport(context: ServerContext, actorId: string, refI
 
 export function settleProblemReport(context: ServerContext, actorId: string, refId: string, decision: 'refund' | 'release'): Promise<void> {
   return runTransaction(context, async (transaction) => {
-    await decideProblemReport(transaction, refId, decision);
-    const {trainerId, priceCents} = await getBookingRow(transaction, refId);
+    const {trainerId, paidCents} = await decideProblemReport(transaction, refId, decision);
     const action = decision === 'refund' ? 'booking_refunded' : 'booking_released';
-    await recordAuditEntry(transaction, {actorId, refId, subjectUserId: trainerId, action, detail: formatMoney(priceCents)});
+    await recordAuditEntry(transaction, {actorId, refId, subjectUserId: trainerId, action, detail: formatMoney(paidCents)});
     await publishDeskChange(transaction);
   });
 }

@@ -1,5 +1,7 @@
 import {beforeEach, expect, test} from 'vitest';
+import {createAccount} from '#dev/factories/createAccount';
 import {onboardTrainer} from '#dev/factories/onboardTrainer';
+import {addRefund} from '#dev/standIns/processor/processorActions';
 import {runTransaction} from '#server/ServerContext';
 import {decideProblemReport, listOpenProblemReports} from '#server/services/BookingService/problemReports';
 import {setUpScenario} from './setUpScenario';
@@ -71,4 +73,13 @@ test('a released report cannot be filed again', async () => {
   await sendReport();
   await decideReport('release');
   expect((await sendReport()).status).toBe(409);
+});
+
+test('the audit log holds the amount that the admin refunded, not the price', async () => {
+  const admin = await createAccount(stack, {role: 'admin'});
+  await sendReport();
+  addRefund(stack.processor.state, scenario.listIntents()[0].id, 3000);
+  await scenario.deliverWebhooks();
+  await stack.callApi(admin, 'POST', `/desk/problems/${booking.id}/decision`, {decision: 'refund'});
+  expect((await stack.callApi(admin, 'GET', '/desk/audit')).items[0]).toMatchObject({action: 'booking_refunded', detail: '$60.00'});
 });
