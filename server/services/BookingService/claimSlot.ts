@@ -2,7 +2,6 @@ import {getFirstName} from '@repside/contract/people';
 import {type BookingRow} from '#server/db/schema/bookings';
 import {RequestError} from '#server/RequestError';
 import {getEndAt} from '#server/rules/bookingDeadlines';
-import {type BookingSide} from '#server/rules/bookingFacts';
 import {type ServerContext} from '#server/ServerContext';
 import {isSlotOpen} from '#server/services/AvailabilityService/openSlots';
 import {listFreeSpaceIds} from '#server/services/FacilityService/freeSpaces';
@@ -38,10 +37,10 @@ export async function claimSlot(transaction: ServerContext, slot: Slot, ignoreBo
   return claimSpace(transaction, slot, ignoreBookingId);
 }
 
-/** Throws if the athlete has another session during `slot`. Only the family's `side` is told the reason. */
-export async function assertAthleteFree(transaction: ServerContext, slot: Slot, side: BookingSide, ignoreBookingId?: string): Promise<void> {
-  if (!await isAthleteBusy(transaction, slot, ignoreBookingId)) return;
-  if (side === 'trainer') throw createSlotTakenError();
+/** Throws if the athlete has another session during `slot`. Only a viewer in the athlete's household is told the reason. */
+export async function assertAthleteFree(transaction: ServerContext, slot: Slot, options: {isHousehold: boolean; ignoreBookingId?: string}): Promise<void> {
+  if (!await isAthleteBusy(transaction, slot, options.ignoreBookingId)) return;
+  if (!options.isHousehold) throw createSlotTakenError();
   const message = `${getFirstName((await getUser(transaction, slot.athleteId)).name)} already has a session at that time`;
   throw new RequestError('conflict', message, {startAt: message});
 }

@@ -16,7 +16,12 @@ export interface ActionRequest {
   bookingId: string;
   action: BookingAction;
   /** Validates the request against the locked booking and returns the transition's input. */
-  prepareInput?(transaction: ServerContext, booking: BookingRow, transition: UserTransition): TransitionInput | Promise<TransitionInput>;
+  prepareInput?(
+    transaction: ServerContext,
+    booking: BookingRow,
+    transition: UserTransition,
+    participant: Participant,
+  ): TransitionInput | Promise<TransitionInput>;
   /** Whether `booking` already shows this request's result, given that `action` was also the viewer's latest. Defaults to true. */
   isAlreadyApplied?(booking: BookingRow): boolean;
 }
@@ -52,7 +57,7 @@ async function applyAction(transaction: ServerContext, viewer: Viewer, participa
   // The refusal is returned, not thrown, so that the deadlines applied above are committed.
   if (!transition) return await isRepeat(frozen, viewer, booking, request) ? 'repeated' : createRefusal(booking, participant, request.action);
 
-  const input = await request.prepareInput?.(frozen, booking, transition);
+  const input = await request.prepareInput?.(frozen, booking, transition, participant);
   await applyTransition(frozen, booking, transition.name, {...input, actorId: viewer.id});
   return 'applied';
 }

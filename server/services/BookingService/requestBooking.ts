@@ -71,7 +71,7 @@ async function insertBooking(transaction: ServerContext, viewer: Viewer, request
   const place = await buildPlaceColumns(transaction, trainer, athlete, request);
   const slot = {...request, sport, facilityId: place.facilityId};
   const {spaceId} = await claimSlot(transaction, slot);
-  await assertAthleteFree(transaction, slot, 'family');
+  await assertAthleteFree(transaction, slot, {isHousehold: true});
 
   // Without ON CONFLICT, concurrent inserts deadlock on the exclusion constraints.
   const [booking] = await transaction.db.insert(bookings).values({

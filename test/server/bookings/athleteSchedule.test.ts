@@ -82,10 +82,27 @@ test('a trainer who accepts a time that the athlete has booked since is told onl
   expect((await sendAction(scenario.trainer, booking, 'move/accept', {startAt: BUSY_START})).body.message).toBe('Slot taken');
 });
 
-test('a former guardian’s starts do not reveal the child’s sessions', async () => {
-  const family = await createFamily();
-  const booking = await scenario.requestBooking(family);
-  await requestOtherSession(family);
-  await stack.context.pool.query('delete from guardianships where child_id = $1', [family.athlete.id]);
-  expect(await listMoveStarts(family.user, booking)).toContain(BUSY_START);
+describe('a payer who is no longer a guardian', () => {
+  let payer, booking;
+
+  beforeEach(async () => {
+    const family = await createFamily();
+    payer = family.user;
+    booking = await scenario.requestBooking(family);
+    await requestOtherSession(family);
+    await stack.context.pool.query('delete from guardianships where child_id = $1', [family.athlete.id]);
+  });
+
+  test('is offered starts that do not reveal the athlete’s other session', async () => {
+    expect(await listMoveStarts(payer, booking)).toContain(BUSY_START);
+  });
+
+  test('can propose the time of that session', async () => {
+    expect((await sendAction(payer, booking, 'move', {startAt: BUSY_START})).body).toMatchObject({proposal: {startAt: BUSY_START}, hasProposalConflict: false});
+  });
+
+  test('is told only "Slot taken" on accepting the time of that session', async () => {
+    await performAction(scenario.trainer, booking, 'move', {startAt: BUSY_START});
+    expect((await sendAction(payer, booking, 'move/accept', {startAt: BUSY_START})).body.message).toBe('Slot taken');
+  });
 });
