@@ -18,20 +18,21 @@ const EXPORT_COLUMNS = pick(getTableColumns(bookings), [
 
 async function exportData({db, clock}: ServerContext, userId: string): Promise<Record<string, unknown>> {
   const isAthleteVisible = buildVisibleUserCondition(clock.now(), athletes);
-  const rows = await db.select({booking: EXPORT_COLUMNS, athleteName: athletes.name, isAthleteVisible, trainerName: trainers.name}).from(bookings)
+  const rows = await db.select({...EXPORT_COLUMNS, athleteName: athletes.name, isAthleteVisible, trainerName: trainers.name}).from(bookings)
     .innerJoin(athletes, eq(athletes.id, bookings.athleteId))
     .innerJoin(trainers, eq(trainers.id, bookings.trainerId))
     .where(buildParticipantCondition(userId))
     .orderBy(bookings.startAt);
-  const exportedBookings = rows.flatMap(({booking, ...people}): object[] => {
-    const shared = {...pick(booking, ['id', 'sport', 'startAt', 'minutes', 'priceCents', 'refundCents']), status: getVisibleStatus(booking.status)};
-    if (booking.trainerId !== userId) {
-      const familyFields = pick(booking, ['locationName', 'locationAddress', 'note', 'owedRefundCents']);
-      return [{...shared, ...familyFields, athlete: people.athleteName, trainer: people.trainerName}];
+  const exportedBookings = rows.flatMap((row): object[] => {
+    const {id, sport, startAt, minutes, priceCents, refundCents} = row;
+    const shared = {id, sport, startAt, minutes, priceCents, refundCents, status: getVisibleStatus(row.status)};
+    if (row.trainerId !== userId) {
+      const {locationName, locationAddress, note, owedRefundCents} = row;
+      return [Object.assign(shared, {locationName, locationAddress, note, owedRefundCents, athlete: row.athleteName, trainer: row.trainerName})];
     }
-    if (FAMILY_ONLY_STATES.includes(booking.status)) return [];
-    const locationName = booking.isOwnAddress ? HIDDEN_ADDRESS : booking.locationName;
-    return [{...shared, locationName, athlete: formatAthleteForTrainer(people), earningsCents: booking.earningsCents}];
+    if (FAMILY_ONLY_STATES.includes(row.status)) return [];
+    const locationName = row.isOwnAddress ? HIDDEN_ADDRESS : row.locationName;
+    return [Object.assign(shared, {locationName, athlete: formatAthleteForTrainer(row), earningsCents: row.earningsCents})];
   });
   const events = await db.select(pick(getTableColumns(bookingEvents), ['bookingId', 'transition', 'reason', 'createdAt'])).from(bookingEvents)
     .where(eq(bookingEvents.actorId, userId))
