@@ -60,15 +60,3 @@ export const facilityLinks = pgTable('facility_links', {
   createdAt: timestamptz().notNull(),
 });
 export type FacilityLinkRow = typeof facilityLinks.$inferSelect;
-
-/** Written only by triggers on `bookings` and `ledger_entries`. `key` is a space's id, a trainer's id or an hour of the day, and can repeat. */
-export const facilityTotals = pgTable('facility_totals', {
-  facilityId: uuid().notNull(),
-  dimension: text({enum: ['space', 'trainer', 'hour']}).notNull(),
-  date: date().notNull(),
-  key: text().notNull(),
-  bookingCount: integer().notNull(),
-  cancelledCount: integer().notNull(),
-  bookedMinutes: integer().notNull(),
-  revenueCents: integer().notNull(),
-});

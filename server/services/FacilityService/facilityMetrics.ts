@@ -5,7 +5,7 @@ import {
   buildFacilityTrend, buildHeatMap, buildMetricPeriod, calculateRatio, type FacilityFigures, type MetricPeriod, type Trend,
 } from '#server/rules/facilityMetrics';
 import {type ServerContext} from '#server/ServerContext';
-import {listDailyTotals, listKeyTotals, loadHourlyMinutes} from './facilityTotals';
+import {type KeyTotals, listDailyTotals, loadSpaceTotals} from './facilityTotals';
 import {type BlockRange, buildBlockRange, type FacilityWithCalendar, findOwnedFacility, type Space} from './ownedFacilities';
 
 export interface SpaceUsage {
@@ -33,8 +33,7 @@ export async function loadFacilityTrend(
   return buildFacilityTrend(facility, spaces, period, rows);
 }
 
-async function listSpaceUsage(context: ServerContext, facility: FacilityWithCalendar, period: MetricPeriod): Promise<SpaceUsage[]> {
-  const totals = await listKeyTotals(context, facility.id, period, 'space');
+function listSpaceUsage(facility: FacilityWithCalendar, period: MetricPeriod, totals: KeyTotals[]): SpaceUsage[] {
   const openRanges = listOpenRanges(facility, period.dates);
   const previousOpenRanges = listOpenRanges(facility, period.previousDates);
   const usage = facility.spaces.map((space) => {
@@ -58,10 +57,10 @@ export async function getFacilityMetrics(context: ServerContext, ownerId: string
   const now = context.clock.now();
   const facility = requireRecord(await findOwnedFacility(context, ownerId, facilityId, buildMetricBlockRange(now, dayCount)), 'facility');
   const period = buildMetricPeriod(getLocalDate(now, facility.timeZone), dayCount);
-  const [trend, spaces, hourlyMinutes] = await Promise.all([
-    loadFacilityTrend(context, facility, period, facility.spaces),
-    listSpaceUsage(context, facility, period),
-    loadHourlyMinutes(context, facilityId, period),
-  ]);
-  return {trend, spaces, heatMap: buildHeatMap(facility, listOpenRanges(facility, period.dates), hourlyMinutes)};
+  const {dailyTotals, keyTotals, hourlyMinutes} = await loadSpaceTotals(context, facilityId, period, facility.spaces.map(({id}) => id));
+  return {
+    trend: buildFacilityTrend(facility, facility.spaces, period, dailyTotals),
+    spaces: listSpaceUsage(facility, period, keyTotals),
+    heatMap: buildHeatMap(facility, listOpenRanges(facility, period.dates), hourlyMinutes),
+  };
 }

@@ -2,7 +2,7 @@ import {METRIC_DAY_COUNTS} from '@repside/contract/facilities';
 import {type Sport} from '@repside/contract/sports';
 import {addLocalDays, getLocalDate} from '@repside/contract/time';
 import {and, eq, sql} from 'drizzle-orm';
-import {cacheStatement} from '#server/db/queries';
+import {buildOpaqueParameter, cacheStatement} from '#server/db/queries';
 import {users} from '#server/db/schema/accounts';
 import {facilityLinks} from '#server/db/schema/facilities';
 import {trainerProfiles} from '#server/db/schema/trainers';
@@ -33,7 +33,8 @@ export interface TrainerRanking {
   pendingLinks: PendingLink[];
 }
 
-const {placeholder} = sql;
+const FACILITY_ID = buildOpaqueParameter('facilityId', 'uuid');
+const SINCE_DATE = buildOpaqueParameter('sinceDate', 'date');
 
 const getTrainersStatement = cacheStatement((context: ServerContext) => context.db.select({
   id: users.id,
@@ -46,12 +47,12 @@ const getTrainersStatement = cacheStatement((context: ServerContext) => context.
   linkId: facilityLinks.id,
 }).from(users)
   .innerJoin(trainerProfiles, eq(trainerProfiles.userId, users.id))
-  .leftJoin(facilityLinks, and(eq(facilityLinks.facilityId, placeholder('facilityId')), eq(facilityLinks.trainerId, users.id), eq(facilityLinks.status, 'linked')))
+  .leftJoin(facilityLinks, and(eq(facilityLinks.facilityId, FACILITY_ID), eq(facilityLinks.trainerId, users.id), eq(facilityLinks.status, 'linked')))
   .where(sql`users.id = any(array(
-    select trainer_id from facility_links where facility_id = ${placeholder('facilityId')} and status = 'linked'
+    select trainer_id from facility_links where facility_id = ${FACILITY_ID} and status = 'linked'
     union
     select key::uuid from (
-      select distinct key from facility_totals where facility_id = ${placeholder('facilityId')} and dimension = 'trainer' and date >= ${placeholder('sinceDate')}
+      select distinct key from facility_totals where facility_id = ${FACILITY_ID} and dimension = 'trainer' and date >= ${SINCE_DATE}
     ) active
   ))`)
   .orderBy(users.name)
