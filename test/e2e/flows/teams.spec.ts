@@ -218,6 +218,12 @@ test('a player starts a booking from the coach’s recommendation', async ({stac
   await expect(page).toHaveURL(/trainers\/.+\/book/);
 });
 
+test('a coach without a team finds trainers from the quick actions', async ({stack, openApp}) => {
+  const page = await openApp(await createAccount(stack, {role: 'coach'}));
+  await tapButton(page, 'Trainers');
+  await expect(page.getByRole('heading', {name: 'Find a trainer'})).toBeVisible();
+});
+
 test('the sports carousel filters the coach’s home', async ({openApp}) => {
   const page = await openApp('coach');
   await expect(page.getByText(CODE_PATTERN)).toHaveCount(3);

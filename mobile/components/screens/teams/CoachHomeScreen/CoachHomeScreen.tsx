@@ -1,20 +1,16 @@
-import {useNavigation} from '@react-navigation/native';
 import {type Sport} from '@repside/contract/sports';
 import {useQuery} from '@tanstack/react-query';
 import {uniq} from 'es-toolkit';
 import {type FC, useState} from 'react';
-import {Button} from '@/components/blocks/Button/Button';
-import {Card} from '@/components/blocks/Card/Card';
 import {ProHomePage} from '@/components/blocks/ProHomePage/ProHomePage';
 import {QueryView} from '@/components/blocks/QueryView/QueryView';
-import {Typography} from '@/components/blocks/Typography/Typography';
 import {getCoachHomeOptions} from '@/generated/@tanstack/react-query.gen';
 import {CoachQuickActions} from './components/CoachQuickActions';
 import {CoachTeamCard} from './components/CoachTeamCard';
+import {FirstTeamCard} from './components/FirstTeamCard';
 import {NextEventCountdown} from './components/NextEventCountdown';
 
 export const CoachHomeScreen: FC = () => {
-  const navigation = useNavigation();
   const query = useQuery(getCoachHomeOptions());
   const [chosenSport, setChosenSport] = useState<Sport | null>(null);
   const allItems = query.data?.teams ?? [];
@@ -27,12 +23,7 @@ export const CoachHomeScreen: FC = () => {
       <QueryView query={query}>
         {() => (
           <>
-            {items.length > 0 ? <NextEventCountdown items={items} /> : (
-              <Card title="Start your first team">
-                <Typography tone="muted">Get a code to share with families, or bring your roster and schedule from TeamSnap or a spreadsheet.</Typography>
-                <Button label="Create a team" onPress={() => navigation.navigate('TeamEditor')} />
-              </Card>
-            )}
+            {items.length > 0 ? <NextEventCountdown items={items} /> : <FirstTeamCard />}
             <CoachQuickActions teams={items.map(({team}) => team)} />
             {items.map(({team}) => <CoachTeamCard key={team.id} team={team} />)}
           </>

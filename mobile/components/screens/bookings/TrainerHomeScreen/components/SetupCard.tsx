@@ -1,12 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
 import {type FC} from 'react';
-import {View} from 'react-native';
-import {Card} from '@/components/blocks/Card/Card';
 import {ListRow} from '@/components/blocks/ListRow/ListRow';
+import {ProgressCard} from '@/components/blocks/ProgressCard/ProgressCard';
 import {RowGroup} from '@/components/blocks/RowGroup/RowGroup';
-import {Typography} from '@/components/blocks/Typography/Typography';
 import {type TrainerSetup} from '@/generated/types.gen';
-import {mergeClasses} from '@/utils/mergeClasses';
 
 const VERIFICATION_HINTS: Partial<Record<TrainerSetup['verification'], string>> = {
   none: 'Your ID and background-check certificate',
@@ -29,15 +26,11 @@ export const SetupCard: FC<{setup: TrainerSetup}> = ({setup: {hasProfile, verifi
   const openSteps = steps.filter(({isDone}) => !isDone);
   if (openSteps.length === 0) return null;
 
-  const doneCount = steps.length - openSteps.length;
   return (
-    <Card title="Finish setting up" trailing={<Typography variant="caption">{doneCount} of {steps.length} done</Typography>}>
-      <View className="flex-row gap-4">
-        {steps.map(({screen}, index) => <View key={screen} className={mergeClasses('h-6 flex-1 rounded-full', index < doneCount ? 'bg-good' : 'bg-fill')} />)}
-      </View>
+    <ProgressCard title="Finish setting up" doneCount={steps.length - openSteps.length} stepCount={steps.length}>
       <RowGroup>
-        {openSteps.map((step) => <ListRow key={step.screen} {...step} onPress={() => navigation.navigate({name: step.screen, params: undefined})} />)}
+        {openSteps.map((step) => <ListRow key={step.screen} {...step} onPress={() => navigation.navigate(step.screen)} />)}
       </RowGroup>
-    </Card>
+    </ProgressCard>
   );
 };

@@ -1,17 +1,13 @@
 import {useNavigation} from '@react-navigation/native';
 import {formatCount} from '@repside/contract/text';
 import {type FC} from 'react';
-import {View} from 'react-native';
 import {Button} from '@/components/blocks/Button/Button';
 import {Callout} from '@/components/blocks/Callout/Callout';
-import {Card} from '@/components/blocks/Card/Card';
-import {Icon} from '@/components/blocks/Icon/Icon';
 import {ListRow} from '@/components/blocks/ListRow/ListRow';
+import {ProgressCard} from '@/components/blocks/ProgressCard/ProgressCard';
 import {RowGroup} from '@/components/blocks/RowGroup/RowGroup';
-import {Typography} from '@/components/blocks/Typography/Typography';
+import {StepMarker} from '@/components/blocks/StepMarker/StepMarker';
 import {type FacilityOverview} from '@/generated/types.gen';
-import {mergeClasses} from '@/utils/mergeClasses';
-import {RatioBar} from '../../shared/RatioBar';
 
 interface SetupStep {
   title: string;
@@ -43,12 +39,6 @@ function listSteps(overview: FacilityOverview | null): SetupStep[] {
   ];
 }
 
-const StepMarker: FC<{number: number; isDone: boolean}> = ({number, isDone}) => (
-  <View role="img" aria-label={isDone ? 'Done' : 'To do'} className={mergeClasses('h-34 w-34 items-center justify-center rounded-full', isDone ? 'bg-good-tint' : 'bg-fill')}>
-    {isDone ? <Icon name="check" size={20} tone="good" /> : <Typography variant="figure" allowFontScaling={false} className="text-[18px]">{number}</Typography>}
-  </View>
-);
-
 /** Shown in place of the metrics until the facility's first session is confirmed. `overview` is null before there is a facility. */
 export const SetupSteps: FC<{overview: FacilityOverview | null}> = ({overview}) => {
   const navigation = useNavigation();
@@ -60,8 +50,7 @@ export const SetupSteps: FC<{overview: FacilityOverview | null}> = ({overview}) 
     else navigation.navigate('NewFacility');
   };
   return (
-    <Card title={nextStep ? 'Get ready for bookings' : 'Ready for bookings'} trailing={<Typography variant="caption">{doneCount} of {steps.length} done</Typography>} className="gap-12">
-      <RatioBar ratio={doneCount / steps.length} />
+    <ProgressCard title={nextStep ? 'Get ready for bookings' : 'Ready for bookings'} doneCount={doneCount} stepCount={steps.length}>
       <RowGroup>
         {steps.map((step, index) => (
           <ListRow
@@ -76,6 +65,6 @@ export const SetupSteps: FC<{overview: FacilityOverview | null}> = ({overview}) 
       {nextStep
         ? <Button label={nextStep.title} onPress={() => openStep(nextStep)} />
         : <Callout variant="good" text="Families can now book your trainers here. Your figures and today’s roster appear with the first confirmed session." />}
-    </Card>
+    </ProgressCard>
   );
 };

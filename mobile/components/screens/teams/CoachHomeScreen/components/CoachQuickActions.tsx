@@ -17,9 +17,10 @@ export const CoachQuickActions: FC<{teams: Team[]}> = ({teams}) => {
     navigation.navigate('EventEditor', {teamId});
   };
   const [firstTeam] = teams;
-  const creationAction: QuickAction = firstTeam
+  // Coaches are not paid through Repside, so this takes the position of Payouts.
+  const coachAction: QuickAction = firstTeam
     ? {icon: 'calendar-plus', label: 'Add event', onPress: () => (teams.length > 1 ? setIsChoosingTeam(true) : openEventEditor(firstTeam.id))}
-    : {icon: 'account-multiple-plus-outline', label: 'New team', onPress: () => navigation.navigate('TeamEditor')};
+    : {icon: 'whistle-outline', label: 'Trainers', onPress: () => navigation.navigate('FindTrainer')};
 
   return (
     <>
@@ -27,7 +28,7 @@ export const CoachQuickActions: FC<{teams: Team[]}> = ({teams}) => {
         actions={[
           {icon: 'calendar-check-outline', label: 'Bookings', onPress: () => navigation.navigate('Tabs', {screen: 'Bookings'})},
           {icon: 'clock-outline', label: 'Availability', onPress: () => navigation.navigate('PlayerAvailability', {teamId: firstTeam?.id})},
-          creationAction,
+          coachAction,
           {icon: 'video-outline', label: 'Videos', onPress: () => navigation.navigate('MyVideos')},
           {icon: 'account-group-outline', label: 'Teams', onPress: () => navigation.navigate('Tabs', {screen: 'Teams'})},
           {icon: 'email-fast-outline', label: 'Invites', onPress: () => navigation.navigate('Invites')},
