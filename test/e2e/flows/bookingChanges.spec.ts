@@ -75,6 +75,12 @@ test('a time beyond two weeks can be proposed', async ({openApp, athlete, insert
   await expect(findText(page, 'You proposed a new time')).toBeVisible();
 });
 
+test('moving a session that is three weeks away opens with its date in view', async ({openApp, athlete, insertSession}) => {
+  const page = await openApp(athlete, `/bookings/${(await insertSession(24 * 21)).id}/move`);
+  await page.getByRole('radio', {name: `${formatLocalDate(getFutureDate(30), 'day')},`}).waitFor();
+  await expect(page.getByRole('radio', {checked: true})).toBeInViewport();
+});
+
 test('"Book again" offers the same time and length a week later', async ({stack, openApp, trainer, athlete, sendRequest}) => {
   const {id} = await sendRequest();
   await stack.callApi(trainer, 'POST', `/bookings/${id}/confirm`);
@@ -89,7 +95,7 @@ test('"Book again" offers the same time and length a week later', async ({stack,
 test('a reported problem holds the earnings until the trainer refunds', async ({openApp, trainer, athlete, insertSession}) => {
   const page = await openApp(athlete, `/bookings/${(await insertSession(-6)).id}`);
   await tapButton(page, 'Report a problem');
-  await page.getByRole('checkbox', {name: 'The trainer didn’t show up'}).click();
+  await page.getByRole('radio', {name: 'The trainer didn’t show up'}).click();
   await tapButton(page, 'Send report');
 
   const trainerPage = await openApp(trainer, '/payouts');

@@ -22,10 +22,9 @@ const LEADING_WIDTH = 125;
 
 export const DayStrip: FC<DayStripProps> = ({days, value, onChange, onLoadMore}) => {
   const scrollView = useRef<ScrollView>(null);
-  const hasScrolled = useRef(false);
-  const scrollToInitialDate = (date: LocalDate, event: LayoutChangeEvent): void => {
-    if (date !== value || hasScrolled.current) return;
-    hasScrolled.current = true;
+  // A tile is laid out when its date loads, not when it is tapped, so the strip never moves under a finger.
+  const scrollToSelectedDate = (date: LocalDate, event: LayoutChangeEvent): void => {
+    if (date !== value) return;
     scrollView.current?.scrollTo({x: Math.max(0, event.nativeEvent.layout.x - LEADING_WIDTH), animated: false});
   };
   return (
@@ -37,7 +36,7 @@ export const DayStrip: FC<DayStripProps> = ({days, value, onChange, onLoadMore})
           aria-checked={date === value}
           aria-label={`${formatLocalDate(date, 'day')}, ${formatCount(starts.length, 'time')}`}
           disabled={starts.length === 0 && date !== value}
-          onLayout={(event) => scrollToInitialDate(date, event)}
+          onLayout={(event) => scrollToSelectedDate(date, event)}
           onPress={() => onChange(date)}
         >
           <DateTile date={date} isSelected={date === value} className="min-w-47" />

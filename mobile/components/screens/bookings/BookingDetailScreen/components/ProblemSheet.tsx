@@ -1,8 +1,8 @@
 import {PROBLEM_REASON_LABELS, problemSchema} from '@repside/contract/inputs/bookings';
 import {formatMoney} from '@repside/contract/money';
 import {type FC} from 'react';
-import {ChipField} from '@/components/blocks/ChipField/ChipField';
 import {FormSheet} from '@/components/blocks/FormSheet/FormSheet';
+import {RadioField} from '@/components/blocks/RadioField/RadioField';
 import {TextField} from '@/components/blocks/TextField/TextField';
 import {Typography} from '@/components/blocks/Typography/Typography';
 import {reportProblem} from '@/generated/sdk.gen';
@@ -22,7 +22,7 @@ export const ProblemSheet: FC<BookingSheetProps> = ({booking, onClose}) => {
   return (
     <FormSheet form={form} title="Report a problem" submitLabel="Send report" onClose={onClose}>
       <Typography>We’ll hold the {formatMoney(booking.receipt.paidCents)} until {getCounterpartFirstName(booking)} refunds it or our team decides.</Typography>
-      <form.Field name="reason">{(field) => <ChipField label="What went wrong?" options={REASON_OPTIONS} {...bindField(field)} />}</form.Field>
+      <form.Field name="reason">{(field) => <RadioField label="What went wrong?" options={REASON_OPTIONS} {...bindField(field)} />}</form.Field>
       <form.Field name="details">{(field) => <TextField multiline label="Details" {...bindField(field)} />}</form.Field>
     </FormSheet>
   );

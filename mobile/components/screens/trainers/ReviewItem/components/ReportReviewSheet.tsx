@@ -1,12 +1,13 @@
 import {REVIEW_REPORT_REASON_LABELS, REVIEW_REPORT_REASONS, type ReviewReportReason, reviewReportSchema} from '@repside/contract/inputs/reviews';
 import {type FC} from 'react';
-import {FieldFrame} from '@/components/blocks/FieldFrame/FieldFrame';
 import {FormButton} from '@/components/blocks/FormButton/FormButton';
-import {ListRow} from '@/components/blocks/ListRow/ListRow';
+import {RadioField} from '@/components/blocks/RadioField/RadioField';
 import {Sheet} from '@/components/blocks/Sheet/Sheet';
 import {reportReview} from '@/generated/sdk.gen';
 import {bindField, useRequestForm} from '@/hooks/useRequestForm';
 import {showToast} from '@/utils/toasts';
+
+const REASON_OPTIONS = REVIEW_REPORT_REASONS.map((value) => ({value, label: REVIEW_REPORT_REASON_LABELS[value]}));
 
 export const ReportReviewSheet: FC<{reviewId: string; onClose(): void}> = ({reviewId, onClose}) => {
   const form = useRequestForm({
@@ -22,16 +23,12 @@ export const ReportReviewSheet: FC<{reviewId: string; onClose(): void}> = ({revi
     <Sheet title="Report this review" onClose={onClose}>
       <form.Field name="reason">
         {(field) => (
-          <FieldFrame label="What’s wrong with the review or its reply?" hint="The writer won’t see who reported it." error={bindField(field).error}>
-            {REVIEW_REPORT_REASONS.map((reason) => (
-              <ListRow
-                key={reason}
-                title={REVIEW_REPORT_REASON_LABELS[reason]}
-                isSelected={reason === field.state.value}
-                onPress={() => field.handleChange(reason)}
-              />
-            ))}
-          </FieldFrame>
+          <RadioField
+            label="What’s wrong with the review or its reply?"
+            hint="The writer won’t see who reported it."
+            options={REASON_OPTIONS}
+            {...bindField(field)}
+          />
         )}
       </form.Field>
       <FormButton form={form} label="Send report" />

@@ -2,16 +2,16 @@ import {videoReportSchema} from '@repside/contract/inputs/videos';
 import {VIDEO_REPORT_REASON_LABELS, VIDEO_REPORT_REASONS, type VideoReportReason} from '@repside/contract/videos';
 import {useQueryClient} from '@tanstack/react-query';
 import {type FC} from 'react';
-import {View} from 'react-native';
-import {FieldFrame} from '@/components/blocks/FieldFrame/FieldFrame';
 import {FormButton} from '@/components/blocks/FormButton/FormButton';
-import {ListRow} from '@/components/blocks/ListRow/ListRow';
+import {RadioField} from '@/components/blocks/RadioField/RadioField';
 import {Sheet} from '@/components/blocks/Sheet/Sheet';
 import {reportVideo} from '@/generated/sdk.gen';
 import {bindField, useRequestForm} from '@/hooks/useRequestForm';
 import {showToast} from '@/utils/toasts';
 import {removeFeedVideos} from '@/utils/videoCache';
 import {useLeaveVideoScreen} from '../../useLeaveVideoScreen';
+
+const REASON_OPTIONS = VIDEO_REPORT_REASONS.map((value) => ({value, label: VIDEO_REPORT_REASON_LABELS[value]}));
 
 export const ReportVideoSheet: FC<{videoId: string; onClose(): void}> = ({videoId, onClose}) => {
   const queryClient = useQueryClient();
@@ -31,18 +31,12 @@ export const ReportVideoSheet: FC<{videoId: string; onClose(): void}> = ({videoI
     <Sheet title="Report this clip" onClose={onClose}>
       <form.Field name="reason">
         {(field) => (
-          <FieldFrame label="What’s wrong with it?" hint="They won’t know who reported it. If a child is in danger, call 911." error={bindField(field).error}>
-            <View role="radiogroup" aria-label="Reason">
-              {VIDEO_REPORT_REASONS.map((reason) => (
-                <ListRow
-                  key={reason}
-                  title={VIDEO_REPORT_REASON_LABELS[reason]}
-                  isSelected={reason === field.state.value}
-                  onPress={() => field.handleChange(reason)}
-                />
-              ))}
-            </View>
-          </FieldFrame>
+          <RadioField
+            label="What’s wrong with it?"
+            hint="They won’t know who reported it. If a child is in danger, call 911."
+            options={REASON_OPTIONS}
+            {...bindField(field)}
+          />
         )}
       </form.Field>
       <FormButton form={form} label="Send report" />
