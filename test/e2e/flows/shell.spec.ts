@@ -1,6 +1,7 @@
 import {signInSampleAccount} from '#dev/samples/signInSampleAccount';
 import {sendNotice} from '#server/services/NoticeService/sendNotice';
-import {findText, tapButton} from '../support/actions';
+import {findText, tapButton, tapTab} from '../support/actions';
+import {breakBookingList} from '../support/breakBookingList';
 import {expect, test} from '../support/fixtures';
 
 async function pullDown(page) {
@@ -33,6 +34,16 @@ test('after its socket drops, the app reconnects and refetches', async ({stack, 
   await expect.poll(async () => (await dropListeners()).rowCount).toBe(1);
   await sendNotice(stack.context, {userIds: [coach.id], category: 'teams', type: 'event_moved', refId: coach.id, title: 'Game moved', text: '', path: '/teams'});
   await expect(page.getByRole('button', {name: /Game moved.*Unread/})).toBeVisible();
+});
+
+test('Retry recovers a screen that failed to render its cached data', async ({openApp}) => {
+  const page = await openApp('parent');
+  await breakBookingList(page);
+  await tapTab(page, 'Bookings');
+  await findText(page, 'Something went wrong').waitFor();
+  await page.unrouteAll({behavior: 'wait'});
+  await tapButton(page, 'Retry');
+  await expect(findText(page, 'Confirmed')).toBeVisible();
 });
 
 test('an unreachable server shows "Try again shortly" and keeps the typed address', async ({openApp}) => {

@@ -16,7 +16,10 @@ export const LaunchScreen: FC<{query: UseQueryResult<unknown, unknown>}> = ({que
     {query.isPaused && <Typography tone="white">Offline. Connect to continue.</Typography>}
     {query.isError && (
       <>
-        <Typography tone="white">{UNAVAILABLE_MESSAGE}</Typography>
+        <View className="items-center gap-5">
+          <Typography role="heading" variant="figure" tone="white">We couldn’t connect</Typography>
+          <Typography tone="white">{UNAVAILABLE_MESSAGE}</Typography>
+        </View>
         <Button label="Retry" className="px-40" onPress={query.refetch} />
       </>
     )}
