@@ -75,10 +75,10 @@ test('set-up', async ({openApp}) => {
   await captureScreen(page, 'facility-setup');
   await tapButton(page, /^Eastside Fieldhouse/);
   await captureScreen(page, 'facility-details');
-  await tapButton(page, 'Back');
+  await tapButton(page, 'Close');
   await tapButton(page, /^Opening hours/);
   await captureScreen(page, 'facility-hours');
-  await tapButton(page, 'Back');
+  await tapButton(page, 'Close');
   await tapButton(page, /^Spaces/);
   await captureScreen(page, 'facility-spaces');
   await tapButton(page, /^Cage 1/);

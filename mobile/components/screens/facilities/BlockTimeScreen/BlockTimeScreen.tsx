@@ -61,7 +61,7 @@ const BlockForm: FC<{settings: FacilitySettings; date: LocalDate}> = ({settings,
     </FieldFrame>
   );
   return (
-    <FormPage form={form} title={<CaptionedTitle title="Block time" caption={settings.name} />} submitLabel="Block this time">
+    <FormPage leading="close" form={form} title={<CaptionedTitle title="Block time" caption={settings.name} />} submitLabel="Block this time">
       <form.Field name="spaceId">{(field) => <ChipField label="Where" options={spaceOptions} {...bindField(field)} />}</form.Field>
       <SwitchRow label="All day" value={isAllDay} onChange={(isOn) => setMinuteRange(isOn ? WHOLE_DAY : EVENING)} />
       <form.Field name="startDate">{(field) => <DateTimeField mode="date" label={isAllDay ? 'First day' : 'Day'} {...bindField(field)} onChange={setStartDate} />}</form.Field>

@@ -38,7 +38,7 @@ const DetailsForm: FC<{settings?: FacilitySettings}> = ({settings}) => {
   });
   const name = useStore(form.store, (state) => state.values.name);
   return (
-    <FormPage form={form} title={settings ? 'Facility details' : 'Add a facility'} submitLabel={settings ? 'Save details' : 'Add facility'}>
+    <FormPage leading="close" form={form} title={settings ? 'Facility details' : 'Add a facility'} submitLabel={settings ? 'Save details' : 'Add facility'}>
       <form.Field name="name">{(field) => <TextField label="Facility name" autoCapitalize="words" {...bindField(field)} />}</form.Field>
       <form.Field name="street">{(field) => <TextField label="Street address" autoComplete="street-address" {...bindField(field)} />}</form.Field>
       <form.Field name="zip">{(field) => <ZipField hint="Sets the city and the time zone" {...bindField(field)} />}</form.Field>

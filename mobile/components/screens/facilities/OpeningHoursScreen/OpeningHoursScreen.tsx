@@ -28,7 +28,7 @@ const HoursForm: FC<{settings: FacilitySettings}> = ({settings}) => {
     },
   });
   return (
-    <FormPage form={form} title={<CaptionedTitle title="Opening hours" caption={settings.name} />} submitLabel="Save hours">
+    <FormPage leading="close" form={form} title={<CaptionedTitle title="Opening hours" caption={settings.name} />} submitLabel="Save hours">
       <Callout
         text={hasHours
           ? 'New hours apply from today. Booked sessions and past figures stay as they are.'

@@ -32,7 +32,7 @@ export const SessionList: FC<SessionListProps> = ({facility, filter, header, emp
         {(!previous || getDate(previous) !== getDate(booking)) && (
           <Typography role="heading" aria-level={2} variant="heading" className="pt-5">{formatLocalDate(getDate(booking), 'day')}</Typography>
         )}
-        <SessionCard booking={booking} timeZone={facility.timeZone} onPress={() => setSelectedBooking(booking)} />
+        <SessionCard booking={booking} timeZone={facility.timeZone} showsTrainer={!filter.trainerId} onPress={() => setSelectedBooking(booking)} />
       </View>
     );
   };

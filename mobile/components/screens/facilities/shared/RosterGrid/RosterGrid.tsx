@@ -1,7 +1,8 @@
 import {getLocalDate, getMinuteOfDay, MINUTE_MS} from '@repside/contract/time';
 import {inRange, range} from 'es-toolkit';
 import {type FC, useRef, useState} from 'react';
-import {ScrollView, View} from 'react-native';
+import {View} from 'react-native';
+import Animated, {useAnimatedScrollHandler, useSharedValue} from 'react-native-reanimated';
 import {Icon} from '@/components/blocks/Icon/Icon';
 import {Typography} from '@/components/blocks/Typography/Typography';
 import {type RosterBooking, type RosterDay} from '@/generated/types.gen';
@@ -25,7 +26,9 @@ const MIN_COMPACT_HOUR_WIDTH = 46;
 
 /** A day as a timeline per row. It scrolls sideways, and opens at the first session that has not ended. */
 export const RosterGrid: FC<RosterGridProps> = ({day, layout: {startHour, endHour, rows}, timeZone, isCompact = false, onSelectBooking}) => {
-  const scrollView = useRef<ScrollView>(null);
+  const scrollView = useRef<Animated.ScrollView>(null);
+  const scrollOffset = useSharedValue(0);
+  const handleScroll = useAnimatedScrollHandler((event) => scrollOffset.set(event.contentOffset.x));
   const [viewportWidth, setViewportWidth] = useState(0);
   const now = new Date(useNow(MINUTE_MS));
   const hourWidth = Math.max(isCompact ? MIN_COMPACT_HOUR_WIDTH : MIN_HOUR_WIDTH, viewportWidth / (endHour - startHour));
@@ -46,13 +49,14 @@ export const RosterGrid: FC<RosterGridProps> = ({day, layout: {startHour, endHou
           <View key={id} className="h-44 justify-center"><Typography variant="caption" numberOfLines={2} maxFontSizeMultiplier={1.2}>{label}</Typography></View>
         ))}
       </View>
-      <ScrollView
+      <Animated.ScrollView
         ref={scrollView}
         horizontal
         tabIndex={0}
         onLayout={({nativeEvent}) => setViewportWidth(nativeEvent.layout.width)}
         onContentSizeChange={scrollToSessions}
-        className="flex-1"
+        onScroll={handleScroll}
+        style={{flex: 1}}
       >
         <View style={{width: getOffset(endHour * 60)}}>
           <View aria-hidden className="h-20 flex-row">
@@ -80,6 +84,7 @@ export const RosterGrid: FC<RosterGridProps> = ({day, layout: {startHour, endHou
                   session={session}
                   timeZone={timeZone}
                   position={getPosition(session)}
+                  scrollOffset={scrollOffset}
                   showsAthlete={!isCompact}
                   onPress={() => onSelectBooking(session.booking)}
                 />
@@ -87,7 +92,7 @@ export const RosterGrid: FC<RosterGridProps> = ({day, layout: {startHour, endHou
             </View>
           ))}
         </View>
-      </ScrollView>
+      </Animated.ScrollView>
     </View>
   );
 };

@@ -1,6 +1,7 @@
 import {ROSTER_STATUS_LABELS} from '@repside/contract/facilities';
 import {type FC} from 'react';
 import {View} from 'react-native';
+import Animated, {type SharedValue, useAnimatedStyle} from 'react-native-reanimated';
 import {Touchable} from '@/components/blocks/Touchable/Touchable';
 import {Typography} from '@/components/blocks/Typography/Typography';
 import {getIdentityGradient} from '@/theme/palettes';
@@ -12,6 +13,8 @@ interface SessionBarProps {
   session: GridSession;
   timeZone: string;
   position: {left: number; width: number};
+  /** The grid's horizontal offset. The label follows it, so that a bar that is partly scrolled away shows the start of its text. */
+  scrollOffset: SharedValue<number>;
   showsAthlete: boolean;
   onPress(): void;
 }
@@ -22,10 +25,11 @@ const UNCONFIRMED_LOOKS = {
 } as const;
 
 /** A confirmed or completed session has its trainer's colour. */
-export const SessionBar: FC<SessionBarProps> = ({session: {booking, label}, timeZone, position, showsAthlete, onPress}) => {
+export const SessionBar: FC<SessionBarProps> = ({session: {booking, label}, timeZone, position, scrollOffset, showsAthlete, onPress}) => {
   const {status, trainerName, athleteName, spaceName} = booking;
   const look = status === 'pending' || status === 'cancelled' ? UNCONFIRMED_LOOKS[status] : undefined;
   const textProps = {tone: look?.tone ?? 'white', numberOfLines: 1, maxFontSizeMultiplier: 1.2} as const;
+  const labelStyle = useAnimatedStyle(() => ({transform: [{translateX: Math.max(0, scrollOffset.get() - position.left)}]}));
   return (
     <Touchable
       aria-label={`${trainerName} with ${athleteName}, ${formatVenueTime(booking.startAt, 'time', timeZone)}, ${spaceName}, ${ROSTER_STATUS_LABELS[status]}`}
@@ -37,8 +41,10 @@ export const SessionBar: FC<SessionBarProps> = ({session: {booking, label}, time
         className={mergeClasses('flex-1 justify-center overflow-hidden rounded-sm pl-4', look?.classes)}
         style={look ? undefined : {backgroundColor: getIdentityGradient(trainerName)[0]}}
       >
-        <Typography variant="label" className={showsAthlete ? 'text-[12px]' : 'text-[11px]'} {...textProps}>{label}</Typography>
-        {showsAthlete && <Typography variant="label" className="font-regular text-[11px]" {...textProps}>{athleteName}</Typography>}
+        <Animated.View style={labelStyle}>
+          <Typography variant="label" className={showsAthlete ? 'text-[12px]' : 'text-[11px]'} {...textProps}>{label}</Typography>
+          {showsAthlete && <Typography variant="label" className="font-regular text-[11px]" {...textProps}>{athleteName}</Typography>}
+        </Animated.View>
       </View>
     </Touchable>
   );

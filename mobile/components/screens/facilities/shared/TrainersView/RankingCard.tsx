@@ -57,16 +57,14 @@ export const RankingCard: FC<RankingCardProps> = ({facilityId, trainers, dayCoun
       <Touchable key={trainer.id} className="flex-row items-center gap-10 py-10" onPress={() => navigation.navigate('FacilityTrainer', {facilityId, trainerId: trainer.id})}>
         <Typography variant="figure" tone="muted" className="min-w-14 text-[17px]">{index + 1}</Typography>
         <Avatar name={trainer.name} url={trainer.avatarUrl} />
-        <View className="flex-1 gap-5">
+        <View className="flex-1">
           <View className="flex-row items-end gap-8">
-            <View className="flex-1">
-              <Typography variant="strong">{trainer.name}</Typography>
-              <Typography variant="caption" numberOfLines={1}>{describeTrainer(trainer)}</Typography>
-            </View>
-            <View className="items-end">
-              <Typography variant="figure" className="text-[20px]">{metric?.value ?? rating}</Typography>
-              {metric ? <ChangeLabel {...metric} /> : <Typography variant="caption" className="text-[12px]">{formatCount(trainer.ratingCount, 'review')}</Typography>}
-            </View>
+            <Typography variant="strong" className="flex-1 pb-1">{trainer.name}</Typography>
+            <Typography variant="figure" className="text-[20px]">{metric?.value ?? rating}</Typography>
+          </View>
+          <View className="flex-row gap-8 pb-5">
+            <Typography variant="caption" numberOfLines={1} className="flex-1">{describeTrainer(trainer)}</Typography>
+            {metric ? <ChangeLabel {...metric} /> : <Typography variant="caption" className="text-[12px]">{formatCount(trainer.ratingCount, 'review')}</Typography>}
           </View>
           <RatioBar ratio={ranking.getScore(trainer) / topScore} />
         </View>

@@ -33,6 +33,7 @@ export const TrainersView: FC<TrainersViewProps> = ({facility, dayCount, onChang
   const navigation = useNavigation();
   const query = useQuery({...getFacilityTrainersOptions({path: {id: facility.id}, query: {dayCount}}), placeholderData: keepPreviousData});
   const [isInviting, setIsInviting] = useState(false);
+  const inviteAction = {label: 'Invite a trainer', onPress: () => setIsInviting(true)};
   const hasPeriodChoice = query.data?.trainers.length !== 0 || dayCount !== DEFAULT_METRIC_DAY_COUNT;
 
   const renderRequest = ({id, trainerId, name, avatarUrl}: PendingFacilityLink): ReactNode => (
@@ -70,10 +71,11 @@ export const TrainersView: FC<TrainersViewProps> = ({facility, dayCount, onChang
                 icon="whistle-outline"
                 title={sport ? `No ${SPORT_LABELS[sport].toLowerCase()} trainers yet` : 'No trainers yet'}
                 text="Once a trainer accepts your invitation, families can book them here."
+                action={inviteAction}
               />
             )}
         {invitations.length > 0 && <Card title="Invited"><RowGroup>{invitations.map(renderInvitation)}</RowGroup></Card>}
-        <Button variant={requests.length > 0 ? 'secondary' : 'primary'} icon="account-plus-outline" label="Invite a trainer" onPress={() => setIsInviting(true)} />
+        {shownTrainers.length > 0 && <Button variant={requests.length > 0 ? 'secondary' : 'primary'} icon="account-plus-outline" {...inviteAction} />}
       </>
     );
   };
