@@ -69,6 +69,8 @@ test('consent: a teenager links a signed-in parent during onboarding', async ({s
   await tapButton(page, /^Be Sky K.’s guardian/);
   await answerGuardianLink(page, birthDate);
   await passCardCheck(page);
+  await findText(page, 'You’re all set').waitFor();
+  await expect(page.getByText('Sign in with')).toHaveCount(0);
   await tapButton(page, 'Done');
   await expect(page.getByRole('button', {name: /^Sky Kessler/})).toBeVisible();
 });

@@ -21,13 +21,14 @@ const REFUND_FACT: Fact = {
   text: 'Your bank may take a few days to show the refund.',
 };
 
-function describeOutcome({status, email}: GuardianLink): Required<Fact> & {facts: Fact[]} {
+function describeOutcome({status, email}: GuardianLink, signedInEmail: string | undefined): Required<Fact> & {facts: Fact[]} {
   if (status === 'declined') return {icon: 'close', title: 'Request declined', text: 'Nothing was linked, and this link no longer works.', facts: []};
   if (status === 'awaiting_approval') {
     return {icon: 'account-clock-outline', title: 'Nearly there', text: 'A current guardian has to approve. We’ll e-mail you if they do.', facts: [REFUND_FACT]};
   }
+  const signInFact: Fact = {icon: 'email-check-outline', title: 'Your account is ready', text: `Sign in with ${email}, here or in the app. There’s no password.`};
   const facts: Fact[] = [
-    {icon: 'email-check-outline', title: 'Your account is ready', text: `Sign in with ${email}, here or in the app. There’s no password.`},
+    ...(email === signedInEmail ? [] : [signInFact]),
     {icon: 'human-male-female-child', title: 'Manage it all in Family', text: 'It’s in the menu: consent, videos, other guardians and your child’s data.'},
     REFUND_FACT,
   ];
@@ -38,13 +39,13 @@ export const LinkOutcome: FC<{link: GuardianLink}> = ({link}) => {
   const {email} = link;
   const navigation = useNavigation();
   const goBack = useGoBack();
-  const isSignedOut = useAccount() === undefined;
+  const account = useAccount();
   const codeRequest = useMutation({
     ...requestSignInCodeMutation(),
     onSuccess: () => navigation.reset({index: 1, routes: [{name: 'Welcome'}, {name: 'CodeEntry', params: {email}}]}),
   });
-  const {facts, ...headline} = describeOutcome(link);
-  const footer = isSignedOut && link.status === 'accepted'
+  const {facts, ...headline} = describeOutcome(link, account?.email);
+  const footer = !account && link.status === 'accepted'
     ? <SubmitButton label="Send me a sign-in code" isPending={codeRequest.isPending} onPress={() => codeRequest.mutate({body: {email}})} />
     : <Button label="Done" onPress={goBack} />;
   return (
