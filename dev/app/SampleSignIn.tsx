@@ -14,6 +14,9 @@ import {useCredentials} from '@/hooks/useCredentials';
 import {useRuntime} from '@/hooks/useRuntime';
 import {SAMPLE_ACCOUNTS} from '../samples/sampleAccounts';
 
+// The Welcome screen's Privacy link and its margins.
+const PRIVACY_LINK_WIDTH = 80;
+
 export const SampleSignIn: FC<{inboxUrl: string}> = ({inboxUrl}) => {
   const {session} = useRuntime();
   const insets = useSafeAreaInsets();
@@ -27,7 +30,7 @@ export const SampleSignIn: FC<{inboxUrl: string}> = ({inboxUrl}) => {
   });
   if (useCredentials()) return null;
   return (
-    <View style={{position: 'absolute', right: 15, top: insets.top + 10}}>
+    <View style={{position: 'absolute', right: PRIVACY_LINK_WIDTH, top: insets.top + 10}}>
       <Chip label="Sample accounts" onPress={() => setIsOpen(true)} />
       {isOpen && (
         <Sheet title="Sample accounts" onClose={() => setIsOpen(false)}>

@@ -39,6 +39,15 @@ test('check 8: filtering by $40–$70 and basketball lists only matching approve
   await expect(findTrainerCards(page)).toHaveCount(4);
 });
 
+for (const [typedText, expectedText] of [['45.5', '$45.50'], ['4o', '4o']]) {
+  test(`a price typed as ${typedText} reads ${expectedText} after its field loses focus`, async ({openApp}) => {
+    const field = (await openFilterSheet(await openApp('athlete'))).getByLabel('Lowest price');
+    await field.fill(typedText);
+    await field.blur();
+    await expect(field).toHaveValue(expectedText);
+  });
+}
+
 test('check 9: the heart adds a trainer to Favourites, and a second tap removes them', async ({stack, openApp}) => {
   const page = await openApp(await createAccount(stack));
   await tapButton(page, /Maya Ellison/);

@@ -1,29 +1,17 @@
-import {type NoticeCategory} from '@repside/contract/events';
 import {type FC} from 'react';
 import {View} from 'react-native';
 import {type Activity} from '@/generated/types.gen';
 import {useOpenPath} from '@/hooks/useOpenPath';
 import {formatElapsedTime} from '@/utils/displayTime';
-import {type IconName} from '../Icon/Icon';
 import {ListRow} from '../ListRow/ListRow';
 import {Typography} from '../Typography/Typography';
-
-const CATEGORY_ICONS: Record<NoticeCategory, IconName> = {
-  bookings: 'calendar-check-outline',
-  reminders: 'alarm',
-  payouts: 'bank-outline',
-  reviews: 'star-outline',
-  teams: 'account-group-outline',
-  facilities: 'stadium-outline',
-  videos: 'video-outline',
-  account: 'shield-account-outline',
-};
+import {getActivityIcon} from './getActivityIcon';
 
 export const ActivityRow: FC<{activity: Activity}> = ({activity}) => {
   const openPath = useOpenPath();
   return (
     <ListRow
-      icon={CATEGORY_ICONS[activity.category]}
+      icon={getActivityIcon(activity)}
       title={activity.title}
       subtitle={activity.text}
       onPress={() => openPath(activity.path)}

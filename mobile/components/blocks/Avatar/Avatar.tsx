@@ -3,6 +3,7 @@ import {type FC} from 'react';
 import {View} from 'react-native';
 import {getIdentityGradient} from '@/theme/palettes';
 import {Gradient} from '../Gradient/Gradient';
+import {Icon} from '../Icon/Icon';
 import {RemoteImage} from '../RemoteImage/RemoteImage';
 import {Typography} from '../Typography/Typography';
 
@@ -20,7 +21,9 @@ export const Avatar: FC<AvatarProps> = ({name, url, size = 44, shape = 'square'}
     style={{width: size, height: size, borderRadius: shape === 'circle' ? size / 2 : Math.max(8, size / 6)}}
   >
     <Gradient colors={getIdentityGradient(name)} />
-    <Typography variant="figure" tone="white" allowFontScaling={false} style={{fontSize: size * 0.4}}>{getInitials(name)}</Typography>
+    {name.trim()
+      ? <Typography variant="figure" tone="white" allowFontScaling={false} style={{fontSize: size * 0.4}}>{getInitials(name)}</Typography>
+      : <Icon name="image-outline" size={size * 0.4} tone="white" />}
     {url ? <RemoteImage url={url} /> : null}
   </View>
 );

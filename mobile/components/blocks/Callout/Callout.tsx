@@ -1,7 +1,7 @@
 import {type FC} from 'react';
 import {View} from 'react-native';
 import {mergeClasses} from '@/utils/mergeClasses';
-import {Icon} from '../Icon/Icon';
+import {Icon, type IconName} from '../Icon/Icon';
 import {Typography} from '../Typography/Typography';
 
 const VARIANTS = {
@@ -11,9 +11,16 @@ const VARIANTS = {
   danger: {classes: 'bg-link-tint', tone: 'link', icon: 'alert-circle-outline'},
 } as const;
 
-export const Callout: FC<{text: string; title?: string; variant?: keyof typeof VARIANTS; className?: string}> = (props) => {
-  const {text, title, variant = 'info', className} = props;
-  const {classes, tone, icon} = VARIANTS[variant];
+export interface CalloutProps {
+  text: string;
+  title?: string;
+  variant?: keyof typeof VARIANTS;
+  icon?: IconName;
+  className?: string;
+}
+
+export const Callout: FC<CalloutProps> = ({text, title, variant = 'info', icon = VARIANTS[variant].icon, className}) => {
+  const {classes, tone} = VARIANTS[variant];
   return (
     <View role={variant === 'danger' ? 'alert' : undefined} className={mergeClasses('flex-row gap-10 rounded-md p-12', classes, className)}>
       <Icon name={icon} size={20} tone={tone} />

@@ -5,6 +5,6 @@ import {Typography} from '../Typography/Typography';
 export const CaptionedTitle: FC<{title: string; caption: string | undefined}> = ({title, caption}) => (
   <>
     <Typography role="heading" variant="title">{title}</Typography>
-    {caption ? <Typography variant="caption" numberOfLines={1} className="-mt-2">{caption}</Typography> : null}
+    {caption ? <Typography variant="caption" numberOfLines={1} className="-mt-2 pb-5">{caption}</Typography> : null}
   </>
 );

@@ -22,11 +22,12 @@ function formatCountdown(remainingMs: number): string {
   return remainingMs < DAY_MS ? new Date(remainingMs).toISOString().slice(11, 19) : formatDuration(remainingMs);
 }
 
+/** The countdown sits beside the text, or wraps under text that needs the full width. */
 export const CountdownCard: FC<CountdownCardProps> = ({label, title, subtitle, startAt, figure, onPress}) => {
   const now = useNow(1000);
   return (
-    <Card onPress={onPress} className="flex-row items-center">
-      <View className="flex-1">
+    <Card onPress={onPress} className="flex-row flex-wrap items-center gap-x-10 gap-y-0">
+      <View className="max-w-full grow">
         <Typography variant="caption">{label}</Typography>
         <Typography variant="heading">{title}</Typography>
         <Typography variant="caption">{subtitle}</Typography>

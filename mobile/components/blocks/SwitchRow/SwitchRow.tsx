@@ -23,7 +23,7 @@ export const SwitchRow: FC<FieldProps<boolean> & {isDisabled?: boolean}> = ({lab
         value={value}
         disabled={isDisabled}
         onValueChange={onChange}
-        trackColor={{false: palette.muted, true: palette.accent}}
+        trackColor={{false: palette.track, true: palette.accent}}
         {...thumbColors}
       />
     </View>

@@ -13,8 +13,8 @@ const KINDS = {
   notice: {icon: 'bell-ring', durationMs: 5000},
 } as const;
 
-// Keeps the page header's buttons reachable.
-const HEADER_HEIGHT = 56;
+// Clears the page header's buttons and a two-line title.
+const HEADER_HEIGHT = 68;
 
 export const ToastHost: FC = () => {
   const [toast, setToast] = useAtom(toastAtom);
@@ -33,11 +33,11 @@ export const ToastHost: FC = () => {
   };
   return (
     <View role="status" className="absolute left-15 right-15" style={{top: insets.top + HEADER_HEIGHT}}>
-      <Touchable onPress={handlePress} className="flex-row items-center gap-10 rounded-md bg-ink px-15 py-12 shadow-card">
+      <Touchable onPress={handlePress} className="flex-row items-center gap-10 rounded-md border border-muted bg-ink px-15 py-12 shadow-card">
         <Icon name={KINDS[toast.kind].icon} tone="card" />
         <View className="flex-1">
           <Typography variant="strong" tone="card">{toast.title}</Typography>
-          {toast.text ? <Typography variant="caption" tone="card" numberOfLines={2}>{toast.text}</Typography> : null}
+          {toast.text ? <Typography variant="caption" tone="card" numberOfLines={4}>{toast.text}</Typography> : null}
         </View>
       </Touchable>
     </View>

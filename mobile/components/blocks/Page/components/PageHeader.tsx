@@ -35,7 +35,7 @@ export const PageHeader: FC<PageHeaderProps> = ({title, leading = 'none', action
         <View className="flex-1">
           {typeof title === 'string' ? <Typography role="heading" variant="title" tone={tone} numberOfLines={2}>{title}</Typography> : title}
         </View>
-        <View className="-mr-10 flex-row items-center">{actions}</View>
+        {actions ? <View className="-mr-10 flex-row items-center">{actions}</View> : null}
       </View>
       {subheader}
     </View>

@@ -3,5 +3,5 @@ import {TextField} from '@/components/blocks/TextField/TextField';
 import {type FieldProps} from '@/types/FieldProps';
 
 export const UsernameField: FC<Omit<FieldProps<string>, 'label'>> = (field) => (
-  <TextField label="Username" hint="3 to 20 letters, numbers or _" autoCapitalize="none" autoCorrect={false} {...field} />
+  <TextField label="Username" hint="3 to 20 letters, numbers or underscores" autoCapitalize="none" autoCorrect={false} {...field} />
 );

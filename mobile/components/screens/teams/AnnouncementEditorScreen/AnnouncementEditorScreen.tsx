@@ -19,7 +19,9 @@ export const AnnouncementEditorScreen: FC<ScreenProps<'AnnouncementEditor'>> = (
   return (
     <FormPage leading="close" title={<TeamPageTitle title="New announcement" teamId={teamId} />} form={form} submitLabel="Send to the team">
       <form.Field name="text">
-        {(field) => <TextField multiline label="Announcement" hint="Players and guardians get a push and an e-mail" {...bindField(field)} />}
+        {(field) => (
+          <TextField multiline label="Announcement" placeholder="What should the team know?" hint="Players and guardians get a push and an e-mail" {...bindField(field)} />
+        )}
       </form.Field>
       <form.Field name="isPinned">{(field) => <SwitchRow label="Pin it" hint="Stays at the top of the news" {...bindField(field)} />}</form.Field>
     </FormPage>

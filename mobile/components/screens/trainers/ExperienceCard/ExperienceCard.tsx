@@ -14,16 +14,13 @@ export const ExperienceCard: FC<{trainer: TrainerProfile}> = ({trainer}) => {
   return (
     <Card title={`About ${getFirstName(name)}`}>
       <RowGroup>
-        <ListRow
-          icon="whistle-outline"
-          title={experienceYears > 0 ? `Coaching for ${formatCount(experienceYears, 'year')}` : 'First year of coaching'}
-          subtitle={gender ? `Gender: ${GENDER_LABELS[gender].toLowerCase()}` : undefined}
-        />
+        <ListRow icon="whistle-outline" title={experienceYears > 0 ? `Coaching for ${formatCount(experienceYears, 'year')}` : 'First year of coaching'} />
         <ListRow
           icon="account-group-outline"
           title={`Trains ${formatAgeRange(minAge, maxAge)}`}
           subtitle={levels.map((level) => LEVEL_LABELS[level]).join(', ')}
         />
+        {gender && <ListRow icon="account-outline" title={GENDER_LABELS[gender]} subtitle="Gender" />}
         {credentials.map((credential) => <ListRow key={credential} icon="certificate-outline" title={credential} />)}
       </RowGroup>
       <Typography variant="caption">Experience and credentials are {getFirstName(name)}’s own word. Repside hasn’t checked them.</Typography>

@@ -1,11 +1,11 @@
 import {formatMoney} from '@repside/contract/money';
 import {getFirstName} from '@repside/contract/people';
 import {type FC} from 'react';
-import {Callout} from '@/components/blocks/Callout/Callout';
+import {Callout, type CalloutProps} from '@/components/blocks/Callout/Callout';
 import {type BookingDetail} from '@/generated/types.gen';
 import {formatVenueTime} from '@/utils/displayTime';
 
-function describeNextStep(booking: BookingDetail): {title: string; text: string} | undefined {
+function describeNextStep(booking: BookingDetail): CalloutProps | undefined {
   const {status, side, actions, expiresAt, timeZone} = booking;
   const trainerName = getFirstName(booking.trainerName);
   const price = formatMoney(booking.priceCents);
@@ -15,13 +15,13 @@ function describeNextStep(booking: BookingDetail): {title: string; text: string}
     const text = side === 'trainer'
       ? 'Your earnings for this session are held until you refund it or Repside decides.'
       : `The money is held until ${trainerName} refunds it or Repside decides.`;
-    return {title: 'Problem reported', text};
+    return {icon: 'alert-outline', title: 'Problem reported', text};
   }
   if (booking.isDisputed) {
     const text = side === 'trainer'
       ? 'The card’s bank is looking into this charge. If it returns the money, you lose your share of it.'
       : 'The card’s bank is looking into this charge. Any refund waits until it decides.';
-    return {title: 'Charge disputed', text};
+    return {icon: 'alert-outline', title: 'Charge disputed', text};
   }
   if (status === 'awaiting_approval') {
     return actions.includes('approve')
@@ -39,5 +39,5 @@ function describeNextStep(booking: BookingDetail): {title: string; text: string}
 /** Says who has to act next, and by when. Renders nothing once a booking is settled. */
 export const StatusCallout: FC<{booking: BookingDetail}> = ({booking}) => {
   const nextStep = describeNextStep(booking);
-  return nextStep && <Callout variant="waiting" {...nextStep} />;
+  return nextStep && <Callout variant="waiting" icon="clock-outline" {...nextStep} />;
 };

@@ -53,7 +53,7 @@ export const TeamForm: FC<{team?: Team; onSaved(teamId: string): void}> = ({team
       <form.Field name="timeZone">
         {(field) => <SelectField label="Home time zone" hint="Away events can have their own" options={TIME_ZONE_OPTIONS} {...bindField(field)} />}
       </form.Field>
-      <form.Field name="logoImageId">{(field) => <PhotoField label="Logo (optional)" name={name || 'Team'} {...bindField(field)} />}</form.Field>
+      <form.Field name="logoImageId">{(field) => <PhotoField label="Logo (optional)" name={name} {...bindField(field)} />}</form.Field>
     </FormPage>
   );
 };

@@ -69,7 +69,9 @@ export const RosterSection: FC<{team: Team; canManage: boolean}> = ({team, canMa
 
   return (
     <ScrollArea isRefreshable>
-      {hasSearch && <TextField label="Find a player" value={searchText} onChange={setSearchText} maxLength={80} autoCorrect={false} returnKeyType="search" />}
+      {hasSearch && (
+        <TextField label="Find a player" placeholder="Name" value={searchText} onChange={setSearchText} maxLength={80} autoCorrect={false} returnKeyType="search" />
+      )}
       <QueryView query={query}>{renderRoster}</QueryView>
       <StaffCard team={team} />
     </ScrollArea>

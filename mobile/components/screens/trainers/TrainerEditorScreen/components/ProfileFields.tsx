@@ -86,7 +86,7 @@ export const ExperienceFields: FC<{form: ProfileFormApi}> = ({form}) => (
         <TextField
           multiline
           label="Credentials"
-          hint="One on each line, shown as your own word"
+          hint="One on each line. Families are told that Repside hasn’t checked them."
           error={bindField(field).error}
           value={field.state.value.join('\n')}
           onChange={(text) => field.handleChange(text === '' ? [] : text.split('\n'))}
