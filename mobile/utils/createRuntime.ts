@@ -1,11 +1,10 @@
 import {type QueryClient} from '@tanstack/react-query';
-import {throttle} from 'es-toolkit';
 import {openDeviceDatabase} from '@/db/openDeviceDatabase';
 import {CONTRACT_HASH} from '@/generated/contractHash';
 import {type PushGateway} from '@/types/PushGateway';
 import {CacheService} from './CacheService/CacheService';
 import {configureHttpClient} from './configureHttpClient';
-import {createQueryClient, refreshQueries} from './createQueryClient';
+import {createQueryClient} from './createQueryClient';
 import {RealtimeService} from './RealtimeService/RealtimeService';
 import {SessionService} from './SessionService/SessionService';
 import {trackDeviceState} from './trackDeviceState';
@@ -27,8 +26,6 @@ export interface Runtime {
   pushGateway: PushGateway | undefined;
 }
 
-const REFRESH_THROTTLE_MS = 300;
-
 export function createRuntime({apiUrl, createPushGateway}: RuntimeOptions): Runtime {
   const queryClient = createQueryClient();
   const database = openDeviceDatabase();
@@ -41,6 +38,5 @@ export function createRuntime({apiUrl, createPushGateway}: RuntimeOptions): Runt
   configureHttpClient(apiUrl, session, queryClient);
   session.events.on('signOut', () => void cache.clearQueries());
   session.events.on('signOut', () => void uploads.clearQueue());
-  realtime.events.on('change', throttle(() => void refreshQueries(queryClient), REFRESH_THROTTLE_MS));
   return {apiUrl, queryClient, session, cache, realtime, uploads, pushGateway: createPushGateway?.(realtime)};
 }

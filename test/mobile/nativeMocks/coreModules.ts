@@ -2,6 +2,8 @@ import {configure} from '@testing-library/react-native';
 
 configure({asyncUtilTimeout: 30_000});
 globalThis.WebSocket = require('ws');
+// Node's global agent would reuse a socket of the previous test file, which the server closes while Jest transforms this one.
+require('axios').defaults.httpAgent = new (require('node:http').Agent)({keepAlive: false});
 
 jest.mock('@react-native-community/netinfo', () => require('@react-native-community/netinfo/jest/netinfo-mock'));
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
