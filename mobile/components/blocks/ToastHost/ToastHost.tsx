@@ -1,8 +1,8 @@
-import {useAtom} from 'jotai';
+import {useAtom, useAtomValue} from 'jotai';
 import {type FC, useEffect} from 'react';
 import {AccessibilityInfo, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {toastAtom} from '@/utils/toasts';
+import {heroHeightAtom, toastAtom} from '@/utils/toasts';
 import {Icon} from '../Icon/Icon';
 import {Touchable} from '../Touchable/Touchable';
 import {Typography} from '../Typography/Typography';
@@ -14,10 +14,11 @@ const KINDS = {
 } as const;
 
 // Clears the page header's buttons and a two-line title.
-const HEADER_HEIGHT = 68;
+const HEADER_HEIGHT = 56;
 
 export const ToastHost: FC = () => {
   const [toast, setToast] = useAtom(toastAtom);
+  const heroHeight = useAtomValue(heroHeightAtom);
   const insets = useSafeAreaInsets();
   useEffect(() => {
     if (!toast) return undefined;
@@ -32,7 +33,7 @@ export const ToastHost: FC = () => {
     toast.onPress?.();
   };
   return (
-    <View role="status" className="absolute left-15 right-15" style={{top: insets.top + HEADER_HEIGHT}}>
+    <View role="status" className="absolute left-15 right-15 mt-8" style={{top: Math.max(insets.top + HEADER_HEIGHT, heroHeight)}}>
       <Touchable onPress={handlePress} className="flex-row items-center gap-10 rounded-md border border-muted bg-ink px-15 py-12 shadow-card">
         <Icon name={KINDS[toast.kind].icon} tone="card" />
         <View className="flex-1">

@@ -1,10 +1,12 @@
 import {useIsFocused} from '@react-navigation/native';
 import {StatusBar} from 'expo-status-bar';
-import {type FC, type ReactNode} from 'react';
+import {useSetAtom} from 'jotai';
+import {type FC, type ReactNode, useEffect, useState} from 'react';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {HERO_GRADIENT} from '@/theme/palettes';
 import {mergeClasses} from '@/utils/mergeClasses';
+import {heroHeightAtom} from '@/utils/toasts';
 import {Gradient} from '../../Gradient/Gradient';
 import {NavigationButton, type NavigationButtonKind} from '../../NavigationButton/NavigationButton';
 import {Typography} from '../../Typography/Typography';
@@ -25,9 +27,20 @@ export interface PageHeaderProps {
 export const PageHeader: FC<PageHeaderProps> = ({title, leading = 'none', actions, isHero, subheader}) => {
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
+  const [height, setHeight] = useState(0);
+  const setHeroHeight = useSetAtom(heroHeightAtom);
+  useEffect(() => {
+    if (!isHero || !isFocused) return undefined;
+    setHeroHeight(height);
+    return () => setHeroHeight(0);
+  }, [isHero, isFocused, height, setHeroHeight]);
   const tone = isHero ? 'white' : 'ink';
   return (
-    <View className={mergeClasses('gap-5 px-15', isHero ? 'bg-black pb-12' : 'bg-page')} style={{paddingTop: insets.top + 10}}>
+    <View
+      onLayout={({nativeEvent}) => setHeight(nativeEvent.layout.height)}
+      className={mergeClasses('gap-5 px-15', isHero ? 'bg-black pb-12' : 'bg-page')}
+      style={{paddingTop: insets.top + 10}}
+    >
       {isFocused && <StatusBar style={isHero ? 'light' : 'auto'} />}
       {isHero && <Gradient colors={HERO_GRADIENT} />}
       <View className="min-h-44 flex-row items-center">
