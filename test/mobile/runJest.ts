@@ -11,8 +11,10 @@ import {signInSampleAccount} from '#dev/samples/signInSampleAccount';
 import {buildSampleTemplate, REPOSITORY_DIRECTORY, SAMPLE_TEMPLATE} from '#test/support/sampleTemplate';
 import {startTestStack} from '#test/support/startTestStack';
 
+const require = createRequire(import.meta.url);
+
 async function compileNativeStyles() {
-  const {compile} = createRequire(import.meta.url)('react-native-css/compiler');
+  const {compile} = require('react-native-css/compiler');
   const from = path.join(REPOSITORY_DIRECTORY, 'mobile/theme/theme.css');
   const {css} = await postcss([tailwind({optimize: true})]).process(await readFile(from, 'utf8'), {from});
   return compile(css).stylesheet();
@@ -25,7 +27,9 @@ for (const key of Object.keys(SAMPLE_ACCOUNTS)) accounts[key] = await signInSamp
 const fixture = {apiUrl: stack.context.settings.PUBLIC_URL, accounts, styleSheet: await compileNativeStyles()};
 await writeFile(path.join(REPOSITORY_DIRECTORY, '.data/mobileFixture.json'), JSON.stringify(fixture));
 
-const jest = spawn('npx', ['jest', '--config', 'test/mobile/jest.config.cjs', ...process.argv.slice(2)], {stdio: 'inherit'});
+// Jest's workers inherit `--require`.
+const nodeArguments = ['--require', require.resolve('./support/exitWhenIdle.cjs'), require.resolve('jest/bin/jest')];
+const jest = spawn(process.execPath, [...nodeArguments, '--config', 'test/mobile/jest.config.cjs', ...process.argv.slice(2)], {stdio: 'inherit'});
 const [exitCode] = await once(jest, 'exit');
 await stack.stop();
 process.exitCode = exitCode ?? 1;
