@@ -23,6 +23,7 @@ export const REVIEW_FLAG_LABELS = {
   result_not_passing: 'The result isn’t a clear pass',
   name_mismatch: 'The name doesn’t match the profile',
   birth_date_mismatch: 'The birth date doesn’t match the profile',
+  stamp_unrecognised: 'A stamp or watermark on it needs a person to read it',
   name_not_found: 'It isn’t clear whose document this is',
   birth_date_not_found: 'No birth date could be read',
   result_unrecognised: 'A result on it needs a person to read it',

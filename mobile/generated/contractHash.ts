@@ -1,1 +1,1 @@
-export const CONTRACT_HASH = '826a6d628f30060f7fe5ea8ca1704b51cedc94e1';
+export const CONTRACT_HASH = '233d5fdd9051f57a80a4acc3bc7e9620c37b6e9a';

@@ -12,8 +12,21 @@ export interface Word extends Box {
   text: string;
   /** From 0 to 100. */
   confidence: number;
-  /** Oversized lettering at any angle, read separately from the page. Its box is not in page coordinates. */
-  isStamp?: boolean;
+}
+
+export type StampReading = Pick<Word, 'text' | 'confidence'>;
+
+/** A line of lettering that OCR of the whole page skips because it is tilted, pale, worn or printed over other text. */
+export interface Stamp {
+  /** What each attempt to read it gave. Some attempts are upside down or cover only a part of it. */
+  readings: StampReading[];
+  /** False if it could also be a heading, a logo or a pattern. */
+  isCertain: boolean;
+}
+
+export interface PageText {
+  words: Word[];
+  stamps: Stamp[];
 }
 
 /** Each pass prepares and segments the page differently, so that their errors differ. */
@@ -34,5 +47,5 @@ export interface FileReader {
   /** Returns each page as an upright JPEG without metadata. */
   renderPages(file: Buffer, format: FileFormat): Promise<Buffer[]>;
   /** `page` comes from `renderPages`. */
-  recognizeWords(page: Buffer, pass: ReadingPass): Promise<Word[]>;
+  recognizeText(page: Buffer, pass: ReadingPass): Promise<PageText>;
 }

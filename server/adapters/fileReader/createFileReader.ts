@@ -9,6 +9,6 @@ export function createFileReader(limits: ProcessLimits = DEFAULT_LIMITS): FileRe
   const recognizer = new ReaderProcess(limits);
   return {
     renderPages: (file, format) => renderer.runTask({method: 'renderPages', file, format}),
-    recognizeWords: (page, pass) => recognizer.runTask({method: 'recognizeWords', page, pass}),
+    recognizeText: (page, pass) => recognizer.runTask({method: 'recognizeText', page, pass}),
   };
 }

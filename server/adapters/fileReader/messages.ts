@@ -1,6 +1,6 @@
 import {type FileFault, type FileFormat, type ReadingPass} from '#server/ports/FileReader';
 
-export type ReaderTask = {method: 'renderPages'; file: Buffer; format: FileFormat} | {method: 'recognizeWords'; page: Buffer; pass: ReadingPass};
+export type ReaderTask = {method: 'renderPages'; file: Buffer; format: FileFormat} | {method: 'recognizeText'; page: Buffer; pass: ReadingPass};
 
 export type ReaderReply = {result: unknown} | {fault: FileFault};
 

@@ -1,14 +1,15 @@
 import {type DocumentKind, type ReviewFlag} from '@repside/contract/verification';
-import {type Word} from '#server/ports/FileReader';
+import {type PageText} from '#server/ports/FileReader';
 import {type DetectedKind, detectKinds} from './detectKind';
 import {type Fact} from './facts';
 import {type DateFact, EXPIRY_MENTION, findDates, removeIncidentalExpiries} from './findDates';
+import {findIdNameCandidates, findNumberedName} from './findIdNames';
 import {findMarkFlags} from './findMarkFlags';
+import {findMentionedNames, type UnlabelledName} from './findMentionedNames';
 import {findMrzDates} from './findMrzDates';
 import {findPartialBirthDates, type PartialDate} from './findPartialBirthDates';
 import {findResults} from './findResults';
-import {findSubjectNames} from './findSubjectNames';
-import {findHeadingName, findIdNameCandidates, findNumberedName} from './findUnlabelledNames';
+import {findSubjectNames, type SubjectName} from './findSubjectNames';
 import {detectDateOrder} from './parseDates';
 import {type Result} from './resultVocabulary';
 import {groupCells, groupPassages} from './textLayout';
@@ -18,9 +19,8 @@ export interface DocumentFacts {
   legibleWordCount: number;
   kinds: DetectedKind[];
   markFlags: ReviewFlag[];
-  subjectNames: Fact<string>[];
-  /** Used only when no pass finds a subject name. */
-  unlabelledNames: Fact<string>[];
+  subjectNames: SubjectName[];
+  unlabelledNames: UnlabelledName[];
   dates: DateFact[];
   partialBirthDates: PartialDate[];
   results: Fact<Result>[];
@@ -33,27 +33,26 @@ export interface DocumentFacts {
 const LEGIBLE_CONFIDENCE = 70;
 const MAX_LABEL_WORD_COUNT = 6;
 const BIRTH_DATE_STATEMENT = /\b(dob|birth( ?date)?)\W{0,4}(\d\W{0,2}){5}/i;
-const SHORT_VALIDITY = /\b(valid(ity)?|good|expires?)\b[^.]{0,30}\b(days|weeks|season only|(\d|1[01]|one|two|three|four|six|nine)\)? months?)\b/i;
-const EXPIRED_STATEMENT = /\b((has|is|now) (expired|lapsed)|no longer valid|(expir\w+|until|through)( on| in)? \S*( \S+)? ?\d{4})\b/i;
+const SHORT_VALIDITY = /\b(valid(ity)?|good|expires?|renew(ed)? every)\b[^.]{0,30}\b((?<!365 )days|weeks|season only|(?<=for the \S+ )season|(\d|1[01]|one|two|three|four|six|nine)\)? months?)\b/i;
+const EXPIRED_STATEMENT = /\b((has|is|now) (expired|lapsed)(?<!\b(whose|if|when|once) [^.]{0,60})|no longer valid|(expir\w+|until|through)( on| in)? \S*( \S+)? ?\d{4})\b/i;
 
-/** `pages` holds the words of each page. */
-export function extractFacts(pages: Word[][], kind: DocumentKind): DocumentFacts {
-  const layouts = pages.map((words) => groupCells(words.filter(({isStamp}) => !isStamp))).map((cells) => ({cells, passages: groupPassages(cells)}));
+export function extractFacts(pages: PageText[], kind: DocumentKind): DocumentFacts {
+  const layouts = pages.map(({words}) => groupCells(words)).map((cells) => ({cells, passages: groupPassages(cells)}));
   const allPassages = layouts.flatMap(({passages}) => passages);
   const text = allPassages.map((passage) => passage.text).join('\n');
   const dateOrder = detectDateOrder(text);
   const hasExpiryLabel = allPassages.some((passage) =>
-    passage.words.length <= MAX_LABEL_WORD_COUNT && EXPIRY_MENTION.test(removeIncidentalExpiries(passage.text)));
+    passage.words.length <= MAX_LABEL_WORD_COUNT && !/^please\b/i.test(passage.text) && EXPIRY_MENTION.test(removeIncidentalExpiries(passage.text)));
   return {
-    legibleWordCount: pages.flat().filter((word) => word.confidence >= LEGIBLE_CONFIDENCE && word.text.length > 2).length,
+    legibleWordCount: pages.flatMap(({words}) => words).filter((word) => word.confidence >= LEGIBLE_CONFIDENCE && word.text.length > 2).length,
     kinds: detectKinds(allPassages),
-    markFlags: findMarkFlags(allPassages, pages.flat().filter(({isStamp}) => isStamp)),
+    markFlags: findMarkFlags(allPassages, pages.flatMap(({stamps}) => stamps)),
     subjectNames: layouts.flatMap(({cells, passages}) => [...findSubjectNames(cells, passages), ...kind === 'id' ? findNumberedName(cells) : []]),
-    unlabelledNames: layouts.flatMap(({cells}) => (kind === 'id' ? findIdNameCandidates(cells) : findHeadingName(cells))),
-    dates: layouts.flatMap(({cells, passages}) => [...findDates(passages, dateOrder), ...findMrzDates(cells)]),
+    unlabelledNames: layouts.flatMap(({cells, passages}) => (kind === 'id' ? findIdNameCandidates(cells) : findMentionedNames(passages))),
+    dates: layouts.flatMap(({cells, passages}) => [...findDates(passages, dateOrder, kind), ...findMrzDates(cells)]),
     partialBirthDates: findPartialBirthDates(text),
     results: kind === 'background' ? layouts.flatMap(({cells, passages}) => findResults(cells, passages)) : [],
     statesBirthDate: BIRTH_DATE_STATEMENT.test(text),
-    statesOwnExpiry: hasExpiryLabel || SHORT_VALIDITY.test(text) || EXPIRED_STATEMENT.test(removeIncidentalExpiries(text)),
+    statesOwnExpiry: hasExpiryLabel || [SHORT_VALIDITY, EXPIRED_STATEMENT].some((pattern) => pattern.test(removeIncidentalExpiries(text))),
   };
 }

@@ -1,27 +1,33 @@
 import {type ReviewFlag} from '@repside/contract/verification';
-import {type Word} from '#server/ports/FileReader';
-import {type Cell} from './textLayout';
+import {compact, median, uniq} from 'es-toolkit';
+import {type Stamp} from '#server/ports/FileReader';
+import {judgeStamp, normalizeMark} from './judgeStamp';
+import {ADVERSE_MARKS} from './markVocabulary';
+import {type Cell, getLowestConfidence} from './textLayout';
 
-interface Mark {
-  flag: ReviewFlag;
-  /** Matches a whole cell of the page's text. */
-  cellPattern?: RegExp;
-  /** Word stems with their OCR confusions, because the text under a stamp can hide some of its letters. */
-  stampPattern: RegExp;
+/** The issuer is named in the first few cells. */
+const ISSUER_CELL_COUNT = 4;
+/** Relative to the median text height. */
+const LARGE_TEXT_SCALE = 1.4;
+
+/** The texts of a cell that could be a level stamp: all of it, its only word if that repeats, and its oversized capitals. */
+function listPossibleMarks({text, words}: Cell, largeTextHeight: number): string[] {
+  const largeCapitals = words.filter((word) => word.bottom - word.top >= largeTextHeight && word.text === word.text.toUpperCase()).map((word) => word.text);
+  const largePairs = largeCapitals.slice(1).map((word, index) => `${largeCapitals[index]} ${word}`);
+  return [text.replace(/^status:? /i, ''), uniq(words.map((word) => word.text)).join(' '), ...largeCapitals, ...largePairs];
 }
 
-const MARKS: Mark[] = [
-  {
-    flag: 'marked_invalid',
-    cellPattern: /^(status:? )?(void(ed)?|revoked|rescinded|cancell?ed|suspended|superseded|surrendered|invalid|not valid|draft)$/i,
-    stampPattern: /v[o0][il1]+[dbp]|rev[o0]k|v[o0]ked|cancel|ncelle|suspen|pended|(in|not)valid|withdraw|rescind|supersed|surrender|draft/i,
-  },
-  {flag: 'result_not_passing', stampPattern: /denied|reject|fail|pending|ineligib|disqualif|underreview|not(clear|approv|eligib)/i},
-  {flag: 'expiry_unclear', cellPattern: /^(status:? )?(expired|lapsed)$/i, stampPattern: /expired|lapsed/i},
-];
-
 /** The flags raised by stamps and by words that stand alone, which overrule the rest of a document. */
-export function findMarkFlags(cells: Cell[], stampWords: Word[]): ReviewFlag[] {
-  const stampText = stampWords.map(({text}) => text.replace(/\W/g, '')).join('');
-  return MARKS.filter(({cellPattern, stampPattern}) => stampPattern.test(stampText) || cells.some(({text}) => cellPattern?.test(text))).map(({flag}) => flag);
+export function findMarkFlags(cells: Cell[], stamps: Stamp[]): ReviewFlag[] {
+  const largeTextHeight = LARGE_TEXT_SCALE * median(cells.map(({textHeight}) => textHeight));
+  const markTexts = cells.flatMap((cell) => listPossibleMarks(cell, largeTextHeight)).filter((text) => !/\d\d/.test(text)).map(normalizeMark);
+  const issuerWords = cells.slice(0, ISSUER_CELL_COUNT).flatMap(({words}) => words).filter(({text}) => /\p{L}{3}/u.test(text)).map(({text}) => normalizeMark(text));
+  // OCR of the page reads a level stamp too, but often with errors.
+  const levelStamps = cells.filter(({textHeight}) => textHeight >= largeTextHeight)
+    .map(({text, words}) => ({readings: [{text, confidence: getLowestConfidence(words)}], isCertain: false}));
+  return [
+    // `findResults` judges the result words of the page's own text, which can be in a legend.
+    ...ADVERSE_MARKS.filter(({flag, phrases}) => flag !== 'result_not_passing' && phrases.some((phrase) => markTexts.includes(phrase))).map(({flag}) => flag),
+    ...compact([...stamps, ...levelStamps].map((stamp) => judgeStamp(stamp, issuerWords))),
+  ];
 }

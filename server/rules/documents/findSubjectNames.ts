@@ -1,48 +1,64 @@
-import {compact, minBy} from 'es-toolkit';
+import {compact, minBy, sortBy} from 'es-toolkit';
 import {type Fact} from './facts';
+import {hasUsualGivenName, isPersonName} from './isPersonName';
 import {createLabelPattern, findLabelledFields, type LabelledField} from './labelledValues';
-import {readFullName, readName} from './readName';
-import {type Cell, findNeighbour, sliceWords} from './textLayout';
-import {joinAlternatives, SALUTATION, THIRD_PARTY} from './vocabulary';
+import {readFullName, readName, readWholeName, readWrappedName} from './readName';
+import {type Cell, findNeighbour, listNeighbours, sliceWords} from './textLayout';
+import {createWordPattern, joinAlternatives, OTHER_SUBJECT, SALUTATION, THIRD_PARTY, THIRD_PARTY_PREDICATE} from './vocabulary';
+
+export interface SubjectName extends Fact<string> {
+  /** Its label can only mean the person who was checked. */
+  isExplicit?: boolean;
+}
 
 const SUBJECT_ROLE = joinAlternatives(
-  'candidate|applicant|subject|volunteer|employee|individual|person(?: of interest)?|party|consumer|(?:card ?|certificate |credential )?holder',
-  'coach|trainer|(?:staff )?member|worker|bearer|licensee|participant|registrant|examinee',
+  'candidate|applicant|subject|volunteer|employee|individual|person(?: of (?:interest|inquiry))?|party|consumer|(?:card ?|certificate |credential )?holder',
+  'coach|trainer|instructor|(?:staff )?member|worker|bearer|licensee|participant|registrant|examinee',
 );
 
 const FULL_NAME_LABEL = createLabelPattern(joinAlternatives(
   `name of (?:the )?${SUBJECT_ROLE}(?: screened| checked)?`,
-  `(?:(?:screened|screening|checked|cleared|report|record|search) )?${SUBJECT_ROLE}(?:'s)?(?: full| legal)*(?: name| screened| checked| searched| of (?:this |the )?(?:report|check|search|record))?`,
-  '(?:full |legal |searched |inquiry )*name(?: searched| checked| screened| submitted| o[nf] (?:file|record|report))?',
-  '(?:issued|awarded|presented|granted) to|(?:re|regarding|about|screened|record of|in the matter of)(?=:)',
+  `(?:(?:screened|screening|checked|cleared|report|record|search) )?${SUBJECT_ROLE}(?:'s)?(?: full| legal)*(?: name| screened| checked| searched| investigated| vetted| of (?:this |the )?(?:report|check|search|record))?`,
+  '(?:full |legal |primary |searched |inquiry )*name(?: searched| checked| screened| submitted| o[nf] (?:file|record|report))?',
+  '(?:issued|awarded|presented|granted) to|(?:(?:report|check|search|prepared)(?: run)? on|regarding|concerning|belongs to|conferred upon)(?=:|$)|(?:re|about|screened|record of|in the matter of)(?=:)',
 ));
-const FAMILY_NAME_LABEL = createLabelPattern(`(?:${SUBJECT_ROLE} )?${joinAlternatives('(?:last|family) ?name|surname|last(?=:|$)|ln')}`);
-const GIVEN_NAME_LABEL = createLabelPattern(`(?:${SUBJECT_ROLE} )?${joinAlternatives('(?:first|given|fore)(?: (?:and|&) middle)? ?names?|first(?=:|$)|fn')}`);
+/** As in "Holder's surname" or "Apellidos / Surname". */
+const NAME_PART_PREFIX = String.raw`(?:${SUBJECT_ROLE}(?:'s)? |\p{L}+ ?/ ?)??`;
+const FAMILY_NAME_LABEL = createLabelPattern(NAME_PART_PREFIX + joinAlternatives('(?:last|family)(?: ?name)?|surname|ln'));
+const GIVEN_NAME_LABEL = createLabelPattern(NAME_PART_PREFIX + joinAlternatives('(?:first|given)(?: ?names?)?(?:(?: and| &|,)? middle(?: names?)?)?|forenames?|fn'));
+const MIDDLE_NAME_LABEL = createLabelPattern(`${NAME_PART_PREFIX}middle(?: name| initial)?`);
+const RECIPIENT_LABEL = createLabelPattern('to(?=:)');
 /** Without a colon, other labels also start headings and company names. */
 const UNAMBIGUOUS_LABEL = /:|name|candidate|applicant|subject| to/i;
+/** Other labels, such as "Name", "Coach" or "Issued to", can name someone else on a page whose subject has no label. */
+const EXPLICIT_LABEL = /candidate|applicant|subject|screened|checked|searched|investigated/i;
 const SECTION_HEADING = /\b(details|information|info)\W*$/i;
 const SECTION_ROW_COUNT = 4;
 
 const SUBJECT_INTRODUCTION = new RegExp(joinAlternatives(
-  '(?:certif(?:y|ies|ied)|confirms?|verif(?:y|ies)|attests?|acknowledges?|(?:inform|notify) you|advised?|known|report|declares?) that:? ',
+  '(?:certif(?:y|ies|ied)|confirm(?:s|ing)?|verif(?:y|ies)|attests?|acknowledges?|(?:inform|notify) you|advised?|known|report|declares?) that:? ',
   '(?:awarded|presented|issued|granted) to:? ',
-  '(?<!requested |ordered )in the name of |^(?:re|subject): .*(?:check|screening|results?) - ',
+  '(?<!requested |ordered )in the name of |^(?:re|subject): .*(?:check|screening|results?) - |^background (?:check )?report: ',
   '(?:we|has|have) (?:screened|checked|vetted|cleared) ',
   String.raw`(?:checks?|screening|search|investigation|report|clearance|certificate|results?|review)(?: (?:was|were|has|have|been|conducted|completed|performed|run|carried|out))* (?:on|for|(?<!certificate )of|regarding|concerning|about):? (?:(?:the |your )?${SUBJECT_ROLE},? )?`,
 ), 'gi');
 const SUBJECT_PREDICATE = /^(?:has |was |is )?(?:been |successfully |hereby )*(?:completed|passed|undergone|underwent|cleared|screened|eligible)\b/;
-const THIRD_PARTY_PREDICATE = /^(?:has |had |who |is |as |the )*(?:request|order|sign|authori[sz]|submit|review|witness|sponsor|on behalf)/;
-/** In "a check for Ann Lee on Bo Ray", or "Ann Lee has completed a check on the person below", Ann Lee is not the subject. */
-const OTHER_SUBJECT = /(^|\b(check|screening|search) )(on|regarding) (the (person|individual|applicant|candidate|following|above|below)|\p{Lu}\p{L}+ \p{Lu})/u;
+const READER_AS_SUBJECT = createWordPattern(
+  'your (?:(?:criminal|history|fingerprint-based|state|and|federal|national|annual|volunteer|recent) )*(?:background|screening|clearance|criminal (?:history|record))'
+  + String.raw`\b(?! (?:check |screening )?(?:request|order|(?:on|for|of) (?!this |(?:\w+\.? )?\d)))`,
+  `you(?: are|'re| have| have been)? (?:now |found )?(?:cleared|passed|eligible)`,
+);
 
 /** A plain "Name" can belong to a requester's section or a signature block. */
-function describesThirdParty(cells: Cell[], {label, labelText}: LabelledField): boolean {
+function describesThirdParty(cells: Cell[], {label, labelText, candidates}: LabelledField): boolean {
   if (THIRD_PARTY.test(labelText)) return true;
+  if (!EXPLICIT_LABEL.test(labelText) && THIRD_PARTY.test(/[,(].*/.exec(candidates[0]?.text ?? '')?.[0] ?? '')) return true;
   if (new RegExp(`${SUBJECT_ROLE}| to`, 'i').test(labelText)) return false;
   let cell = findNeighbour(cells, label, 'above');
   for (let rowIndex = 0; cell && rowIndex < SECTION_ROW_COUNT; rowIndex++) {
     const isHeading = SECTION_HEADING.test(cell.text) || (rowIndex === 0 && cell.words.length <= 3 && !/: ./.test(cell.text));
-    const hasValue = readName(findNeighbour(cells, cell, 'right')?.words ?? [], 'field') !== undefined;
+    const right = findNeighbour(cells, cell, 'right');
+    const hasValue = right !== undefined && !SECTION_HEADING.test(right.text) && !FULL_NAME_LABEL.test(right.text);
     if (isHeading && !hasValue && THIRD_PARTY.test(cell.text)) return true;
     if (isHeading && !hasValue && new RegExp(`^${SUBJECT_ROLE}`, 'i').test(cell.text)) return false;
     cell = findNeighbour(cells, cell, 'above');
@@ -53,15 +69,26 @@ function describesThirdParty(cells: Cell[], {label, labelText}: LabelledField): 
 const findSubjectFields = (cells: Cell[], labelPattern: RegExp): LabelledField[] =>
   findLabelledFields(cells, labelPattern).filter((field) => !describesThirdParty(cells, field));
 
-function findFullNames(cells: Cell[]): Fact<string>[] {
+/** In a table with a row for each person, the second row. Its result must not be taken for the first person's. */
+function listLaterRows(cells: Cell[], field: LabelledField): LabelledField[] {
+  const isTableHeading = !field.isInline && listNeighbours(cells, field.label, 'right').some(({text}) => /^(result|status|outcome)$/i.test(text));
+  const [, secondRow] = isTableHeading ? listNeighbours(cells, field.label, 'below') : [];
+  return secondRow && findNeighbour(cells, secondRow, 'right') ? [{...field, candidates: [secondRow]}] : [];
+}
+
+function findFullNames(cells: Cell[]): SubjectName[] {
   return findSubjectFields(cells, FULL_NAME_LABEL)
     .filter(({isInline, labelText}) => !isInline || UNAMBIGUOUS_LABEL.test(labelText))
-    .flatMap(({candidates}) => compact(candidates.map((cell) => readFullName(cell.words, 'field'))));
+    .flatMap((field) => [field, ...listLaterRows(cells, field)])
+    .flatMap(({labelText, candidates}) => compact(candidates.map((cell) => readWrappedName(cells, cell) ?? readFullName(cell.words, 'field')))
+      .map((name) => ({...name, isExplicit: EXPLICIT_LABEL.test(labelText)})));
 }
 
 function findNameParts(cells: Cell[], labelPattern: RegExp): (Fact<string> & {label: Cell})[] {
-  return findSubjectFields(cells, labelPattern).flatMap(({label, candidates}) => {
-    const nearest = minBy(candidates.filter((cell) => readName(cell.words, 'field')), (cell) => Math.hypot(cell.left - label.left, cell.top - label.top));
+  return findSubjectFields(cells, labelPattern).flatMap(({label, isInline, candidates}) => {
+    const measureDistance = (cell: Cell): number => Math.hypot(cell.left - label.left, cell.top - label.top);
+    // The other neighbour can be the next label, which is an ordinary word.
+    const [nearest] = sortBy(candidates.filter((cell) => isInline || readWholeName(cell)), [({text}) => !isPersonName(text), measureDistance]);
     const name = nearest && readName(nearest.words, 'field');
     return name ? [{...name, label}] : [];
   });
@@ -69,9 +96,11 @@ function findNameParts(cells: Cell[], labelPattern: RegExp): (Fact<string> & {la
 
 function findSplitNames(cells: Cell[]): Fact<string>[] {
   const givenNames = findNameParts(cells, GIVEN_NAME_LABEL);
+  const middle = findNameParts(cells, MIDDLE_NAME_LABEL).find(({value}) => hasUsualGivenName(value));
   return findNameParts(cells, FAMILY_NAME_LABEL).flatMap((family) => {
     const given = minBy(givenNames, ({label}) => Math.abs(label.top - family.label.top));
-    return given ? [{value: `${family.value}, ${given.value}`, confidence: Math.min(family.confidence, given.confidence)}] : [];
+    const givenText = compact([given, middle]).map(({value}) => value).join(' ');
+    return given ? [{value: `${family.value}, ${givenText}`, confidence: Math.min(family.confidence, given.confidence)}] : [];
   });
 }
 
@@ -82,6 +111,8 @@ function findNamesInProse(passage: Cell): Fact<string>[] {
     const name = readFullName(words, 'prose');
     if (!name) return [];
     const predicate = words.slice(name.wordCount).map((word) => word.text).join(' ');
+    const isPossessive = words[name.wordCount - 1]?.text.endsWith(`'s`) && !/^(criminal|background|screening|check|report)/i.test(predicate);
+    if (isPossessive) return [];
     const isSubject = startIndex === 0 ? SUBJECT_PREDICATE.test(predicate) : !THIRD_PARTY_PREDICATE.test(predicate);
     return isSubject && !OTHER_SUBJECT.test(predicate) ? [name] : [];
   });
@@ -95,21 +126,23 @@ function findNamesBelowIntroduction(passages: Cell[]): Fact<string>[] {
 
 /** "Hi Ann," and "Dear Ms. Lee:" are completed by the name in the address above them. */
 function readSalutationName(passages: Cell[], salutation: Cell): Fact<string> | undefined {
-  const words = salutation.words.slice(1).map((word) => ({...word, text: word.text.replace(/:$/, ',')}));
+  const words = salutation.words.slice(1).map((word) => ({...word, text: word.text.replace(/[:!]$/, ',')}));
   const partialName = readName(words, 'prose')?.value.split(' ').at(-1) ?? '';
   const addressNames = passages.filter(({top}) => top < salutation.top)
     .flatMap((passage) => readFullName(passage.words.filter(({text}) => !/^to:?$/i.test(text)), 'field') ?? []);
-  return readFullName(words, 'prose') ?? addressNames.findLast(({value}) => value.split(' ').includes(partialName));
+  return readFullName(words, 'prose') ?? addressNames.findLast(({value}) => value.toLowerCase().split(' ').includes(partialName.toLowerCase()));
 }
 
 /** The addressee is the subject only of a letter about "your" check. */
 function findAddressee(passages: Cell[]): Fact<string>[] {
-  if (!passages.some(({text}) => /\byour (criminal |history |fingerprint-based |national |annual |volunteer |recent )*(background|screening|clearance)\b(?! (check |screening )?(request|order|(on|for|of) (?!this )))/i.test(text))) return [];
-  return passages.filter(({text}) => SALUTATION.test(text)).flatMap((salutation) => readSalutationName(passages, salutation) ?? []);
+  if (!passages.some(({text}) => READER_AS_SUBJECT.test(text))) return [];
+  const salutations = passages.filter(({text}) => SALUTATION.test(text));
+  if (salutations.length > 0) return salutations.flatMap((salutation) => readSalutationName(passages, salutation) ?? []);
+  return findLabelledFields(passages, RECIPIENT_LABEL).flatMap(({candidates}) => readFullName(candidates[0]?.words ?? [], 'field') ?? []);
 }
 
 /** The names that a page gives as its subject, by a label or in a sentence. */
-export function findSubjectNames(cells: Cell[], passages: Cell[]): Fact<string>[] {
+export function findSubjectNames(cells: Cell[], passages: Cell[]): SubjectName[] {
   const names = [...findFullNames(cells), ...findSplitNames(cells), ...passages.flatMap(findNamesInProse), ...findNamesBelowIntroduction(passages)];
   return names.length > 0 ? names : findAddressee(passages);
 }

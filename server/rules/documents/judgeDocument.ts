@@ -6,6 +6,7 @@ import {determineExpiry, resolveDate} from './determineExpiry';
 import {type DocumentFacts} from './extractFacts';
 import {resolveField} from './facts';
 import {matchesPartialDate} from './findPartialBirthDates';
+import {resolveSubject} from './resolveSubject';
 
 /** What the document is supposed to prove. */
 export interface Claim {
@@ -36,31 +37,26 @@ interface FieldCheck {
 const MIN_LEGIBLE_WORD_COUNT = 6;
 /** A failing result counts at a confidence far below that needed to trust a passing one. */
 const FAILING_RESULT_CONFIDENCE = 30;
+/** A misreading is unlikely to give exactly the profile's date. */
+const EXPECTED_DATE_CONFIDENCE = 65;
 /** Another reading pass cannot remove these flags. */
-const FINAL_FLAGS: ReviewFlag[] = ['marked_invalid', 'name_mismatch', 'birth_date_mismatch', 'result_not_passing'];
+const FINAL_FLAGS: ReviewFlag[] = ['marked_invalid', 'stamp_unrecognised', 'name_mismatch', 'birth_date_mismatch', 'result_not_passing'];
 
 function checkName(passes: DocumentFacts[], claim: Claim): FieldCheck {
-  const isClaimant = (name: string): boolean => isSamePerson(name, claim.name);
-  const hasSubjectName = passes.some(({subjectNames}) => subjectNames.length > 0);
-  const names = passes.map(({subjectNames, unlabelledNames}) => {
-    const usesUnlabelledNames = claim.kind === 'id' ? subjectNames.length === 0 : !hasSubjectName;
-    return usesUnlabelledNames ? unlabelledNames.filter(({value}) => isClaimant(value)) : subjectNames;
-  });
-  const {trustedValues, agreedValue} = resolveField(names, (name) => isClaimant(name) || name);
-  const otherName = trustedValues.find((name) => !isClaimant(name));
-  if (otherName) return {value: otherName, flag: 'name_mismatch'};
-  return {value: agreedValue, flag: agreedValue ? undefined : 'name_not_found'};
+  const value = resolveSubject(passes, claim.kind, claim.name);
+  if (!value) return {value, flag: 'name_not_found'};
+  return {value, flag: isSamePerson(value, claim.name) ? undefined : 'name_mismatch'};
 }
 
 /** An ID must have the birth date. A certificate need not, but one that it prints must be read as the profile's. */
 function checkBirthDate(passes: DocumentFacts[], claim: Claim): FieldCheck {
-  const {trustedValues, agreedValue} = resolveDate(passes, 'birth');
-  const otherDate = trustedValues.find((date) => date !== claim.birthDate);
+  const otherDate = resolveDate(passes, 'birth').trustedValues.find((date) => date !== claim.birthDate);
   if (otherDate) return {value: otherDate, flag: 'birth_date_mismatch'};
   const partialDates = passes.flatMap(({partialBirthDates}) => partialBirthDates);
   if (!partialDates.every((date) => matchesPartialDate(claim.birthDate, date))) return {value: undefined, flag: 'birth_date_mismatch'};
   // The tiny label is often illegible, and no other date on a valid ID is as old as an adult's birth date.
-  const value = agreedValue ?? resolveDate(passes, 'unlabelled').trustedValues.find((date) => date === claim.birthDate);
+  const value = passes.flatMap(({dates}) => dates)
+    .find((date) => ['birth', 'unlabelled'].includes(date.role) && date.value === claim.birthDate && date.confidence >= EXPECTED_DATE_CONFIDENCE)?.value;
   const isRequired = claim.kind === 'id' || passes.some(({statesBirthDate, dates}) => statesBirthDate || dates.some(({role}) => role === 'birth'));
   return {value, flag: value || !isRequired ? undefined : 'birth_date_not_found'};
 }

@@ -23,9 +23,10 @@ const DATE_PATTERNS = [
   String.raw`(?<year>${FULL_YEAR})[-/.](?<month>${DIGIT}{1,2})[-/.](?<day>${DIGIT}{1,2})`,
   String.raw`(?<first>${DIGIT}?\d|\d${DIGIT}) ?(?<separator>[-/.]) ?(?<second>${DIGIT}{1,2}) ?\k<separator> ?${YEAR}`,
   String.raw`${MONTH_NAME}[ -]?${DAY}(?:[,.] ?|[ -])(?<year>${FULL_YEAR})`,
-  String.raw`(?<year>${FULL_YEAR})[ -]${MONTH_NAME}[ -]${DAY}`,
+  String.raw`(?<year>${FULL_YEAR})(?<gap>[ -]?)${MONTH_NAME}\k<gap>${DAY}`,
+  String.raw`(?<first>\d\d)(?<separator> )(?<second>\d\d) (?<year>${FULL_YEAR})`,
   String.raw`${DAY}(?: day)?(?: of)?[ /-]?${MONTH_NAME}(?: ?/ ?\p{L}{3,5})?,?[ /-]?${YEAR}`,
-].map((source) => new RegExp(String.raw`(?<!\d|\d[-/])${source}(?!\d|/\d)`, 'giu'));
+].map((source) => new RegExp(String.raw`(?<!\d|\d/|(?<!/\d{3})\d-)${source}(?!\d|/\d)`, 'giu'));
 
 /** Two-digit years from this one on are in the 1900s. */
 const CENTURY_PIVOT = 45;
@@ -36,8 +37,8 @@ function parseMonthAndDay(groups: Record<string, string | undefined>, order: Dat
   if (groups.monthName) return [MONTHS.indexOf(groups.monthName.slice(0, 3).toLowerCase().replace('0', 'o')) + 1, parseDigits(groups.day)];
   if (groups.month) return [parseDigits(groups.month), parseDigits(groups.day)];
   const [first, second] = [parseDigits(groups.first), parseDigits(groups.second)];
-  // Slashes and dashes default to the US order. Dots are used in both orders.
-  if (order === 'unknown' && groups.separator === '.' && first !== second) return undefined;
+  // Slashes and dashes default to the US order. Dots and spaces are used in both orders.
+  if (order === 'unknown' && /[. ]/.test(groups.separator ?? '') && first !== second) return undefined;
   return order === 'day_first' ? [second, first] : [first, second];
 }
 
@@ -50,7 +51,7 @@ function parseDate(groups: Record<string, string | undefined>, order: DateOrder)
 
 /** Infers the order of a document's numeric dates from a format hint, or from a date that fits only one order. */
 export function detectDateOrder(text: string): DateOrder {
-  const dates = [...text.matchAll(/(?<![\d/.-])(\d{1,2})([-/.])(\d{1,2})\2(?:19|20)\d\d/g)];
+  const dates = [...text.matchAll(/(?<![\d/.-])(\d{1,2})([-/. ])(\d{1,2})\2(?:19|20)\d\d/g)];
   if (/mm[-/.]dd[-/.]yy/i.test(text) || dates.some((match) => Number(match[3]) > 12)) return 'month_first';
   return /dd[-/.]mm/i.test(text) || dates.some((match) => Number(match[1]) > 12 && Number(match[1]) <= 31) ? 'day_first' : 'unknown';
 }

@@ -17,6 +17,8 @@ const MAX_WORD_GAP = 1.4;
 const MAX_LINE_GAP = 4;
 /** Below this confidence, a word of one or two characters is a speck or part of a pattern. */
 const MIN_FRAGMENT_CONFIDENCE = 45;
+/** Relative to the median word height. OCR reads dotted lines as flatter words. */
+const MIN_LETTER_HEIGHT = 0.3;
 
 const getHeight = (box: Box): number => box.bottom - box.top;
 
@@ -25,12 +27,13 @@ function areOnSameLine(a: Box, b: Box): boolean {
   return overlap > 0.4 * Math.min(getHeight(a), getHeight(b));
 }
 
-function isNoise({text, confidence}: Word): boolean {
-  if (!/[\p{L}\d]/u.test(text)) return !/^[-–—/:&<]+$/.test(text);
-  return text.length <= 2 && confidence < MIN_FRAGMENT_CONFIDENCE;
+function isNoise(word: Word, minLetterHeight: number): boolean {
+  const {text, confidence} = word;
+  if (!/[\p{L}\d]/u.test(text)) return !/^[-–—/:&<=]+$/.test(text);
+  return (text.length <= 2 || getHeight(word) < minLetterHeight) && confidence < MIN_FRAGMENT_CONFIDENCE;
 }
 
-const cleanText = (text: string): string => text.replace(/[‘’`´]/g, `'`).replace(/[–—]/g, '-').replace(/^[|_“”"'*•»«©®]+|[|_“”"*]+$/g, '');
+const cleanText = (text: string): string => text.replace(/[‘’`´]/g, `'`).replace(/[–—]/g, '-').replace(/^[|_“”"'*•»«©®]+|[|_“”"]+$|(?<![/*-])\*$/g, '');
 
 export function createCell(words: Word[]): Cell {
   const heights = words.filter((word) => /[\p{L}\d]/u.test(word.text)).map(getHeight);
@@ -48,7 +51,8 @@ export function createCell(words: Word[]): Cell {
 /** Groups a page's words into cells, sorted from top to bottom. */
 export function groupCells(words: Word[]): Cell[] {
   const runs: Word[][] = [];
-  const cleanWords = words.map((word) => ({...word, text: cleanText(word.text)})).filter((word) => !isNoise(word));
+  const minLetterHeight = MIN_LETTER_HEIGHT * median(words.filter(({confidence}) => confidence >= MIN_FRAGMENT_CONFIDENCE).map(getHeight));
+  const cleanWords = words.map((word) => ({...word, text: cleanText(word.text)})).filter((word) => !isNoise(word, minLetterHeight));
   for (const word of sortBy(cleanWords, ['left'])) {
     const run = runs.find((candidate) => {
       const tail = candidate.slice(-3);
@@ -99,14 +103,21 @@ export function sliceWords(cell: Cell, startIndex: number, endIndex: number = ce
 export const getLowestConfidence = (words: Word[]): number => Math.min(...words.map((word) => word.confidence));
 
 const MIN_PROSE_WORD_COUNT = 6;
+const PROSE_WORD = /^\p{Ll}{2}|^(A|THE|THIS|THAT|HAS|IS|WAS|BY|ON)$/u;
+const ROW_LABEL = /^\p{Lu}\p{L}{3,}( \S+){0,3}:?$/u;
+const STARTS_WITH_LABEL = /^\p{Lu}\p{L}+( \p{L}+){0,2}:/u;
 const ENDS_MID_SENTENCE = /(,|\b(that|to|for|on|of|the|a|an|and|is|was|has|been|until|through|not|no|with|by))$/;
 
-function continuesSentence(line: Cell, nextLine: Cell): boolean {
-  if (ENDS_MID_SENTENCE.test(line.text) && line.words.length > 2) return true;
+function continuesSentence(cells: Cell[], line: Cell, nextLine: Cell): boolean {
+  const hasOwnLabel = (cell: Cell): boolean => ROW_LABEL.test(findNeighbour(cells, cell, 'left')?.text ?? '');
+  const hasOwnValue = (cell: Cell): boolean => cell.words.length < MIN_PROSE_WORD_COUNT && findNeighbour(cells, cell, 'right') !== undefined;
+  if ([hasOwnLabel, hasOwnValue].some((isTableRow) => isTableRow(line) && isTableRow(nextLine))) return false;
+  if (ENDS_MID_SENTENCE.test(line.text) && line.words.filter(({text}) => !/\d/.test(text)).length > 2) return true;
+  if (STARTS_WITH_LABEL.test(nextLine.text)) return false;
   if (/[.!?]$/.test(line.text) && !/\b(\p{Lu}|Mr|Mrs|Ms|Dr|Jr|Sr)\.$/u.test(line.text)) return false;
-  const isProse = line.words.length >= MIN_PROSE_WORD_COUNT && line.words.filter((word) => /^\p{Ll}{2}/u.test(word.text)).length >= 3;
-  const isClose = measureGap(line, nextLine, 'below') < 1.5 * line.textHeight;
-  return (isProse && isClose && !line.text.includes(' / ')) || (/^\p{Ll}{2,}\b/u.test(nextLine.text) && nextLine.words.length > 2);
+  const isProse = (line.words.length >= MIN_PROSE_WORD_COUNT && line.words.filter((word) => PROSE_WORD.test(word.text)).length >= 3) || / (that|has|was) /i.test(line.text);
+  const isClose = measureGap(line, nextLine, 'below') < 1.5 * line.textHeight && nextLine.textHeight < 1.35 * line.textHeight;
+  return (isProse && isClose && !line.text.includes(' / ')) || (/^\p{Ll}{2,}\b/u.test(nextLine.text) && (nextLine.words.length > 2 || nextLine.text.endsWith('.')));
 }
 
 /** Joins cells that continue a sentence on the line below. Every cell is in exactly one passage. */
@@ -116,7 +127,7 @@ export function groupPassages(cells: Cell[]): Cell[] {
   for (const firstLine of remaining) {
     const words = [...firstLine.words];
     let line = firstLine;
-    for (let next = findNeighbour(cells, line, 'below'); next && continuesSentence(line, next); next = findNeighbour(cells, line, 'below')) {
+    for (let next = findNeighbour(cells, line, 'below'); next && continuesSentence(cells, line, next); next = findNeighbour(cells, line, 'below')) {
       if (!remaining.delete(next)) break;
       words.push(...next.words);
       line = next;

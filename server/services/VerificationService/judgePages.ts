@@ -7,7 +7,7 @@ import {type Claim, isFinalVerdict, judgeDocument, type Verdict} from '#server/r
 export async function judgePages(files: FileReader, pages: Buffer[], claim: Claim, today: LocalDate): Promise<Verdict> {
   const passes: DocumentFacts[] = [];
   for (const pass of READING_PASSES) {
-    passes.push(extractFacts(await Promise.all(pages.map((page) => files.recognizeWords(page, pass))), claim.kind));
+    passes.push(extractFacts(await Promise.all(pages.map((page) => files.recognizeText(page, pass))), claim.kind));
     if (isFinalVerdict(judgeDocument(passes, claim, today))) break;
   }
   return judgeDocument(passes, claim, today);

@@ -18,11 +18,11 @@ export async function sendDocument(page, title, file, sourceLabel = /^Choose a f
 
 /** Keeps uploaded documents pending until the returned function is called. The server cannot stop before that. */
 export function pauseReading({context: {files}}) {
-  const {recognizeWords} = files;
+  const {recognizeText} = files;
   let resumeReading;
   const resumed = new Promise((resolve) => {
     resumeReading = resolve;
   });
-  files.recognizeWords = (page, pass) => resumed.then(() => recognizeWords(page, pass));
+  files.recognizeText = (page, pass) => resumed.then(() => recognizeText(page, pass));
   return resumeReading;
 }

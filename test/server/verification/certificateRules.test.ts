@@ -1,7 +1,5 @@
 import {describe, expect, test} from 'vitest';
-import {extractFacts} from '#server/rules/documents/extractFacts';
-import {buildCertificate, judgeCertificate, judgePasses} from './support/judgeText';
-import {layOutWords} from './support/layOutWords';
+import {buildCertificate, judgeCertificate, judgePasses, judgeText, PROFILE} from './support/judgeText';
 
 describe('subject', () => {
   test.each([
@@ -44,6 +42,19 @@ describe('subject', () => {
     'Name                 Organization\nEric Moss            Blue Herons',
     'Applicant     Eric Moss        Package       Gold Plus\nReport ID     12345            Ordered by    Ann Lee',
     'Candidate information\nName     Eric Moss\nTitle    Head coach',
+    'First name     Eric\nLast name      Moss\nService level  Gold',
+    'Applicant      Eric Moss\nSocial Security     ending 0012',
+    'Name: Moss Jr., Eric James',
+    'APPLICANT:\nERIC\nMOSS',
+    'Eric Moss\nName of applicant\n\nAnn Lee\nCertifying official',
+    '- Volunteer: Eric Moss',
+    'Name: Eric Moss, MS, CSCS',
+    '# Eric Moss',
+    '# Eric Moss\n\nAnn Lee\nRegistrar',
+    'MOSS, ERIC\n\nPort Ellery, TX 78701',
+    'Eric Moss\'s background check is finished.',
+    'To: Eric Moss\n\nYour background check is complete.',
+    'Hi Ann Lee,\n\nThe check that you ordered for Eric Moss is finished.',
   ])('approves %j', (subject) => {
     expect(judgeCertificate({subject})).toMatchObject({status: 'approved', flags: []});
   });
@@ -83,15 +94,30 @@ describe('subject', () => {
     'Sincerely,\nEric Moss\nDirector of Screening',
     'Candidate: Eric Moss\nDate of birth: 06/09/1962',
     'Candidate: Eric Moss\nDate of birth: 62/03/1961',
+    '# Ann Lee',
+    'Candidate: Dana Parks\nCoach: Eric Moss',
+    'Candidate: River Stone\nIssued to: Eric Moss',
+    'Candidate     Result\nEric Moss     Complete\nDana Lee      Clear',
+    'Name: Eric Moss\nDOB: 03/14/****',
+    'Name          DOB\nEric Moss     XX/XX/1961',
+    '# Eric Moss\n\n# Ann Lee',
+    '# Eric Moss\n\n# Tremaine Price',
+    '# Ann Lee\n\n\nName: Eric Moss',
+    'Nominator: Eric Moss',
+    'Subject      Assistant to Eric Moss',
+    'Issued to    Eric Moss, employer',
+    'Ann Lee\nName of applicant\n\nEric Moss\nCertifying official',
+    'Coach\nEric Barnes\nDevon Moss',
+    'We confirm that Eric Moss\'s assistant has passed our screening.',
+    'Eric Moss, your babysitter\'s background check is in.',
   ])('sends %j to review', (subject) => {
     expect(judgeCertificate({subject}).status).toBe('needs_review');
   });
+});
 
-  test.each([['Green Light', ['Eric Moss']], ['Download PDF', ['Eric Moss']], ['Ann Lee', []]])('a heading name above %j gives the names %j', (line, expected) => {
-    const words = layOutWords(`My Background Check\n\nEric Moss\n\n\n\n\n\n${line}`)
-      .map((word) => (/Eric|Moss/.test(word.text) ? {...word, bottom: word.bottom + 10} : word));
-    expect(extractFacts([words], 'background').unlabelledNames.map(({value}) => value)).toEqual(expected);
-  });
+test('a middle name in a field of its own must not differ from the profile’s', () => {
+  const certificate = buildCertificate({subject: 'First name: Eric\nMiddle name: Paul\nLast name: Moss'});
+  expect(judgeText('background', certificate, {...PROFILE, name: 'Eric James Moss'}).flags).toEqual(['name_mismatch']);
 });
 
 describe('expiry', () => {
@@ -124,6 +150,20 @@ describe('expiry', () => {
     ['December 20, 2026\n\nDear Sir:\n\nCompleted: 10/12/2026', 'approved', '2027-10-12'],
     ['Completed: 06/30/2026\nNext review: 06/30/2028', 'approved', '2027-06-30'],
     ['Completed: 10/12/2025\nDate: 01/05/2027', 'rejected', '2026-10-12'],
+    ['Expiration of clearance: 02/09/2029', 'approved', '2029-02-09'],
+    ['Date: 10/12/2026', 'approved', '2027-10-12'],
+    ['Nov 10, 2026     Searches started\nNov 13, 2026     Check completed', 'approved', '2027-11-13'],
+    ['Completed: 03/01/2024\n\nThis link works until 01/14/2027.', 'needs_review', null],
+    ['Completed: 03/01/2024\n\nWe keep this report on file until 03/01/2031.', 'rejected', '2025-03-01'],
+    ['Completed: 03/01/2024\n\nDriver license expires: 03/10/2030', 'needs_review', null],
+    ['Completed: 03/01/2024\nSafeSport expires: 06/30/2028', 'needs_review', null],
+    ['Completed: 03/01/2024\nID expires: 06/30/2028', 'needs_review', null],
+    ['Issued: 03/01/2024\nVerified on: 12/01/2026', 'needs_review', null],
+    ['Issued: 12/01/2026\nPrevious check completed: 11/20/2025', 'approved', '2027-12-01'],
+    ['Valid: 12/01/2026-12/01/2027', 'approved', '2027-12-01'],
+    ['Completed: 03/01/2026\nValid for the 2026 season', 'needs_review', null],
+    ['Completed: 03/01/2026\nRenew every 6 months', 'needs_review', null],
+    ['Date: 10/12/2024', 'needs_review', null],
     ['', 'needs_review', null],
     ['Completed: 03/01/2026\nHorizon: 09/01/2026', 'needs_review', null],
     ['Issued: 12/12/2026\nLookup: 02/12/2024', 'needs_review', null],
@@ -149,6 +189,9 @@ test.each([
   'CPR / AED Certificate', 'Coaching Diploma of the Sample League', 'Background Check Consent Form', 'Receipt\nBackground check', 'Background Check Awareness Training',
   'Youth Coaching Diploma\n\nHolders must also pass a background check before they coach.', 'Coaching License\nBackground check required',
   'Drug Screening Report', 'Medical Clearance Letter', 'Tenant Screening Report', 'Background Check Request',
+  'Sample Background Screening\n\n# Drug Test Result',
+  'Criminal Background Self-Declaration', 'Background Check Exemption Certificate', 'Vehicle Background Check Report',
+  'Volunteer Background Check\n\nI swear that I have no criminal record.',
   'Background Check Basics\n\nThe holder has passed the online course with full marks.',
 ])('%j is the wrong kind', (title) => {
   expect(judgeCertificate({title}).flags).toEqual(['wrong_kind']);

@@ -5,11 +5,11 @@ import {readSpecimen} from '#test/specimens/specimenFiles';
 const photo = readSpecimen('sidewaysIdCard.jpg');
 
 test('a task that exceeds the timeout is stopped', async () => {
-  await expect(createFileReader({timeoutMs: 20, maxMemoryMegabytes: 1024}).recognizeWords(photo, 'standard')).rejects.toMatchObject({code: 'too_demanding'});
+  await expect(createFileReader({timeoutMs: 20, maxMemoryMegabytes: 1024}).recognizeText(photo, 'standard')).rejects.toMatchObject({code: 'too_demanding'});
 });
 
 test('a task that exceeds the memory limit is stopped', async () => {
-  await expect(createFileReader({timeoutMs: 600_000, maxMemoryMegabytes: 100}).recognizeWords(photo, 'standard')).rejects.toMatchObject({code: 'too_demanding'});
+  await expect(createFileReader({timeoutMs: 600_000, maxMemoryMegabytes: 100}).recognizeText(photo, 'standard')).rejects.toMatchObject({code: 'too_demanding'});
 });
 
 test('a damaged file does not affect the task queued behind it', async () => {

@@ -118,10 +118,10 @@ describe('profile changes', () => {
 
   test('a name that changes while the document is being read is not approved', async () => {
     const trainer = await createApplicant(stack, {name: 'Tomas Eastlake'});
-    const {recognizeWords} = stack.context.files;
-    vi.spyOn(stack.context.files, 'recognizeWords').mockImplementationOnce(async (page, pass) => {
+    const {recognizeText} = stack.context.files;
+    vi.spyOn(stack.context.files, 'recognizeText').mockImplementationOnce(async (page, pass) => {
       await editProfile(trainer, {name: 'Someone Else'});
-      return recognizeWords(page, pass);
+      return recognizeText(page, pass);
     });
     expect((await submitDocument(stack, trainer, {kind: 'id'})).reason).toBe('The name doesn’t match the profile');
   });

@@ -1,5 +1,5 @@
 import {describe, expect, test} from 'vitest';
-import {judgeCertificate} from './support/judgeText';
+import {buildCertificate, judgeCertificate, judgePasses} from './support/judgeText';
 
 describe('overall result', () => {
   test.each([
@@ -25,6 +25,9 @@ describe('overall result', () => {
     'Result: Clear\n\nCounty felony and misdemeanor search     Clear',
     'Result: Clear\n\nThis report is not a guarantee of future conduct.',
     'Overall result: Clear\n\n\nSearch                    Result\nSex offender registry     No match\nSSN trace                 Complete',
+    'Criminal background check: Cleared', 'Result of search: No records exist', 'Final grade: Pass', 'You passed your background check',
+    'Your background check has been approved.', 'Result: Clear\nFelony convictions: None',
+    'Result: Clear\n\n\nClear        No reportable information was located.\nConsider     The client should read the report.',
   ])('approves %j', (result) => {
     expect(judgeCertificate({result})).toMatchObject({status: 'approved', flags: []});
   });
@@ -66,8 +69,37 @@ describe('overall result', () => {
     'No records were found nationally, but the county search revealed a conviction.',
     'No records were found so far, and the search of county files is still pending.',
     'No records were found nationally. One record was found, including a charge that may disqualify.',
+    'Status: Complete\n\n\nNational criminal search     Clear\nSex offender registry        Clear',
+    'STATE RESULT: NO RECORD\nFEDERAL RESULT: REFERRED',
+    'No record was found in the sex offender registry.',
+    'Result: Clear\n\nThe search identified a criminal history record for this person, and a copy is enclosed.',
+    'Has this person passed the background check?     No',
+    'Result (write NO RECORD or RECORD ATTACHED):',
+    'No record\nRecord attached',
+    'Overall status: Complete\n\n\nSex Offender Search\nStatus: Clear',
+    'Payment\nStatus: Approved',
+    'Status: Approved\nEligible to coach: No',
+    'Status: Approved\nEligibility: Limited',
+    'Status: Approved\n\nClear       National sex offender registry search\nPending     County criminal court records search',
+    'We have no record of a background check for this person.',
+    'Eric Moss is eligible to apply for a background check.',
+    'Result: Cleared 03/01/2026 - restricted',
+    'Result: Clear\n\nThis certificate was revoked on 11/01/2026; call us if you have questions.',
   ])('sends %j to review', (result) => {
     expect(judgeCertificate({result}).status).toBe('needs_review');
+  });
+});
+
+describe.each([
+  'National criminal search     Clear\nSex offender registry        Clear',
+  'STATE RESULT: NO RECORD\nFEDERAL RESULT: NO RECORD',
+])('the searches %j without an overall result', (result) => {
+  test('need review after one pass, which may have missed the overall result', () => {
+    expect(judgeCertificate({result}).flags).toEqual(['result_not_found']);
+  });
+
+  test('are approved once a second pass agrees', () => {
+    expect(judgePasses('background', [[buildCertificate({result})], [buildCertificate({result})]]).status).toBe('approved');
   });
 });
 
@@ -112,6 +144,25 @@ describe('components under an overall "Clear"', () => {
     'No further action required',
   ])('approves %j', (components) => {
     expect(judgeComponents(components).status).toBe('approved');
+  });
+});
+
+// None of these sentences is in the classifier's training data.
+describe('a sentence under an overall "Clear"', () => {
+  test.each([
+    'Employers must give written notice before any adverse action.',
+    'Our searches include felony, misdemeanor and pending cases where the law allows.',
+    'Consumers may dispute incomplete entries free of charge.',
+  ])('approves the small print %j', (footer) => {
+    expect(judgeCertificate({footer}).status).toBe('approved');
+  });
+
+  test.each([
+    'We were unable to reach the court in the county where he lived until last year.',
+    'His former club told us that he was dismissed after a complaint from a parent.',
+    'The number that the applicant gave us belongs to a different person.',
+  ])('sends the note %j to review', (footer) => {
+    expect(judgeCertificate({footer})).toMatchObject({flags: ['result_unrecognised'], fields: {result: footer}});
   });
 });
 

@@ -43,6 +43,13 @@ test('a trainer who is only a third party is never approved', () => {
   }));
 });
 
+test('a certificate that names only someone else is never approved', () => {
+  const templateArbitrary = fc.constantFrom('NAME', '# NAME', 'Candidate: NAME', 'Holder       NAME', 'NAME has passed our screening.', 'Dear NAME,\n\nYour background check is done.');
+  fc.assert(fc.property(templateArbitrary, nameArbitrary, nameArbitrary, (template, given, family) => {
+    expect(judgeText('background', buildCertificate({subject: template.replace('NAME', `${given} ${family}`)})).status).toBe('needs_review');
+  }));
+});
+
 test('no further text turns a failing result into an approval', () => {
   const lineArbitrary = fc.oneof(fc.string(), fc.constantFrom('Result: Clear', 'CLEAR', 'No records were found in any of the searches.', 'Status     Eligible'));
   fc.assert(fc.property(fc.constantFrom('Consider', 'Not cleared', 'Pending'), fc.array(lineArbitrary), (result, lines) => {

@@ -58,7 +58,7 @@ describe('status', () => {
   });
 
   test('a document on which the reader fails goes to review', async () => {
-    vi.spyOn(stack.context.files, 'recognizeWords').mockRejectedValueOnce(new FileError('too_demanding'));
+    vi.spyOn(stack.context.files, 'recognizeText').mockRejectedValueOnce(new FileError('too_demanding'));
     expect((await submitDocument(stack, await createApplicant(stack, {name: 'Lars Ottervik'}), {kind: 'id'})).status).toBe('needs_review');
   });
 

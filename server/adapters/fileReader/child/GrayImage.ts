@@ -15,3 +15,7 @@ export async function renderGrayImage(pipeline: Sharp): Promise<GrayImage> {
   const {data, info} = await pipeline.toColourspace('b-w').raw().toBuffer({resolveWithObject: true});
   return {pixels: data, width: info.width, height: info.height};
 }
+
+export const createBlankImage = (width: number, height: number): GrayImage => ({pixels: new Uint8Array(width * height).fill(WHITE), width, height});
+
+export const rotateHalfTurn = (image: GrayImage): GrayImage => ({...image, pixels: image.pixels.toReversed()});

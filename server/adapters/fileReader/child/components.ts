@@ -1,72 +1,105 @@
 import {type Box} from '#server/ports/FileReader';
+import {type GrayImage} from './GrayImage';
 
-/** A 4-connected region of equal mask values. `right` and `bottom` are inclusive. */
+/** Consecutive pixels of one row. `right` is inclusive. */
+export interface Run {
+  y: number;
+  left: number;
+  right: number;
+}
+
+/** A 4-connected region of ink, or of the background between inks. `right` and `bottom` are inclusive. */
 export interface Component extends Box {
   isInk: boolean;
   pixelCount: number;
-  /** The number of horizontal runs. `pixelCount / runCount` approximates the stroke width. */
-  runCount: number;
-  /** The index of the component above this one's first pixel, which encloses it unless it touches the border. */
-  parentIndex: number;
+  runs: Run[];
+  /** The components whose first pixel is below this one, which encloses them unless they touch the border. */
+  children: Component[];
 }
 
-interface ComponentMap {
-  components: Component[];
-  /** For each pixel, its index in `components`. */
-  labels: Int32Array;
+/** A node of a union-find forest, whose root is the first run of its component. */
+interface LinkedRun extends Run {
+  isInk: boolean;
+  link: LinkedRun | undefined;
+  runAbove: LinkedRun | undefined;
+  component: Component | undefined;
 }
-
-const UNLABELLED = -1;
 
 export const getWidth = (box: Box): number => box.right - box.left + 1;
 export const getHeight = (box: Box): number => box.bottom - box.top + 1;
 export const getLongerSide = (box: Box): number => Math.max(getWidth(box), getHeight(box));
 
 /** Letters are strokes that leave much of their box empty. Counters and the cells of a pattern are compact. */
-export const isStroke = (component: Component): boolean => component.runCount > 1.25 * getHeight(component);
+export const isStroke = (component: Component): boolean => component.runs.length > 1.25 * getHeight(component);
 
-/** A scanline flood fill from `seedIndex`. */
-function fillComponent(mask: Uint8Array, labels: Int32Array, width: number, seedIndex: number, label: number): Component {
-  const value = mask[seedIndex];
-  const top = Math.floor(seedIndex / width);
-  const parentIndex = labels[seedIndex - width] ?? UNLABELLED;
-  const component = {left: width, top, right: 0, bottom: top, isInk: value === 1, pixelCount: 0, runCount: 0, parentIndex};
-  const stack = [seedIndex];
-  const pushRuns = (start: number, end: number): void => {
-    if (start < 0 || end >= mask.length) return;
-    for (let index = start; index <= end; index++) {
-      if (mask[index] === value && (index === start || mask[index - 1] !== value) && labels[index] === UNLABELLED) stack.push(index);
-    }
-  };
-
-  for (let index = stack.pop(); index !== undefined; index = stack.pop()) {
-    if (labels[index] !== UNLABELLED) continue;
-    const row = Math.floor(index / width);
-    const rowStart = row * width;
-    let start = index;
-    let end = index;
-    while (start > rowStart && mask[start - 1] === value) start--;
-    while (end < rowStart + width - 1 && mask[end + 1] === value) end++;
-    labels.fill(label, start, end + 1);
-    component.left = Math.min(component.left, start - rowStart);
-    component.right = Math.max(component.right, end - rowStart);
-    component.bottom = Math.max(component.bottom, row);
-    component.pixelCount += end - start + 1;
-    component.runCount++;
-    pushRuns(start - width, end - width);
-    pushRuns(start + width, end + width);
+function splitRow({pixels, width}: GrayImage, y: number, inkThreshold: number): LinkedRun[] {
+  const row = pixels.subarray(y * width, (y + 1) * width);
+  const runs: LinkedRun[] = [];
+  for (let x = 0; x < width;) {
+    const left = x;
+    const isInk = row[x]! < inkThreshold;
+    while (x < width && (row[x]! < inkThreshold) === isInk) x++;
+    runs.push({y, left, right: x - 1, isInk, link: undefined, runAbove: undefined, component: undefined});
   }
-  return component;
+  return runs;
 }
 
-/** Labels the regions of `pixels` that are darker than `inkThreshold`, and the regions between them. */
-export function labelComponents(pixels: Uint8Array, width: number, inkThreshold: number): ComponentMap {
-  const mask = new Uint8Array(pixels.length);
-  for (let index = 0; index < mask.length; index++) mask[index] = pixels[index]! < inkThreshold ? 1 : 0;
-  const labels = new Int32Array(mask.length).fill(UNLABELLED);
-  const components: Component[] = [];
-  for (let index = 0; index < mask.length; index++) {
-    if (labels[index] === UNLABELLED) components.push(fillComponent(mask, labels, width, index, components.length));
+function findRoot(run: LinkedRun): LinkedRun {
+  let root = run;
+  while (root.link) {
+    root.link = root.link.link ?? root.link;
+    root = root.link;
   }
-  return {components, labels};
+  return root;
+}
+
+function joinRuns(a: LinkedRun, b: LinkedRun): void {
+  const rootA = findRoot(a);
+  const rootB = findRoot(b);
+  const order = rootA.y - rootB.y || rootA.left - rootB.left;
+  if (order < 0) rootB.link = rootA;
+  if (order > 0) rootA.link = rootB;
+}
+
+function joinRows(rowAbove: LinkedRun[], row: LinkedRun[]): void {
+  let aboveIndex = 0;
+  for (const run of row) {
+    for (let above = rowAbove[aboveIndex]; above && above.left <= run.right; above = rowAbove[++aboveIndex]) {
+      run.runAbove ??= above;
+      if (above.isInk === run.isInk) joinRuns(above, run);
+      if (above.right > run.right) break;
+    }
+  }
+}
+
+function addRun(run: LinkedRun, components: Component[]): void {
+  const root = findRoot(run);
+  if (!root.component) {
+    root.component = {left: run.left, top: run.y, right: run.right, bottom: run.y, isInk: run.isInk, pixelCount: 0, runs: [], children: []};
+    components.push(root.component);
+    if (run.runAbove) findRoot(run.runAbove).component?.children.push(root.component);
+  }
+  const {component} = root;
+  component.left = Math.min(component.left, run.left);
+  component.right = Math.max(component.right, run.right);
+  component.bottom = run.y;
+  component.pixelCount += run.right - run.left + 1;
+  component.runs.push(run);
+}
+
+/** The regions of `image` that are darker than `inkThreshold`, and the regions between them. */
+export function findComponents(image: GrayImage, inkThreshold: number): Component[] {
+  const rows: LinkedRun[][] = [];
+  for (let y = 0; y < image.height; y++) {
+    const row = splitRow(image, y, Math.ceil(inkThreshold));
+    joinRows(rows.at(-1) ?? [], row);
+    rows.push(row);
+  }
+  const components: Component[] = [];
+  for (const row of rows) for (const run of row) addRun(run, components);
+  return components;
+}
+
+export function paintComponent({pixels, width}: GrayImage, {runs}: Component, level: number): void {
+  for (const {y, left, right} of runs) pixels.fill(level, y * width + left, y * width + right + 1);
 }

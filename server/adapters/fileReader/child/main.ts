@@ -15,9 +15,9 @@ const WATCHDOG_SOURCE = `
 
 /** Imports on demand, because each process serves only one of the methods. */
 async function runTask(task: ReaderTask): Promise<ReaderReply> {
-  if (task.method === 'recognizeWords') {
-    const {recognizeWords} = await import('./recognizeWords');
-    return {result: await recognizeWords(task.page, task.pass)};
+  if (task.method === 'recognizeText') {
+    const {recognizeText} = await import('./recognizeText');
+    return {result: await recognizeText(task.page, task.pass)};
   }
   const {renderPages} = await import('./renderPages');
   try {

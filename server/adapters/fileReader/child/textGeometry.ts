@@ -1,6 +1,6 @@
 import {groupBy, maxBy, median, range, sumBy} from 'es-toolkit';
 import {type Box} from '#server/ports/FileReader';
-import {type Component, getHeight, getLongerSide, getWidth, labelComponents} from './components';
+import {type Component, findComponents, getHeight, getLongerSide, getWidth} from './components';
 import {type GrayImage, WHITE} from './GrayImage';
 
 interface Glyph {
@@ -21,8 +21,8 @@ export interface TextGeometry {
 const INK_THRESHOLD = 0.66 * WHITE;
 const GLYPH = {minSide: 6, maxSide: 160, maxAspectRatio: 4, minFill: 0.25};
 const MIN_GLYPH_COUNT = 8;
-/** Bounds the quadratic neighbour search on a noisy photo. */
-const MAX_GLYPH_COUNT = 12_000;
+/** A picture with more is noise, on which the quadratic neighbour search and OCR would time out. */
+const MAX_GLYPH_COUNT = 20_000;
 const MARGIN_IN_GLYPHS = 6;
 const TILE_SIZE_IN_GLYPHS = 30;
 
@@ -38,8 +38,9 @@ const areNeighbours = (a: Glyph, b: Glyph): boolean =>
   a !== b && Math.abs(a.y - b.y) < 1.3 * a.size && Math.abs(a.x - b.x) < 1.3 * a.size && Math.abs(a.size - b.size) < 0.5 * a.size;
 
 function findGlyphs(image: GrayImage): Glyph[] {
-  const glyphs = labelComponents(image.pixels, image.width, INK_THRESHOLD).components.filter(isGlyph).slice(0, MAX_GLYPH_COUNT)
+  const glyphs = findComponents(image, INK_THRESHOLD).filter(isGlyph)
     .map((box) => ({x: (box.left + box.right) / 2, y: (box.top + box.bottom) / 2, size: getLongerSide(box)}));
+  if (glyphs.length > MAX_GLYPH_COUNT) return [];
   return glyphs.filter((glyph) => glyphs.some((other) => areNeighbours(glyph, other)));
 }
 

@@ -7,7 +7,7 @@ export const PROFILE = {name: 'Eric Moss', birthDate: '1990-06-09'};
 
 /** Each pass is `[text, confidence]`. */
 export const judgePasses = (kind, passes, profile = PROFILE) =>
-  judgeDocument(passes.map(([text, confidence]) => extractFacts([layOutWords(text, confidence)], kind)), {kind, ...profile}, TODAY);
+  judgeDocument(passes.map(([text, confidence]) => extractFacts([{words: layOutWords(text, confidence), stamps: []}], kind)), {kind, ...profile}, TODAY);
 
 export const judgeText = (kind, text, profile) => judgePasses(kind, [[text]], profile);
 

@@ -1,16 +1,12 @@
-import {compact, maxBy, median} from 'es-toolkit';
+import {compact} from 'es-toolkit';
 import {type Word} from '#server/ports/FileReader';
 import {type Fact} from './facts';
-import {type NameFact, readFullName, readName} from './readName';
+import {type NameFact, readName} from './readName';
 import {type Cell, findNeighbour, measureGap} from './textLayout';
 import {THIRD_PARTY} from './vocabulary';
 
-/** A heading is at least this much taller than the page's median text. */
-const HEADING_SCALE = 1.15;
 /** A leading 1 or 2 is the field number of a name, as in "2 MARY LANE". */
-const STREET_ADDRESS = /^(?![12] )\d+ .+ (st|street|ave|avenue|rd|road|dr|drive|ln|lane|ct|court|blvd|way|pl|cir|pkwy|hwy)\b/i;
-/** Result badges, role captions and buttons, which are capitalised like names. */
-const INTERFACE_TEXT = /^(green light$|coach, |(download|view|share|print|save) )/i;
+const STREET_ADDRESS = /^\d{3,} |^(?![12] )\d+ .+ (st|street|ave|avenue|rd|road|dr|drive|ln|lane|ct|court|blvd|way|pl|cir|pkwy|hwy)\b/i;
 
 /** Licences put a small field number or code before each name, which OCR reads as anything. */
 function removeFieldCode({words, textHeight}: Cell): Word[] {
@@ -52,23 +48,13 @@ export function findIdNameCandidates(cells: Cell[]): Fact<string>[] {
   return cells.filter((cell) => !hasThirdPartyLabel(cells, cell)).flatMap((cell) => {
     const name = readWholeCell(cell);
     if (!name) return [];
-    const nextName = readWholeCell(findNeighbour(cells, cell, 'below'));
+    const below = findNeighbour(cells, cell, 'below');
+    const isLabelBelow = below && /name/i.test(below.text) && !THIRD_PARTY.test(below.text);
+    const nextName = readWholeCell(isLabelBelow ? findNeighbour(cells, below, 'below') : below);
     const wholeNames = isHalfOfStackedName(cells, cell) ? [] : [name];
     if (!nextName) return wholeNames;
     const confidence = Math.min(name.confidence, nextName.confidence);
     const values = [`${name.value}, ${nextName.value}`, `${nextName.value}, ${name.value}`];
     return [...wholeNames, ...values.map((value) => ({value, confidence}))];
   });
-}
-
-/** On a certificate without a labelled subject: the name set as a heading in the upper half, as screening apps show it. */
-export function findHeadingName(cells: Cell[]): Fact<string>[] {
-  const nameCells = cells.filter(({text}) => !INTERFACE_TEXT.test(text))
-    .filter((cell) => readFullName(cell.words, 'field')?.wordCount === cell.words.length && !hasThirdPartyLabel(cells, cell));
-  const middleY = (Math.min(...cells.map(({top}) => top)) + Math.max(...cells.map(({bottom}) => bottom))) / 2;
-  // The first line is the issuer's own name, which can look like a person's.
-  const [cell, ...otherCells] = nameCells.filter((nameCell) => nameCell !== maxBy(cells.filter(({text}) => /\p{L}{4}/u.test(text)), ({top}) => -top));
-  if (!cell || otherCells.length > 0) return [];
-  const isHeading = cell.top < middleY && cell.textHeight >= HEADING_SCALE * median(cells.map(({textHeight}) => textHeight));
-  return isHeading ? compact([readFullName(cell.words, 'field')]) : [];
 }

@@ -8,15 +8,17 @@ import {createWordPattern, joinAlternatives, SEARCH_NAME, THIRD_PARTY} from './v
 const COMPONENT_LABEL = createWordPattern(
   'criminal|offenders?|registry|watch ?lists?|sanctions|warrants?|court (?:records?|files?)|fingerprints|abuse|driving record|motor vehicle (?:record|report)',
   'drug (?:screen|test)|(?:ssn|identity) (?:trace|check|verification)|(?<=\\w )search$',
-  '^(?:convictions?|offen[cs]es?|charges?|arrests?|alerts|flags|hits|restrictions?|conditions)$',
+  '(?:state|statewide|county|federal|fbi) (?:result|check|response|felony|misdemeanou?r)',
+  '^(?:convictions?|offen[cs]es?|charges?|arrests?|alerts|flags|hits|restrictions?|conditions|(?:open )?cases|identity|hold(?: reason)?)$',
 );
 /** Titles, issuers and other fields share words with component labels. */
 const OTHER_LABEL = createWordPattern(
-  'background|certificate|bureau|division|department|section|center|unit|office|agency|services|inc|llc|(?:id|no|number|type|date|by|name|scope|period|fee)$',
+  'background|certificate|(?<!vehicle )report|bureau|division|department|section|center|unit|office|agency|services|portal|inc|llc|(?:id|no|number|type|date|by|name|scope|period|fee)$',
+  '(?:date|type|purpose|reason|scope|place) (?:of|for)',
 );
 const HARMLESS_VALUE = new RegExp(`^${joinAlternatives(
   '(?:no|[0O])(?: (?:\\w+ )?(?:records|reports|results|cases|entries|listings?|violations|warrants|restrictions)(?: found)?)?',
-  'n/?a|ok|done|negative|acceptable|confirmed|validated|valid \\w+|included|searched|checked|performed|not (?:requested|required|applicable|registered)',
+  'none \\w+|n/?a|ok|done|negative|acceptable|confirmed|validated|valid \\w+|included|searched|checked|performed|not (?:requested|required|applicable|registered)',
 )}$`, 'i');
 /** Where or how far back a search looked, or its reference number. */
 const SEARCH_DETAIL = createWordPattern(
@@ -24,6 +26,7 @@ const SEARCH_DETAIL = createWordPattern(
   'names?|fingerprints?|lists?|package|page|^results?$|^status$|(?<!\\()[a-z]*\\d{3,}',
   ...Object.values(STATE_NAMES),
 );
+const SUFFICIENT_SEARCHES = [[/criminal/i, /offender/i], [/^state/i, /^(federal|fbi)/i]];
 const INLINE_SEPARATOR = /: | - |\.{3,} ?/;
 const RESULT_COLUMN_HEADING = /^(results?|status|outcome|findings?)$/i;
 const MAX_LABEL_WORD_COUNT = 7;
@@ -65,4 +68,12 @@ export function findUnclearComponents(cells: Cell[]): Cell[] {
   const rowValues = cells.map((cell) => listComponentValues(cells, cell)).filter((values) => !values.some(isAcceptedValue)).flat();
   const columnValues = cells.flatMap((cell) => listColumnValues(cells, cell)).filter((value) => !isAcceptedValue(value));
   return [...rowValues.filter(isPossibleResult), ...columnValues.filter(({text}) => parseDates(text, 'unknown').length === 0)];
+}
+
+/** The results of a report that lists only its searches, provided that a sufficient pair of them passed. */
+export function findPassingComponents(cells: Cell[]): Cell[] {
+  const rows = cells.flatMap((cell) =>
+    listComponentValues(cells, cell).filter(({text}) => classifyValue(text) === 'passing').map((value) => ({labelText: cell.text, value})));
+  const hasRequiredSearches = SUFFICIENT_SEARCHES.some((patterns) => patterns.every((pattern) => rows.some(({labelText}) => pattern.test(labelText))));
+  return hasRequiredSearches ? rows.map(({value}) => value) : [];
 }
