@@ -17,6 +17,7 @@ const SUGGESTED_REASONS: Record<DocumentKind, string[]> = {
 export const CaseActions: FC<{documentCase: DocumentCase; onDecided(): void}> = ({documentCase, onDecided}) => {
   const {document, trainer, flags, canApprove, canReject} = documentCase;
   const isAdverse = hasAdverseFlag(flags);
+  const suggestsRejection = isAdverse || flags.includes('name_mismatch') || flags.includes('birth_date_mismatch');
   const approvalLabel = document.status === 'approved' ? 'Confirm' : 'Approve';
   const rejectionPrefix = isAdverse ? `This also ends any earlier ${DOCUMENT_KIND_NOUNS[document.kind]}.` : 'Without another approved one,';
   const [openSheet, setOpenSheet] = useState<'approve' | 'reject'>();
@@ -28,8 +29,10 @@ export const CaseActions: FC<{documentCase: DocumentCase; onDecided(): void}> = 
   };
   return (
     <View className="flex-row gap-10">
-      {canReject && <Button variant={isAdverse && canApprove ? 'primary' : 'secondary'} label="Reject" className="flex-1" onPress={() => setOpenSheet('reject')} />}
-      {canApprove && <Button variant={isAdverse ? 'secondary' : 'primary'} label={approvalLabel} className="flex-1" onPress={() => setOpenSheet('approve')} />}
+      {canReject && (
+        <Button variant={suggestsRejection && canApprove ? 'primary' : 'secondary'} label="Reject" className="flex-1" onPress={() => setOpenSheet('reject')} />
+      )}
+      {canApprove && <Button variant={suggestsRejection ? 'secondary' : 'primary'} label={approvalLabel} className="flex-1" onPress={() => setOpenSheet('approve')} />}
       {openSheet === 'approve' && <ApprovalSheet documentCase={documentCase} onSuccess={() => finishDecision('Document approved')} onClose={closeSheet} />}
       {openSheet === 'reject' && (
         <ReasonSheet
