@@ -14,7 +14,7 @@ const FRAGMENT_CONFIDENCE = 70;
 const TILE_COUNT = 3;
 /** The share of a harmless reading that can be noise, such as the sides of its frame. */
 const MAX_UNEXPLAINED_SHARE = 0.2;
-/** Longer lettering that is not certainly a stamp is a heading or a sentence. */
+/** Lettering that is not certainly a stamp can be a sentence, so only its start counts. */
 const MAX_UNCERTAIN_LENGTH = 16;
 const NEGATION = /\b(NOT|NON|NEVER)\b|\b(UN|DIS|IN)(OFFICIAL|VERIF|CERTIF|APPROV|CLEAR|ELIGIB|COMPLET|PAID)/i;
 
@@ -45,8 +45,8 @@ function isHarmless({text, confidence}: StampReading, harmlessWords: string[]): 
 /** A stamp that is neither adverse nor recognisably harmless needs review. `issuerWords` are harmless too, as in a watermark of the issuer's name. */
 export function judgeStamp({readings, isCertain}: Stamp, issuerWords: string[]): ReviewFlag | undefined {
   // ELIGIBLE is not a misreading of INELIGIBLE, nor CLEARED a part of NOT CLEARED.
-  const suspectTexts = readings.map(({text}) => normalizeMark(text))
-    .filter((text) => (isCertain || text.length <= MAX_UNCERTAIN_LENGTH) && !isFragmentOf(text, HARMLESS_STAMP_WORDS));
+  const suspectTexts = readings.map(({text}) => normalizeMark(text).slice(0, isCertain ? undefined : MAX_UNCERTAIN_LENGTH))
+    .filter((text) => !isFragmentOf(text, HARMLESS_STAMP_WORDS));
   const adverseMark = ADVERSE_MARKS.find(({phrases}) => suspectTexts.some((text) => phrases.some((phrase) => findWord(text, phrase))));
   if (adverseMark) return adverseMark.flag;
   const adverseFragments = suspectTexts.filter((text) => isFragmentOf(text, ADVERSE_MARKS.flatMap(({phrases}) => phrases)));

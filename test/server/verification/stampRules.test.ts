@@ -29,3 +29,7 @@ test('unfamiliar lettering that may be a logo raises nothing', () => {
 test('an adverse word raises its flag even if it may not be a stamp', () => {
   expect(judgeReadings(['SU SPENDE'], false)).toBe('marked_invalid');
 });
+
+test('large lettering that starts with an adverse phrase raises its flag', () => {
+  expect(judgeReadings(['NOT VALI D FOR IDENTIFICATION'], false)).toBe('marked_invalid');
+});
