@@ -12,8 +12,10 @@ export function cacheStatement<T extends object, Key extends object = Database>(
   };
 }
 
+type ParameterType = 'uuid' | 'uuid[]' | 'text' | 'text[]' | 'date' | 'timestamptz' | 'integer' | 'bigint' | 'float8' | 'int4multirange';
+
 /** The placeholder `name` inside a subquery. That hides its value from the planner, which then reuses one plan instead of planning each execution. */
-export const buildOpaqueParameter = (name: string, type: 'uuid' | 'uuid[]' | 'text' | 'text[]' | 'date' | 'timestamptz'): SQL =>
+export const buildOpaqueParameter = (name: string, type: ParameterType): SQL =>
   sql`(select ${sql.placeholder(name)}::${sql.raw(type)})::${sql.raw(type)}`;
 
 /** For statements that always return a row, such as a plain `insert ... returning`. */

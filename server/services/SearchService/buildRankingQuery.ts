@@ -1,6 +1,7 @@
 import {EARTH_RADIUS_MI} from '@repside/contract/geo';
 import {MAX_TRAVEL_RADIUS_MI} from '@repside/contract/trainers';
 import {type SQL, sql} from 'drizzle-orm';
+import {buildOpaqueParameter} from '#server/db/queries';
 import {listedProfileCondition} from '#server/services/TrainerService/listedTrainers';
 
 const EARTH_DIAMETER = sql.raw(`${2 * EARTH_RADIUS_MI}::float8`);
@@ -8,30 +9,27 @@ const MAX_RADIUS = sql.raw(String(MAX_TRAVEL_RADIUS_MI));
 /** A null limit removes no rows, but makes the planner scan an index in order instead of reading and sorting every row in range. */
 const UNKNOWN_LIMIT = sql`(select null::integer)`;
 
-/** A subquery hides the value from the planner, which then reuses one generic plan instead of planning every request. */
-const bindValue = (name: string, type: string): SQL => sql`(select ${sql.placeholder(name)}::${sql.raw(type)})`;
-
 const origin = sql`(select locate_on_sphere(${sql.placeholder('lat')}, ${sql.placeholder('lng')}))`;
-const rankVersion = bindValue('rankVersion', 'bigint');
-const afterDistance = bindValue('afterDistanceMi', 'float8');
-const afterRating = bindValue('afterRating', 'float8');
-const afterId = bindValue('afterId', 'uuid');
-const windowMinutes = bindValue('windowMinutes', 'int4multirange');
-const limit = bindValue('limit', 'integer');
+const rankVersion = buildOpaqueParameter('rankVersion', 'bigint');
+const afterDistance = buildOpaqueParameter('afterDistanceMi', 'float8');
+const afterRating = buildOpaqueParameter('afterRating', 'float8');
+const afterId = buildOpaqueParameter('afterId', 'uuid');
+const windowMinutes = buildOpaqueParameter('windowMinutes', 'int4multirange');
+const limit = buildOpaqueParameter('limit', 'integer');
 
 /** Miles from the origin to a row of `trainer_places`. */
 const placeDistance = sql`${EARTH_DIAMETER} * asin((position <-> ${origin}) / ${EARTH_DIAMETER})`;
-const isPlaceInStates = sql`place.state = any(${bindValue('states', 'text[]')}::text[])`;
+const isPlaceInStates = sql`place.state = any(${buildOpaqueParameter('states', 'text[]')})`;
 
 /** Tests a row of `trainer_profiles` at `place`. A filter that is null passes `is not false`. */
 const buildMatchCondition = (isStatewide: boolean): SQL => sql`
   ${listedProfileCondition}
   ${isStatewide ? undefined : sql`and travel_radius_mi >= place.distance_mi`}
-  and (hourly_rate_cents >= ${bindValue('minPriceCents', 'integer')}) is not false
-  and (hourly_rate_cents <= ${bindValue('maxPriceCents', 'integer')}) is not false
-  and (gender = ${bindValue('gender', 'text')} or ${bindValue('gender', 'text')} is null)
-  and (${bindValue('sport', 'text')} is null or ${bindValue('sport', 'text')} = any(sports))
-  and (${bindValue('specialty', 'text')} is null or ${bindValue('specialty', 'text')} = any(specialties))
+  and (hourly_rate_cents >= ${buildOpaqueParameter('minPriceCents', 'integer')}) is not false
+  and (hourly_rate_cents <= ${buildOpaqueParameter('maxPriceCents', 'integer')}) is not false
+  and (gender = ${buildOpaqueParameter('gender', 'text')} or ${buildOpaqueParameter('gender', 'text')} is null)
+  and (${buildOpaqueParameter('sport', 'text')} is null or ${buildOpaqueParameter('sport', 'text')} = any(sports))
+  and (${buildOpaqueParameter('specialty', 'text')} is null or ${buildOpaqueParameter('specialty', 'text')} = any(specialties))
   and (weekly_minutes && ${windowMinutes}) is not false`;
 
 /** The place and rating at `rankVersion` of each trainer for whom either has changed since. Empty when `rankVersion` is null. */
