@@ -12,7 +12,7 @@ import {consumeRateLimit, type RateLimit} from '#server/services/RateLimitServic
 import {publishChange} from '#server/services/RealtimeService/publishEvents';
 import {buildPlayerPage, IS_PLAYER_AFTER_CURSOR, type Player, PLAYER_COLUMNS, PLAYER_PAGE_ORDER} from './playerPages';
 import {listAcceptedPlayers, requireTeamRole, runTeamTransaction} from './teamAccess';
-import {buildTeamPath, notifyTeam, publishTeamChange} from './teamNotices';
+import {buildTeamPath, deletePendingNotices, notifyTeam, publishTeamChange} from './teamNotices';
 
 const PAGE_SIZE = 20;
 const POST_LIMIT: RateLimit = {name: 'team-announcement', maxCount: 30, windowMinutes: 60};
@@ -109,6 +109,7 @@ export async function deleteAnnouncement(context: ServerContext, viewer: Viewer,
   const teamId = await getAnnouncementTeamId(context, announcementId);
   await runTeamTransaction(context, {viewer, teamId}, async (transaction) => {
     await transaction.db.delete(teamAnnouncements).where(eq(teamAnnouncements.id, announcementId));
+    await deletePendingNotices(transaction, {type: 'team_announcement', refId: announcementId, teamId});
     await publishTeamChange(transaction, teamId);
   });
 }

@@ -10,7 +10,7 @@ import {consumeRateLimit, type RateLimit} from '#server/services/RateLimitServic
 import {buildListedTrainerCondition, getListedTrainer} from '#server/services/TrainerService/listedTrainers';
 import {buildTrainerSummary, type TrainerSummary, trainerSummaryColumns} from '#server/services/TrainerService/trainerSummaries';
 import {requireTeamRole, runTeamTransaction} from './teamAccess';
-import {buildTeamPath, notifyTeam, publishTeamChange} from './teamNotices';
+import {buildTeamPath, deletePendingNotices, notifyTeam, publishTeamChange} from './teamNotices';
 
 const MAX_TRAINER_COUNT = 20;
 const RECOMMENDATION_LIMIT: RateLimit = {name: 'team-trainer', maxCount: 30, windowMinutes: 60};
@@ -58,6 +58,7 @@ export async function recommendTrainer(context: ServerContext, viewer: Viewer, t
 export function withdrawRecommendation(context: ServerContext, viewer: Viewer, teamId: string, trainerId: string): Promise<void> {
   return runTeamTransaction(context, {viewer, teamId}, async (transaction) => {
     await transaction.db.delete(teamTrainers).where(and(eq(teamTrainers.teamId, teamId), eq(teamTrainers.trainerId, trainerId)));
+    await deletePendingNotices(transaction, {type: 'team_trainer_recommended', refId: trainerId, teamId});
     await publishTeamChange(transaction, teamId);
   });
 }

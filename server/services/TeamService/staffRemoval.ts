@@ -3,7 +3,7 @@ import {users} from '#server/db/schema/accounts';
 import {type TeamRow, teams, teamStaff, teamStaffInvitations, teamTrainers} from '#server/db/schema/teams';
 import {type ServerContext} from '#server/ServerContext';
 import {writeArchivedState} from './teamLifecycle';
-import {buildTeamPath, notifyUser, publishTeamChange} from './teamNotices';
+import {buildTeamPath, deletePendingNotices, notifyUser, publishTeamChange} from './teamNotices';
 import {transferTeam} from './teamStaff';
 
 /** The assistant who has been on the team longest. */
@@ -40,6 +40,7 @@ export async function revokeStaffAccess(transaction: ServerContext, trainer: {id
   }
   await db.delete(teamStaff).where(eq(teamStaff.userId, trainer.id));
   await db.delete(teamTrainers).where(eq(teamTrainers.trainerId, trainer.id));
+  await deletePendingNotices(transaction, {type: 'team_trainer_recommended', refId: trainer.id});
 }
 
 /** Gives a reinstated trainer the teams that had no successor. They stay archived until the trainer restores them. */

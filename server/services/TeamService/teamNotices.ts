@@ -48,6 +48,12 @@ export async function notifyTeam(transaction: ServerContext, teamId: string, act
   await enqueueJob(transaction, deliverTeamNoticesJob, {teamId}, {isUrgent: true});
 }
 
+/** Deletes the undelivered notices of `type` about `refId`, in every team unless `teamId` is given. */
+export async function deletePendingNotices({db}: ServerContext, {type, refId, teamId}: {type: string; refId: string; teamId?: string}): Promise<void> {
+  const isInTeam = teamId ? eq(pendingTeamNotices.teamId, teamId) : undefined;
+  await db.delete(pendingTeamNotices).where(and(eq(pendingTeamNotices.type, type), eq(pendingTeamNotices.refId, refId), isInTeam));
+}
+
 /**
  * Sends the team's pending notices, oldest first, to those who are on the team now. The transaction that sends a notice also deletes it,
  * so a repeated job sends nothing twice. The team's lock orders concurrent jobs, and excludes a concurrent removal.

@@ -1,5 +1,7 @@
 import {beforeEach, describe, expect, test} from 'vitest';
+import {createAccount} from '#dev/factories/createAccount';
 import {createSampleTeam} from '#dev/factories/createTeam';
+import {createTrainer} from '#dev/factories/createTrainer';
 import {deliverEventReminders} from '#server/services/TeamEventService/eventReminders';
 import {deliverTeamNotices} from '#server/services/TeamService/teamNotices';
 import {setUpStack} from '#test/server/support/setUpStack';
@@ -49,11 +51,44 @@ describe('a notice to the whole team', () => {
     expect(await listNoticeTexts(family.guardian, 'team_announcement')).toEqual([]);
   });
 
+  test('is not sent for an announcement that was deleted before the job ran', async () => {
+    const {id} = await postAnnouncement('Court 1');
+    await postAnnouncement('Court 2');
+    await stack.callApi(team.coach, 'DELETE', `/announcements/${id}`);
+    expect(await listNoticeTexts(family.guardian, 'team_announcement')).toEqual(['Court 2']);
+  });
+
   test('is erased when its author deletes their account before the job ran', async () => {
     await postAnnouncement('Meet at my house');
     await stack.callApi(team.coach, 'DELETE', '/me');
     await stack.runDueJobs();
     expect(await findStoredTexts(stack, ['Meet at my house'])).toEqual([]);
+  });
+});
+
+describe('a recommendation', () => {
+  let trainer;
+
+  beforeEach(async () => {
+    trainer = await createTrainer(stack);
+    await stack.callApi(team.coach, 'PUT', `/teams/${team.id}/trainers/${trainer.id}`);
+  });
+
+  test('is not sent if it was withdrawn before the job ran', async () => {
+    await stack.callApi(team.coach, 'DELETE', `/teams/${team.id}/trainers/${trainer.id}`);
+    expect(await listNoticeTexts(family.guardian, 'team_trainer_recommended')).toEqual([]);
+  });
+
+  test('is still sent after another team withdraws the same trainer', async () => {
+    const otherTeam = await createSampleTeam(stack);
+    await stack.callApi(otherTeam.coach, 'DELETE', `/teams/${otherTeam.id}/trainers/${trainer.id}`);
+    expect(await listNoticeTexts(family.guardian, 'team_trainer_recommended')).toHaveLength(1);
+  });
+
+  test('is not sent if the trainer was suspended before the job ran', async () => {
+    const admin = await createAccount(stack, {role: 'admin'});
+    await stack.callApi(admin, 'POST', `/desk/trainers/${trainer.id}/suspend`, {reason: 'A safety report'});
+    expect(await listNoticeTexts(family.guardian, 'team_trainer_recommended')).toEqual([]);
   });
 });
 
