@@ -43,7 +43,7 @@ export function deliverEventReminders(context: ServerContext, {teamId, eventId}:
     const [event] = await transaction.db.update(teamEvents).set({isReminderPending: false})
       .where(and(eq(teamEvents.id, eventId), teamEvents.isReminderPending))
       .returning();
-    if (!event || event.cancelledAt) return;
+    if (!event || event.cancelledAt || event.endAt <= transaction.clock.now() || team.archivedAt) return;
     const players = (await listPlayerAnswers(transaction, event)).filter(({answer}) => !answer);
     await sendTeamNotices(transaction, teamId, players.map(({userId, name}) => ({
       ...buildEventMessage(team, event, 'Please answer', `Is ${getFirstName(name)} going?`),

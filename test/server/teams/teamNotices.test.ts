@@ -115,4 +115,15 @@ describe('a reminder', () => {
     await stack.callApi(team.coach, 'POST', `/team-events/${event.id}/cancel`, {scope: 'one'});
     expect(await listNoticeTexts(family.guardian, 'team_event_reminder')).toEqual([]);
   });
+
+  test('is not sent for an event that ended before the job ran', async () => {
+    const {rows: [{end_at: endAt}]} = await stack.context.pool.query('select end_at from team_events where id = $1', [event.id]);
+    await stack.advanceClock(endAt.getTime() - stack.clock.now().getTime());
+    expect(await listNoticeTexts(family.guardian, 'team_event_reminder')).toEqual([]);
+  });
+
+  test('is not sent for a team that was archived before the job ran', async () => {
+    await stack.callApi(team.coach, 'PUT', `/teams/${team.id}/archived`, {isArchived: true});
+    expect(await listNoticeTexts(family.guardian, 'team_event_reminder')).toEqual([]);
+  });
 });
