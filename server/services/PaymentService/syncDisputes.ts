@@ -12,9 +12,9 @@ import {appendDisputeEntries} from './disputeEntries';
 import {appendLedgerEntries, listLedgerEntries, sumAmounts} from './ledger';
 import {updateOwedRefund} from './owedRefunds';
 import {closeOperation, listOpenOperations, openOperation} from './paymentOperations';
+import {recordRefunds} from './recordRefunds';
 import {listMissingChargebackEntries} from './refundEntries';
 import {settlePayments} from './settlePayments';
-import {recordRefunds} from './syncRefunds';
 
 function getCombinedStatus(disputes: Dispute[]): DisputeStatus {
   if (disputes.some(({status}) => status === 'open')) return 'open';

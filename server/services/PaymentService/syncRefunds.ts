@@ -2,67 +2,31 @@ import {formatMoney} from '@repside/contract/money';
 import {subDays} from 'date-fns/subDays';
 import {and, eq, gt, sql} from 'drizzle-orm';
 import {z} from 'zod';
-import {type BookingRow, bookings} from '#server/db/schema/bookings';
+import {bookings} from '#server/db/schema/bookings';
 import {cardChecks, ledgerEntries} from '#server/db/schema/payments';
-import {type Refund} from '#server/ports/CardProcessor';
-import {calculateRefundChanges, getRefundableCents} from '#server/rules/bookingRefunds';
 import {runTransaction, type ServerContext} from '#server/ServerContext';
-import {applyTransition} from '#server/services/BookingService/applyTransition';
-import {lockBooking} from '#server/services/BookingService/bookingLocks';
 import {resolveCardCheck} from '#server/services/CardCheckService/cardChecks';
 import {defineJobType, enqueueJobs} from '#server/services/JobService/jobQueue';
 import {alertOperator} from './alertOperator';
-import {enqueueDisputeSync} from './disputeQueue';
-import {appendLedgerEntries, listLedgerEntries, sumAmounts} from './ledger';
+import {appendLedgerEntries} from './ledger';
 import {updateOwedRefund} from './owedRefunds';
-import {closeOperation, listOpenOperations, openOperation} from './paymentOperations';
-import {recordOutcome} from './recordOutcome';
-import {listMissingRefundEntries, sumOwedCents, sumUnrefundedCents} from './refundEntries';
+import {recordRefunds} from './recordRefunds';
+import {listMissingRefundEntries, sumOwedCents} from './refundEntries';
 import {settlePayments} from './settlePayments';
+import {syncDisputes} from './syncDisputes';
 
 export const syncRefundsJob = defineJobType('sync_refunds', z.object({paymentId: z.string()}));
 
 const REFUND_SWEEP_DAYS = 35;
 
-/** Closes the open operations whose refunds the processor has made, but whose replies were lost. */
-async function recordOperationRefunds(transaction: ServerContext, bookingId: string, refunds: Refund[]): Promise<void> {
-  for (const operation of await listOpenOperations(transaction, bookingId)) {
-    const refund = refunds.find(({operationId}) => operationId === operation.id);
-    if (refund) await recordOutcome(transaction, operation, {status: 'succeeded', objectId: refund.id, amountCents: refund.amountCents});
-  }
-}
-
-/** Replaces each open refund that no longer fits into the payment with one for what is left. */
-async function shrinkOpenRefunds(transaction: ServerContext, booking: BookingRow): Promise<void> {
-  const remainingCents = sumUnrefundedCents(await listLedgerEntries(transaction, booking.id));
-  for (const {id, kind, amountCents} of await listOpenOperations(transaction, booking.id)) {
-    if (kind !== 'refund' || amountCents <= remainingCents) continue;
-    await closeOperation(transaction, id, {status: 'failed'});
-    if (remainingCents > 0) await openOperation(transaction, booking, 'refund', remainingCents);
-  }
-}
-
-/** Locks the booking and records `refunds` in the ledger. The caller then calls `updateOwedRefund`. */
-export async function recordRefunds(transaction: ServerContext, bookingId: string, refunds: Refund[]): Promise<void> {
-  const booking = await lockBooking(transaction, bookingId);
-  await recordOperationRefunds(transaction, bookingId, refunds);
-  const newEntries = listMissingRefundEntries(await listLedgerEntries(transaction, bookingId), refunds);
-  await appendLedgerEntries(transaction, {bookingId}, newEntries);
-  const refundedCents = sumAmounts(newEntries, 'refund');
-  if (refundedCents === 0) return;
-  await shrinkOpenRefunds(transaction, booking);
-  const changes = calculateRefundChanges(booking, Math.min(refundedCents, getRefundableCents(booking)));
-  await applyTransition(transaction, booking, 'external_refund', {changes, refundedCents});
-}
-
 async function syncBookingRefunds(context: ServerContext, bookingId: string, paymentId: string): Promise<void> {
   await settlePayments(context, bookingId);
   const refunds = await context.cards.listRefunds(paymentId);
+  // A lost dispute may already have returned the money. `syncDisputes` nets it against the failure in one transaction.
+  if (refunds.some(({hasFailed}) => hasFailed)) await syncDisputes(context, {paymentId});
   await runTransaction(context, async (transaction) => {
     await recordRefunds(transaction, bookingId, refunds);
-    const {owedRefundCents} = await updateOwedRefund(transaction, bookingId);
-    // A dispute makes a pending refund fail, and a lost one may already have returned the money.
-    if (owedRefundCents > 0) await enqueueDisputeSync(transaction, paymentId);
+    await updateOwedRefund(transaction, bookingId);
   });
 }
 

@@ -222,6 +222,20 @@ test('a refund that fails after the bank has returned the whole price is not owe
   expect(await scenario.getBooking(booking)).toMatchObject({refundCents: 9000, owedRefundCents: 0});
 });
 
+test('a refund that fails after the bank has returned the whole price is not announced', async () => {
+  await deliverLostDispute(9000);
+  await deliverFailure();
+  expect(await listNoticeTitles(scenario.athlete)).not.toContain(PAYER_TITLE);
+  expect(await listNoticeTitles(admin)).toEqual([]);
+});
+
+test('a failed refund is not announced when the events of the lost dispute that covers it have not arrived', async () => {
+  closeDispute(stack.processor.state, openDispute(stack.processor.state, paymentId, 9000), 'lost');
+  stack.processor.state.undeliveredEvents.length = 0;
+  await deliverFailure();
+  expect(await listNoticeTitles(scenario.athlete)).not.toContain(PAYER_TITLE);
+});
+
 test('a ledger that holds only the excess of a replacement refund is completed', async () => {
   failRefund(stack.processor.state, refund);
   await appendLedgerEntry(stack.context, {bookingId: booking.id, kind: 'refund', amountCents: 1500, processorObjectId: refundOnDashboard(6000).id});
