@@ -1,5 +1,6 @@
+import {readFile} from 'node:fs/promises';
 import {HOUR_MS} from '@repside/contract/time';
-import {expect, test} from 'vitest';
+import {beforeEach, describe, expect, test} from 'vitest';
 import {onboardTrainer} from '#dev/factories/onboardTrainer';
 import {closeDispute, openDispute} from '#dev/standIns/processor/processorActions';
 import {enqueueOpenDisputeSyncs} from '#server/services/PaymentService/disputeQueue';
@@ -146,4 +147,35 @@ test('a refund that is rejected after a lost dispute is owed instead of being re
   await recoverProcessor();
   expect(await listOpenOperations(booking)).toEqual([]);
   expect(await scenario.getBooking(booking)).toMatchObject({owedRefundCents: 6000, receipt: {isRefundPending: false}});
+});
+
+describe('the migration of rejected refunds', () => {
+  let booking;
+
+  async function runMigration() {
+    await stack.context.pool.query(await readFile(new URL('../../../server/db/migrations/0032_rejected_refunds.sql', import.meta.url), 'utf8'));
+    await stack.runScheduledJob('sweep_overdue_bookings');
+    await recoverProcessor();
+  }
+
+  // Leaves an open refund of $60 after a lost dispute of $30.
+  beforeEach(async () => {
+    booking = await scenario.createConfirmedBooking();
+    await deliverDecision(await deliverDispute(3000), 'lost');
+    stack.processor.fault = {mode: 'down'};
+    await scenario.cancelBooking(scenario.trainer, booking);
+  });
+
+  test('makes a failed operation without a ledger entry owed', async () => {
+    await stack.context.pool.query(`update payment_operations set status = 'failed' where booking_id = $1 and status = 'open'`, [booking.id]);
+    await recoverProcessor();
+    expect((await scenario.getBooking(booking)).receipt.isRefundPending).toBe(true);
+    await runMigration();
+    expect(await scenario.getBooking(booking)).toMatchObject({owedRefundCents: 6000, receipt: {isRefundPending: false}});
+  });
+
+  test('does not duplicate an open operation', async () => {
+    await runMigration();
+    expect((await scenario.getBooking(booking)).owedRefundCents).toBe(6000);
+  });
 });
