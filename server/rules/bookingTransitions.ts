@@ -162,9 +162,9 @@ const transitionTable = {
   refund_repaid_manually: {from: REFUNDABLE},
 
   // The cardholder's dispute with their bank
-  dispute_open: {from: [...PAID, 'cancelled']},
-  dispute_won: {from: [...PAID, 'cancelled']},
-  dispute_lost: {from: [...PAID, 'cancelled']},
+  dispute_open: {from: REFUNDABLE},
+  dispute_won: {from: REFUNDABLE},
+  dispute_lost: {from: REFUNDABLE},
 
   // Earnings
   transfer: {from: PAYABLE, payment: 'transfer', getDueAt: getTransferDueAt, getChanges: () => ({payoutStatus: 'transferring'})},

@@ -4,7 +4,7 @@ import {beforeEach, describe, expect, test} from 'vitest';
 import {onboardTrainer} from '#dev/factories/onboardTrainer';
 import {closeDispute, openDispute} from '#dev/standIns/processor/processorActions';
 import {enqueueOpenDisputeSyncs} from '#server/services/PaymentService/disputeQueue';
-import {SESSION_START, setUpScenario} from './setUpScenario';
+import {NO_EXPLANATION, SESSION_START, setUpScenario} from './setUpScenario';
 
 const scenario = setUpScenario();
 const {stack, deliverWebhooks, recoverProcessor, runJobsAt} = scenario;
@@ -147,6 +147,14 @@ test('a refund that is rejected after a lost dispute is owed instead of being re
   await recoverProcessor();
   expect(await listOpenOperations(booking)).toEqual([]);
   expect(await scenario.getBooking(booking)).toMatchObject({owedRefundCents: 6000, receipt: {isRefundPending: false}});
+});
+
+test('a dispute of a declined request whose hold was captured on the dashboard reaches the ledger', async () => {
+  const booking = await scenario.requestBooking();
+  Object.assign(scenario.listIntents()[0], {status: 'succeeded', amount_received: 9000});
+  await scenario.performAction(scenario.trainer, booking, 'decline', NO_EXPLANATION);
+  await deliverDispute();
+  expect(await scenario.listLedger(booking)).toContain('dispute_withdrawal 9000');
 });
 
 describe('the migration of rejected refunds', () => {
