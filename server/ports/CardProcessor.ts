@@ -82,7 +82,7 @@ export type WebhookEndpoint = 'platform' | 'accounts';
 /** Events repeat and arrive out of order, so they only name the object to refetch. */
 export type ProcessorEvent = {id: string} & (
   | {subject: 'hold'; operationId: string; paymentId: string}
-  | {subject: 'refunds' | 'new_dispute' | 'changed_dispute'; paymentId: string}
+  | {subject: 'refunds' | 'failed_refund' | 'new_dispute' | 'changed_dispute'; paymentId: string}
   | {subject: 'cards'; customerId: string}
   | {subject: 'hosted_charge'; sessionId: string}
   | {subject: 'payout_account'; accountId: string}

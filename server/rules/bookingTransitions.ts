@@ -2,7 +2,7 @@ import {
   calculateApprovalExpiry, calculateExpiry, calculateRequestReminder, calculateSessionReminder, findProposingSide, getAuthorizationDeadline,
   getCompletionAt, getEndAt, getPayoutAt, getProposalExpiry, getRequestedAt, getTrainerRefundDeadline,
 } from './bookingDeadlines';
-import {type ActionFacts, type BookingFacts, type BookingSide, type BookingState, type Participant, type PaymentKind} from './bookingFacts';
+import {type ActionFacts, BOOKING_STATUSES, type BookingFacts, type BookingSide, type BookingState, type Participant, type PaymentKind} from './bookingFacts';
 import {calculateMoveChanges, NO_PROPOSAL} from './bookingMoves';
 import {calculateFamilyRefundCents, getRefundableCents} from './bookingRefunds';
 
@@ -40,6 +40,7 @@ const MOVABLE: BookingState[] = ['pending', 'confirmed'];
 const PAID: BookingState[] = ['confirmed', 'completed'];
 const PAYABLE: BookingState[] = ['completed', 'cancelled'];
 const REFUNDABLE: BookingState[] = [...PAID, 'cancelled', 'declined', 'expired'];
+const ALL_STATES: BookingState[] = [...BOOKING_STATUSES, 'capturing', 'abandoned'];
 
 const isBeforeStart = (booking: ActionFacts, now: Date): boolean => now < booking.startAt;
 const markAnswered: Transition['getChanges'] = (booking, now) => ({answeredAt: now});
@@ -156,10 +157,10 @@ const transitionTable = {
   // An operator refunded on the processor's own dashboard.
   external_refund: {from: REFUNDABLE},
 
-  // A refund that did not reach the card
-  refund_failed: {from: REFUNDABLE},
-  refund_repaid: {from: REFUNDABLE},
-  refund_repaid_manually: {from: REFUNDABLE},
+  // A refund that did not reach the card. That of an abandoned hold can fail in any state.
+  refund_failed: {from: ALL_STATES},
+  refund_repaid: {from: ALL_STATES},
+  refund_repaid_manually: {from: ALL_STATES},
 
   // The cardholder's dispute with their bank
   dispute_open: {from: REFUNDABLE},

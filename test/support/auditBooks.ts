@@ -29,6 +29,8 @@ function isStrayHold(intent, booking) {
 function listComparisons(booking, {intents, refunds, disputeTransactions, transfers}) {
   const wasPaid = ['confirmed', 'completed'].includes(booking.status) || booking.refund_cents > 0;
   const sumAmounts = (objects) => sumBy(objects, ({amount}) => amount);
+  // An abandoned hold that an operator captured must be refunded in full.
+  const abandonedCents = sumBy(intents.filter(({id}) => id !== booking.payment_intent_id), (intent) => intent.amount_received);
   return [
     [booking.hold - booking.release - booking.capture, sumAmounts(intents.filter(({status}) => status === 'requires_capture'))],
     [booking.capture, sumBy(intents, (intent) => intent.amount_received)],
@@ -36,8 +38,8 @@ function listComparisons(booking, {intents, refunds, disputeTransactions, transf
     [booking.dispute_fee, sumBy(disputeTransactions, ({fee}) => fee)],
     [booking.transfer, sumAmounts(transfers)],
     [booking.reversal, sumBy(transfers, (transfer) => transfer.amount_reversed)],
-    [booking.capture, wasPaid ? booking.price_cents : 0],
-    [booking.refund, booking.refund_cents],
+    [booking.capture - abandonedCents, wasPaid ? booking.price_cents : 0],
+    [booking.refund - abandonedCents, booking.refund_cents],
     [booking.returned - booking.manual_repayment, booking.owed_refund_cents],
     [booking.transfer - booking.reversal, booking.payout_status === 'transferred' ? booking.earnings_cents : 0],
   ];

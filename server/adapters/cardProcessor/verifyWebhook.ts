@@ -6,7 +6,7 @@ import {getObjectId} from './conversions';
 const PAYMENT_SUBJECTS = {
   'refund.created': 'refunds',
   'refund.updated': 'refunds',
-  'refund.failed': 'refunds',
+  'refund.failed': 'failed_refund',
   'charge.dispute.created': 'new_dispute',
   'charge.dispute.updated': 'changed_dispute',
   'charge.dispute.funds_withdrawn': 'changed_dispute',

@@ -7,7 +7,7 @@ import {FIRST_ASCENDING_CURSOR, type TimeCursor} from '#server/rules/timeCursor'
 import {runTransaction, type ServerContext} from '#server/ServerContext';
 import {recordAuditEntry} from '#server/services/AuditService/auditLog';
 import {payers} from '#server/services/BookingService/bookingSummaries';
-import {recordManualRepayment} from '#server/services/PaymentService/owedRefunds';
+import {owedPaymentIdColumn, recordManualRepayment} from '#server/services/PaymentService/owedRefunds';
 import {publishDeskChange} from './admins';
 
 interface OwedRefund extends Pick<BookingRow, 'id' | 'startAt' | 'timeZone'> {
@@ -34,7 +34,7 @@ export function listOwedRefunds({db}: ServerContext, limit: number, [afterStartA
     amountCents: bookings.owedRefundCents,
     payerName: payers.name,
     payerEmail: identities.email,
-    paymentId: bookings.paymentIntentId,
+    paymentId: owedPaymentIdColumn,
     isDisputed: sql<boolean>`${bookings.disputeStatus} is not distinct from 'open'`,
   }).from(bookings)
     .innerJoin(payers, eq(payers.id, bookings.bookedById))

@@ -1,7 +1,8 @@
 import {formatMoney} from '@repside/contract/money';
-import {and, eq, isNotNull} from 'drizzle-orm';
+import {and, eq, isNotNull, type SQL, sql} from 'drizzle-orm';
+import {getOnlyRow} from '#server/db/queries';
 import {identities, users} from '#server/db/schema/accounts';
-import {type BookingRow} from '#server/db/schema/bookings';
+import {type BookingRow, bookings} from '#server/db/schema/bookings';
 import {type ServerContext} from '#server/ServerContext';
 import {applyTransition} from '#server/services/BookingService/applyTransition';
 import {lockBooking} from '#server/services/BookingService/bookingLocks';
@@ -12,9 +13,16 @@ import {alertOperator} from './alertOperator';
 import {appendLedgerEntry, listLedgerEntries} from './ledger';
 import {sumOwedCents} from './refundEntries';
 
-function getPaymentId({id, paymentIntentId}: BookingRow): string {
-  if (!paymentIntentId) throw new Error(`Booking ${id} has an owed refund but no paymentIntentId`);
-  return paymentIntentId;
+/** The payment of a booking's latest failed refund: its own, or an abandoned hold that an operator captured. */
+export const owedPaymentIdColumn: SQL<string | null> = sql`coalesce((
+  select operation.target_id from ledger_entries entry join payment_operations operation using (booking_id, processor_object_id)
+  where booking_id = "bookings".id and entry.kind = 'refund_failure' order by entry.id desc limit 1
+), "bookings".payment_intent_id)`;
+
+async function getPaymentId({db}: ServerContext, {id}: BookingRow): Promise<string> {
+  const {paymentId} = getOnlyRow(await db.select({paymentId: owedPaymentIdColumn}).from(bookings).where(eq(bookings.id, id)));
+  if (!paymentId) throw new Error(`Booking ${id} has an owed refund but no payment`);
+  return paymentId;
 }
 
 /** Deleting an account refunds its sessions, and a deleted user gets no notices. */
@@ -28,14 +36,14 @@ async function mailDeletedPayer(transaction: ServerContext, booking: BookingRow)
     subject: `We still owe you ${formatMoney(booking.owedRefundCents)}`,
     paragraphs: [
       'A refund for a training session didn’t reach your card. Your Repside account is deleted, but the money is still yours.',
-      `Write to ${transaction.settings.SUPPORT_EMAIL} with the reference ${getPaymentId(booking)}, and we’ll pay you another way.`,
+      `Write to ${transaction.settings.SUPPORT_EMAIL} with the reference ${await getPaymentId(transaction, booking)}, and we’ll pay you another way.`,
     ],
   });
 }
 
 async function notifyAdmins(transaction: ServerContext, booking: BookingRow, failedCents: number): Promise<void> {
   const title = `A refund of ${formatMoney(failedCents)} failed`;
-  await alertOperator(transaction, title, getPaymentId(booking));
+  await alertOperator(transaction, title, await getPaymentId(transaction, booking));
   await sendNotice(transaction, {
     userIds: await listAdminIds(transaction),
     category: 'account',
@@ -68,6 +76,7 @@ export async function updateOwedRefund(transaction: ServerContext, bookingId: st
 /** Records that all of `booking.owedRefundCents` was paid outside the processor. `booking` must be locked. */
 export async function recordManualRepayment(transaction: ServerContext, booking: BookingRow): Promise<void> {
   const amountCents = booking.owedRefundCents;
-  await appendLedgerEntry(transaction, {bookingId: booking.id, kind: 'manual_repayment', amountCents, processorObjectId: getPaymentId(booking)});
+  const processorObjectId = await getPaymentId(transaction, booking);
+  await appendLedgerEntry(transaction, {bookingId: booking.id, kind: 'manual_repayment', amountCents, processorObjectId});
   await applyTransition(transaction, booking, 'refund_repaid_manually', {changes: {owedRefundCents: 0}, refundedCents: amountCents});
 }

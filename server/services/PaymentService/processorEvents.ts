@@ -13,7 +13,7 @@ import {syncPayoutAccount} from '#server/services/PayoutService/syncPayoutAccoun
 import {alertOperator} from './alertOperator';
 import {enqueueDisputeSync} from './disputeQueue';
 import {findOperation} from './paymentOperations';
-import {syncRefunds} from './syncRefunds';
+import {handleFailedRefund, syncRefunds} from './syncRefunds';
 
 export const processorEventJob = defineJobType('handle_processor_event', z.custom<ProcessorEvent>());
 
@@ -44,6 +44,7 @@ export function handleProcessorEvent(context: ServerContext, event: ProcessorEve
   switch (event.subject) {
     case 'hold': return syncHold(context, event.operationId, event.paymentId);
     case 'refunds': return syncRefunds(context, event);
+    case 'failed_refund': return handleFailedRefund(context, event.paymentId);
     case 'new_dispute': return handleNewDispute(context, event.paymentId);
     case 'changed_dispute': return enqueueDisputeSync(context, event.paymentId);
     case 'cards': return invalidateCardCache(context, event.customerId);

@@ -117,8 +117,9 @@ test('a dispute is mailed to support', async () => {
   expectSupportMail('A payment is disputed');
 });
 
-test('a failed refund of a payment that no booking has is mailed to support', async () => {
+test('a failed refund of a payment that no booking has is mailed to support once', async () => {
   failRefund(stack.processor.state, addRefund(stack.processor.state, 'pi_1', 9000));
   await deliverWebhooks();
   expectSupportMail('A refund failed');
+  expect(stack.context.mailer.sendMail.mock.calls.filter(([{subject}]) => subject === 'A refund failed')).toHaveLength(1);
 });
