@@ -28,7 +28,7 @@ const REPORTING_VERB = createWordPattern(
   'issued|results?|summary|returned|revealed|disclosed|show(?:s|ed)|found|located|came back',
 );
 const PRESCRIBING_VERB = createWordPattern(
-  'must|should|only (?:if|where|when)|requires?|depends on|contingent|subject to|to order|tells me|says|claims',
+  'must|should|only (?:if|where|when)|requires?|needs? an?|depends on|contingent|subject to|to order|tells me|says|claims',
   'does not (?:replace|include|constitute)|is not a|training|course',
 );
 /** As in "Background check required" or "Not a background check". */

@@ -50,9 +50,9 @@ const RANGE_SEPARATOR = /^,? ?(-|to|through|thru|until) ?$/i;
 const OWN_NOUN = 'certific\\w+|clearance|check|screening|report|result|letter|determination|approval|eligibility|status|search|it';
 const FOREIGN_NOUN = joinAlternatives(
   'link|licen[cs]e|contract|membership|subscription|policy|insurance|password|code|coupon',
-  'offer|registration|permit|account|plan|id|passport|visa|(?:safesport|cpr|first aid|concussion|training|previous|prior|earlier)(?: \\w+)?',
+  'offer|registration|permit|account|plan|id(?= [a-z]+\\b)|passport|visa|notary|(?:safesport|cpr|first aid|concussion|training|previous|prior|earlier)(?: \\w+)?',
 );
-const LAST_NOUN_IS_FOREIGN = new RegExp(`\\b(?:${FOREIGN_NOUN})\\b(?!.*\\b(?:${OWN_NOUN})\\b)[^.\\d]*$`, 'i');
+const LAST_NOUN_IS_FOREIGN = new RegExp(`\\b(?:${FOREIGN_NOUN})\\b(?!.*\\b(?:${OWN_NOUN})\\b)[^.]*$`, 'i');
 const WEEKDAY = /\b(mon|tues?|wed(nes)?|thu(rs)?|fri|sat(ur)?|sun)(day)?,? $/i;
 const MAX_LABEL_WORD_COUNT = 12;
 const MAX_LABEL_LENGTH = 30;

@@ -1,3 +1,4 @@
+import {partition} from 'es-toolkit';
 import {classifyValue} from './resultVocabulary';
 import {type Cell, findNeighbour} from './textLayout';
 
@@ -6,7 +7,7 @@ interface LegendEntry {
   cells: Cell[];
 }
 
-const INLINE_ENTRY = /^(?:- )?(?<term>(?:[\p{L}-]+ ?){1,3})(?:: | - )(?:\S+ ){2}/u;
+const INLINE_ENTRY = /^(?:- )?(?<term>(?:[\p{L}-]+ ?){1,3})(?:: | - )(?:\S+ ){2}\D*$/u;
 const SEARCH_TITLE_ENDING = /\b(search|check|registry|database|trace|records)$/i;
 const MAX_TERM_WORD_COUNT = 3;
 const MIN_DEFINITION_WORD_COUNT = 4;
@@ -22,12 +23,14 @@ function readEntry(passages: Cell[], passage: Cell): LegendEntry[] {
   return isDefined ? [{term: passage.text, cells: [passage, definition]}] : [];
 }
 
+const isResultWord = (term: string): boolean => /^complete$/i.test(term) || ['passing', 'failing'].includes(classifyValue(term));
+
 const areInSameList = (a: Cell, b: Cell): boolean => Math.abs(a.left - b.left) < a.textHeight && Math.abs(a.top - b.top) < MAX_ENTRY_DISTANCE * a.textHeight;
 
-/** The cells of a list that defines both passing and failing results, and so states neither. */
+/** The cells of a list that defines a passing result beside another one, and so states neither. */
 export function findLegendCells(passages: Cell[]): Cell[] {
-  const entries = passages.flatMap((passage) => readEntry(passages, passage));
-  const [passing = [], failing = []] = ['passing', 'failing'].map((outcome) => entries.filter(({term}) => classifyValue(term) === outcome));
-  return passing.flatMap((pass) => failing.filter((failure) => areInSameList(pass.cells[0]!, failure.cells[0]!))
-    .flatMap((failure) => [...pass.cells, ...failure.cells]));
+  const entries = passages.flatMap((passage) => readEntry(passages, passage)).filter(({term}) => isResultWord(term));
+  const [passing, others] = partition(entries, ({term}) => classifyValue(term) === 'passing');
+  return passing.flatMap((pass) => others.filter((other) => areInSameList(pass.cells[0]!, other.cells[0]!))
+    .flatMap((other) => [...pass.cells, ...other.cells]));
 }

@@ -1,11 +1,13 @@
-import {compact} from 'es-toolkit';
+import {compact, median} from 'es-toolkit';
 import {GIVEN_NAMES} from '#server/data/lexicon';
 import {STATE_NAMES} from '#server/data/stateNames';
 import {isSamePerson} from './compareNames';
 import {type Fact} from './facts';
 import {isNameWord, type NameFact, readFullName, readWholeName, readWrappedName} from './readName';
 import {type Cell, findNeighbour, measureGap} from './textLayout';
-import {ADDRESSEE_LABEL, createWordPattern, JOB_TITLE, joinAlternatives, OTHER_SUBJECT, THIRD_PARTY, THIRD_PARTY_PREDICATE} from './vocabulary';
+import {
+  ADDRESSEE_LABEL, createWordPattern, JOB_TITLE, joinAlternatives, OTHER_SUBJECT, SALUTATION, THIRD_PARTY, THIRD_PARTY_PREDICATE,
+} from './vocabulary';
 
 export interface UnlabelledName extends Fact<string> {
   /** It has a label or a relation that the rules do not know, so it can cast doubt on a subject but not be one. */
@@ -26,13 +28,17 @@ const CONTEXT_WORD_COUNT = 4;
 const MAX_LABEL_WORD_COUNT = 6;
 /** In text heights. */
 const MAX_CAPTION_GAP = 2;
+/** Relative to the page's median text height. */
+const HEADING_SCALE = 1.1;
 const CLOSING = /^(sincerely|respectfully|(best|kind|warm) (regards|wishes)|regards|yours \w+|thanks|thank you|cordially|best)( yours)?,?$/i;
 const STREET = /\b(st|street|ave|avenue|rd|road|drive|blvd|boulevard|way|plaza|parkway|suite)\.?$/i;
 const STATE = new RegExp(`^${joinAlternatives('[A-Z]{2}', ...Object.values(STATE_NAMES))}( \\d{5}|\\.|$)`);
 const SUBJECT_LEAD_IN = new RegExp(`\\b${joinAlternatives(
-  'for|on|of|that|into|about|regarding|concern(?:s|ing)|belongs to|screened|checked|re|reference|result|report|check',
+  'for|on|(?:check|search|screening|history|records?|fingerprints) of|that|into|about|regarding|concern(?:s|ing)|belongs to|screened|checked|re|reference|result|report|check',
   'subject|person|individual|applicant|candidate|professional|member',
 )}[:,?]?$`, 'i');
+const SUBJECT_SEQUEL = /^(has|is|was|passed|successfully|your|(criminal )?background|screening|born|dob)\b/i;
+const ANNOUNCEMENT = /\b(following|named below|listed below)\b|\b(for|on|that|clearance( card)?|background (check|screening)s?( \w+)?)$/i;
 const RELATED_PERSON = createWordPattern(
   `your \\w+'s (?:background|check|screening)|household member|forwarded message`,
   `(?:your|\\w+'s) (?:new )?(?:assistant|employee|babysitter|nanny|child|son|daughter|wife|husband|spouse|partner)`,
@@ -90,10 +96,20 @@ function isThirdParty(passages: Cell[], {passage, textBefore, textAfter}: Mentio
 const isAddressee = (passages: Cell[], {passage, textBefore}: Mention): boolean =>
   ADDRESSEE_LABEL.test(textBefore || (findNeighbour(passages, passage, 'left')?.text ?? ''));
 
-function hasUnknownRole(passages: Cell[], {passage, textBefore}: Mention): boolean {
+/** A name without a label is set as a heading, is announced by the line above it, or has a birth date below it. */
+function isPresentedAsSubject(passages: Cell[], passage: Cell): boolean {
+  const [textAbove = '', textBelow = ''] = (['above', 'below'] as const).map((direction) => findNeighbour(passages, passage, direction)?.text);
+  const isHeading = passage.textHeight >= HEADING_SCALE * median(passages.map(({textHeight}) => textHeight));
+  return isHeading || ANNOUNCEMENT.test(textAbove) || /^(dob|born|date of birth)\b/i.test(textBelow);
+}
+
+function hasUnknownRole(passages: Cell[], {passage, textBefore, textAfter}: Mention): boolean {
   const leftText = findNeighbour(passages, passage, 'left')?.text ?? '';
   const label = textBefore || (/^\p{L}{4,}( \p{L}+){0,2}:?$/u.test(leftText) ? leftText : '');
-  return label !== '' && !SUBJECT_LEAD_IN.test(label);
+  if (label) return !SUBJECT_LEAD_IN.test(label);
+  if (SUBJECT_SEQUEL.test(textAfter)) return false;
+  // In a letter, a name that stands alone is the sender's or the addressee's.
+  return passages.some(({text}) => SALUTATION.test(text) && !/^to whom/i.test(text)) || !isPresentedAsSubject(passages, passage);
 }
 
 const isProminent = (passages: Cell[], {passage, textBefore, textAfter}: Mention): boolean =>

@@ -32,7 +32,8 @@ const blankOut = (text: string): string => ' '.repeat(text.length);
 
 function isFullSentence(text: string): boolean {
   const wordCount = text.match(/\p{L}{2,}/gu)?.length ?? 0;
-  return wordCount >= (/(\p{Ll}{2}|\d)[.!]$/u.test(text) ? WORD_COUNT.sentenceWithStop : WORD_COUNT.sentenceWithoutStop);
+  if (/(\p{Ll}{2}|\d)[.!]$/u.test(text)) return wordCount >= WORD_COUNT.sentenceWithStop;
+  return wordCount >= WORD_COUNT.sentenceWithoutStop && !text.includes(': ');
 }
 
 /** The words of `text` that count against a pass. Failing words always do in a label or a value, but small print uses them too. */

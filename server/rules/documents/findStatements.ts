@@ -12,7 +12,7 @@ const WHOLE_CHECK = /\b(criminal|background|screening|arrests?|convictions?|cour
 /** As in "no record of a background check" or "eligible to apply". */
 const OTHER_OBJECT = /^ (of (an?|any|this|your) (\w+ )?(background|check|screening|application|order)|to (apply|reapply|appeal|order|request|renew))/i;
 const RESERVATION = /\b(but|however|although|so far|remaining|(?<!no )outstanding|delayed|unavailable)\b/i;
-const NON_ASSERTION = /\b(not|cannot|unable|never|whether|once|until|when|before|must|will)\b/i;
+const NON_ASSERTION = /\b(not|cannot|unable|never|whether|once|until|when|before|must|will|deadline|asks?|hopes?)\b/i;
 
 /** True for a question or a column heading, such as "Records found", whose every answer is negative. */
 function isAnsweredWithNone(cells: Cell[], cell: Cell): boolean {

@@ -43,6 +43,7 @@ const SUBJECT_INTRODUCTION = new RegExp(joinAlternatives(
   String.raw`(?:checks?|screening|search|investigation|report|clearance|certificate|results?|review)(?: (?:was|were|has|have|been|conducted|completed|performed|run|carried|out))* (?:on|for|(?<!certificate )of|regarding|concerning|about):? (?:(?:the |your )?${SUBJECT_ROLE},? )?`,
 ), 'gi');
 const SUBJECT_PREDICATE = /^(?:has |was |is )?(?:been |successfully |hereby )*(?:completed|passed|undergone|underwent|cleared|screened|eligible)\b/;
+const READER_AS_REQUESTER = /\byou (have )?(ordered|requested|asked for)\b/i;
 const READER_AS_SUBJECT = createWordPattern(
   'your (?:(?:criminal|history|fingerprint-based|state|and|federal|national|annual|volunteer|recent) )*(?:background|screening|clearance|criminal (?:history|record))'
   + String.raw`\b(?! (?:check |screening )?(?:request|order|(?:on|for|of) (?!this |(?:\w+\.? )?\d)))`,
@@ -135,7 +136,7 @@ function readSalutationName(passages: Cell[], salutation: Cell): Fact<string> | 
 
 /** The addressee is the subject only of a letter about "your" check. */
 function findAddressee(passages: Cell[]): Fact<string>[] {
-  if (!passages.some(({text}) => READER_AS_SUBJECT.test(text))) return [];
+  if (!passages.some(({text}) => READER_AS_SUBJECT.test(text)) || passages.some(({text}) => READER_AS_REQUESTER.test(text))) return [];
   const salutations = passages.filter(({text}) => SALUTATION.test(text));
   if (salutations.length > 0) return salutations.flatMap((salutation) => readSalutationName(passages, salutation) ?? []);
   return findLabelledFields(passages, RECIPIENT_LABEL).flatMap(({candidates}) => readFullName(candidates[0]?.words ?? [], 'field') ?? []);

@@ -12,7 +12,7 @@ export interface Result {
 /** A cell with more words is prose. */
 export const MAX_VALUE_WORD_COUNT = 5;
 
-export const FINDINGS = '(?:records?|history|offen[cs]es?|convictions?|findings?|match(?:es)?|hits?|(?<=(?:ing|able|adverse|derogatory|criminal|history) )information|charges?|issues?|flags?|alerts?|(?<=(?:arrest|conviction) )data|arrests?|warrants?|registrations?|entries)';
+export const FINDINGS = '(?:records?|history|offen[cs]es?|convictions?|findings?|match(?:es)?|hits?|(?<=(?:ing|able|adverse|derogatory|criminal|history) )information|(?<!at no )charges?|issues?|flags?|alerts?|(?<=(?:arrest|conviction) )data|arrests?|warrants?|registrations?|entries)';
 const QUALIFIERS = '(?:(?:disqualifying|criminal|reportable|adverse|derogatory|relevant|matching|pending|or|sex|offender|history|arrest|conviction|prior|outstanding|registry|registration) )*';
 const FOUND = '(?:found|located|identified|reported|returned|revealed|disclosed|exists?|on file)';
 const NO_FINDINGS = joinAlternatives(
@@ -45,7 +45,7 @@ export const DENIAL = new RegExp(`\\b${joinAlternatives(
 
 export const PASSING_STATEMENT = createWordPattern(
   NO_FINDINGS,
-  '(?:has|have|and|who|s?he|you|successfully) (?:passed|cleared)|(?:passed|cleared) (?:an?|the|all|our|its|his|her|their|your)',
+  '(?:has|you have|and|who|s?he|you|successfully) (?:passed|cleared)|(?:passed|cleared) (?:an?|the|all|our|its|his|her|their|your)',
   `(?:is|(?:you|results|searches|checks) (?:are|were)|you're|was|been(?= cleared)|found|deemed|determined|rated) (?:hereby |therefore |now |to be )?(?:clear(?:ed)?|eligible|suitable|(?:approved|qualified) to (?:coach|volunteer|work|serve))`,
   `(?:came back|returned|received|(?:result|status|outcome|determination|rating)(?: of (?:the|this|that|your) (?:\\w+ )?\\w+)?(?: is| was| of|:)):? (?:as |an? )?${PASS_WORD}`,
   `(?:check|screening) (?:has been|is|was) approved|result for [^:.]+: ${PASS_WORD}$`,
@@ -58,7 +58,7 @@ export const FAILING_VERDICT = createWordPattern(
   'ineligible|disqualified|(?:red|yellow|amber) light|(?:under|in|needs|further|manual|requires|pending) review|(?:review|action) (?:required|needed)|needs attention|unclear',
   '(?:has been|have been|was|is hereby|is now|clearance|certificate|approval|eligibility) (?:revoked|rescinded|suspended|withdrawn|denied|cancell?ed|voided|superseded)|is no longer in (?:effect|force)|is (?:now|hereby) (?:null|void|invalid)',
   'no (?:search|check)(?:e?s)? (?:was|were|has been|have been) (?:performed|run|made|conducted)|too poor|illegible|unreadable|unclassifiable',
-  'criminal (?:records|history|search) (?:was|were) not',
+  'criminal (?:records|history|search) (?:was|were) not|(?:sent|issued) (?:by mistake|in error)',
   '(?:is|are|remains?) (?:still |currently |now )?(?:pending|in progress|incomplete|on hold|suspended)',
   '(?:(?:may|must|can) ?not|not permitted to|(?:prohibited|barred|banned) from) (?:work|coach|volunteer)(?:ing)?',
   '(?:is|was) (?:listed|registered|found) (?:on|in|as) (?:the|an?) (?:\\w+ ){0,3}(?:registry|offender|watch ?list)',
@@ -68,6 +68,7 @@ export const FAILING_VERDICT = createWordPattern(
 export const FINDING_STATEMENT = createWordPattern(
   `(?:an?|one|two|three|[1-9]) ${QUALIFIERS}${FINDINGS} (?:was|were|has been|have been) ${FOUND}|an? (?:arrest|conviction|charge|warrant) (?:on|dated|from) \\d+`,
   `(?:found|located|revealed|returned|identified|disclosed|shows|showed) (?:an?|one|two|three|[1-9]) ${QUALIFIERS}${FINDINGS}`,
+  `(?:${FINDINGS}|${FOUND}),? (?:other than|apart from|aside from|besides|except(?: for)?) (?:an?|one|two|the)`,
 );
 
 /** Also occurs in the general terms that reports print. */
@@ -75,7 +76,7 @@ export const FAILING_WORD = new RegExp(`\\b${joinAlternatives(
   'consider|pending|suspended|cancell?ed|fail(?:ed)?|denied|decline[ds]|rejected|revoked|withdrawn|void(?! after| without| where)|flagged|escalated|alert|adverse(?! media)|disputed|incomplete|inconclusive',
   'in progress|(?<!of \\w+ )processing(?! (?:center|unit|fee|time))|running$|not started|queued|on hold|awaiting|provisional(?:ly)?|conditional(?:ly)?|preliminary|interim|with (?:conditions|restrictions|exceptions?)|except|barred|restricted$',
   'unsatisfactory|unsuitable|unfavou?rable|rescinded|invalidated|retracted|annulled|surrendered|in queue',
-  'felony|misdemeanou?r|convicted|guilty|assault|battery|theft|burglary|dui|dwi|parole|probation|arresting|[1-9] hits?|unavailable|do not (?:hire|place|accept)',
+  'felony|misdemeanou?r|convicted|guilty|assault|battery|theft|burglary|dui|dwi|parole|probation|arresting|[1-9] (?:hits?|match(?:es)?)|refused|unavailable|do not (?:hire|place|accept)',
   '^(?:offen[cs]es?|charges?|convictions?|sanctions?|violations?|hold reason)(?=: (?!no|n/a|0))',
   `(?:registered|(?:level|tier) \\w+) offender|${FINDINGS} (?:(?:was|were|has been|have been) )?${FOUND}|(?:possible|potential) (?:match|record)|records? (?:is |are )?(?:attached|enclosed)`,
   `(?:has|have|with) (?:an?|one|two|three|\\d+) ${QUALIFIERS}${FINDINGS}`,
