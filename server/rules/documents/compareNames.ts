@@ -12,10 +12,12 @@ export const NAME_TITLE = /^(mr|mrs|ms|miss|mx|dr|coach)$/i;
 
 /** Repairs characters that cannot be what a name has in that position: digits, and a lowercase L in place of a capital I. */
 function repairOcrConfusions(word: string): string {
-  if (/^[Il1|]{2}[Il1|i],?$/.test(word)) return word.replace(/[^,]/g, 'I');
   const letters = word.replaceAll('0', 'O').replace(/[1|]/g, 'I');
   return /^[\p{Lu}l'.,-]{3,}$/u.test(letters) ? letters.replaceAll('l', 'I') : letters.replace(/^l(?=[^aeiouy])/, 'I');
 }
+
+/** OCR reads a final II or III as, for example, `Il` or `Ili`. */
+const repairNumeralSuffix = (name: string): string => name.replace(/(?<=\S+ \S+ )[Il1|]{2}[Il1|i]?$/, (numeral) => 'I'.repeat(numeral.length));
 
 /** What the English OCR model reads in place of the accented letters that it lacks. */
 const ACCENT_MISREADINGS: Record<string, string> = {ç: 'g', ë: 'g', ñ: 'fi|fl|ii', ü: 'ii|ti', ł: 't', ø: 'g'};
@@ -68,7 +70,7 @@ function haveSameNames(a: string[], b: string[]): boolean {
  * Case, accents, punctuation, titles and order are ignored. Middle names and suffixes may be absent from either, but must not differ.
  */
 export function isSamePerson(printedName: string, profileName: string): boolean {
-  const printed = parseName(printedName.split(' ').map((word) => repairAccents(repairOcrConfusions(word), profileName)).join(' '));
+  const printed = parseName(repairNumeralSuffix(printedName).split(' ').map((word) => repairAccents(repairOcrConfusions(word), profileName)).join(' '));
   const profile = parseName(profileName);
   if (printed.suffix && profile.suffix && printed.suffix !== profile.suffix) return false;
   // An initial in place of the given or family name does not identify anyone.

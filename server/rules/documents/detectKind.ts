@@ -11,7 +11,7 @@ export type DetectedKind = DocumentKind | 'other';
 const BACKGROUND_CHECK = createWordPattern(
   'background[ -]?(?:(?:re-?)?check(?:s|ed)?|screen(?:ing|ed)?|investigation|inquiry|review|vetting|report|search|verification|clearance|record|certificat(?:e|ion)|study)',
   'criminal[ -](?:history|records?|background|search|check|database|offender|conviction)|(?:county|national|federal|statewide) criminal|sex offender',
-  'fingerprint(?:-based)? (?:clearance|(?:records? )?check)|police (?:check|clearance)|identity history summary|working with children check',
+  'fingerprint(?:-based)? (?:clearance|(?:records? )?check)|fingerprints (?:taken|submitted)|police (?:check|clearance)|identity history summary|working with children check',
 );
 /** Clinics, landlords and tax offices use these titles too, so they count only on a document without `OTHER_SCREENING`. */
 const GENERIC_SCREENING = createWordPattern(
@@ -56,7 +56,7 @@ const OTHER_TITLE = createWordPattern(
   '(?:check|screening) (?:request|order|invitation)(?: received)?$',
   'disclosure and authori[sz]ation|course|training certificate|vehicle registration|registration card|temporary (?:permit|licen[cs]e|driver)',
   '^(?:drug (?:test|screen)|motor vehicle|driving record|(?:employment|education) verification)\\w* (?:results?|report)$',
-  '^(?:resume|(?:work )?experience)$|credit (?:check|report|screening)|exemption|waiver|(?:certificate|proof) of (?:liability|insurance)|self[- ](?:declaration|disclosure|attestation|certification)|disclosure statement|affidavit|(?:fishing|hunting|boating|business|marriage) licen[cs]e',
+  '^(?:resume|(?:work )?experience)$|credit (?:check|report|screening)|exemption|waiver|(?:certificate|proof) of (?:liability|insurance|membership)|(?:volunteer|job|employment) application$|self[- ](?:declaration|disclosure|attestation|certification)|disclosure statement|affidavit|(?:fishing|hunting|boating|business|marriage) licen[cs]e',
 );
 /** With these words a document says that it is a novelty, a preview, or its holder's own statement. */
 const DISCLAIMER = createWordPattern(
@@ -69,7 +69,7 @@ const NOT_AN_ID = createWordPattern(
   'not (?:an? |valid (?:for|as) (?:an? )?)(?:official |valid |legal |real )?(?:government(?:[- ]issued)? (?:document|id|identification)|identification|identity document)',
   'not issued by (?:an?|any|the) (?:government|state)',
   '^(?:student|faculty|staff)$|not for identification|^dear|^(?:from|subject)(?=:)|appl(?:ication|ying) for|this (?:notice|letter|receipt|form|message)|will be mailed|renewal (?:notice|reminder)',
-  '(?:my|your) (?:application|driver|passport)|agreement|property report|check-in|boarding|flight|rental|(?<=\\$)\\d+',
+  '(?:my|your) (?:application|driver|passport)|agreement|checklist|discount|property report|check-in|boarding|flight|rental|(?<=\\$)\\d+',
 );
 /** An ID whose heading names no government has at least one of these, unlike a record of its details. */
 const CARD_FIELD = createWordPattern('[i1l]ss(?:ued?)?|4[abd]|[lf]n|exp|class|sex|hgt|height|eyes|dln?|restr\\w*|donor|[a-z]{2},? \\d{5}');

@@ -11,6 +11,7 @@ import {findPartialBirthDates, type PartialDate} from './findPartialBirthDates';
 import {findResults} from './findResults';
 import {findSubjectNames, type SubjectName} from './findSubjectNames';
 import {detectDateOrder} from './parseDates';
+import {repairDateCells} from './repairDateCells';
 import {type Result} from './resultVocabulary';
 import {groupCells, groupPassages} from './textLayout';
 
@@ -37,7 +38,7 @@ const SHORT_VALIDITY = /\b(valid(ity)?|good|expires?|renew(ed)? every)\b[^.]{0,3
 const EXPIRED_STATEMENT = /\b((has|is|now) (expired|lapsed)(?<!\b(whose|if|when|once) [^.]{0,60})|no longer valid|(expir\w+|until|through)( on| in)? \S*( \S+)? ?\d{4})\b/i;
 
 export function extractFacts(pages: PageText[], kind: DocumentKind): DocumentFacts {
-  const layouts = pages.map(({words}) => groupCells(words)).map((cells) => ({cells, passages: groupPassages(cells)}));
+  const layouts = pages.map(({words}) => repairDateCells(groupCells(words))).map((cells) => ({cells, passages: groupPassages(cells)}));
   const allPassages = layouts.flatMap(({passages}) => passages);
   const text = allPassages.map((passage) => passage.text).join('\n');
   const dateOrder = detectDateOrder(text);

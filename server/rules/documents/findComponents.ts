@@ -13,7 +13,7 @@ const COMPONENT_LABEL = createWordPattern(
 );
 /** Titles, issuers and other fields share words with component labels. */
 const OTHER_LABEL = createWordPattern(
-  'background|certificate|(?<!vehicle )report|bureau|division|department|section|center|unit|office|agency|services|portal|inc|llc|(?:id|no|number|type|date|by|name|scope|period|fee)$',
+  'background|certificate|statement|letter|notice|summary|(?<!vehicle )report|bureau|division|department|section|center|unit|office|agency|services|portal|inc|llc|(?:id|no|number|type|date|by|name|scope|period|fee)$',
   '(?:date|type|purpose|reason|scope|place) (?:of|for)',
 );
 const HARMLESS_VALUE = new RegExp(`^${joinAlternatives(

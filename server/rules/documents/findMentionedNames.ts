@@ -79,7 +79,7 @@ function listLabels(passages: Cell[], passage: Cell): string[] {
   const below = findAdjacent(passage, 'below');
   const isSignature = below && readWholeName(below) && measureGap(passage, below, 'below') < passage.textHeight;
   const captions = compact([below, isSignature && findAdjacent(below, 'below')])
-    .filter((cell) => !cell.text.includes(':') && (JOB_TITLE.test(cell.text) || !findAdjacent(cell, 'below')) && !/ by ./i.test(cell.text));
+    .filter((cell) => !/:| by .|^(trainer|coach|volunteer) account/i.test(cell.text) && (JOB_TITLE.test(cell.text) || !findAdjacent(cell, 'below')));
   const left = findNeighbour(passages, passage, 'left');
   const labels = compact([left, findAdjacent(passage, 'above')]).filter(({text}) => !/(:| by) ./i.test(text));
   return [...labels, ...captions].filter(({words}) => words.length <= MAX_LABEL_WORD_COUNT).map(({text}) => text);
@@ -120,7 +120,8 @@ const isProminent = (passages: Cell[], {passage, textBefore, textAfter}: Mention
  * The addressee counts as a third party, because `findSubjectNames` decides whether a letter is about its reader.
  */
 export function findMentionedNames(passages: Cell[]): UnlabelledName[] {
-  const mentions = passages.flatMap((passage) => listMentions(passages, passage)).filter((mention) => !isPlaceOrOrganisation(mention));
+  const mentions = passages.flatMap((passage) => listMentions(passages, passage))
+    .filter((mention) => !isPlaceOrOrganisation(mention) && !JOB_TITLE.test(mention.name.value));
   const thirdParties = mentions.filter((mention) => isThirdParty(passages, mention) || isAddressee(passages, mention));
   const isAboutRelatedPerson = passages.some(({text}) => RELATED_PERSON.test(text));
   return mentions.filter(({name: {value}}) => !thirdParties.some(({name}) => name.value === value || isSamePerson(name.value, value)))

@@ -39,7 +39,7 @@ const SUBJECT_INTRODUCTION = new RegExp(joinAlternatives(
   '(?:certif(?:y|ies|ied)|confirm(?:s|ing)?|verif(?:y|ies)|attests?|acknowledges?|(?:inform|notify) you|advised?|known|report|declares?) that:? ',
   '(?:awarded|presented|issued|granted) to:? ',
   '(?<!requested |ordered )in the name of |^(?:re|subject): .*(?:check|screening|results?) - |^background (?:check )?report: ',
-  '(?:we|has|have) (?:screened|checked|vetted|cleared) ',
+  'subject of (?:the|this)(?: \\w+){1,3} is:? |(?:we|has|have) (?:screened|checked|vetted|cleared) ',
   String.raw`(?:checks?|screening|search|investigation|report|clearance|certificate|results?|review)(?: (?:was|were|has|have|been|conducted|completed|performed|run|carried|out))* (?:on|for|(?<!certificate )of|regarding|concerning|about):? (?:(?:the |your )?${SUBJECT_ROLE},? )?`,
 ), 'gi');
 const SUBJECT_PREDICATE = /^(?:has |was |is )?(?:been |successfully |hereby )*(?:completed|passed|undergone|underwent|cleared|screened|eligible)\b/;
@@ -52,7 +52,7 @@ const READER_AS_SUBJECT = createWordPattern(
 
 /** A plain "Name" can belong to a requester's section or a signature block. */
 function describesThirdParty(cells: Cell[], {label, labelText, candidates}: LabelledField): boolean {
-  if (THIRD_PARTY.test(labelText)) return true;
+  if (THIRD_PARTY.test(labelText) || /, your\b/.test(label.text)) return true;
   if (!EXPLICIT_LABEL.test(labelText) && THIRD_PARTY.test(/[,(].*/.exec(candidates[0]?.text ?? '')?.[0] ?? '')) return true;
   if (new RegExp(`${SUBJECT_ROLE}| to`, 'i').test(labelText)) return false;
   let cell = findNeighbour(cells, label, 'above');

@@ -77,7 +77,9 @@ export function judgeDocument(passes: DocumentFacts[], claim: Claim, today: Loca
   const name = checkName(passes, claim);
   const birthDate = checkBirthDate(passes, claim);
   const result = checkResult(passes, claim);
-  const expiry = determineExpiry(passes, claim.kind, today);
+  const readExpiry = determineExpiry(passes, claim.kind, today);
+  // Such an expiry is the birth date under the wrong label.
+  const expiry = readExpiry === claim.birthDate ? undefined : readExpiry;
   const fields = {name: name.value ?? null, birthDate: birthDate.value ?? null, result: result.value ?? null, expiry: expiry ?? null};
   if (passes.every((pass) => pass.legibleWordCount < MIN_LEGIBLE_WORD_COUNT)) return {status: 'needs_review', flags: ['unreadable'], fields};
 

@@ -42,8 +42,8 @@ function isHarmless({text, confidence}: StampReading, harmlessWords: string[]): 
   return consistsOfWords(letters, harmlessWords) || (isFragment && confidence >= FRAGMENT_CONFIDENCE);
 }
 
-/** A stamp that is neither adverse nor recognisably harmless needs review. `issuerWords` are harmless too, as in a watermark of the issuer's name. */
-export function judgeStamp({readings, isCertain}: Stamp, issuerWords: string[]): ReviewFlag | undefined {
+/** A stamp that is neither adverse nor recognisably harmless needs review. The document's `ownNames` are harmless too. */
+export function judgeStamp({readings, isCertain}: Stamp, ownNames: string[]): ReviewFlag | undefined {
   // ELIGIBLE is not a misreading of INELIGIBLE, nor CLEARED a part of NOT CLEARED.
   const suspectTexts = readings.map(({text}) => normalizeMark(text).slice(0, isCertain ? undefined : MAX_UNCERTAIN_LENGTH))
     .filter((text) => !isFragmentOf(text, HARMLESS_STAMP_WORDS));
@@ -53,6 +53,6 @@ export function judgeStamp({readings, isCertain}: Stamp, issuerWords: string[]):
   if (!isCertain) return adverseFragments.some(({length}) => length >= MIN_DISTINCTIVE_LENGTH) ? 'stamp_unrecognised' : undefined;
 
   const mayBeAdverse = adverseFragments.length > 0 || readings.some(({text}) => NEGATION.test(text));
-  const harmlessWords = [...HARMLESS_STAMP_WORDS, ...issuerWords];
+  const harmlessWords = [...HARMLESS_STAMP_WORDS, ...ownNames];
   return !mayBeAdverse && readings.some((reading) => isHarmless(reading, harmlessWords)) ? undefined : 'stamp_unrecognised';
 }

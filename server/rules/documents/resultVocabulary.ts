@@ -68,7 +68,7 @@ export const FAILING_VERDICT = createWordPattern(
 export const FINDING_STATEMENT = createWordPattern(
   `(?:an?|one|two|three|[1-9]) ${QUALIFIERS}${FINDINGS} (?:was|were|has been|have been) ${FOUND}|an? (?:arrest|conviction|charge|warrant) (?:on|dated|from) \\d+`,
   `(?:found|located|revealed|returned|identified|disclosed|shows|showed) (?:an?|one|two|three|[1-9]) ${QUALIFIERS}${FINDINGS}`,
-  `(?:${FINDINGS}|${FOUND}),? (?:other than|apart from|aside from|besides|except(?: for)?) (?:an?|one|two|the)`,
+  `(?:other than|apart from|aside from|besides|except(?: for)?) (?:an?|one|two|the) (?:\\w+ ){0,2}(?:${FINDINGS}|cases?|felony|misdemeanou?r)`,
 );
 
 /** Also occurs in the general terms that reports print. */
@@ -76,8 +76,8 @@ export const FAILING_WORD = new RegExp(`\\b${joinAlternatives(
   'consider|pending|suspended|cancell?ed|fail(?:ed)?|denied|decline[ds]|rejected|revoked|withdrawn|void(?! after| without| where)|flagged|escalated|alert|adverse(?! media)|disputed|incomplete|inconclusive',
   'in progress|(?<!of \\w+ )processing(?! (?:center|unit|fee|time))|running$|not started|queued|on hold|awaiting|provisional(?:ly)?|conditional(?:ly)?|preliminary|interim|with (?:conditions|restrictions|exceptions?)|except|barred|restricted$',
   'unsatisfactory|unsuitable|unfavou?rable|rescinded|invalidated|retracted|annulled|surrendered|in queue',
-  'felony|misdemeanou?r|convicted|guilty|assault|battery|theft|burglary|dui|dwi|parole|probation|arresting|[1-9] (?:hits?|match(?:es)?)|refused|unavailable|do not (?:hire|place|accept)',
-  '^(?:offen[cs]es?|charges?|convictions?|sanctions?|violations?|hold reason)(?=: (?!no|n/a|0))',
+  'felony|misdemeanou?r|convicted|guilty|assault|battery|theft|burglary|dui|dwi|parole|probation|arresting|[1-9] (?:active|open|hits?|match(?:es)?)|refused|unavailable|do not (?:hire|place|accept)',
+  '^(?:offen[cs]es?|charges?|convictions?|sanctions?|violations?|open cases|hold reason)(?=: (?!no|n/a|0))',
   `(?:registered|(?:level|tier) \\w+) offender|${FINDINGS} (?:(?:was|were|has been|have been) )?${FOUND}|(?:possible|potential) (?:match|record)|records? (?:is |are )?(?:attached|enclosed)`,
   `(?:has|have|with) (?:an?|one|two|three|\\d+) ${QUALIFIERS}${FINDINGS}`,
 )}\\b|^(?:record|review|hit|match|listed|referred|discrepancy|positive|[1-9] ${FINDINGS})$`, 'i');

@@ -36,6 +36,7 @@ test.each([
   {text: 'SUPERSEDED', style: 'framed', angleDegrees: 0, color: '#383', fontSize: 62, y: 650, expected: ['marked_invalid']},
   {text: 'DENIED', style: 'worn', angleDegrees: 33, color: '#777', fontSize: 90, y: 680, expected: ['result_not_passing']},
   {text: 'REVOKED', style: 'ribbon', angleDegrees: -20, color: '#c22', fontSize: 70, y: 700, expected: ['marked_invalid']},
+  {text: 'DRAFT', style: 'solid', angleDegrees: -9, color: '#000', fontSize: 150, y: 700, expected: ['marked_invalid']},
   {text: 'FORFEITED', style: 'solid', angleDegrees: -25, color: '#d44', fontSize: 100, y: 650, expected: ['stamp_unrecognised']},
   {text: 'COPY', style: 'solid', angleDegrees: -25, color: '#d44', fontSize: 120, y: 650, expected: []},
   {text: 'VERIFIED', style: 'framed', angleDegrees: 10, color: '#33a', fontSize: 80, y: 650, expected: []},

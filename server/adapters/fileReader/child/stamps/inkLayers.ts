@@ -1,6 +1,6 @@
 import {clamp} from 'es-toolkit';
 import {createBlankImage, createPipeline, type GrayImage, renderGrayImage, WHITE} from '../GrayImage';
-import {removeThinStrokes} from '../morphology';
+import {erodeImage, removeThinStrokes} from '../morphology';
 import {enclosePoints, listCorners, type RotatedBox} from '../RotatedBox';
 import {type PageInks} from './separateInks';
 
@@ -16,6 +16,8 @@ const WORD_MARGIN = 3;
 /** Table rules and security patterns are at most twice this wide. */
 const RULE_RADIUS = 1;
 const WEAR_BLUR_SIGMA = 1.5;
+/** The holes of a perforated word join when each grows by this much. */
+const PERFORATION_RADIUS = 2;
 /** Darker ink, such as a portrait's, would join the letters of a watermark. */
 const MIN_PALE_LEVEL = 0.62 * WHITE;
 
@@ -59,6 +61,7 @@ export async function listInkLayers({all, colored}: PageInks, words: RotatedBox[
   return [
     ...createLayers(unread, [0.5, 0.8]),
     ...createLayers(blurredUnread, [0.7, 0.88]),
+    ...createLayers(erodeImage(unread, PERFORATION_RADIUS), [0.5]),
     ...createLayers(thick, [0.7, 0.86]),
     ...createLayers(eraseDarkInk(thick), [0.94]),
     ...createLayers(colored, [0.5, 0.7, 0.88]),

@@ -1,6 +1,7 @@
-import {compact, partition, zip} from 'es-toolkit';
+import {compact, median, partition, zip} from 'es-toolkit';
 import {PSM} from 'tesseract.js';
 import {type Stamp, type StampReading, type Word} from '#server/ports/FileReader';
+import {getHeight} from '../components';
 import {type GrayImage} from '../GrayImage';
 import {calculateMeanConfidence, runOcr} from '../ocrEngine';
 import {type RecognizedWords} from '../recognizeWords';
@@ -13,6 +14,8 @@ import {locateStamps, type StampLocation} from './locateStamps';
 import {type PageInks} from './separateInks';
 
 const READ_WORD_CONFIDENCE = 60;
+/** `minScale` is relative to the median word height. */
+const STAMP_FRAGMENT = {minScale: 3, maxLength: 4};
 const CLEAR_READING_CONFIDENCE = 88;
 /** Relative to the widest candidate, which can include a frame. A narrower one may lack a word such as NOT. */
 const MIN_COMPLETE_WIDTH = 0.72;
@@ -20,8 +23,13 @@ const ATTEMPT_COUNTS = {certain: {extended: 1, upright: 5, upsideDown: 2}, uncer
 /** In line heights, at each end. */
 const EXTENSION = 3.5;
 
-/** A passport's machine-readable zone is read with little confidence. */
-const isRead = ({confidence, text}: Word): boolean => (confidence >= READ_WORD_CONFIDENCE && /[\p{L}\d]{2}/u.test(text)) || text.includes('<<');
+/** The words that are body text for certain. A short, oversized one can be a part of a stamp. */
+function selectReadWords(words: Word[]): Word[] {
+  // A passport's machine-readable zone is read with little confidence.
+  const legibleWords = words.filter(({confidence, text}) => (confidence >= READ_WORD_CONFIDENCE && /[\p{L}\d]{2}/u.test(text)) || text.includes('<<'));
+  const maxHeight = STAMP_FRAGMENT.minScale * median(legibleWords.map(getHeight));
+  return legibleWords.filter((word) => getHeight(word) < maxHeight || word.text.length > STAMP_FRAGMENT.maxLength);
+}
 
 const flipCandidate = (candidate: Candidate): Candidate => ({...candidate, box: {...candidate.box, angleDegrees: candidate.box.angleDegrees + 180}});
 
@@ -63,7 +71,7 @@ async function readStamp(location: StampLocation, textAngleDegrees: number): Pro
 
 /** Finds and reads the lettering that remains on a page once its `words` have been read. */
 export async function readStamps(inks: PageInks, {page, words}: RecognizedWords): Promise<Stamp[]> {
-  const wordBoxes = words.filter(isRead).map((word) => scaleBox(mapToSource(page, word), inks.scale));
+  const wordBoxes = selectReadWords(words).map((word) => scaleBox(mapToSource(page, word), inks.scale));
   const {angleDegrees} = page.source;
   const locations = locateStamps(await listInkLayers(inks, wordBoxes), {words: wordBoxes, angleDegrees, glyphSize: inks.glyphSize});
   const stamps: Stamp[] = [];
