@@ -13,6 +13,8 @@ const BACKGROUND_CHECK = createWordPattern(
   'criminal[ -](?:history|records?|background|search|check|database|offender|conviction)|(?:county|national|federal|statewide) criminal|sex offender',
   'fingerprint(?:-based)? (?:clearance|(?:records? )?check)|fingerprints (?:taken|submitted)|police (?:check|clearance)|identity history summary|working with children check',
 );
+/** OCR splits the words of a title in spaced or ornate type. */
+const UNSPACED_BACKGROUND_TITLE = /background(check|screening|clearance)/i;
 /** Clinics, landlords and tax offices use these titles too, so they count only on a document without `OTHER_SCREENING`. */
 const GENERIC_SCREENING = createWordPattern(
   '(?:screening|clearance|vetting) (?:report|certificate|results?|summary|letter|notice|card|determination|status|record)',
@@ -51,7 +53,7 @@ const PRIVATE_ISSUER = createWordPattern(
 
 const OTHER_TITLE = createWordPattern(
   '(?:member(?:ship)?|student|employee|staff|faculty|library|insurance|loyalty|visitor|campus|voter) (?:card|badge|pass|identification|id card)',
-  '^(?:student|employee|staff) id$|cpr|first aid|receipt|invoice|order confirmation|(?:consent|authori[sz]ation|application|request|disclosure|release) form',
+  '^(?:student|employee|staff) id$|cpr|first aid|(?<!(?:results?|report) (?:and )?)receipt|invoice|order confirmation|(?:consent|authori[sz]ation|application|request|disclosure|release) form',
   '(?:check|screening|licen[cs]e|passport) (?:consent|authori[sz]ation|application|renewal notice|training|awareness|policy)|application for',
   '(?:check|screening) (?:request|order|invitation)(?: received)?$',
   'disclosure and authori[sz]ation|course|training certificate|vehicle registration|registration card|temporary (?:permit|licen[cs]e|driver)',
@@ -96,7 +98,8 @@ export function detectKinds(passages: Cell[]): DetectedKind[] {
   const isGenericScreening = shortCells.some(({text}) => GENERIC_SCREENING.test(text) && !MERE_MENTION.test(text))
     && !passages.some(({text}) => OTHER_SCREENING.test(text));
   // A title can span several lines.
-  const hasBackgroundTitle = BACKGROUND_CHECK.test(headings.filter((text) => !MERE_MENTION.test(text)).join(' '));
+  const headingText = headings.filter((text) => !MERE_MENTION.test(text)).join(' ');
+  const hasBackgroundTitle = BACKGROUND_CHECK.test(headingText) || UNSPACED_BACKGROUND_TITLE.test(headingText.replaceAll(' ', ''));
   const hasCardDetails = headings.some((text) => GOVERNMENT.test(text)) || passages.some(({text}) => CARD_FIELD.test(text));
   const hasIdTitle = (GOVERNMENT_ID.test(titleText) && hasCardDetails) || (GENERIC_ID.test(titleText) && hasGovernmentIssuer);
   const evidence: Record<DetectedKind, boolean> = {

@@ -22,8 +22,8 @@ const YEAR = String.raw`(?<year>${FULL_YEAR}|\d{2})`;
 const DATE_PATTERNS = [
   String.raw`(?<year>${FULL_YEAR})[-/.](?<month>${DIGIT}{1,2})[-/.](?<day>${DIGIT}{1,2})`,
   String.raw`(?<first>${DIGIT}?\d|\d${DIGIT}) ?(?<separator>[-/.]) ?(?<second>${DIGIT}{1,2}) ?\k<separator> ?${YEAR}`,
-  // A slash that was read as a 1.
-  String.raw`(?<first>\d\d|[2-9])1(?<second>\d\d)/(?<year>${FULL_YEAR})`,
+  // Either slash, or both, read as a 1.
+  String.raw`(?<first>\d\d|[2-9](?=\d{3}/))[1/](?<second>\d\d)[1/](?<year>${FULL_YEAR})`,
   String.raw`${MONTH_NAME}[ -]?${DAY}(?:[,.] ?|[ -])(?<year>${FULL_YEAR})`,
   String.raw`(?<year>${FULL_YEAR})(?<gap>[ -]?)${MONTH_NAME}\k<gap>${DAY}`,
   String.raw`(?<first>\d\d)(?<separator> )(?<second>\d\d) (?<year>${FULL_YEAR})`,

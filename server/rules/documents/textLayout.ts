@@ -112,7 +112,7 @@ function continuesSentence(cells: Cell[], line: Cell, nextLine: Cell): boolean {
   const hasOwnLabel = (cell: Cell): boolean => ROW_LABEL.test(findNeighbour(cells, cell, 'left')?.text ?? '');
   const hasOwnValue = (cell: Cell): boolean => cell.words.length < MIN_PROSE_WORD_COUNT && findNeighbour(cells, cell, 'right') !== undefined;
   if ([hasOwnLabel, hasOwnValue].some((isTableRow) => isTableRow(line) && isTableRow(nextLine))) return false;
-  if (ENDS_MID_SENTENCE.test(line.text) && line.words.filter(({text}) => !/\d/.test(text)).length > 2) return true;
+  if (ENDS_MID_SENTENCE.test(line.text) && line.words.length > 2) return !hasOwnValue(line);
   if (STARTS_WITH_LABEL.test(nextLine.text)) return false;
   if (/[.!?]$/.test(line.text) && !/\b(\p{Lu}|Mr|Mrs|Ms|Dr|Jr|Sr)\.$/u.test(line.text)) return false;
   const isProse = (line.words.length >= MIN_PROSE_WORD_COUNT && line.words.filter((word) => PROSE_WORD.test(word.text)).length >= 3) || / (that|has|was) /i.test(line.text);

@@ -156,6 +156,7 @@ describe('expiry', () => {
     ['Completed: 06/30/2026\nNext review: 06/30/2028', 'approved', '2027-06-30'],
     ['Completed: 10/12/2025\nDate: 01/05/2027', 'rejected', '2026-10-12'],
     ['Expiration of clearance: 02/09/2029', 'approved', '2029-02-09'],
+    ['Report valid until     06/03/2028\nSummary', 'approved', '2028-06-03'],
     ['Date: 10/12/2026', 'approved', '2027-10-12'],
     ['Nov 10, 2026     Searches started\nNov 13, 2026     Check completed', 'approved', '2027-11-13'],
     ['Completed: 03/01/2024\n\nThis link works until 01/14/2027.', 'needs_review', null],
@@ -204,7 +205,7 @@ test.each([
 
 test.each([
   'Certificate of Clearance', 'Volunteer Screening', 'Criminal Offender Record Information', 'Background-Check Certificate', 'BACKGROUND\nCHECK\nCERTIFICATE',
-  'Background Check Report\nDepartment of Health',
+  'Background Check Report\nDepartment of Health', 'Certificate of Back ground Check', 'Background Check Results Receipt',
 ])('%j is the right kind', (title) => {
   expect(judgeCertificate({title}).flags).toEqual([]);
 });

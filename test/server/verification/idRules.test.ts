@@ -33,6 +33,7 @@ test.each([
   {birth: 'BORN        EXPIRES\n06/09/1990  06/30/2028', dates: ''},
   {dates: 'EXP 06/3 0/2028'},
   {dates: 'EXP 6130/2028'},
+  {dates: 'EXP 0613012028'},
   {dates: '4aIss 06/30/2024 4bExp 06/30/2028'},
   {title: 'PASSPORT     Republic of Example', birth: '', dates: 'L898902C36UTO9006094M2806309<<<<<<<<<<<<<<00'},
 ])('approves an ID with %j', (overrides) => {
