@@ -13,12 +13,14 @@ const COMPONENT_LABEL = createWordPattern(
 );
 /** Titles, issuers and other fields share words with component labels. */
 const OTHER_LABEL = createWordPattern(
-  'background|certificate|statement|letter|notice|summary|(?<!vehicle )report|bureau|division|department|section|center|unit|office|agency|services|portal|inc|llc|(?:id|no|number|type|date|by|name|scope|period|fee)$',
+  'background|certificate|statement|letter|notice|summary|(?<!vehicle )report|bureau|division|department|section|center|unit|office',
+  'agency|services|portal|inc|llc|(?:id|no|number|type|date|by|name|scope|period|fee)$',
   '(?:date|type|purpose|reason|scope|place) (?:of|for)',
 );
 const HARMLESS_VALUE = new RegExp(`^${joinAlternatives(
   '(?:no|[0O])(?: (?:\\w+ )?(?:records|reports|results|cases|entries|listings?|violations|warrants|restrictions)(?: found)?)?',
-  'none \\w+|n/?a|ok|done|negative|acceptable|confirmed|validated|valid \\w+|included|searched|checked|performed|not (?:requested|required|applicable|registered)',
+  'none \\w+|n/?a|ok|done|negative|acceptable|confirmed|validated|valid \\w+|included|searched|checked|performed',
+  'not (?:requested|required|applicable|registered)',
 )}$`, 'i');
 /** Where or how far back a search looked, or its reference number. */
 const SEARCH_DETAIL = createWordPattern(

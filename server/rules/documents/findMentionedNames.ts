@@ -34,7 +34,8 @@ const CLOSING = /^(sincerely|respectfully|(best|kind|warm) (regards|wishes)|rega
 const STREET = /\b(st|street|ave|avenue|rd|road|drive|blvd|boulevard|way|plaza|parkway|suite)\.?$/i;
 const STATE = new RegExp(`^${joinAlternatives('[A-Z]{2}', ...Object.values(STATE_NAMES))}( \\d{5}|\\.|$)`);
 const SUBJECT_LEAD_IN = new RegExp(`\\b${joinAlternatives(
-  'for|on|(?:check|search|screening|history|records?|fingerprints) of|that|into|about|regarding|concern(?:s|ing)|belongs to|screened|checked|re|reference|result|report|check',
+  'for|on|(?:check|search|screening|history|records?|fingerprints) of|that|into|about|regarding|concern(?:s|ing)|belongs to|screened',
+  'checked|re|reference|result|report|check',
   'subject|person|individual|applicant|candidate|professional|member',
 )}[:,?]?$`, 'i');
 const SUBJECT_SEQUEL = /^(has|is|was|passed|successfully|your|(criminal )?background|screening|born|dob)\b/i;

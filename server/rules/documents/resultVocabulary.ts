@@ -49,14 +49,17 @@ export const PASSING_STATEMENT = createWordPattern(
   `(?:is|(?:you|results|searches|checks) (?:are|were)|you're|was|been(?= cleared)|found|deemed|determined|rated) (?:hereby |therefore |now |to be )?(?:clear(?:ed)?|eligible|suitable|(?:approved|qualified) to (?:coach|volunteer|work|serve))`,
   `(?:came back|returned|received|(?:result|status|outcome|determination|rating)(?: of (?:the|this|that|your) (?:\\w+ )?\\w+)?(?: is| was| of|:)):? (?:as |an? )?${PASS_WORD}`,
   `(?:check|screening) (?:has been|is|was) approved|result for [^:.]+: ${PASS_WORD}$`,
-  '(?:with|has|received|returned) (?:an? )?(?:clear|clean|passing|satisfactory|favou?rable) (?:results?|record|status|criminal|background)|meets all (?:\\w+ )?(?:criteria|requirements|standards)',
+  '(?:with|has|received|returned) (?:an? )?(?:clear|clean|passing|satisfactory|favou?rable) (?:results?|record|status|criminal|background)',
+  'meets all (?:\\w+ )?(?:criteria|requirements|standards)',
 );
 
 /** States a failing or undecided result outright. */
 export const FAILING_VERDICT = createWordPattern(
   `(?:not|cannot|never|no longer|unable to|\\w+n't)(?: (?:yet|be|been|currently|fully|successfully|considered|deemed|found|to))* (?:clear(?:ed)?|eligible|pass(?:ed)?(?! (?:on )?to)|approved|meet|met|recommended|qualified|suitable|completed?|processed)`,
-  'ineligible|disqualified|(?:red|yellow|amber) light|(?:under|in|needs|further|manual|requires|pending) review|(?:review|action) (?:required|needed)|needs attention|unclear',
-  '(?:has been|have been|was|is hereby|is now|clearance|certificate|approval|eligibility) (?:revoked|rescinded|suspended|withdrawn|denied|cancell?ed|voided|superseded)|is no longer in (?:effect|force)|is (?:now|hereby) (?:null|void|invalid)',
+  'ineligible|disqualified|(?:red|yellow|amber) light|(?:under|in|needs|further|manual|requires|pending) review',
+  '(?:review|action) (?:required|needed)|needs attention|unclear',
+  '(?:has been|have been|was|is hereby|is now|clearance|certificate|approval|eligibility) (?:revoked|rescinded|suspended|withdrawn|denied|cancell?ed|voided|superseded)',
+  'is no longer in (?:effect|force)|is (?:now|hereby) (?:null|void|invalid)',
   'no (?:search|check)(?:e?s)? (?:was|were|has been|have been) (?:performed|run|made|conducted)|too poor|illegible|unreadable|unclassifiable',
   'criminal (?:records|history|search) (?:was|were) not|(?:sent|issued) (?:by mistake|in error)',
   '(?:is|are|remains?) (?:still |currently |now )?(?:pending|in progress|incomplete|on hold|suspended)',
@@ -66,19 +69,24 @@ export const FAILING_VERDICT = createWordPattern(
 
 /** Reports that a search found something. */
 export const FINDING_STATEMENT = createWordPattern(
-  `(?:an?|one|two|three|[1-9]) ${QUALIFIERS}${FINDINGS} (?:was|were|has been|have been) ${FOUND}|an? (?:arrest|conviction|charge|warrant) (?:on|dated|from) \\d+`,
+  `(?:an?|one|two|three|[1-9]) ${QUALIFIERS}${FINDINGS} (?:was|were|has been|have been) ${FOUND}`,
+  `an? (?:arrest|conviction|charge|warrant) (?:on|dated|from) \\d+`,
   `(?:found|located|revealed|returned|identified|disclosed|shows|showed) (?:an?|one|two|three|[1-9]) ${QUALIFIERS}${FINDINGS}`,
   `(?:other than|apart from|aside from|besides|except(?: for)?) (?:an?|one|two|the) (?:\\w+ ){0,2}(?:${FINDINGS}|cases?|felony|misdemeanou?r)`,
 );
 
 /** Also occurs in the general terms that reports print. */
 export const FAILING_WORD = new RegExp(`\\b${joinAlternatives(
-  'consider|pending|suspended|cancell?ed|fail(?:ed)?|denied|decline[ds]|rejected|revoked|withdrawn|void(?! after| without| where)|flagged|escalated|alert|adverse(?! media)|disputed|incomplete|inconclusive',
-  'in progress|(?<!of \\w+ )processing(?! (?:center|unit|fee|time))|running$|not started|queued|on hold|awaiting|provisional(?:ly)?|conditional(?:ly)?|preliminary|interim|with (?:conditions|restrictions|exceptions?)|except|barred|restricted$',
+  'consider|pending|suspended|cancell?ed|fail(?:ed)?|denied|decline[ds]|rejected|revoked|withdrawn|void(?! after| without| where)',
+  'flagged|escalated|alert|adverse(?! media)|disputed|incomplete|inconclusive',
+  'in progress|(?<!of \\w+ )processing(?! (?:center|unit|fee|time))|running$|not started|queued|on hold|awaiting|provisional(?:ly)?',
+  'conditional(?:ly)?|preliminary|interim|with (?:conditions|restrictions|exceptions?)|except|barred|restricted$',
   'unsatisfactory|unsuitable|unfavou?rable|rescinded|invalidated|retracted|annulled|surrendered|in queue',
-  'felony|misdemeanou?r|convicted|guilty|assault|battery|theft|burglary|dui|dwi|parole|probation|arresting|[1-9] (?:active|open|hits?|match(?:es)?)|refused|unavailable|do not (?:hire|place|accept)',
+  'felony|misdemeanou?r|convicted|guilty|assault|battery|theft|burglary|dui|dwi|parole|probation|arresting',
+  '[1-9] (?:active|open|hits?|match(?:es)?)|refused|unavailable|do not (?:hire|place|accept)',
   '^(?:offen[cs]es?|charges?|convictions?|sanctions?|violations?|open cases|hold reason)(?=: (?!no|n/a|0))',
-  `(?:registered|(?:level|tier) \\w+) offender|${FINDINGS} (?:(?:was|were|has been|have been) )?${FOUND}|(?:possible|potential) (?:match|record)|records? (?:is |are )?(?:attached|enclosed)`,
+  `(?:registered|(?:level|tier) \\w+) offender|${FINDINGS} (?:(?:was|were|has been|have been) )?${FOUND}`,
+  `(?:possible|potential) (?:match|record)|records? (?:is |are )?(?:attached|enclosed)`,
   `(?:has|have|with) (?:an?|one|two|three|\\d+) ${QUALIFIERS}${FINDINGS}`,
 )}\\b|^(?:record|review|hit|match|listed|referred|discrepancy|positive|[1-9] ${FINDINGS})$`, 'i');
 

@@ -16,9 +16,12 @@ export const JOB_TITLE = createWordPattern(
 /** Roles of people who are named on a document without being its subject. */
 export const THIRD_PARTY = createWordPattern(
   JOB_TITLE.source,
-  'by|from(?=:|$)|request(?:er|or|ing| of)|(?:requested|ordered) for(?=:)|behalf|client|customer|employer|organi[sz]ation|account|attn|attention|cc|c/o|contact|recipient',
-  'prepared for|(?:sent|copy|copied|released|delivered|bill(?:ed)?) to|shared with|signed|sincerely|regards|authori[sz](?:ed|ing)|review(?:er|ing)|issuer|issuing',
-  'logged in|welcome|emergency|translat\\w+|parent|guardian|spouse|sponsor|(?:personal|professional|character) references?|referee|alias(?:es)?|aka|(?:other|former|maiden) names?',
+  'by|from(?=:|$)|request(?:er|or|ing| of)|(?:requested|ordered) for(?=:)|behalf|client|customer|employer|organi[sz]ation|account|attn',
+  'attention|cc|c/o|contact|recipient',
+  'prepared for|(?:sent|copy|copied|released|delivered|bill(?:ed)?) to|shared with|signed|sincerely|regards|authori[sz](?:ed|ing)',
+  'review(?:er|ing)|issuer|issuing',
+  'logged in|welcome|emergency|translat\\w+|parent|guardian|spouse|sponsor|(?:personal|professional|character) references?|referee',
+  'alias(?:es)?|aka|(?:other|former|maiden) names?',
 );
 
 export const THIRD_PARTY_PREDICATE = /^(?:has |had |who |is |as |the )*(?:request|order|ask|sign|authori[sz]|submit|review|witness|sponsor|on behalf)/;
@@ -28,7 +31,8 @@ export const OTHER_SUBJECT = /(^|\b(check|screening|search) )(on|regarding) (the
 export const ORGANISATION_WORD = new RegExp(`^${joinAlternatives(
   'llc|inc|co|corp|ltd|company|league|club|association|academy|schools?|district|department|dept|bureau|agency|office|council|services?|solutions',
   'youth|sports?|athletics?|soccer|baseball|basketball|football|recreation|county|state|states|republic|national|federal|program|vetting|portal',
-  'fc|united|ymca|cent(?:er|re)|foundation|partners|group|team|police|university|federation|alliance|union|conference|division|unit|city|parish|parks|board|commission|institute|society|network|government',
+  'fc|united|ymca|cent(?:er|re)|foundation|partners|group|team|police|university|federation|alliance|union|conference|division|unit',
+  'city|parish|parks|board|commission|institute|society|network|government',
   'softball|volleyball|hockey|lacrosse|tennis|rugby|swim(?:ming)?|aquatics?|wrestling|gymnastics|assurance|analytics|research|systems|associates|data|verify',
 )}$`, 'i');
 
