@@ -1,5 +1,5 @@
 import {sumBy} from 'es-toolkit';
-import sentenceWeights from '../../data/sentenceWeights.json';
+import {loadSentenceWeights} from '#server/data/sentenceModel';
 import {DENIAL, FAILING_VERDICT, FAILING_WORD, FINDING_STATEMENT, PASSING_STATEMENT, type Result} from './resultVocabulary';
 import {listSentenceFeatures} from './sentenceFeatures';
 import {createWordPattern} from './vocabulary';
@@ -19,13 +19,12 @@ export const HYPOTHETICAL = new RegExp(`${createWordPattern(
 const SEARCH_TITLE = /\b(felony|misdemeanou?r)\b.*\b(search(es)?|records|check|misdemeanou?r)\b|\b(county|statewide|federal) (felony|misdemeanou?r)$/i;
 const RESULT_CLAUSE = /\b(result|status|outcome|determination) (is|was):? "?\p{Lu}.*/u;
 
-const WEIGHTS = new Map(sentenceWeights as [string, number][]);
 /** The score above which a sentence counts against a pass, by the strongest wording that it has. */
 const MIN_SCORE = {failingVerdict: -3, failingWord: -1, other: 1.5, passOrCondition: 3.5};
 const WORD_COUNT = {sentenceWithStop: 5, sentenceWithoutStop: 7};
 
 /** The log-odds that `sentence` reports something adverse about this check, as opposed to a pass or the standard terms. */
-const scoreSentence = (sentence: string): number => sumBy(listSentenceFeatures(sentence), (feature) => WEIGHTS.get(feature) ?? 0);
+const scoreSentence = (sentence: string): number => sumBy(listSentenceFeatures(sentence), (feature) => loadSentenceWeights().get(feature) ?? 0);
 
 /** Keeps the indexes of the text around it. */
 const blankOut = (text: string): string => ' '.repeat(text.length);
