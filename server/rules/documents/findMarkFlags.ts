@@ -1,6 +1,6 @@
 import {type ReviewFlag} from '@repside/contract/verification';
 import {compact, median, uniq} from 'es-toolkit';
-import {ENGLISH_WORDS} from '#server/data/lexicon';
+import {loadEnglishWords} from '#server/data/lexicon';
 import {type Stamp} from '#server/ports/FileReader';
 import {judgeStamp, normalizeMark} from './judgeStamp';
 import {ADVERSE_MARKS} from './markVocabulary';
@@ -23,7 +23,7 @@ function listPossibleMarks({text, words}: Cell, largeTextHeight: number): string
 function listOwnNames(cells: Cell[], largeTextHeight: number): string[] {
   const issuerWords = cells.slice(0, ISSUER_CELL_COUNT).flatMap(({words}) => words).filter(({text}) => /\p{L}{3}/u.test(text));
   const properNouns = cells.filter(({textHeight}) => textHeight < LARGE_TEXT_SCALE * largeTextHeight).flatMap(({words}) => words)
-    .filter(({text, confidence}) => confidence >= NAME_CONFIDENCE && /^\p{Lu}\p{L}{3,}$/u.test(text) && !ENGLISH_WORDS.has(text.toLowerCase()));
+    .filter(({text, confidence}) => confidence >= NAME_CONFIDENCE && /^\p{Lu}\p{L}{3,}$/u.test(text) && !loadEnglishWords().has(text.toLowerCase()));
   return [...issuerWords, ...properNouns].map(({text}) => normalizeMark(text));
 }
 

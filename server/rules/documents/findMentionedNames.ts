@@ -1,5 +1,5 @@
 import {compact, median} from 'es-toolkit';
-import {GIVEN_NAMES} from '#server/data/lexicon';
+import {loadGivenNames} from '#server/data/lexicon';
 import {STATE_NAMES} from '#server/data/stateNames';
 import {isSamePerson} from './compareNames';
 import {type Fact} from './facts';
@@ -66,7 +66,7 @@ function isPlaceOrOrganisation({name, textBefore, textAfter, passage}: Mention):
   const isPossessive = passage.text.includes(`${name.value}'s`);
   const [, afterComma = ''] = name.value.split(', ');
   const isStreet = /(^|\s)\d{2,}$/.test(textBefore) || STREET.test(name.value);
-  const isCity = (STATE.test(afterComma) && !GIVEN_NAMES.has(afterComma.toLowerCase())) || STATE.test(textAfter) || /^\d{5}\b/.test(textAfter);
+  const isCity = (STATE.test(afterComma) && !loadGivenNames().has(afterComma.toLowerCase())) || STATE.test(textAfter) || /^\d{5}\b/.test(textAfter);
   const isOrganisation = !isPossessive && /^\p{Lu}/u.test(textAfter) && ORGANISATION_ENDING.test(textAfter);
   return isStreet || isCity || isOrganisation || /\b(the|an?|at|in)$/i.test(textBefore);
 }
